@@ -1,0 +1,25 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const frontend = fileURLToPath(new URL("./frontend/", import.meta.url));
+
+export default defineConfig({
+    resolve: { alias: [{ find: /^@\//, replacement: frontend }] },
+    test: {
+        projects: [
+            {
+                extends: true,
+                test: { name: "core", include: ["core/tests/**/*.test.ts"], testTimeout: 30_000 },
+            },
+            {
+                extends: true,
+                test: {
+                    name: "backend",
+                    include: ["backend/tests/**/*.test.ts"],
+                    testTimeout: 60_000,
+                    hookTimeout: 60_000,
+                },
+            },
+        ],
+    },
+});
