@@ -1,0 +1,25 @@
+import type { z } from "zod";
+import { authEndpoints } from "./endpoints/auth";
+import { contentEndpoints } from "./endpoints/content";
+import { mediaEndpoints } from "./endpoints/media";
+import { memberEndpoints } from "./endpoints/member";
+import { writeEndpoints } from "./endpoints/writes";
+
+/** The whole API. The server validates with it and the app takes its types from it. */
+export const endpoints = {
+    ...authEndpoints,
+    ...contentEndpoints,
+    ...mediaEndpoints,
+    ...memberEndpoints,
+    ...writeEndpoints,
+};
+
+type Endpoints = typeof endpoints;
+type Part<R extends Route, Name extends string> =
+    Endpoints[R] extends Record<Name, infer Schema> ? z.output<Schema> : unknown;
+
+export type Route = keyof Endpoints;
+export type Reply<R extends Route> = Part<R, "reply">;
+
+/** Path parameters, query and body as one object. */
+export type Input<R extends Route> = Part<R, "params"> & Part<R, "query"> & Part<R, "body">;

@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { ACTIVE_CAL_GOAL, HEIGHT_CM, NICKNAME_LENGTH, STEP_GOAL, WEEKLY_WORKOUT_GOAL } from "../limits";
+import { decimal, id, instant, plainDate, text, timeOfDay, timezone, weekdays, whole } from "./fields";
+
+export const nickname = text(NICKNAME_LENGTH.max, NICKNAME_LENGTH.min).refine(
+    (name) => !/[\t\n\r\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/.test(name),
+    "must not hold line breaks or invisible characters",
+);
+
+/** What she may change about herself. */
+export const settings = z.object({
+    displayName: text(60),
+    nickname,
+    heightCm: decimal(HEIGHT_CM, "cm").nullable(),
+    unitSystem: z.enum(["metric", "imperial"]),
+    stepGoal: whole(STEP_GOAL, "steps"),
+    activeCalGoal: whole(ACTIVE_CAL_GOAL, "kcal"),
+    workoutGoalPerWeek: whole(WEEKLY_WORKOUT_GOAL),
+    leaderboardOptIn: z.boolean(),
+    timezone,
+    preferredWeekdays: weekdays,
+    /** Null turns workout reminders off. */
+    reminderTime: timeOfDay.nullable(),
+});
+
+export const user = settings.extend({
+    id,
+    email: z.string(),
+    role: z.enum(["member", "editor"]),
+    displayName: z.string(),
+    /** Null until Onboarding. */
+    nickname: z.string().nullable(),
+    /** Days before this one earn no points and no streak. */
+    firstDay: plainDate,
+    createdAt: instant,
+});
+
+export const totals = z.object({
+    points: z.int(),
+    workouts: z.int(),
+    weighIns: z.int(),
+    longestStreak: z.int(),
+});
+
+const goalChange = z.object({ date: plainDate, at: instant, value: z.int() });
+
+/** Every value that the judged goals have had, oldest first. */
+export const goalHistory = z.object({
+    stepGoal: z.array(goalChange),
+    workoutGoalPerWeek: z.array(goalChange),
+});
+
+export type Settings = z.infer<typeof settings>;
+export type User = z.infer<typeof user>;
+export type Totals = z.infer<typeof totals>;
+export type GoalChange = z.infer<typeof goalChange>;
+export type GoalHistory = z.infer<typeof goalHistory>;
