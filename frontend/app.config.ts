@@ -1,0 +1,123 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import type { ConfigContext, ExpoConfig } from "expo/config";
+import palette from "./styles/palette.json";
+
+type Plugins = NonNullable<ExpoConfig["plugins"]>;
+
+const CAMERA_REASON = "The camera takes your progress photos, which only you can see.";
+
+const inter = Object.entries({ 400: "Regular", 600: "SemiBold", 700: "Bold" }).map(([weight, name]) => ({
+    path: require.resolve(`@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`),
+    weight: Number(weight),
+}));
+
+export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
+    const ifPresent = (file: string) => (existsSync(path.join(projectRoot, file)) ? file : undefined);
+    const firebaseIos = ifPresent("./GoogleService-Info.plist");
+    const firebaseAndroid = ifPresent("./google-services.json");
+    // Firebase's plugins stop a prebuild when the project's file is missing.
+    const firebase: Plugins =
+        firebaseIos || firebaseAndroid
+            ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"]
+            : [];
+
+    return {
+        name: "Women's Fitness",
+        slug: "womens-fitness",
+        scheme: "womensfitness",
+        version: "0.1.0",
+        orientation: "portrait",
+        userInterfaceStyle: "automatic",
+        icon: "./assets/icon.png",
+        ios: {
+            bundleIdentifier: process.env.IOS_BUNDLE_ID || "com.example.womensfitness",
+            associatedDomains: process.env.PASSKEY_DOMAIN
+                ? [`webcredentials:${process.env.PASSKEY_DOMAIN}`]
+                : undefined,
+            googleServicesFile: firebaseIos,
+            config: { usesNonExemptEncryption: false },
+        },
+        android: {
+            package: process.env.ANDROID_PACKAGE || "com.example.womensfitness",
+            googleServicesFile: firebaseAndroid,
+            adaptiveIcon: {
+                foregroundImage: "./assets/adaptive_icon.png",
+                monochromeImage: "./assets/adaptive_icon.png",
+                backgroundColor: palette.light.primary,
+            },
+            // Health Connect's plugin declares none of these.
+            permissions: [
+                "android.permission.health.READ_STEPS",
+                "android.permission.health.READ_DISTANCE",
+                "android.permission.health.READ_ACTIVE_CALORIES_BURNED",
+                "android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND",
+            ],
+        },
+        web: { output: "single", favicon: "./assets/splash.png" },
+        experiments: { baseUrl: "/app" },
+        extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL || undefined },
+        plugins: [
+            ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
+            [
+                "expo-build-properties",
+                // Firebase is linked whether or not it is set up, and its pods need dynamic frameworks.
+                { android: { minSdkVersion: 26 }, ios: { useFrameworks: "dynamic" } },
+            ],
+            [
+                "expo-splash-screen",
+                {
+                    image: "./assets/splash.png",
+                    imageWidth: 160,
+                    backgroundColor: palette.light.ground,
+                    dark: { backgroundColor: palette.dark.ground },
+                },
+            ],
+            [
+                "expo-font",
+                {
+                    ios: { fonts: inter.map((font) => font.path) },
+                    android: { fonts: [{ fontFamily: "Inter", fontDefinitions: inter }] },
+                },
+            ],
+            [
+                "react-native-health",
+                {
+                    healthSharePermission:
+                        "Your steps, distance and active calories count towards your daily goal and streak.",
+                    healthUpdatePermission:
+                        "Women's Fitness only reads your activity and adds nothing to Health.",
+                },
+            ],
+            "react-native-health-connect",
+            [
+                "expo-camera",
+                {
+                    cameraPermission: CAMERA_REASON,
+                    microphonePermission: false,
+                    recordAudioAndroid: false,
+                    barcodeScannerEnabled: false,
+                },
+            ],
+            [
+                "expo-image-picker",
+                {
+                    photosPermission:
+                        "Choose a picture to add to your progress photos, which only you can see.",
+                    cameraPermission: CAMERA_REASON,
+                    microphonePermission: false,
+                },
+            ],
+            ["expo-notifications", { icon: "./assets/notification_icon.png", color: palette.light.primary }],
+            ["expo-secure-store", { faceIDPermission: false }],
+            "expo-background-task",
+            "expo-iap",
+            "expo-image",
+            "expo-localization",
+            "expo-video",
+            "expo-web-browser",
+            "@react-native-community/datetimepicker",
+            ...firebase,
+        ],
+    };
+}

@@ -1,0 +1,52 @@
+import { Tabs } from "expo-router/js-tabs";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/components/general/icon";
+import { Text } from "@/components/general/text";
+
+const BAR_HEIGHT = 58;
+const TABS = [
+    { route: "index", label: "tabs.home", icon: "house" },
+    { route: "train", label: "tabs.train", icon: "dumbbell" },
+    { route: "explore", label: "tabs.explore", icon: "utensils" },
+    { route: "progress", label: "tabs.progress", icon: "chart-line" },
+    { route: "profile", label: "tabs.profile", icon: "user" },
+] as const;
+
+export default function TabsLayout() {
+    const { t } = useTranslation();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <Tabs
+            screenOptions={{
+                headerShown: false,
+                tabBarLabelPosition: "below-icon",
+                tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
+                tabBarLabel: ({ focused, children }) => (
+                    <Text
+                        variant="small"
+                        bold={focused}
+                        color={focused ? "primary" : "muted"}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.2}
+                    >
+                        {children}
+                    </Text>
+                ),
+            }}
+        >
+            {TABS.map(({ route, label, icon }) => (
+                <Tabs.Screen
+                    key={route}
+                    name={route}
+                    options={{
+                        title: t(label),
+                        tabBarIcon: ({ focused }) => (
+                            <Icon name={icon} size={19} color={focused ? "primary" : "muted"} />
+                        ),
+                    }}
+                />
+            ))}
+        </Tabs>
+    );
+}

@@ -1,0 +1,8 @@
+module.exports = (api) => {
+    api.cache(true);
+    return {
+        presets: ["babel-preset-expo"],
+        // Bundles only the Paper components that are imported.
+        env: { production: { plugins: ["react-native-paper/babel"] } },
+    };
+};

@@ -1,0 +1,44 @@
+import { SplashScreen, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useMemo, type ReactNode } from "react";
+import { View } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { navigationTheme, paperTheme } from "@/styles/library_themes";
+import { useTheme } from "@/styles/theme";
+import { loadTypeface } from "@/styles/typeface";
+import { preloadRoutes } from "@/util/preload_routes";
+import { paperSettings } from "./icon";
+import { Overlays } from "./overlays";
+
+void SplashScreen.preventAutoHideAsync();
+loadTypeface();
+
+type Props = {
+    /** The splash screen stays up until this is true. */
+    ready?: boolean;
+    children: ReactNode;
+};
+
+/** What every screen stands on: the themes, the status bar, and the hosts of `ask` and `toast`. */
+export function AppFrame({ ready = true, children }: Props) {
+    const theme = useTheme();
+    const themes = useMemo(() => ({ paper: paperTheme(theme), navigation: navigationTheme(theme) }), [theme]);
+
+    useEffect(() => {
+        if (!ready) return;
+        void SplashScreen.hideAsync();
+        preloadRoutes();
+    }, [ready]);
+
+    return (
+        <PaperProvider theme={themes.paper} settings={paperSettings}>
+            <ThemeProvider value={themes.navigation}>
+                <StatusBar style="auto" />
+                <View style={{ flex: 1, backgroundColor: theme.colors.ground }}>
+                    {children}
+                    <Overlays />
+                </View>
+            </ThemeProvider>
+        </PaperProvider>
+    );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { radius, spacing, useTheme } from "@/styles/theme";
+import { useReducedMotion } from "@/util/use_reduced_motion";
+import type { OpenQuestion } from "./ask";
+import { Button } from "./button";
+import { Text } from "./text";
+
+export function AskDialog({ title, message, choices, cancel, settle }: OpenQuestion) {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+    const still = useReducedMotion();
+    const dismiss = () => settle();
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType={still ? "none" : "fade"}
+            aria-label={title}
+            onRequestClose={dismiss}
+        >
+            <View
+                style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+                onAccessibilityEscape={dismiss}
+            >
+                <View style={[styles.dialog, { backgroundColor: colors.card }]}>
+                    <ScrollView contentContainerStyle={styles.content}>
+                        <Text variant="figure" color="primary" role="heading">
+                            {title}
+                        </Text>
+                        {message ? <Text>{message}</Text> : null}
+                        <View style={styles.choices}>
+                            {choices.map(({ label, variant }, place) => (
+                                <Button
+                                    key={place}
+                                    label={label}
+                                    variant={variant ?? (place === 0 ? "primary" : "outline")}
+                                    onPress={() => settle(place)}
+                                />
+                            ))}
+                            {cancel !== false && (
+                                <Button variant="text" label={cancel ?? t("cancel")} onPress={dismiss} />
+                            )}
+                        </View>
+                    </ScrollView>
+                </View>
+                <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+            </View>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    backdrop: { flex: 1, alignItems: "center", justifyContent: "center", padding: spacing.xl },
+    dialog: { zIndex: 1, width: "100%", maxWidth: 400, maxHeight: "90%", borderRadius: radius.sheet },
+    content: { padding: 20, gap: spacing.sm },
+    choices: { gap: spacing.sm, marginTop: spacing.sm },
+});

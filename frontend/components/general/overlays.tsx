@@ -1,0 +1,33 @@
+import { useEffect, useId } from "react";
+import { create } from "zustand";
+import { useQuestions } from "./ask";
+import { AskDialog } from "./ask_dialog";
+import { useToast } from "./toast";
+import { ToastView } from "./toast_view";
+
+const useSheetHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/**
+ * Draws `ask` and `toast`, whose code first runs when one is called. An open sheet covers the app's
+ * own host, so each sheet has one too and the topmost draws.
+ */
+export function Overlays({ inSheet = false }: { inSheet?: boolean }) {
+    const id = useId();
+    const topmost = useSheetHosts(({ ids }) => ids.at(-1) === (inSheet ? id : undefined));
+    const question = useQuestions(({ waiting }) => waiting[0]);
+    const toast = useToast(({ current }) => current);
+
+    useEffect(() => {
+        if (!inSheet) return;
+        useSheetHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+        return () => useSheetHosts.setState(({ ids }) => ({ ids: ids.filter((each) => each !== id) }));
+    }, [id, inSheet]);
+
+    if (!topmost) return null;
+    return (
+        <>
+            {toast && <ToastView toast={toast} />}
+            {question && <AskDialog {...question} />}
+        </>
+    );
+}

@@ -1,0 +1,2 @@
+/** Phones have Inter built in by the expo-font plugin, so only the web twin has work to do. */
+export function loadTypeface(): void {}
