@@ -10,9 +10,8 @@ export const schedule = z.object({
     startDate: plainDate,
     weekdays,
     sessionsPerWeek: z.int(),
+    /** Without those that ending it removed. */
     totalSessions: z.int(),
-    doneSessions: z.int(),
-    lastDoneOn: plainDate.nullable(),
     createdAt: instant,
     /** Set when she ended or replaced it. */
     endedAt: instant.nullable(),

@@ -1,0 +1,65 @@
+import type { ScheduledSession, WorkoutLog } from "../contract/training";
+import type { PlainDate } from "../time/dates";
+
+export const MAX_PAID_WORKOUTS_A_DAY = 5;
+
+/** Four fifths of the items, rounded up. */
+export function itemsNeeded(totalItems: number): number {
+    return Math.ceil((totalItems * 4) / 5);
+}
+
+export function isDone(counts: { completedItems: number; totalItems: number }): boolean {
+    return counts.completedItems >= itemsNeeded(counts.totalItems);
+}
+
+interface Attempt {
+    workoutId: string;
+    sessionId?: string | null;
+    date: PlainDate;
+    completedItems: number;
+    totalItems: number;
+}
+
+/** The session that a log names or, when it names none or that one is gone, the day's open one of its workout. */
+export function sessionFor(
+    attempt: Attempt,
+    sessions: readonly ScheduledSession[],
+): ScheduledSession | undefined {
+    const ofWorkout = sessions.filter((session) => session.workoutId === attempt.workoutId);
+    const thatDay = ofWorkout
+        .filter((session) => session.date === attempt.date)
+        .sort((a, b) => (a.id < b.id ? -1 : 1));
+    return (
+        ofWorkout.find((session) => session.id === attempt.sessionId) ??
+        thatDay.find((session) => session.status === "planned") ??
+        thatDay.find((session) => session.status === "skipped")
+    );
+}
+
+export interface Verdict {
+    outcome: WorkoutLog["outcome"];
+    finishesSession: boolean;
+    /** Whether it adds to her count of workouts. Doing the same one twice in a day does not. */
+    counts: boolean;
+}
+
+export function judgeLog(
+    attempt: Attempt,
+    session: ScheduledSession | undefined,
+    logsThatDay: readonly WorkoutLog[],
+    firstDay: PlainDate,
+): Verdict {
+    if (!isDone(attempt)) return { outcome: "partial", finishesSession: false, counts: false };
+    if (attempt.date < firstDay)
+        return { outcome: "before_first_day", finishesSession: false, counts: false };
+
+    const sameWorkout = logsThatDay.filter((log) => log.workoutId === attempt.workoutId && isDone(log));
+    const finishesSession = session !== undefined && session.status !== "done";
+    const alreadyPaid = session ? !finishesSession : sameWorkout.some((log) => log.outcome === "paid");
+    const atLimit = logsThatDay.filter((log) => log.outcome === "paid").length >= MAX_PAID_WORKOUTS_A_DAY;
+    return {
+        outcome: alreadyPaid ? "repeat" : atLimit ? "daily_limit" : "paid",
+        finishesSession,
+        counts: finishesSession || sameWorkout.length === 0,
+    };
+}

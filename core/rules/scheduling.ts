@@ -1,0 +1,83 @@
+import type { Program, Workout } from "../contract/content";
+import type { ScheduledSession, SessionStatus } from "../contract/training";
+import { MAX_DAYS_AHEAD } from "../limits";
+import { Refusal } from "../refusal";
+import { addDays, daysBetween, later, weekdayOf, type PlainDate, type Weekday } from "../time/dates";
+
+export interface Layout {
+    startDate: PlainDate;
+    weekdays: readonly Weekday[];
+    sessionsPerWeek: number;
+}
+
+/** Dates each entry: the first chosen weekday after the one before it, and not before its program week begins. */
+export function layOut<Entry>(
+    entries: readonly Entry[],
+    layout: Layout,
+): { entry: Entry; date: PlainDate }[] {
+    const { startDate, weekdays, sessionsPerWeek } = layout;
+    if (weekdays.length === 0) return [];
+    let earliest = startDate;
+    return entries.map((entry, index) => {
+        const from = later(earliest, addDays(startDate, 7 * Math.floor(index / sessionsPerWeek)));
+        const date = addDays(
+            from,
+            Math.min(...weekdays.map((weekday) => (weekday - weekdayOf(from) + 7) % 7)),
+        );
+        earliest = addDays(date, 1);
+        return { entry, date };
+    });
+}
+
+export function programWorkouts(workouts: Iterable<Workout>, programId: string): Workout[] {
+    return [...workouts]
+        .filter((workout) => workout.programId === programId && workout.published)
+        .sort((a, b) => a.order - b.order);
+}
+
+/** One workout for each of the program's sessions, repeating in order. */
+export function workoutSequence(program: Program, workouts: Iterable<Workout>): Workout[] {
+    const cycle = programWorkouts(workouts, program.id);
+    const count = program.weeks * program.sessionsPerWeek;
+    return Array.from({ length: count }, (_, position) => cycle[position % cycle.length] ?? []).flat();
+}
+
+export function sessionStatus(session: ScheduledSession, today: PlainDate): SessionStatus {
+    return session.status === "planned" && session.date < today ? "missed" : session.status;
+}
+
+/** The session as clients see it, with "missed" worked out. */
+export function sessionOn(session: ScheduledSession, today: PlainDate): ScheduledSession {
+    const status = sessionStatus(session, today);
+    return status === session.status ? session : { ...session, status };
+}
+
+export function isUpcoming(session: ScheduledSession, today: PlainDate): boolean {
+    return sessionStatus(session, today) === "planned";
+}
+
+/** A schedule's planned and missed sessions, in program order. */
+export function remainingSessions(
+    sessions: readonly ScheduledSession[],
+    scheduleId: string,
+): ScheduledSession[] {
+    return sessions
+        .filter((session) => session.scheduleId === scheduleId && session.status === "planned")
+        .sort((a, b) => a.position - b.position);
+}
+
+export function inDateOrder(a: ScheduledSession, b: ScheduledSession): number {
+    return daysBetween(b.date, a.date) || a.position - b.position;
+}
+
+export function assertPlannable(date: PlainDate, today: PlainDate): void {
+    if (date < today)
+        throw new Refusal(422, "past_date", "That day has passed. Choose today or a later day.");
+    if (daysBetween(today, date) > MAX_DAYS_AHEAD) {
+        throw new Refusal(
+            422,
+            "too_far_ahead",
+            "That is too far ahead. Choose a day within the next two years.",
+        );
+    }
+}

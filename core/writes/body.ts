@@ -1,0 +1,84 @@
+import type { BodyEntry, BodyMetrics } from "../contract/body";
+import { derivedId } from "../ids";
+import { grantAchievements, pointsSlice } from "../ledger/points";
+import type { Draft } from "../member/draft";
+import type { Slice } from "../member/slice";
+import { Refusal } from "../refusal";
+import type { PlainDate } from "../time/dates";
+import { noReply, type WriteContext, type WriteRule } from "./write_rule";
+
+export const NO_METRICS: BodyMetrics = {
+    weightKg: null,
+    waistCm: null,
+    hipsCm: null,
+    chestCm: null,
+    bodyFatPct: null,
+    note: null,
+};
+
+const entrySlice = (date: PlainDate): Slice => ({
+    bodyEntries: [{ where: { date: [date] } }],
+    stamps: [{ where: { subject: [`body:${date}`] } }],
+});
+
+const weighIns = (entry: BodyEntry | BodyMetrics | undefined) => Number(entry?.weightKg != null);
+
+function assertNotAhead(date: PlainDate, today: PlainDate): void {
+    if (date > today)
+        throw new Refusal(422, "future_date", "That day is still to come. Choose today or earlier.");
+}
+
+export function putBodyEntry(
+    draft: Draft,
+    context: WriteContext,
+    date: PlainDate,
+    metrics: BodyMetrics,
+): void {
+    draft.addToTotal("weighIns", weighIns(metrics) - weighIns(draft.get("bodyEntries", date)));
+    draft.put("bodyEntries", { id: derivedId(draft.head.user.id, date), date, ...metrics });
+    grantAchievements(draft, context, context.today, context.madeAt);
+}
+
+export const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
+    slice: ({ date }, { today }) => ({ ...pointsSlice(today), ...entrySlice(date) }),
+    apply(draft, { date, overwrite, note, ...figures }, context) {
+        assertNotAhead(date, context.today);
+        if (Object.values(figures).every((figure) => figure === null)) {
+            throw new Refusal(400, "empty_entry", "Enter a weight or at least one measurement.");
+        }
+        if (draft.get("bodyEntries", date) && !overwrite) {
+            throw new Refusal(409, "date_taken", "You already have an entry for that day. Overwrite it?");
+        }
+        if (!draft.claim(`body:${date}`, context.madeAt)) return;
+        putBodyEntry(draft, context, date, { ...figures, note: note || null });
+    },
+    reply: ({ tables }, { date }) => tables.bodyEntries[date] ?? null,
+};
+
+export const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
+    slice: ({ date }) => entrySlice(date),
+    apply(draft, { date }, { madeAt }) {
+        if (!draft.claim(`body:${date}`, madeAt)) return;
+        draft.addToTotal("weighIns", -weighIns(draft.get("bodyEntries", date)));
+        draft.remove("bodyEntries", date);
+    },
+    reply: noReply,
+};
+
+const photoSlice = ({ id }: { id: string }): Slice => ({ photos: [{ where: { id: [id] } }] });
+
+export const addPhoto: WriteRule<"POST /photos"> = {
+    slice: photoSlice,
+    apply(draft, photo, { today }) {
+        if (draft.get("photos", photo.id)) return;
+        assertNotAhead(photo.date, today);
+        draft.put("photos", photo);
+    },
+    reply: ({ tables }, { id }) => tables.photos[id] ?? null,
+};
+
+export const deletePhoto: WriteRule<"DELETE /photos/:id"> = {
+    slice: photoSlice,
+    apply: (draft, { id }) => draft.remove("photos", id),
+    reply: noReply,
+};

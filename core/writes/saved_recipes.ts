@@ -1,0 +1,69 @@
+import { MAX_COLLECTIONS, MAX_RECIPES_PER_COLLECTION } from "../limits";
+import { ALL, type Slice } from "../member/slice";
+import type { MemberData } from "../member/tables";
+import { found, Refusal } from "../refusal";
+import { noReply, type WriteRule } from "./write_rule";
+
+const collectionSlice = (id: string, subject: string): Slice => ({
+    collections: [{ where: { id: [id] } }],
+    stamps: [{ where: { subject: [subject] } }],
+});
+
+const reply = ({ tables }: MemberData, { id }: { id: string }) => tables.collections[id] ?? null;
+
+export const setFavourite: WriteRule<"PUT /favourites/:recipeId"> = {
+    slice: ({ recipeId }) => ({
+        favourites: [{ where: { recipeId: [recipeId] } }],
+        stamps: [{ where: { subject: [`favourite:${recipeId}`] } }],
+    }),
+    apply(draft, { recipeId, saved }, { madeAt }) {
+        if (!draft.claim(`favourite:${recipeId}`, madeAt)) return;
+        if (!saved) draft.remove("favourites", recipeId);
+        else if (!draft.get("favourites", recipeId)) draft.put("favourites", { recipeId, createdAt: madeAt });
+    },
+    reply: noReply,
+};
+
+export const createCollection: WriteRule<"POST /collections"> = {
+    slice: () => ({ collections: ALL }),
+    apply(draft, { id, title }, { madeAt }) {
+        if (draft.get("collections", id)) return;
+        if (draft.rows("collections").length >= MAX_COLLECTIONS) {
+            const message = `You can have up to ${MAX_COLLECTIONS} collections. Delete one to make room.`;
+            throw new Refusal(422, "too_many_collections", message);
+        }
+        draft.put("collections", { id, title, recipeIds: [], createdAt: madeAt });
+    },
+    reply,
+};
+
+export const renameCollection: WriteRule<"PATCH /collections/:id"> = {
+    slice: ({ id }) => collectionSlice(id, `collection:${id}`),
+    apply(draft, { id, title }, { madeAt }) {
+        const collection = found(draft.get("collections", id), "collection");
+        if (draft.claim(`collection:${id}`, madeAt)) draft.put("collections", { ...collection, title });
+    },
+    reply,
+};
+
+export const deleteCollection: WriteRule<"DELETE /collections/:id"> = {
+    slice: ({ id }) => ({ collections: [{ where: { id: [id] } }] }),
+    apply: (draft, { id }) =>
+        draft.remove("collections", found(draft.get("collections", id), "collection").id),
+    reply: noReply,
+};
+
+export const setCollectionRecipe: WriteRule<"PUT /collections/:id/recipes/:recipeId"> = {
+    slice: ({ id, recipeId }) => collectionSlice(id, `collection:${id}:${recipeId}`),
+    apply(draft, { id, recipeId, saved }, { madeAt }) {
+        const collection = found(draft.get("collections", id), "collection");
+        if (!draft.claim(`collection:${id}:${recipeId}`, madeAt)) return;
+        const others = collection.recipeIds.filter((other) => other !== recipeId);
+        if (saved && others.length >= MAX_RECIPES_PER_COLLECTION) {
+            const message = `A collection holds up to ${MAX_RECIPES_PER_COLLECTION} recipes.`;
+            throw new Refusal(422, "collection_full", message);
+        }
+        draft.put("collections", { ...collection, recipeIds: saved ? [...others, recipeId] : others });
+    },
+    reply,
+};

@@ -1,0 +1,132 @@
+import type { ScheduledSession } from "../contract/training";
+import { derivedId } from "../ids";
+import { MAX_UPCOMING_SESSIONS } from "../limits";
+import type { Draft } from "../member/draft";
+import type { Slice } from "../member/slice";
+import type { MemberData } from "../member/tables";
+import { found, Refusal } from "../refusal";
+import {
+    assertPlannable,
+    inDateOrder,
+    isUpcoming,
+    layOut,
+    remainingSessions,
+    sessionOn,
+    workoutSequence,
+} from "../rules/scheduling";
+import type { PlainDate } from "../time/dates";
+import { noReply, type WriteContext, type WriteRule } from "./write_rule";
+
+const scheduleSlice = ({ id }: { id: string }): Slice => ({
+    schedules: [{ where: { id: [id] } }],
+    sessions: [{ where: { scheduleId: [id] } }],
+});
+
+function sessionsReply(sessions: ScheduledSession[], today: PlainDate) {
+    return { sessions: sessions.map((session) => sessionOn(session, today)).sort(inDateOrder) };
+}
+
+const sessionsOf = ({ tables }: MemberData, scheduleId: string) =>
+    Object.values(tables.sessions).filter((session) => session.scheduleId === scheduleId);
+
+/** Done, missed and skipped sessions stay as her history. */
+function end(draft: Draft, scheduleId: string, { today, madeAt }: WriteContext): void {
+    const schedule = found(draft.get("schedules", scheduleId), "schedule");
+    const upcoming = remainingSessions(draft.rows("sessions"), scheduleId).filter((entry) =>
+        isUpcoming(entry, today),
+    );
+    for (const session of upcoming) draft.remove("sessions", session.id);
+    draft.put("schedules", {
+        ...schedule,
+        totalSessions: schedule.totalSessions - upcoming.length,
+        endedAt: madeAt,
+    });
+}
+
+export const scheduleProgram: WriteRule<"POST /schedules"> = {
+    slice: ({ id, programId }, { today }) => ({
+        schedules: [{ where: { id: [id] } }, { where: { programId: [programId] } }],
+        sessions: [{ where: { scheduleId: [id] } }, { where: { date: { from: today } } }],
+    }),
+
+    apply(draft, { id, programId, startDate, weekdays, replace }, context) {
+        if (draft.get("schedules", id)) return;
+        const { today, madeAt, content } = context;
+        const listed = content.programs.get(programId);
+        const program = found(listed?.published ? listed : undefined, "program");
+        assertPlannable(startDate, today);
+        const workouts = workoutSequence(program, content.workouts.values());
+        if (workouts.length === 0) throw new Refusal(422, "no_workouts", "This program has no workouts yet.");
+
+        const upcoming = () => draft.rows("sessions").filter((session) => isUpcoming(session, today));
+        const clashing = upcoming().filter((session) => session.programId === programId);
+        if (clashing.length > 0 && replace === undefined) {
+            const message = `${program.title} is already on your calendar. Replace its planned sessions, or keep both?`;
+            throw new Refusal(409, "already_scheduled", message);
+        }
+        if (replace)
+            new Set(clashing.map((session) => session.scheduleId)).forEach((old) => end(draft, old, context));
+        if (upcoming().length + workouts.length > MAX_UPCOMING_SESSIONS) {
+            throw new Refusal(422, "calendar_full", "Your calendar is full. End a program to make room.");
+        }
+
+        const { sessionsPerWeek } = program;
+        draft.put("schedules", {
+            id,
+            programId,
+            programTitle: program.title,
+            startDate,
+            weekdays,
+            sessionsPerWeek,
+            totalSessions: workouts.length,
+            createdAt: madeAt,
+            endedAt: null,
+        });
+        layOut(workouts, { startDate, weekdays, sessionsPerWeek }).forEach(
+            ({ entry: workout, date }, position) =>
+                draft.put("sessions", {
+                    id: derivedId(id, position),
+                    scheduleId: id,
+                    programId,
+                    workoutId: workout.id,
+                    title: workout.title,
+                    position,
+                    date,
+                    status: "planned",
+                    completedAt: null,
+                    changedAt: madeAt,
+                    previous: null,
+                }),
+        );
+    },
+
+    reply: (data, { id }, today) => sessionsReply(sessionsOf(data, id), today),
+};
+
+export const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
+    slice: (input) => ({
+        ...scheduleSlice(input),
+        stamps: [{ where: { subject: [`weekdays:${input.id}`] } }],
+    }),
+
+    apply(draft, { id, startDate, weekdays: chosen }, { today, madeAt }) {
+        const schedule = found(draft.get("schedules", id), "schedule");
+        assertPlannable(startDate, today);
+        const weekdays = chosen ?? schedule.weekdays;
+        if (draft.claim(`weekdays:${id}`, madeAt))
+            draft.put("schedules", { ...schedule, weekdays, endedAt: null });
+        const remaining = remainingSessions(draft.rows("sessions"), id);
+        for (const { entry: session, date } of layOut(remaining, { ...schedule, startDate, weekdays })) {
+            if (session.changedAt > madeAt) continue;
+            draft.put("sessions", { ...session, date, changedAt: madeAt, previous: null });
+        }
+    },
+
+    reply: (data, { id }, today) => sessionsReply(remainingSessions(sessionsOf(data, id), id), today),
+};
+
+export const endSchedule: WriteRule<"POST /schedules/:id/end"> = {
+    slice: scheduleSlice,
+    apply: (draft, { id }, context) => end(draft, id, context),
+    reply: noReply,
+};

@@ -1,0 +1,51 @@
+import type { ScheduledSession } from "../contract/training";
+import type { Draft } from "../member/draft";
+import type { Slice } from "../member/slice";
+import type { MemberData } from "../member/tables";
+import { found, Refusal } from "../refusal";
+import { assertPlannable, sessionOn } from "../rules/scheduling";
+import type { PlainDate } from "../time/dates";
+import type { WriteRule } from "./write_rule";
+
+const slice = ({ id }: { id: string }): Slice => ({ sessions: [{ where: { id: [id] } }] });
+
+function reply({ tables }: MemberData, { id }: { id: string }, today: PlainDate) {
+    const session = tables.sessions[id];
+    return session ? sessionOn(session, today) : null;
+}
+
+function unfinishedSession(draft: Draft, id: string): ScheduledSession {
+    const session = found(draft.get("sessions", id), "session");
+    if (session.status === "done") {
+        throw new Refusal(422, "session_done", `${session.title} is already done, so it stays where it is.`);
+    }
+    return session;
+}
+
+export const changeSession: WriteRule<"PATCH /sessions/:id"> = {
+    slice,
+    apply(draft, { id, date }, { today, madeAt }) {
+        const session = unfinishedSession(draft, id);
+        if (date) assertPlannable(date, today);
+        if (session.changedAt > madeAt) return;
+        draft.put("sessions", {
+            ...session,
+            date: date ?? session.date,
+            status: date ? "planned" : "skipped",
+            changedAt: madeAt,
+            previous: { date: session.date, status: session.status },
+        });
+    },
+    reply,
+};
+
+/** A write of its own, because a move back to a past date would be refused. */
+export const undoSessionChange: WriteRule<"POST /sessions/:id/undo"> = {
+    slice,
+    apply(draft, { id }, { madeAt }) {
+        const session = unfinishedSession(draft, id);
+        if (!session.previous || session.changedAt > madeAt) return;
+        draft.put("sessions", { ...session, ...session.previous, changedAt: madeAt, previous: null });
+    },
+    reply,
+};
