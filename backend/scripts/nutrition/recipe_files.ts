@@ -1,14 +1,15 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
+import type { DIFFICULTIES, DISH_TYPES } from "@fitness/core/content_kinds";
 import type { Ingredient, Nutrition } from "./estimate";
 
 export type RecipeFixture = Nutrition & {
     slug: string;
     title: string;
-    dishType: "breakfast" | "lunch" | "dinner" | "snack" | "dessert" | "drink";
+    dishType: (typeof DISH_TYPES)[number];
     timeMin: number;
-    difficulty: "easy" | "medium" | "hard";
+    difficulty: (typeof DIFFICULTIES)[number];
     servings: number;
     ingredients: Ingredient[];
     steps: string[];
