@@ -76,7 +76,7 @@ describe("the editorial collections", () => {
         "weekend-projects": (r) => r.timeMin >= 50 && r.difficulty !== "easy",
     };
 
-    it.each(readFixture("collections.json"))("'$title' is true of its recipes", (collection) => {
+    it.each(readFixture("collections.json"))("$title is true of its recipes", (collection) => {
         const fitting = recipes.filter(promises[collection.slug]).map(({ slug }) => slug);
         expect(fitting).toEqual(expect.arrayContaining(collection.recipes));
         expect(new Set(collection.recipes).size).toBe(collection.recipes.length);
