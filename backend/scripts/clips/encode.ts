@@ -1,0 +1,35 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { pipeline } from "node:stream/promises";
+import sharp from "sharp";
+import { CLIP_SIZE } from "./drawing/stage";
+
+export const FRAME_RATE = 24;
+
+export async function writeJpeg(file: string, svg: string): Promise<void> {
+    await sharp(Buffer.from(svg))
+        .jpeg({ quality: 84, mozjpeg: true, chromaSubsampling: "4:4:4" })
+        .toFile(file);
+}
+
+async function* rasterise(frames: string[]) {
+    let pixels: Buffer | undefined;
+    for (const [index, svg] of frames.entries()) {
+        if (!pixels || svg !== frames[index - 1]) pixels = await sharp(Buffer.from(svg)).raw().toBuffer();
+        yield pixels;
+    }
+}
+
+/** One thread and no version tags, so that unchanged poses give the same bytes again. */
+export async function writeVideo(file: string, frames: string[]): Promise<void> {
+    const options = [
+        `-y -v error -f rawvideo -pix_fmt rgba -s ${CLIP_SIZE.width}x${CLIP_SIZE.height} -r ${FRAME_RATE} -i -`,
+        "-vf scale=out_color_matrix=bt709,format=yuv420p",
+        "-colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1",
+        "-c:v libx264 -profile:v high -level 3.1 -preset medium -tune animation -crf 24 -threads 1",
+        "-an -fflags +bitexact -movflags +faststart",
+    ].flatMap((group) => group.split(" "));
+    const ffmpeg = spawn("ffmpeg", [...options, file], { stdio: ["pipe", "inherit", "inherit"] });
+    const [[code]] = await Promise.all([once(ffmpeg, "close"), pipeline(rasterise(frames), ffmpeg.stdin)]);
+    if (code !== 0) throw new Error(`ffmpeg could not write ${file}.`);
+}

@@ -1,0 +1,32 @@
+import type { Keyframe } from "./figure/motion";
+import type { Pose, View } from "./figure/pose";
+
+export const SEAT_HEIGHT = 45;
+export const STEP_HEIGHT = 24;
+
+export type Furniture =
+    /** `x` is the front edge of the seat; the back is on the side that `back` points to. */
+    | { kind: "chair"; x: number; back: 1 | -1 }
+    | { kind: "wall"; x: number; behind: 1 | -1 }
+    | { kind: "backdrop" }
+    | { kind: "step"; x: number };
+
+/** How the dumbbells are seen: lengthwise, from their ends, or one held upright in both hands. */
+export type Grip = "lengthwise" | "end-on" | "goblet";
+
+export interface Staging {
+    view?: View;
+    furniture?: Furniture;
+    dumbbells?: Grip;
+    fists?: boolean;
+    /** From the front, she looks to the right of the picture. */
+    looksAside?: boolean;
+}
+
+export interface Exercise extends Staging {
+    keyframes: readonly Keyframe[];
+    /** The pose that stands for the exercise in stills. */
+    poster: Pose;
+    /** A pale silhouette that shows where the movement starts. */
+    ghost?: Pose;
+}

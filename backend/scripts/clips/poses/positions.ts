@@ -1,0 +1,51 @@
+import type { Pose } from "../figure/pose";
+import { direction, type Point } from "../figure/vector";
+import { foot, free, knee, palm, STRAIGHT, toes, touch } from "./notation";
+
+export const FRONT = { view: "front" } as const;
+
+export const HANGING = free(181, 174);
+export const ON_HIPS = touch(0, -33, { z: 2, flare: 35 });
+export const STANDING: Pose = { hip: [1, 89], arms: HANGING, legs: foot(0) };
+
+/** From the front: a foot that points at the viewer, turned out a little. */
+export const facingFoot: typeof foot = (x, options) => foot(x, { turn: 70, flare: 65, ...options });
+export const FRONT_HANGING = free(171, 176);
+export const FRONT_ON_HIPS = touch(19, -33, { z: 4, flare: 170, end: 235 });
+export const FACING: Pose = { hip: [0, 89], arms: FRONT_HANGING, legs: facingFoot(10) };
+
+export const ALL_FOURS: Pose = { hip: [0, 46], lean: 79, nod: 6, arms: palm(47, STRAIGHT), legs: knee(0) };
+export const KNEELING: Pose = { hip: [0, 46], arms: HANGING, legs: knee(0) };
+
+/** A trunk in line with the legs, which start `length` away at `base`. */
+export function inLine(base: Point, length: number, lean: number): Pick<Pose, "hip" | "lean"> {
+    const [x, y] = direction(lean);
+    return { hip: [base[0] + x * length, base[1] + y * length], lean };
+}
+
+export const PLANK_FEET = toes(-14, 75, STRAIGHT);
+export const plankAt = (lean: number) => ({ ...inLine([0, 16.7], 81, lean), legs: PLANK_FEET });
+export const PLANK_HANDS = 119;
+export const HIGH_PLANK: Pose = { ...plankAt(72.7), arms: palm(PLANK_HANDS, STRAIGHT) };
+
+/** On her back, head to the left, knees bent. */
+export const SUPINE: Pose = {
+    hip: [0, 10.6],
+    lean: -92,
+    shoulders: [-47, 8.8],
+    nod: 8,
+    arms: free(101, 91),
+    legs: foot(44),
+};
+export const LONG_ON_FLOOR = free(93, 92, { end: 25 });
+
+/** Face down, head to the right. */
+export const PRONE: Pose = {
+    hip: [0, 9],
+    lean: 87,
+    nod: -4,
+    arms: free(104, 92),
+    legs: free(265, 269.5, { end: 250 }),
+};
+
+export const SEATED: Pose = { hip: [0, 10], arms: free(172, 130), legs: free(94, 92, { end: 5 }) };

@@ -1,0 +1,82 @@
+import { SEAT_HEIGHT, type Exercise } from "../exercise";
+import type { Pose } from "../figure/pose";
+import { SQUAT } from "./legs";
+import { foot, free, knee, loop, palm, rep, STRAIGHT, to, toes, via } from "./notation";
+import { FACING, FRONT, HIGH_PLANK, inLine, PLANK_HANDS, plankAt, STANDING, SUPINE } from "./positions";
+
+export const LOW_PLANK: Pose = { ...plankAt(88), arms: palm(PLANK_HANDS, { flare: 25 }) };
+
+const onKnees = (lean: number) => ({
+    ...inLine([0, 5.2], 41, lean),
+    legs: knee(0, { lower: 283, end: 250 }),
+});
+export const KNEE_PLANK: Pose = { ...onKnees(55.8), arms: palm(76, STRAIGHT) };
+export const LOW_KNEE_PLANK: Pose = { ...onKnees(79), arms: palm(76, { flare: 25 }) };
+
+const BENT_OVER: Pose = { hip: [-20, 80], lean: 60, nod: -6, arms: free(180), legs: foot(0) };
+
+const RACKED = free(150, 5);
+const RACK_STAND: Pose = { ...STANDING, arms: RACKED };
+const RACK_SQUAT: Pose = { ...SQUAT, hip: [-20, 44], lean: 30, nod: -18, arms: free(150, 8) };
+const PRESSED: Pose = { ...STANDING, arms: free(4, -2) };
+
+const onSeat = (flare = 0) => palm(-19, { y: SEAT_HEIGHT, end: 100, flare });
+
+export const UPPER_BODY: Record<string, Exercise> = {
+    "push-up": rep(HIGH_PLANK, LOW_PLANK),
+    "knee-push-up": rep(KNEE_PLANK, LOW_KNEE_PLANK),
+    "incline-push-up": rep(
+        {
+            ...inLine([2, 16.5], 81, 51),
+            arms: palm(112, { y: SEAT_HEIGHT, straight: true }),
+            legs: toes(-8, 52, STRAIGHT),
+        },
+        {
+            ...inLine([0, 16.7], 81, 66),
+            arms: palm(112, { y: SEAT_HEIGHT, flare: 25 }),
+            legs: toes(-8, 66, STRAIGHT),
+        },
+        { furniture: { kind: "chair", x: 107, back: 1 } },
+    ),
+    "floor-press": rep(
+        { ...SUPINE, arms: free(103, 0, { upperOut: 35 }) },
+        { ...SUPINE, arms: free(4, 0) },
+        { dumbbells: "lengthwise" },
+    ),
+    "overhead-press": rep(
+        { ...FACING, arms: free(135, -2, { upperOut: 25 }) },
+        { ...FACING, arms: free(10, -2) },
+        { ...FRONT, dumbbells: "lengthwise" },
+    ),
+    "bent-over-row": rep(BENT_OVER, { ...BENT_OVER, arms: free(275, 172) }, { dumbbells: "lengthwise" }),
+    "lateral-raise": rep(
+        { ...FACING, arms: free(168, 173) },
+        { ...FACING, arms: free(90, 96, { upperOut: 8, lowerOut: 22 }) },
+        { ...FRONT, dumbbells: "end-on" },
+    ),
+    "biceps-curl": rep(
+        { ...STANDING, arms: free(180, 174) },
+        { ...STANDING, arms: free(175, 38) },
+        { dumbbells: "end-on" },
+    ),
+    "triceps-kickback": rep(
+        { ...BENT_OVER, lean: 66, arms: free(260, 175) },
+        { ...BENT_OVER, lean: 66, arms: free(262, 260) },
+        { dumbbells: "lengthwise" },
+    ),
+    "chair-dip": rep(
+        { hip: [3, 54], lean: -10, nod: 8, arms: { ...onSeat(), straight: true }, legs: foot(52) },
+        { hip: [3, 34], lean: -4, nod: 4, arms: onSeat(), legs: foot(52) },
+        { furniture: { kind: "chair", x: -10, back: -1 } },
+    ),
+    thruster: loop(
+        PRESSED,
+        [
+            to(RACK_STAND, 0.9, 0.1),
+            to(RACK_SQUAT, 1.1, 0.1),
+            via({ ...RACK_STAND, hip: [-3, 86], lean: 4 }, 0.6),
+            to(PRESSED, 0.45, 0.25),
+        ],
+        { dumbbells: "lengthwise" },
+    ),
+};
