@@ -1,0 +1,76 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+import { MIGRATIONS_FOLDER } from "../settings/paths";
+import { COLUMN_PARSERS, type Database, type Queries, type Statement } from "./database";
+
+const MIGRATION_LOCK = 7_114_001;
+export const DEFAULT_POOL_SIZE = 10;
+
+const types: pg.CustomTypesConfig = {
+    getTypeParser: (oid: number) => COLUMN_PARSERS[oid] ?? pg.types.getTypeParser(oid),
+};
+
+// A lost connection also fails the query that was using it, and is reported there.
+const ignore = () => undefined;
+
+function queriesOn(client: pg.Pool | pg.PoolClient): Queries {
+    const run = async <Row>({ name, text }: Statement, values?: unknown[]) =>
+        (await client.query({ name, text, values })).rows as Row[];
+    return Object.assign(drizzle({ client }), { run });
+}
+
+/** Processes that start together take turns. The lock ends with the connection. */
+async function migrateInTurn(connection: pg.ClientConfig): Promise<void> {
+    const client = new pg.Client(connection).on("error", ignore);
+    await client.connect();
+    try {
+        await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
+        await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER });
+    } finally {
+        await client.end();
+    }
+}
+
+/** Connects to a PostgreSQL server and brings its schema up to date. */
+export async function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): Promise<Database> {
+    const connection = {
+        connectionString: url,
+        connectionTimeoutMillis: 10_000,
+        keepAlive: true,
+        options: "-c TimeZone=UTC -c DateStyle=ISO -c jit=off",
+    };
+    await migrateInTurn(connection);
+
+    const pool = new pg.Pool({
+        ...connection,
+        types,
+        max: poolSize,
+        idleTimeoutMillis: 300_000,
+        // A process that hangs must not hold a member's row, nor a silent server a request.
+        idle_in_transaction_session_timeout: 30_000,
+        query_timeout: 60_000,
+    });
+    pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+    const handles = new WeakMap<pg.PoolClient, Queries>();
+
+    async function transaction<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result> {
+        const client = await pool.connect();
+        const tx = handles.get(client) ?? queriesOn(client);
+        handles.set(client, tx);
+        let broken = false;
+        try {
+            await client.query("begin");
+            const result = await work(tx);
+            await client.query("commit");
+            return result;
+        } catch (error) {
+            await client.query("rollback").catch(() => (broken = true));
+            throw error;
+        } finally {
+            client.release(broken);
+        }
+    }
+
+    return Object.assign(queriesOn(pool), { transaction, close: () => pool.end() });
+}

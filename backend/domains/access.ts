@@ -1,0 +1,88 @@
+import type { Entitlement } from "@fitness/core/contract/entitlement";
+import type { User } from "@fitness/core/contract/user";
+import { Refusal } from "@fitness/core/refusal";
+import { hasAccess } from "@fitness/core/rules/access";
+import type { Instant } from "@fitness/core/time/instants";
+import { and, eq, gt, gte, isNull, or, sql } from "drizzle-orm";
+import type { Context } from "../context";
+import type { Queries } from "../database/database";
+import { accessPeriods } from "../models/access_periods";
+import { entitlements } from "../models/entitlements";
+import { users } from "../models/users";
+
+export const signedOut = () => new Refusal(401, "signed_out", "Please sign in again.");
+export const noAccess = () => new Refusal(402, "no_access", "This needs a subscription or a free trial.");
+
+/** What the gate reads. The content's version comes along, which saves content routes a query. */
+export type Standing = Entitlement & { role: User["role"]; contentVersion: number };
+
+const STANDING = {
+    name: "standing",
+    text: `select role, status, expires_at as "expiresAt", trial_used as "trialUsed", will_renew as "willRenew",
+                  updated_at as "updatedAt", (select version from content_version) as "contentVersion"
+           from users join entitlements on user_id = id where id = $1`,
+};
+
+const HAD_ACCESS = {
+    name: "had_access",
+    text: `select 1 from access_periods
+           where user_id = $1 and starts_at <= $2 and (ends_at is null or ends_at > $2) limit 1`,
+};
+
+export async function standingOf(db: Queries, userId: string): Promise<Standing> {
+    const [standing] = await db.run<Standing>(STANDING, [userId]);
+    if (!standing) throw signedOut();
+    return standing;
+}
+
+/** Refuses unless she is an editor, or has access now, as `level` asks. */
+export async function admit(
+    context: Context,
+    userId: string,
+    level: "subscriber" | "editor",
+): Promise<Standing> {
+    const standing = await standingOf(context.db, userId);
+    if (level === "editor" && standing.role !== "editor") {
+        throw new Refusal(403, "not_editor", "Only editors can do this.");
+    }
+    if (level === "subscriber" && !hasAccess(standing, context.now())) throw noAccess();
+    return standing;
+}
+
+export async function hadAccessAt(db: Queries, userId: string, instant: Instant): Promise<boolean> {
+    return (await db.run(HAD_ACCESS, [userId, instant])).length > 0;
+}
+
+/** Locks her row and stores the entitlement. The past keeps its periods; from `now` on, this one decides. */
+export async function saveEntitlement(
+    tx: Queries,
+    userId: string,
+    entitlement: Entitlement,
+    now: Instant,
+): Promise<void> {
+    const locked = await tx
+        .update(users)
+        .set({ revision: sql`${users.revision} + 1` })
+        .where(eq(users.id, userId))
+        .returning({ id: users.id });
+    if (locked.length === 0) throw signedOut();
+
+    const { status, expiresAt, trialUsed, willRenew, updatedAt } = entitlement;
+    await tx
+        .update(entitlements)
+        .set({ status, expiresAt, trialUsed, willRenew, updatedAt })
+        .where(eq(entitlements.userId, userId));
+
+    const { startsAt, endsAt } = accessPeriods;
+    const hers = eq(accessPeriods.userId, userId);
+    await tx.delete(accessPeriods).where(and(hers, gte(startsAt, now)));
+    // A store may report late that the running period has ended.
+    const reportedEnd = sql`case when ${startsAt} < ${expiresAt} then ${expiresAt}::timestamptz end`;
+    await tx
+        .update(accessPeriods)
+        .set({ endsAt: sql`least(${now}::timestamptz, ${reportedEnd})` })
+        .where(and(hers, or(isNull(endsAt), gt(endsAt, now))));
+    if (hasAccess(entitlement, now)) {
+        await tx.insert(accessPeriods).values({ userId, startsAt: now, endsAt: expiresAt });
+    }
+}

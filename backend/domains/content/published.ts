@@ -1,0 +1,54 @@
+import type { Catalogue, EditorialCollection, Program, ProgramDetail } from "@fitness/core/contract/content";
+import type { ContentSnapshot } from "./snapshot";
+
+export function publishedOf<Item extends { published: boolean }>(items: ReadonlyMap<string, Item>): Item[] {
+    return [...items.values()].filter((item) => item.published);
+}
+
+/** What is published, with `keptWorkoutIds` and all that those need to play, published or not. */
+export function catalogueOf(
+    content: ContentSnapshot,
+    keptWorkoutIds: ReadonlySet<string> = new Set(),
+): Catalogue {
+    const workouts = [...content.workouts.values()].filter(
+        ({ id, published, programId }) =>
+            keptWorkoutIds.has(id) || (published && content.programs.get(programId)?.published),
+    );
+    const needed = new Set(
+        workouts.flatMap(({ programId, items }) => [programId, ...items.map((item) => item.exerciseId)]),
+    );
+    const shown = (item: { id: string; published: boolean }) => item.published || needed.has(item.id);
+    return {
+        version: content.version,
+        programs: [...content.programs.values()].filter(shown),
+        workouts,
+        exercises: [...content.exercises.values()].filter(shown),
+    };
+}
+
+export function programDetailOf(
+    content: ContentSnapshot,
+    program: Program,
+    keptWorkoutIds: ReadonlySet<string> = new Set(),
+): ProgramDetail {
+    const workouts = [...content.workouts.values()]
+        .filter(
+            ({ id, published, programId }) =>
+                programId === program.id && (published || keptWorkoutIds.has(id)),
+        )
+        .map((workout) => ({
+            ...workout,
+            items: workout.items.flatMap((item) => {
+                const exercise = content.exercises.get(item.exerciseId);
+                return exercise ? [{ ...item, exercise }] : [];
+            }),
+        }));
+    return { ...program, workouts };
+}
+
+export function publishedCollections(content: ContentSnapshot): EditorialCollection[] {
+    return publishedOf(content.collections).map((collection) => ({
+        ...collection,
+        recipeIds: collection.recipeIds.filter((id) => content.recipes.get(id)?.published),
+    }));
+}

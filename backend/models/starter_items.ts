@@ -1,0 +1,5 @@
+import { pgTable, uuid } from "drizzle-orm/pg-core";
+import { stamps } from "../database/columns";
+
+/** Starter content that has been loaded once, and now belongs to the editors. */
+export const starterItems = pgTable("starter_items", { id: uuid("id").primaryKey(), ...stamps() });
