@@ -1,0 +1,26 @@
+/** The server answered with an error. Its message is fit to show her. */
+export class ApiError extends Error {
+    override name = "ApiError";
+    constructor(
+        readonly status: number,
+        readonly code: string,
+        message: string,
+    ) {
+        super(message);
+    }
+}
+
+/** No answer came from our server: offline, timed out, or something in between answered in its place. */
+export class UnreachableError extends Error {
+    override name = "UnreachableError";
+}
+
+/** The account that a call was made for is not the one signed in. */
+export class SignedOutError extends Error {
+    override name = "SignedOutError";
+}
+
+/** Whether the server has judged the request itself, so that sending it again would get the same answer. */
+export function isRefused(error: unknown): error is ApiError {
+    return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
+}

@@ -1,0 +1,102 @@
+import type { Tokens } from "@fitness/core/contract/endpoints/auth";
+import { createStore } from "zustand/vanilla";
+import { ApiError, isRefused, SignedOutError } from "@/api/errors";
+import type { Call } from "@/api/transport";
+
+const RENEW_AHEAD_MS = 30_000;
+
+export interface Credentials extends Omit<Tokens, "expiresIn"> {
+    /** By this phone's clock, so that a wrong clock does no harm. */
+    expiresAtMs: number;
+}
+
+export interface Vault {
+    read(): Promise<Credentials | null>;
+    write(credentials: Credentials | null): Promise<void>;
+}
+
+export type Session = ReturnType<typeof createSession>;
+
+/** Who is signed in, and calls made in her name. Only a refused refresh signs her out unasked. */
+export function createSession(transport: Call, vault: Vault) {
+    const store = createStore(() => ({ restored: false, userId: null as string | null }));
+    let credentials: Credentials | null = null;
+    let renewal: Promise<void> | undefined;
+
+    function use(next: Credentials | null): void {
+        credentials = next;
+        store.setState({ restored: true, userId: next?.userId ?? null });
+    }
+
+    async function begin({ expiresIn, ...tokens }: Tokens): Promise<void> {
+        const next = { ...tokens, expiresAtMs: Date.now() + expiresIn * 1000 };
+        // Saved before it is used: the old refresh token stays good only until the new one is.
+        await vault.write(next);
+        use(next);
+    }
+
+    async function forget(): Promise<void> {
+        use(null);
+        await vault.write(null);
+    }
+
+    async function refresh(stale: Credentials): Promise<void> {
+        // Another tab of the web build may have refreshed already.
+        const saved = await vault.read();
+        if (credentials !== stale) return;
+        if (saved?.userId === stale.userId && saved.expiresAtMs > stale.expiresAtMs) return use(saved);
+        try {
+            const tokens = await transport("POST /auth/refresh", { refreshToken: stale.refreshToken });
+            if (credentials === stale) await begin(tokens);
+        } catch (error) {
+            if (!(error instanceof ApiError && (error.status === 401 || isRefused(error)))) throw error;
+            if (credentials === stale) await forget();
+        }
+    }
+
+    /** However many calls find a token stale, it is refreshed once. */
+    function renew(stale: Credentials): Promise<void> {
+        if (credentials !== stale) return Promise.resolve();
+        return (renewal ??= refresh(stale).finally(() => (renewal = undefined)));
+    }
+
+    function credentialsOf(userId: string): Credentials {
+        if (credentials?.userId !== userId) throw new SignedOutError();
+        return credentials;
+    }
+
+    /** Bound to one account, so that a call can never go out under another's token. */
+    function callsFor(userId: string): Call {
+        return async (route, input, options) => {
+            const send = ({ token }: Credentials) =>
+                transport(route, input, {
+                    ...options,
+                    headers: { ...options?.headers, Authorization: `Bearer ${token}` },
+                });
+            if (credentialsOf(userId).expiresAtMs - RENEW_AHEAD_MS < Date.now())
+                await renew(credentialsOf(userId));
+            const used = credentialsOf(userId);
+            try {
+                return await send(used);
+            } catch (error) {
+                if (!(error instanceof ApiError && error.status === 401)) throw error;
+                await renew(used);
+                return send(credentialsOf(userId));
+            }
+        };
+    }
+
+    async function signOut(): Promise<void> {
+        const refreshToken = credentials?.refreshToken;
+        await forget();
+        // The phone no longer has the token, so if this cannot be sent it just runs out.
+        if (refreshToken) transport("POST /auth/sign-out", { refreshToken }).catch(() => undefined);
+    }
+
+    async function restore(): Promise<void> {
+        const saved = await vault.read();
+        if (!store.getState().restored) use(saved);
+    }
+
+    return { store, restore, begin, signOut, callsFor };
+}

@@ -1,0 +1,79 @@
+import type { Input } from "@fitness/core/contract/endpoints";
+import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import type { Call } from "@/api/transport";
+import { createMemberStore, type PhoneFacts } from "./member_store";
+import { waitingAgain, type QueuedWrite } from "./queue";
+import { createAccountStorage, type KeyValueStore } from "./storage";
+import { createSync, type FailureListener } from "./sync";
+
+export interface Phone extends PhoneFacts {
+    keyValueStore: KeyValueStore;
+    timezone(): string | undefined;
+    onSyncFailure: FailureListener;
+}
+
+export type Account = ReturnType<typeof openAccount>;
+
+/** All that a signed-in member's app works with. It knows nothing of React, so tests can run many at once. */
+export function openAccount(userId: string, call: Call, phone: Phone) {
+    const storage = createAccountStorage(phone.keyValueStore, userId);
+    const member = createMemberStore(storage, phone);
+    const syncer = createSync(member, call, phone.onSyncFailure);
+    const loaded = member.load();
+    const sync = () => loaded.then(syncer.sync);
+
+    /**
+     * Makes a change. The screen shows it at once, and the promise settles when it is stored on the phone,
+     * never waiting for the network. It rejects with a Refusal when a rule says no.
+     */
+    function write<R extends WriteRoute>(route: R, input: Input<R>): Promise<void> {
+        const { queue } = member.store.getState();
+        const saved = member.append(route, input);
+        const queued = member.store.getState().queue !== queue;
+        // It is sent even if the phone could not store it.
+        return saved.finally(() => queued && void sync());
+    }
+
+    /** Sends a write again with her answer to its question, or unchanged to try once more. */
+    async function resend(queued: QueuedWrite, answer: object = {}): Promise<void> {
+        // A schedule's dates are judged from when she made it. Any other answer is a new decision.
+        const madeAt =
+            queued.state === "question" && queued.route !== "POST /schedules" ? phone.now() : queued.madeAt;
+        await member.update({
+            ...waitingAgain(queued),
+            input: { ...(queued.input as object), ...answer },
+            madeAt,
+        });
+        void sync();
+    }
+
+    async function followPhoneZone(): Promise<void> {
+        const [user, timezone] = [member.store.getState().data?.user, phone.timezone()];
+        if (user?.nickname && timezone && timezone !== user.timezone) await write("PATCH /me", { timezone });
+    }
+
+    /** For a launch or a return to the app. A background sync calls `sync` alone, and leaves her zone. */
+    async function syncInForeground(): Promise<boolean> {
+        await loaded;
+        await followPhoneZone();
+        const level = await sync();
+        // Another phone may have changed it meanwhile.
+        await followPhoneZone();
+        return level;
+    }
+
+    return {
+        userId,
+        call,
+        storage,
+        loaded,
+        member: member.store,
+        network: syncer.store,
+        write,
+        resend,
+        discard: member.discard,
+        sync,
+        syncInForeground,
+        close: syncer.stop,
+    };
+}

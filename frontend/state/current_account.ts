@@ -1,0 +1,49 @@
+import { found } from "@fitness/core/refusal";
+import { zoneName } from "@fitness/core/time/zones";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { getCalendars } from "expo-localization";
+import { create } from "zustand";
+import { API_URL } from "@/api/address";
+import { createTransport } from "@/api/transport";
+import { createSession } from "@/auth/session";
+import { vault } from "@/auth/vault";
+import { openAccount, type Account, type Phone } from "./account";
+import { now } from "./clock";
+
+export const phone: Phone = {
+    keyValueStore: AsyncStorage,
+    now,
+    newId: randomUUID,
+    timezone: () => zoneName(getCalendars()[0].timeZone ?? ""),
+    onSyncFailure: (error, route) => console.warn(`Sync failed at ${route}`, error),
+};
+
+/** For calls that need no sign-in. */
+export const publicCall = createTransport({ baseURL: API_URL });
+export const session = createSession(publicCall, vault);
+
+/** `account` is undefined until the stored sign-in has been read, and null when there is none. */
+export const useCurrentAccount = create<{ account: Account | null | undefined }>(() => ({
+    account: undefined,
+}));
+
+session.store.subscribe(({ userId }) => {
+    const { account } = useCurrentAccount.getState();
+    if (account?.userId === userId) return;
+    account?.close();
+    useCurrentAccount.setState({
+        account: userId ? openAccount(userId, session.callsFor(userId), phone) : null,
+    });
+});
+
+/** For event handlers and services. Components read through the hooks in `hooks.ts`. */
+export function currentAccount(): Account {
+    return found(useCurrentAccount.getState().account, "account");
+}
+
+export async function signOut(erase: "cache" | "everything" = "cache"): Promise<void> {
+    const { storage } = currentAccount();
+    await session.signOut();
+    await storage.erase(erase);
+}

@@ -1,0 +1,69 @@
+import type { Entitlement } from "@fitness/core/contract/entitlement";
+import type { User } from "@fitness/core/contract/user";
+import type { MemberData, Row, Table, TableName } from "@fitness/core/member/tables";
+import { found } from "@fitness/core/refusal";
+import { lastKnownEntitlementAt, opensApp } from "@fitness/core/rules/access";
+import type { PlainDate } from "@fitness/core/time/dates";
+import { localDate } from "@fitness/core/time/zones";
+import { createContext, use, useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { API_URL } from "@/api/address";
+import type { Account } from "./account";
+import { useClock } from "./clock";
+import type { MemberState } from "./member_store";
+import type { Content } from "./view";
+
+/** Provided round every screen of a signed-in member, once her data is on the phone. */
+export const AccountContext = createContext<Account | null>(null);
+
+export function useAccount(): Account {
+    return found(use(AccountContext), "account");
+}
+
+export function useMemberState<Value>(select: (state: MemberState) => Value): Value {
+    return useStore(useAccount().member, select);
+}
+
+/** `select` must return a stored value or a primitive; derive lists with `useMemo`. */
+export function useMember<Value>(select: (data: MemberData) => Value): Value {
+    return useMemberState(({ data }) => select(found(data, "account")));
+}
+
+export function useUser(): User {
+    return useMember(useShallow((data) => data.user));
+}
+
+export function useTable<Name extends TableName>(name: Name): Table<Name> {
+    return useMember((data) => data.tables[name]);
+}
+
+export function useRows<Name extends TableName>(name: Name): Row<Name>[] {
+    const table = useTable(name);
+    return useMemo(() => Object.values(table), [table]);
+}
+
+export function useContent(): Content {
+    return useMemberState((state) => state.content);
+}
+
+export function useToday(): PlainDate {
+    const timezone = useMember((data) => data.user.timezone);
+    return useClock((clock) => localDate(clock.now, timezone));
+}
+
+export function useEntitlement(): Entitlement {
+    const entitlement = useMember((data) => data.entitlement);
+    return useClock(useShallow((clock) => lastKnownEntitlementAt(entitlement, clock.now)));
+}
+
+export function useHasAccess(): boolean {
+    return opensApp(useEntitlement().status);
+}
+
+/** The address at which an image or a player can open content media. */
+export function useMediaUrl(url: string | null | undefined): string | undefined {
+    const key = useMemberState((state) => state.snapshot?.mediaKey ?? "");
+    if (!url) return undefined;
+    return url.startsWith("/") ? `${API_URL}${url}?key=${encodeURIComponent(key)}` : url;
+}

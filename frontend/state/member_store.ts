@@ -1,0 +1,141 @@
+import type { Catalogue } from "@fitness/core/contract/content";
+import type { Input } from "@fitness/core/contract/endpoints";
+import type { SyncReply } from "@fitness/core/contract/endpoints/member";
+import type { MemberData } from "@fitness/core/member/tables";
+import { found } from "@fitness/core/refusal";
+import { opensApp } from "@fitness/core/rules/access";
+import { later } from "@fitness/core/time/dates";
+import type { Instant } from "@fitness/core/time/instants";
+import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import { createStore } from "zustand/vanilla";
+import { QUEUE_PREFIX, queueKey, waitingAgain, type QueuedWrite } from "./queue";
+import { bringsNothing, nextSnapshot, type Snapshot } from "./snapshot";
+import type { AccountStorage } from "./storage";
+import { contentOf, viewOf, withWrite, withWriteIfItFits, type Content } from "./view";
+
+export interface MemberState {
+    /** Whether the phone's storage has been read. */
+    loaded: boolean;
+    snapshot: Snapshot | null;
+    queue: readonly QueuedWrite[];
+    content: Content;
+    /** Null until the first sync on this phone. */
+    data: MemberData | null;
+}
+
+export interface PhoneFacts {
+    now(): Instant;
+    newId(): string;
+}
+
+export type MemberStore = ReturnType<typeof createMemberStore>;
+
+/** One account's snapshot and queue, in memory and on the phone. It never touches the network. */
+export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
+    const store = createStore<MemberState>(() => ({
+        loaded: false,
+        snapshot: null,
+        queue: [],
+        content: contentOf(undefined, []),
+        data: null,
+    }));
+
+    function rebuild(change: Partial<MemberState>): void {
+        const { snapshot, queue, content } = { ...store.getState(), ...change };
+        store.setState({ ...change, data: snapshot && viewOf(snapshot, queue, content) });
+    }
+
+    const save = (write: QueuedWrite) => storage.work.write(queueKey(write), write);
+    const queueWith = (changed: QueuedWrite) =>
+        store.getState().queue.map((write) => (write.id === changed.id ? changed : write));
+
+    async function load(): Promise<void> {
+        const [snapshot = null, catalogue, stored] = await Promise.all([
+            storage.cache.read<Snapshot>("snapshot"),
+            storage.cache.read<Catalogue>("catalogue"),
+            storage.work.readAll<QueuedWrite>(QUEUE_PREFIX),
+        ]);
+        const isApplied = (write: QueuedWrite) => snapshot?.applied.includes(write.id);
+        const queue = stored.filter((write) => !isApplied(write)).sort((a, b) => a.sequence - b.sequence);
+        try {
+            rebuild({
+                loaded: true,
+                snapshot,
+                queue,
+                content: contentOf(catalogue, snapshot?.achievementDefs ?? []),
+            });
+        } catch {
+            // The cache is damaged. The next sync brings it whole, and the queue is untouched.
+            rebuild({ loaded: true, snapshot: null, queue });
+        }
+        if (queue.length < stored.length)
+            await storage.work.remove(...stored.filter(isApplied).map(queueKey));
+    }
+
+    /** The screen changes before this returns. The promise settles once the write is safe on the phone. */
+    async function append<R extends WriteRoute>(route: R, input: Input<R>): Promise<void> {
+        const { queue, content, data } = store.getState();
+        const before = found(data, "account");
+        const last = queue.at(-1);
+        const write: QueuedWrite = {
+            id: phone.newId(),
+            route,
+            input,
+            // A clock that was set back must not let an earlier write win.
+            madeAt: last?.state === "waiting" ? later(phone.now(), last.madeAt) : phone.now(),
+            timezone: before.user.timezone,
+            sequence: (last?.sequence ?? 0) + 1,
+            state: "waiting",
+        };
+        // A workout is queued even if this phone's catalogue no longer knows it.
+        const after = (route === "POST /logs" ? withWriteIfItFits : withWrite)(before, write, content);
+        store.setState({ queue: [...queue, write], data: after });
+        await save(write);
+    }
+
+    /** Not saved: after a kill it is sent again, which does no harm. */
+    function markSent(write: QueuedWrite): void {
+        store.setState({ queue: queueWith({ ...write, state: "sent" }) });
+    }
+
+    async function update(write: QueuedWrite): Promise<void> {
+        rebuild({ queue: queueWith(write) });
+        await save(write);
+    }
+
+    async function discard(write: QueuedWrite): Promise<void> {
+        rebuild({ queue: store.getState().queue.filter(({ id }) => id !== write.id) });
+        await storage.work.remove(queueKey(write));
+    }
+
+    /** Swaps the snapshot and drops the writes that it includes in one step, so nothing ever counts twice. */
+    async function receive(reply: SyncReply): Promise<void> {
+        const previous = store.getState();
+        const applied = new Set(reply.applied);
+        const hasAccess = opensApp(reply.head.entitlement.status);
+        // A sent write that the server lacks was lost in a restore from backup.
+        const isDue = ({ state }: QueuedWrite) => state === "sent" || (state === "parked" && hasAccess);
+        if (previous.snapshot && bringsNothing(previous.snapshot, reply) && !previous.queue.some(isDue))
+            return;
+
+        const snapshot = nextSnapshot(previous.snapshot, reply);
+        const queue = previous.queue
+            .filter((write) => !applied.has(write.id))
+            .map((write) => (isDue(write) ? waitingAgain(write) : write));
+        const { achievementDefs } = reply;
+        rebuild({
+            snapshot,
+            queue,
+            ...(achievementDefs && { content: { ...previous.content, achievementDefs } }),
+        });
+        await storage.cache.write("snapshot", snapshot);
+        await storage.work.remove(...previous.queue.filter((write) => applied.has(write.id)).map(queueKey));
+    }
+
+    async function receiveCatalogue(catalogue: Catalogue): Promise<void> {
+        rebuild({ content: contentOf(catalogue, store.getState().content.achievementDefs) });
+        await storage.cache.write("catalogue", catalogue);
+    }
+
+    return { store, load, append, markSent, update, discard, receive, receiveCatalogue };
+}
