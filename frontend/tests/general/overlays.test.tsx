@@ -1,0 +1,109 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { useState } from "react";
+import { Modal } from "react-native";
+import { ask } from "@/components/general/ask";
+import { Button } from "@/components/general/button";
+import { Sheet } from "@/components/general/sheet";
+import { Text } from "@/components/general/text";
+import { toast } from "@/components/general/toast";
+import { renderInApp } from "../render_in_app";
+
+const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
+const pass = (ms) => act(async () => jest.advanceTimersByTime(ms));
+const pressAndroidBack = () => fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), "requestClose");
+const choices = [
+    { label: "Replace", value: "replace" },
+    { label: "Keep both", value: 0 },
+];
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe("ask", () => {
+    test("questions wait their turn, and each gets its own answer", async () => {
+        await renderInApp(<Text>Home</Text>);
+        let answers;
+        act(() => {
+            answers = Promise.all(["First?", "Second?", "Third?"].map((title) => ask({ title, choices })));
+        });
+        expect(screen.queryByText("Second?")).toBeNull();
+        press("Keep both");
+        press("Cancel");
+        pressAndroidBack();
+        expect(await answers).toEqual([0, undefined, undefined]);
+        expect(screen.queryByText("Third?")).toBeNull();
+    });
+});
+
+describe("toast", () => {
+    test("its action runs and takes it away", async () => {
+        const undo = jest.fn();
+        await renderInApp(<Text>Home</Text>);
+        act(() => toast("Moved", { action: { label: "Undo", onPress: undo } }));
+        await pass(500);
+        press("Undo");
+        expect(undo).toHaveBeenCalledTimes(1);
+        expect(screen.queryByText("Moved")).toBeNull();
+    });
+
+    test("a newer one replaces it and gets its full time", async () => {
+        await renderInApp(<Text>Home</Text>);
+        act(() => toast("Saved"));
+        await pass(3000);
+        act(() => toast("Deleted"));
+        await pass(3000);
+        expect(screen.queryByText("Saved")).toBeNull();
+        expect(screen.getByText("Deleted")).toBeTruthy();
+        await pass(1500);
+        expect(screen.queryByText("Deleted")).toBeNull();
+    });
+});
+
+describe("Sheet", () => {
+    function Example({ guarded = false }) {
+        const [open, setOpen] = useState(false);
+        async function leave() {
+            if (!guarded || (await ask({ title: "Discard?", choices: [{ label: "Discard", value: true }] })))
+                setOpen(false);
+        }
+        return (
+            <>
+                <Button label="Open" onPress={() => setOpen(true)} />
+                <Sheet
+                    open={open}
+                    onClose={leave}
+                    title="Your week"
+                    footer={<Button label="Save" onPress={() => setOpen(false)} />}
+                >
+                    <Text>Twelve sessions</Text>
+                </Sheet>
+            </>
+        );
+    }
+
+    test.each([
+        ["its footer", () => press("Save")],
+        ["the close button", () => press("Close")],
+        ["Android's back button", pressAndroidBack],
+    ])("opens, and closes by %s", async (_way, close) => {
+        await renderInApp(<Example />);
+        expect(screen.queryByText("Twelve sessions")).toBeNull();
+        press("Open");
+        expect(screen.getByText("Twelve sessions")).toBeTruthy();
+        close();
+        await pass(500);
+        expect(screen.queryByText("Twelve sessions")).toBeNull();
+    });
+
+    test("stays while its owner asks, and the question is drawn inside it", async () => {
+        await renderInApp(<Example guarded />);
+        press("Open");
+        press("Close");
+        expect(
+            screen.UNSAFE_getAllByType(Modal)[0].findAllByProps({ "aria-label": "Discard?" }),
+        ).not.toHaveLength(0);
+        press("Cancel");
+        await pass(500);
+        expect(screen.getByText("Twelve sessions")).toBeTruthy();
+    });
+});

@@ -1,0 +1,118 @@
+// Stands in for the native modules that jest-expo leaves out. A test file's own jest.mock wins over these.
+import "react-native-gesture-handler/jestSetup";
+import "@/locales/i18n";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+    require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock(
+    "react-native-safe-area-context",
+    () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("@react-native-community/datetimepicker", () => require("react-native").View);
+
+// Views have no native handles here, which the bottom sheet remarks on at every render.
+const { warn } = console;
+console.warn = (...parts) => {
+    if (!String(parts[0]).includes("scrollable node handle")) warn(...parts);
+};
+
+// Icons draw at once, as they do when the font has loaded.
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+jest.mock("expo-crypto", () => ({
+    ...jest.requireActual("expo-crypto"),
+    randomUUID: () => require("node:crypto").randomUUID(),
+}));
+
+jest.mock("expo-secure-store", () => {
+    const kept = new Map();
+    return {
+        AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+        getItemAsync: jest.fn(async (key) => kept.get(key) ?? null),
+        setItemAsync: jest.fn(async (key, value) => void kept.set(key, value)),
+        deleteItemAsync: jest.fn(async (key) => void kept.delete(key)),
+    };
+});
+
+jest.mock("expo-network", () => {
+    const online = { isConnected: true, isInternetReachable: true };
+    return {
+        getNetworkStateAsync: jest.fn(async () => online),
+        useNetworkState: jest.fn(() => online),
+        addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+    };
+});
+
+jest.mock("expo-video", () => {
+    const { useState } = require("react");
+    const createPlayer = (setup) => {
+        const player = {
+            status: "readyToPlay",
+            play: jest.fn(),
+            pause: jest.fn(),
+            replaceAsync: jest.fn(async () => {}),
+            addListener: jest.fn(() => ({ remove: jest.fn() })),
+        };
+        setup?.(player);
+        return player;
+    };
+    return {
+        VideoView: require("react-native").View,
+        useVideoPlayer: jest.fn(function useVideoPlayer(_source, setup) {
+            return useState(() => createPlayer(setup))[0];
+        }),
+    };
+});
+
+jest.mock("expo-notifications", () => {
+    const granted = async () => ({ status: "granted", granted: true, canAskAgain: true });
+    return {
+        ...jest.requireActual("expo-notifications/build/Notifications.types"),
+        ...jest.requireActual("expo-notifications/build/NotificationChannelManager.types"),
+        getPermissionsAsync: jest.fn(granted),
+        requestPermissionsAsync: jest.fn(granted),
+        setNotificationHandler: jest.fn(),
+        setNotificationChannelAsync: jest.fn(async () => null),
+        scheduleNotificationAsync: jest.fn(async (request) => request.identifier ?? "notification"),
+        getAllScheduledNotificationsAsync: jest.fn(async () => []),
+        cancelScheduledNotificationAsync: jest.fn(async () => {}),
+        cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+        addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+    };
+});
+
+jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+
+jest.mock("expo-task-manager", () => ({
+    defineTask: jest.fn(),
+    isTaskRegisteredAsync: jest.fn(async () => false),
+}));
+jest.mock("expo-background-task", () => ({
+    ...jest.requireActual("expo-background-task/build/BackgroundTask.types"),
+    registerTaskAsync: jest.fn(async () => {}),
+    unregisterTaskAsync: jest.fn(async () => {}),
+}));
+
+jest.mock("react-native-health-connect", () => ({
+    ...jest.requireActual("react-native-health-connect/lib/commonjs/constants"),
+    getSdkStatus: jest.fn(async () => 3),
+    initialize: jest.fn(async () => true),
+    requestPermission: jest.fn(async () => []),
+    getGrantedPermissions: jest.fn(async () => []),
+    aggregateGroupByPeriod: jest.fn(async () => []),
+    openHealthConnectSettings: jest.fn(),
+}));
+
+jest.mock("react-native-passkeys", () => ({
+    isSupported: jest.fn(() => true),
+    create: jest.fn(async () => null),
+    get: jest.fn(async () => null),
+}));
+
+jest.mock("@react-native-firebase/app", () => ({ getApps: jest.fn(() => []) }));
+jest.mock("@react-native-firebase/crashlytics", () => ({
+    getCrashlytics: jest.fn(() => ({})),
+    recordError: jest.fn(),
+}));
