@@ -1,12 +1,13 @@
 import { DefaultTheme, type Theme as NavigationTheme } from "expo-router";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, type MD3Theme } from "react-native-paper";
 import { fontFamily, type Theme } from "./theme";
 
-export function paperTheme({ dark, colors }: Theme): MD3Theme {
-    const base = dark ? MD3DarkTheme : MD3LightTheme;
+/** `base` is passed in because importing Paper's themes by name bundles all of Paper. */
+export function paperTheme({ dark, colors }: Theme, base: MD3Theme): MD3Theme {
     const { card } = colors;
     return {
         ...base,
+        dark,
         fonts: configureFonts({ config: { fontFamily, letterSpacing: 0 } }),
         colors: {
             ...base.colors,
@@ -24,6 +25,8 @@ export function paperTheme({ dark, colors }: Theme): MD3Theme {
             onSurface: colors.text,
             surfaceVariant: colors.fill,
             onSurfaceVariant: colors.muted,
+            surfaceDisabled: colors.pressed,
+            onSurfaceDisabled: colors.outline,
             outline: colors.outline,
             outlineVariant: colors.hairline,
             error: colors.danger,

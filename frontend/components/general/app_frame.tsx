@@ -2,7 +2,7 @@ import { SplashScreen, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
-import { PaperProvider } from "react-native-paper";
+import { PaperProvider, useTheme as usePaperTheme } from "react-native-paper";
 import { navigationTheme, paperTheme } from "@/styles/library_themes";
 import { useTheme } from "@/styles/theme";
 import { loadTypeface } from "@/styles/typeface";
@@ -22,7 +22,11 @@ type Props = {
 /** What every screen stands on: the themes, the status bar, and the hosts of `ask` and `toast`. */
 export function AppFrame({ ready = true, children }: Props) {
     const theme = useTheme();
-    const themes = useMemo(() => ({ paper: paperTheme(theme), navigation: navigationTheme(theme) }), [theme]);
+    const base = usePaperTheme();
+    const themes = useMemo(
+        () => ({ paper: paperTheme(theme, base), navigation: navigationTheme(theme) }),
+        [theme, base],
+    );
 
     useEffect(() => {
         if (!ready) return;
