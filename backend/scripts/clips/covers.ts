@@ -1,6 +1,8 @@
-import { TINTS } from "./drawing/palette";
-import { boundsOf, drawExercise, inRoom, picture, posterOf, type Size } from "./drawing/stage";
+import { FIGURE, TINTS } from "./drawing/palette";
+import { boundsOf, drawScenery, inRoom, picture, posterOf, type Size } from "./drawing/stage";
 import { disc } from "./drawing/svg";
+import { drawWoman } from "./drawing/woman";
+import { solve } from "./figure/skeleton";
 import { exerciseNamed } from "./poses";
 
 const COVER_SIZE: Size = { width: 960, height: 480 };
@@ -24,12 +26,14 @@ export const COVERS: Record<string, Cover> = {
 
 export function drawCover([type, slug]: Cover): string {
     const tint = TINTS[type];
-    const exercise = { ...exerciseNamed(slug), ghost: undefined };
+    const exercise = exerciseNamed(slug);
     const skeleton = posterOf(exercise);
     const circles =
         disc([480, 240, 0], 218, tint.shade) +
         disc([40, 470, 0], 130, tint.shade) +
         disc([905, 40, 0], 100, tint.shade);
-    const woman = inRoom(COVER_SIZE, boundsOf([skeleton]), tint, drawExercise(exercise, skeleton, 0, tint));
+    const ghost = drawScenery(exercise, { ...tint, shade: tint.ground });
+    const poses = exercise.ghost ? [skeleton, solve(skeleton.view, exercise.ghost)] : [skeleton];
+    const woman = inRoom(COVER_SIZE, boundsOf(poses), tint, ghost + drawWoman(skeleton, exercise, FIGURE));
     return picture(COVER_SIZE, tint, circles + woman);
 }

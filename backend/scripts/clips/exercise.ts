@@ -1,3 +1,4 @@
+import type { Part } from "./figure/body";
 import type { Keyframe } from "./figure/motion";
 import type { Pose, View } from "./figure/pose";
 
@@ -19,6 +20,8 @@ export interface Staging {
     furniture?: Furniture;
     dumbbells?: Grip;
     fists?: boolean;
+    /** Marks the path of the near hand or foot. */
+    trace?: Part;
     /** From the front, she looks to the right of the picture. */
     looksAside?: boolean;
 }
@@ -27,6 +30,6 @@ export interface Exercise extends Staging {
     keyframes: readonly Keyframe[];
     /** The pose that stands for the exercise in stills. */
     poster: Pose;
-    /** A pale silhouette that shows where the movement starts. */
+    /** A pale silhouette that shows the other end of the movement. */
     ghost?: Pose;
 }

@@ -6,6 +6,8 @@ import { cameraOn, motionOf, posterOf } from "./drawing/stage";
 import { FRAME_RATE, writeJpeg, writeVideo } from "./encode";
 import { sample } from "./figure/motion";
 import { EXERCISES } from "./poses";
+import { framesOf } from "./technique/frames";
+import { LESSONS } from "./technique/lessons";
 
 function mediaFile(folder: string, name: string): string {
     const directory = new URL(`../../fixtures/media/${folder}/`, import.meta.url);
@@ -14,8 +16,9 @@ function mediaFile(folder: string, name: string): string {
 }
 
 const slugs = process.argv.slice(2);
-const unknown = slugs.filter((slug) => !(slug in EXERCISES || slug in COVERS));
-if (unknown.length > 0) throw new Error(`No exercise or program is called ${unknown.join(", ")}.`);
+const unknown = slugs.filter((slug) => !(slug in EXERCISES || slug in COVERS || slug in LESSONS));
+if (unknown.length > 0)
+    throw new Error(`No exercise, program or technique video is called ${unknown.join(", ")}.`);
 
 const wanted = <T>(all: Record<string, T>) =>
     Object.entries(all).filter(([slug]) => slugs.length === 0 || slugs.includes(slug));
@@ -28,6 +31,10 @@ for (const [slug, exercise] of wanted(EXERCISES)) {
     await writeVideo(mediaFile("clips", `${slug}.mp4`), frames);
     await writeJpeg(mediaFile("thumbnails", `${slug}.jpg`), paint(posterOf(exercise)));
     console.log(`clips/${slug}`);
+}
+for (const [slug, lesson] of wanted(LESSONS)) {
+    await writeVideo(mediaFile("technique", `${slug}.mp4`), framesOf(lesson, FRAME_RATE));
+    console.log(`technique/${slug}`);
 }
 for (const [slug, cover] of wanted(COVERS)) {
     await writeJpeg(mediaFile("covers", `${slug}.jpg`), drawCover(cover));

@@ -3,9 +3,10 @@ import type { Point } from "../figure/vector";
 import type { Tint } from "./palette";
 import { box } from "./svg";
 
-const SEAT_DEPTH = 42;
+const SEAT_DEPTH = 45;
 const CHAIR_HEIGHT = 88;
 const STEP_DEPTH = 46;
+const WALL_DEPTH = 16;
 const WALL_HEIGHT = 400;
 
 /** The points that must be in the picture. */
@@ -13,6 +14,8 @@ export function cornersOf(furniture: Furniture | undefined): Point[] {
     switch (furniture?.kind) {
         case "chair":
             return [[furniture.x + furniture.back * SEAT_DEPTH, CHAIR_HEIGHT]];
+        case "wall":
+            return [[furniture.x + furniture.behind * WALL_DEPTH, 0]];
         case "step":
             return [[furniture.x + STEP_DEPTH, STEP_HEIGHT]];
         default:
@@ -33,7 +36,7 @@ export function drawFurniture(furniture: Furniture, { mat, shade }: Tint): strin
             );
         }
         case "wall":
-            return box(furniture.x, -4, furniture.x + furniture.behind * 9, WALL_HEIGHT, 0, mat);
+            return box(furniture.x, -4, furniture.x + furniture.behind * WALL_DEPTH, WALL_HEIGHT, 0, mat);
         case "backdrop":
             return box(-80, -1, 80, WALL_HEIGHT, 0, shade);
         case "step":

@@ -63,8 +63,12 @@ export function drawLeg(chain: Chain, project: Projection, skin: string, legging
     );
 }
 
-export const drawArm = (chain: Chain, project: Projection, skin: string, fist: boolean) =>
-    taper(projected(armBeads(chain, fist), project), skin);
+/** The thin edge keeps an arm readable where it crosses her face or her other arm. */
+export function drawArm(chain: Chain, project: Projection, skin: string, edge: string, fist: boolean) {
+    const beads = projected(armBeads(chain, fist), project);
+    const widened = beads.map(([centre, radius], index): Bead => [centre, radius + (index === 0 ? 0 : 0.45)]);
+    return taper(widened, edge) + taper(beads, skin);
+}
 
 export function drawDumbbell(chain: Chain, project: Projection, grip: Grip, fill: string, shade: string) {
     const hand = project(between(chain.end, chain.tip, 0.45));

@@ -5,6 +5,9 @@ export const xy = (point: Vector) => `${number(point[0])} ${number(point[1])}`;
 
 export const path = (outline: string, fill: string) => `<path d="${outline}" fill="${fill}"/>`;
 
+export const stroke = (line: string, width: number, colour: string) =>
+    `<path d="${line}" fill="none" stroke="${colour}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
+
 export const disc = ([x, y]: Vector, radius: number, fill: string) =>
     `<circle cx="${number(x)}" cy="${number(y)}" r="${number(radius)}" fill="${fill}"/>`;
 

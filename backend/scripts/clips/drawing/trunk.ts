@@ -1,8 +1,8 @@
 import type { View } from "../figure/pose";
 import { spineAngle, spinePoint, type Skeleton } from "../figure/skeleton";
-import { between, direction, move, type Vector } from "../figure/vector";
+import { between, clamp, direction, mix, move, type Vector } from "../figure/vector";
 import type { FigureColours } from "./palette";
-import { curve, disc, path, placed, taper } from "./svg";
+import { curve, disc, path, placed, taper, type Bead } from "./svg";
 
 /** A share of the way up the spine, and the body's width to its left and right there. */
 type Slice = readonly [share: number, left: number, right: number];
@@ -41,27 +41,24 @@ export function drawTrunk(skeleton: Skeleton, piece: "hips" | "top", breath: num
     return path(`M${curve(outline)}Z`, fill);
 }
 
-/** Hangs with gravity, and lies along the floor when it gets there. */
-function drawPonytail({ head, headAngle }: Skeleton, profile: boolean, fill: string): string {
-    const onFloor = ([x, y, z]: Vector, radius: number): Vector => [
-        x - Math.max(0, radius - y),
-        Math.max(radius, y),
-        z,
-    ];
+/** Hangs with gravity: down her back, past her crown when she folds, and along the floor when it gets there. */
+export function ponytailBeads({ head, headAngle }: Skeleton, profile: boolean): Bead[] {
     const faceUp = Math.max(0, -direction(headAngle)[0]);
-    const outward = headAngle - (profile ? 58 - 40 * faceUp : 50);
+    const faceDown = Math.max(0, direction(headAngle)[0]);
+    const upsideDown = clamp((headAngle - 105) / 50, 0, 1);
+    const outward = headAngle - (profile ? 58 - 30 * faceUp : 50);
     const tie = move(head, direction(outward), profile ? 10.5 : 7.5);
-    const crest = move(tie, direction(outward - 15), 6.5);
-    const drift = direction(outward - 25)[0];
-    const beads = Array.from({ length: 13 }, (_, index) => {
-        const share = index / 12;
-        const tail = move(crest, [drift * 3.5, -20, 0]);
-        const bend = move(crest, [drift * 4, 1, 0]);
-        const point = between(between(tie, bend, share), between(bend, tail, share), share);
+    const crest = move(tie, direction(outward - 15 - 35 * faceDown * (1 - upsideDown)), 6);
+    const drape = profile ? faceDown ** 2 * (1 - upsideDown) : 0;
+    const drift = mix(-1, 1, upsideDown);
+    const bend = move(crest, [drift * (3 + 5 * drape), 1 + drape, 0]);
+    const tail = move(crest, [drift * (2.5 + 14 * drape), -20 + 9 * drape, 0]);
+    return Array.from({ length: 17 }, (_, index) => {
+        const share = index / 16;
+        const [x, y] = between(between(tie, bend, share), between(bend, tail, share), share);
         const radius = 2.2 * (1 - share) + 2.7 * Math.sin(Math.PI * share) + 0.3;
-        return [onFloor(point, radius), radius] as const;
+        return [[x + (drift * Math.max(0, radius - y)) / 2.5, Math.max(radius, y), 0], radius];
     });
-    return taper(beads, fill);
 }
 
 const PROFILE = {
@@ -91,7 +88,7 @@ export function drawNeck({ trunk, head, view }: Skeleton, colours: FigureColours
 export function drawHead(skeleton: Skeleton, profile: boolean, colours: FigureColours): string {
     const { face, hair } = profile ? PROFILE : FULL_FACE;
     return (
-        drawPonytail(skeleton, profile, colours.hair) +
+        taper(ponytailBeads(skeleton, profile), colours.hair) +
         placed(skeleton.head, skeleton.headAngle, path(face, colours.skin) + path(hair, colours.hair))
     );
 }

@@ -5,7 +5,7 @@ import { mirrored, type Skeleton } from "../figure/skeleton";
 import { armBeads, drawArm, drawDumbbell, drawLeg, legBeads, shoeBeads, type Projection } from "./limbs";
 import type { FigureColours } from "./palette";
 import type { Bead } from "./svg";
-import { drawHead, drawNeck, drawTrunk, trunkEdges } from "./trunk";
+import { drawHead, drawNeck, drawTrunk, ponytailBeads, trunkEdges } from "./trunk";
 
 /** The side view is turned a little, so that the far limbs show behind the near ones. */
 const SIDE_SKEW = 0.11;
@@ -27,7 +27,12 @@ export function outlineOf(skeleton: Skeleton): Bead[] {
         ].map(([centre, radius]): Bead => [projection(skeleton, side)(centre), radius]),
     );
     const trunk = [...trunkEdges(skeleton, "hips"), ...trunkEdges(skeleton, "top")].flat();
-    return [...limbs.flat(), ...trunk.map((point): Bead => [point, 0]), [skeleton.head, HEAD_RADIUS]];
+    return [
+        ...limbs.flat(),
+        ...trunk.map((point): Bead => [point, 0]),
+        [skeleton.head, HEAD_RADIUS],
+        ...ponytailBeads(skeleton, skeleton.view === "side"),
+    ];
 }
 
 export function drawWoman(skeleton: Skeleton, staging: Staging, colours: FigureColours, breath = 0): string {
@@ -37,21 +42,22 @@ export function drawWoman(skeleton: Skeleton, staging: Staging, colours: FigureC
     const [nearArm, farArm] = eachSide((side) => {
         const far = fromSide && side === 1;
         const project = projection(skeleton, side);
-        const arm = drawArm(skeleton.arm[side], project, far ? colours.farSkin : colours.skin, fists);
+        const skin = far ? colours.farSkin : colours.skin;
+        const arm = drawArm(skeleton.arm[side], project, skin, colours.farSkin, fists);
         if (!dumbbells || (dumbbells === "goblet" && far)) return arm;
         const fill = far ? colours.farDumbbell : colours.dumbbell;
         const weight = drawDumbbell(skeleton.arm[side], project, dumbbells, fill, colours.farDumbbell);
         return dumbbells === "end-on" ? arm + weight : weight + arm;
     });
-    const secondLegBehind = fromSide || skeleton.leg[1].end[2] <= skeleton.leg[0].end[2];
-    const legs = eachSide((side) => {
-        const far = fromSide ? side === 1 : skeleton.leg[side].end[2] < -10;
+
+    const [nearLeg, farLeg] = eachSide((side) => {
+        const far = fromSide && side === 1;
         const [skin, leggings, shoe] = far
             ? [colours.farSkin, colours.farLeggings, colours.farShoe]
             : [colours.skin, colours.leggings, colours.shoe];
         return drawLeg(skeleton.leg[side], projection(skeleton, side), skin, leggings, shoe);
     });
-    const [nearLeg, farLeg] = secondLegBehind ? legs : legs.toReversed();
+
     const hips = drawTrunk(skeleton, "hips", breath, colours.leggings);
     const top = drawTrunk(skeleton, "top", breath, colours.top);
     const neck = drawNeck(skeleton, colours);

@@ -29,7 +29,7 @@ export interface Motion {
 }
 
 const BREATH_SECONDS = 3;
-const STEP_HEIGHT = 8;
+const STEP_LIFT = 8;
 
 export function staysPut(from: Limb, to: Limb): boolean {
     const fixed = from.kind === "planted" || from.kind === "propped";
@@ -39,15 +39,20 @@ export function staysPut(from: Limb, to: Limb): boolean {
 function blendLimb(from: Limb, to: Limb, fromChain: Chain, toChain: Chain, share: number): Limb {
     const [a, b] = [asAngles(fromChain), asAngles(toChain)];
     const blend = (key: "upperOut" | "lowerOut" | "turn") => mix(a[key], b[key], share);
-    const swing = (key: "upper" | "lower") =>
-        // Written angles say which way round a limb goes; derived ones take the short way.
-        from.kind === "free" && to.kind === "free" ? to[key] - from[key] : unwrap(b[key] - a[key]);
-    const lower = a.lower + swing("lower") * share;
-    const end = a.end + unwrap(b.end - a.end, swing("lower")) * share;
+    // Written angles say which way round a limb goes, unless they close a circle.
+    const written = from.kind === "free" && to.kind === "free" ? to.upper - from.upper : 0;
+    const upperSwing = unwrap(b.upper - a.upper, Math.abs(written) < 270 ? written : 0);
+    const lowerSwing = upperSwing + unwrap(b.lower - b.upper) - unwrap(a.lower - a.upper);
+    const lower = a.lower + lowerSwing * share;
+    const end =
+        a.end +
+        unwrap(b.end - a.end, from.kind === "planted" && to.kind === "planted" ? 0 : lowerSwing) * share;
     const turn = blend("turn");
 
     if (from.kind === "planted" && to.kind === "planted") {
-        const lift = Math.min(STEP_HEIGHT, distance(from.at, to.at) / 5) * Math.sin(Math.PI * share);
+        // A step along the floor arcs over it; a limb that rises or lands goes straight there.
+        const stride = Math.abs(from.at[1] - to.at[1]) < 1 ? distance(from.at, to.at) : 0;
+        const lift = Math.min(STEP_LIFT, stride / 5) * Math.sin(Math.PI * share);
         const at = move(between(from.at, to.at, share), [0, lift, 0]);
         const flare = mix(from.flare, to.flare, share);
         return { kind: "planted", at, end, turn, flare, straight: from.straight && to.straight };
@@ -55,7 +60,7 @@ function blendLimb(from: Limb, to: Limb, fromChain: Chain, toChain: Chain, share
     if (from.kind === "propped" && staysPut(from, to)) {
         return { ...from, lower, lowerOut: blend("lowerOut"), end, turn };
     }
-    const upper = a.upper + swing("upper") * share;
+    const upper = a.upper + upperSwing * share;
     return {
         kind: "free",
         upper,

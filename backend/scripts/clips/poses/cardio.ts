@@ -1,8 +1,9 @@
 import type { Exercise } from "../exercise";
 import type { Pose } from "../figure/pose";
+import { radians } from "../figure/vector";
 import { SQUAT } from "./legs";
 import { alternate, flipped, foot, free, loop, otherSide, palm, STRAIGHT, to, toes, via } from "./notation";
-import { FACING, facingFoot, FRONT, HIGH_PLANK, PLANK_FEET, PLANK_HANDS, STANDING } from "./positions";
+import { facingFoot, FRONT, HIGH_PLANK, PLANK_FEET, PLANK_HANDS, STANDING } from "./positions";
 
 const PUMPING = [free(218, 130), free(145, 50)] as const;
 const MARCH: Pose = { hip: [1, 89], arms: PUMPING, legs: [foot(30, { y: 42, end: 105 }), foot(0)] };
@@ -22,10 +23,11 @@ const running = (stride: Pose) =>
         to(otherSide(stride), 0.22),
     ]);
 
-const circling = (turn: number): Pose => {
-    const [angle, out] = [90 - 20 * Math.cos(turn), 24 * Math.sin(turn)];
-    return { ...FACING, arms: free(angle, angle, { upperOut: out, lowerOut: out }) };
-};
+/** Behind her, the arms pass out to the side, as shoulders require. */
+function circling(angle: number): Pose {
+    const out = 18 - 18 * Math.sin(radians(angle));
+    return { ...STANDING, arms: free(angle, angle, { upperOut: out, lowerOut: out }) };
+}
 
 const JACK_CLOSED: Pose = { hip: [0, 86], arms: free(168, 172), legs: facingFoot(9) };
 const JACK_AIR: Pose = { hip: [0, 96], arms: free(92, 80), legs: facingFoot(25, { y: 17 }) };
@@ -36,7 +38,10 @@ const SKATE: Pose = {
     lean: 14,
     pitch: 32,
     arms: [free(115, 105, { upperOut: -20 }), free(215, 235, { upperOut: 25, lowerOut: 20 })],
-    legs: [facingFoot(48, { flare: 80 }), facingFoot(-82, { y: 19, z: -38, end: 120, turn: 90, flare: 100 })],
+    legs: [
+        facingFoot(48, { z: 16, flare: 80 }),
+        facingFoot(-82, { y: 19, z: -34, end: 170, turn: 35, flare: 100 }),
+    ],
 };
 const SKATE_AIR: Pose = {
     hip: [0, 98],
@@ -56,12 +61,12 @@ const CLIMB_MIDDLE: Pose = { ...HIGH_PLANK, hip: [77, 55], lean: 88, legs: foot(
 const HOME = 82;
 const BURPEE_STAND: Pose = { ...STANDING, hip: [HOME + 1, 89], legs: foot(HOME) };
 const CROUCH: Pose = {
-    hip: [HOME - 12, 42],
-    lean: 76,
-    curl: 26,
+    hip: [HOME - 13, 53],
+    lean: 86,
+    curl: 45,
     nod: -25,
     arms: palm(PLANK_HANDS),
-    legs: toes(HOME, 22),
+    legs: toes(HOME, 38),
 };
 const KICK: Pose = {
     hip: [73, 66],
@@ -71,6 +76,7 @@ const KICK: Pose = {
     legs: foot(32, { y: 32, end: 160 }),
 };
 const RISING: Pose = { hip: [HOME - 14, 66], lean: 32, nod: -15, arms: free(140, 110), legs: foot(HOME) };
+const OVERHEAD = free(-2, -4);
 const leap = (x: number, arms: Pose["arms"]): Pose => ({
     hip: [x + 3, 114],
     arms,
@@ -120,9 +126,9 @@ const CROSS: Pose = {
 export const CARDIO: Record<string, Exercise> = {
     "march-in-place": alternate({ ...STANDING, arms: free(182, 95) }, MARCH, otherSide(MARCH), 0.4),
     "arm-circles": loop(
-        circling(0.8),
-        Array.from({ length: 12 }, (_, index) => via(circling((index * Math.PI) / 6), 0.11)),
-        FRONT,
+        circling(50),
+        Array.from({ length: 12 }, (_, index) => via(circling(180 - index * 30), 0.22)),
+        { trace: "arm" },
     ),
     "jumping-jack": loop(
         JACK_OPEN,
@@ -142,28 +148,34 @@ export const CARDIO: Record<string, Exercise> = {
         to(otherSide(CLIMB), 0.26, 0.08),
         via(CLIMB_MIDDLE, 0.26),
     ]),
-    burpee: loop(CROUCH, [
-        to(BURPEE_STAND, 0.45, 0.2),
-        via(RISING, 0.35),
-        to(CROUCH, 0.35),
-        via(KICK, 0.25),
-        to(HIGH_PLANK, 0.25, 0.35),
-        via(KICK, 0.25),
-        to(CROUCH, 0.25, 0.05),
-        via(RISING, 0.3),
-        via(takeOff(HOME, free(50, 35)), 0.14),
-        to(leap(HOME, free(8, 2)), 0.22),
-        via(takeOff(HOME, free(60, 45)), 0.22),
-        to({ ...RISING, hip: [HOME - 9, 75], lean: 20 }, 0.2),
-    ]),
-    "squat-jump": loop(leap(0, free(20, 10)), [
-        to(STANDING, 0.6, 0.3),
-        to(LOADED, 0.9, 0.1),
-        via(takeOff(0, free(80, 60)), 0.28),
-        to(leap(0, free(20, 10)), 0.24),
-        via(takeOff(0, free(60, 45)), 0.24),
-        to({ ...SQUAT, hip: [-19, 60], lean: 33, arms: free(115, 95) }, 0.34),
-    ]),
+    burpee: {
+        ghost: leap(HOME, OVERHEAD),
+        ...loop(HIGH_PLANK, [
+            to(BURPEE_STAND, 0.45, 0.2),
+            via(RISING, 0.35),
+            to(CROUCH, 0.35),
+            via(KICK, 0.25),
+            to(HIGH_PLANK, 0.25, 0.35),
+            via(KICK, 0.25),
+            to(CROUCH, 0.25, 0.05),
+            via(RISING, 0.3),
+            via(takeOff(HOME, free(50, 35)), 0.14),
+            to(leap(HOME, OVERHEAD), 0.22),
+            via(takeOff(HOME, free(60, 45)), 0.22),
+            to({ ...RISING, hip: [HOME - 9, 75], lean: 20 }, 0.2),
+        ]),
+    },
+    "squat-jump": {
+        ghost: LOADED,
+        ...loop(leap(0, OVERHEAD), [
+            to(STANDING, 0.6, 0.3),
+            to(LOADED, 0.9, 0.1),
+            via(takeOff(0, free(80, 60)), 0.28),
+            to(leap(0, OVERHEAD), 0.24),
+            via(takeOff(0, free(60, 45)), 0.24),
+            to({ ...SQUAT, hip: [-19, 60], lean: 33, arms: free(115, 95) }, 0.34),
+        ]),
+    },
     inchworm: loop(walkedOut(62, 90, [34, 85], 132, 22), [
         to(STANDING, 1.1, 0.3),
         to(FOLDED, 1.1),

@@ -1,35 +1,45 @@
 import { STEP_HEIGHT, type Exercise } from "../exercise";
 import type { Pose } from "../figure/pose";
 import { elbow, foot, free, hold, knee, loop, reach, rep, STRAIGHT, to, toes, touch, via } from "./notation";
-import { ALL_FOURS, facingFoot, FRONT, HANGING, ON_HIPS, STANDING, SUPINE } from "./positions";
+import {
+    ALL_FOURS,
+    AT_HEART,
+    BEHIND_HEAD,
+    facingFoot,
+    FRONT,
+    HANGING,
+    ON_HIPS,
+    STANDING,
+    SUPINE,
+} from "./positions";
 
 export const SQUAT: Pose = { hip: [-22, 45], lean: 38, nod: -22, arms: free(92, 88), legs: foot(0) };
 export const HINGE: Pose = { hip: [-21, 83], lean: 76, nod: -8, arms: free(190), legs: foot(0) };
 
 const GOBLET = touch(17, -9, { z: -9, end: 20 });
-const CLASPED = touch(4, -14, { z: 22, flare: 10, end: -15 });
-const BEHIND_HEAD = touch(-7, 17, { z: -3, flare: 35, end: -50 });
 
 const LUNGE: Pose = { hip: [-35, 50], lean: 7, arms: ON_HIPS, legs: [foot(0), toes(-89, 70)] };
+const STEPPED_BACK: Pose = { ...LUNGE, hip: [-24, 75], lean: 9, legs: [foot(0), toes(-89, 45)] };
 const UPRIGHT: Pose = { ...STANDING, arms: ON_HIPS };
 
-const SIDE_STANCE: Pose = {
-    hip: [0, 80],
-    arms: CLASPED,
-    legs: [facingFoot(46, { turn: 55, flare: 55 }), facingFoot(46, { turn: 55, straight: true })],
-};
+const STILL_FOOT = facingFoot(10, STRAIGHT);
+const STEPPED_OUT = facingFoot(84, { z: 14, turn: 62, flare: 66 });
+const SIDE_READY: Pose = { hip: [0, 89], arms: AT_HEART, legs: [facingFoot(10), STILL_FOOT] };
+const SIDE_STEP: Pose = { hip: [39, 76], pitch: 12, arms: AT_HEART, legs: [STEPPED_OUT, STILL_FOOT] };
+const SIDE_LUNGE: Pose = { ...SIDE_STEP, hip: [63, 55], pitch: 28, lean: 3 };
 
 const ON_STEP = foot(40, { y: STEP_HEIGHT + 7.5 });
 const STEP_READY: Pose = { hip: [9, 88], lean: 10, arms: ON_HIPS, legs: [ON_STEP, foot(0)] };
+const STEP_LIFT: Pose = { ...STEP_READY, hip: [2, 88], lean: 4, legs: [foot(10, { y: 37 }), foot(0)] };
 const STEP_DRIVE: Pose = {
     hip: [27, 101],
     lean: 16,
     arms: ON_HIPS,
-    legs: [ON_STEP, foot(4, { y: 37, end: 125 })],
+    legs: [ON_STEP, foot(4, { y: 39, end: 118 })],
 };
 const STEP_TOP: Pose = { hip: [41, 113], arms: ON_HIPS, legs: [ON_STEP, foot(38, { y: STEP_HEIGHT + 7.5 })] };
 
-const BRIDGE: Pose = { ...SUPINE, hip: [-5, 30], lean: -116, nod: 38 };
+const BRIDGE: Pose = { ...SUPINE, hip: [-5, 31], shoulders: [-47, 10.4], lean: -116, nod: 42 };
 
 const SIDE_LYING: Pose = {
     hip: [0, 16],
@@ -48,16 +58,16 @@ export const LEGS: Record<string, Exercise> = {
         { dumbbells: "goblet" },
     ),
     "sumo-squat": rep(
-        { hip: [0, 84], arms: CLASPED, legs: facingFoot(38, { turn: 40, flare: 35 }) },
-        { hip: [0, 52], pitch: 14, arms: CLASPED, legs: facingFoot(38, { turn: 40, flare: 35 }) },
+        { hip: [0, 84], arms: AT_HEART, legs: facingFoot(38, { turn: 40, flare: 35 }) },
+        { hip: [0, 52], pitch: 14, arms: AT_HEART, legs: facingFoot(38, { turn: 40, flare: 35 }) },
         FRONT,
     ),
     "reverse-lunge": {
         ...loop(LUNGE, [
             to(UPRIGHT, 0.7, 0.3),
-            via({ ...LUNGE, hip: [-24, 75], lean: 9, legs: [foot(0), toes(-89, 45)] }, 0.8),
+            via(STEPPED_BACK, 0.8),
             to(LUNGE, 0.7, 0.3),
-            via({ ...LUNGE, hip: [-24, 75], lean: 9, legs: [foot(0), toes(-89, 45)] }, 0.7),
+            via(STEPPED_BACK, 0.7),
         ]),
         ghost: UPRIGHT,
     },
@@ -66,10 +76,14 @@ export const LEGS: Record<string, Exercise> = {
         { ...LUNGE, arms: free(180) },
         { dumbbells: "lengthwise" },
     ),
-    "side-lunge": rep(SIDE_STANCE, { ...SIDE_STANCE, hip: [27, 55], pitch: 28, lean: 3 }, FRONT),
+    "side-lunge": loop(
+        SIDE_LUNGE,
+        [to(SIDE_READY, 0.7, 0.3), via(SIDE_STEP, 0.8), to(SIDE_LUNGE, 0.7, 0.3), via(SIDE_STEP, 0.7)],
+        FRONT,
+    ),
     "romanian-deadlift": rep({ ...STANDING, arms: free(169) }, HINGE, { dumbbells: "end-on" }),
     "single-leg-deadlift": rep(
-        { hip: [0, 88], arms: free(176), legs: [foot(0), free(184, 200, { end: 130 })] },
+        { hip: [0, 88], arms: free(176), legs: [foot(0), free(186, 216, { end: 135 })] },
         { hip: [-10, 86], lean: 80, nod: -5, arms: free(180), legs: [foot(0), free(260, 262)] },
         { dumbbells: "lengthwise" },
     ),
@@ -84,21 +98,21 @@ export const LEGS: Record<string, Exercise> = {
         { ...UPRIGHT, hip: [8, 96], legs: toes(0, 42, STRAIGHT) },
     ),
     "wall-sit": hold(
-        { hip: [-41, 76], lean: -2, arms: HANGING, legs: foot(0) },
-        { hip: [-41, 48], lean: -2, arms: reach(-20, 59, { end: 95 }), legs: foot(0) },
-        { furniture: { kind: "wall", x: -52, behind: -1 } },
+        { hip: [-41, 76], lean: -1, nod: 6, arms: HANGING, legs: foot(0) },
+        { hip: [-41, 48], lean: -1, nod: 6, arms: reach(-20, 59, { end: 95 }), legs: foot(0) },
+        { furniture: { kind: "wall", x: -51.5, behind: -1 } },
     ),
     "step-up": loop(
         STEP_READY,
         [
             to(UPRIGHT, 0.3, 0.2),
-            via({ ...STEP_READY, hip: [2, 88], lean: 4, legs: [foot(12, { y: 36 }), foot(0)] }, 0.35),
+            via(STEP_LIFT, 0.35),
             to(STEP_READY, 0.35),
             via(STEP_DRIVE, 0.5),
             to(STEP_TOP, 0.45, 0.25),
             via(STEP_DRIVE, 0.45),
             to(STEP_READY, 0.5),
-            via({ ...STEP_READY, hip: [2, 88], lean: 4, legs: [foot(12, { y: 36 }), foot(0)] }, 0.35),
+            via(STEP_LIFT, 0.35),
         ],
         { furniture: { kind: "step", x: 28 } },
     ),

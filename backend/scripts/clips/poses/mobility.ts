@@ -1,11 +1,12 @@
 import type { Exercise } from "../exercise";
 import type { Pose } from "../figure/pose";
-import { foot, free, hold, knee, loop, palm, reach, rep, STRAIGHT, to, touch } from "./notation";
+import { foot, free, hold, knee, loop, palm, reach, rep, STRAIGHT, to } from "./notation";
 import {
     ALL_FOURS,
+    AT_HEART,
     FACING,
+    facingFoot,
     FRONT,
-    FRONT_ON_HIPS,
     HANGING,
     LONG_ON_FLOOR,
     ON_HIPS,
@@ -19,32 +20,36 @@ const SWUNG_BACK: Pose = { hip: [1, 89], lean: 8, arms: ON_HIPS, legs: [free(212
 const AT_WALL: Pose = {
     hip: [-14, 83],
     lean: 8,
-    arms: palm(47, { y: 118, end: 0 }),
-    legs: [foot(-42, STRAIGHT), foot(14)],
+    arms: palm(60, { y: 118, end: 0 }),
+    legs: [foot(-42, STRAIGHT), foot(20)],
 };
 
-const ON_KNEE = reach(34, 56, { end: 100 });
+const handOnHip = (x: number, y: number) => reach(x, y, { z: 4, flare: 165, end: 215 });
+
+const SQUAT_FEET = facingFoot(25, { z: 17, turn: 50, flare: 38 });
+
+const ON_KNEE = reach(33, 54.5, { end: 100 });
 
 export const MOBILITY: Record<string, Exercise> = {
     "standing-side-bend": hold(
-        { ...FACING, arms: [FRONT_ON_HIPS, free(170, 172)] },
-        { ...FACING, hip: [-5, 89], lean: 19, curl: 36, nod: 4, arms: [FRONT_ON_HIPS, free(-28, -62)] },
+        { ...FACING, arms: [handOnHip(20, 103), free(170, 172)] },
+        { ...FACING, hip: [-5, 89], lean: 19, curl: 36, nod: 4, arms: [handOnHip(19, 98), free(-28, -62)] },
         FRONT,
     ),
-    "leg-swings": loop(SWUNG_FORWARD, [to(SWUNG_BACK, 0.75), to(SWUNG_FORWARD, 0.75)]),
+    "leg-swings": loop(SWUNG_FORWARD, [to(SWUNG_BACK, 0.75), to(SWUNG_FORWARD, 0.75)], { trace: "leg" }),
     "quad-stretch": hold(
-        { ...STANDING, legs: [free(178, 186, { end: 100 }), foot(0)] },
+        { ...STANDING, legs: [free(172, 212, { end: 135 }), foot(0)] },
         {
             hip: [1, 89],
             lean: 3,
-            arms: [reach(-20, 88, { end: 200 }), free(95, 88)],
-            legs: [free(186, 336, { end: 305 }), foot(0)],
+            arms: [reach(-22, 90, { end: 195 }), free(95, 88)],
+            legs: [free(184, 334, { end: 305 }), foot(0)],
         },
     ),
     "calf-stretch": hold(
         AT_WALL,
         { ...AT_WALL, hip: [-2, 78], lean: 22, nod: -10 },
-        { furniture: { kind: "wall", x: 51.5, behind: 1 } },
+        { furniture: { kind: "wall", x: 63, behind: 1 } },
     ),
     "lying-hamstring-stretch": hold(
         { ...SUPINE, arms: reach(-7, 36), legs: [free(-5, 95), LONG_ON_FLOOR] },
@@ -58,14 +63,11 @@ export const MOBILITY: Record<string, Exercise> = {
         arms: reach(-17, 44, { end: 65 }),
         legs: free(-40, 98, { end: 45 }),
     }),
-    "deep-squat-hold": hold(STANDING, {
-        hip: [-15, 26],
-        lean: 30,
-        curl: 8,
-        nod: -24,
-        arms: touch(20, -6, { z: -12, flare: 20, end: -15 }),
-        legs: foot(0, { z: 10, flare: 22 }),
-    }),
+    "deep-squat-hold": hold(
+        { hip: [0, 86], arms: AT_HEART, legs: SQUAT_FEET },
+        { hip: [0, 29], pitch: 22, arms: AT_HEART, legs: SQUAT_FEET },
+        FRONT,
+    ),
     "wall-angel": rep(
         { ...FACING, arms: free(118, 4) },
         { ...FACING, arms: free(32, 14) },
@@ -73,23 +75,23 @@ export const MOBILITY: Record<string, Exercise> = {
     ),
     "ankle-rocks": rep(
         { hip: [-2, 46], arms: ON_KNEE, legs: [foot(40), knee(0)] },
-        { hip: [20, 41], lean: 10, arms: reach(53, 52, { end: 100 }), legs: [foot(40), knee(0)] },
+        { hip: [20, 41], lean: 10, arms: reach(52, 49.5, { end: 100 }), legs: [foot(40), knee(0)] },
     ),
     "half-split": hold(
         { hip: [14, 43], lean: 15, arms: HANGING, legs: [foot(67), knee(0)] },
         {
             hip: [-3, 46],
-            lean: 76,
-            curl: 10,
-            arms: reach(45, 12, { end: 150 }),
-            legs: [foot(67, { y: 6, end: 25 }), knee(0)],
+            lean: 66,
+            curl: 6,
+            arms: reach(44, 14.5, { end: 158 }),
+            legs: [foot(67, { y: 6.8, end: 35, straight: true }), knee(0)],
         },
     ),
     "puppy-pose": hold(ALL_FOURS, {
         hip: [-2, 46],
-        lean: 127,
+        lean: 124,
         curl: -22,
-        nod: -18,
+        nod: -16,
         arms: palm(86),
         legs: knee(0),
     }),

@@ -5,13 +5,15 @@ import { foot, free, knee, palm, STRAIGHT, toes, touch } from "./notation";
 export const FRONT = { view: "front" } as const;
 
 export const HANGING = free(181, 174);
+export const BEHIND_HEAD = touch(-2, 14, { z: -3, flare: 38, end: -32 });
 export const ON_HIPS = touch(0, -33, { z: 2, flare: 35 });
 export const STANDING: Pose = { hip: [1, 89], arms: HANGING, legs: foot(0) };
 
 /** From the front: a foot that points at the viewer, turned out a little. */
 export const facingFoot: typeof foot = (x, options) => foot(x, { turn: 70, flare: 65, ...options });
 export const FRONT_HANGING = free(171, 176);
-export const FRONT_ON_HIPS = touch(19, -33, { z: 4, flare: 170, end: 235 });
+
+export const AT_HEART = touch(3, -17, { z: 17, flare: 150, end: -6 });
 export const FACING: Pose = { hip: [0, 89], arms: FRONT_HANGING, legs: facingFoot(10) };
 
 export const ALL_FOURS: Pose = { hip: [0, 46], lean: 79, nod: 6, arms: palm(47, STRAIGHT), legs: knee(0) };
@@ -25,7 +27,7 @@ export function inLine(base: Point, length: number, lean: number): Pick<Pose, "h
 
 export const PLANK_FEET = toes(-14, 75, STRAIGHT);
 export const plankAt = (lean: number) => ({ ...inLine([0, 16.7], 81, lean), legs: PLANK_FEET });
-export const PLANK_HANDS = 119;
+export const PLANK_HANDS = 118;
 export const HIGH_PLANK: Pose = { ...plankAt(72.7), arms: palm(PLANK_HANDS, STRAIGHT) };
 
 /** On her back, head to the left, knees bent. */

@@ -12,9 +12,8 @@ import {
     pointed,
     rep,
     STRAIGHT,
-    touch,
 } from "./notation";
-import { ALL_FOURS, FRONT, PLANK_FEET, plankAt, PRONE, SUPINE } from "./positions";
+import { ALL_FOURS, BEHIND_HEAD, FRONT, PLANK_FEET, plankAt, PRONE, SUPINE } from "./positions";
 
 const TABLETOP: Pose = { ...SUPINE, arms: free(0), legs: free(0, 90, { end: 20 }) };
 const DEAD_BUG: Pose = {
@@ -23,11 +22,10 @@ const DEAD_BUG: Pose = {
     legs: [free(0, 90, { end: 20 }), free(82, 84, { end: 20 })],
 };
 
-const AT_TEMPLES = touch(0, 16, { z: -2, flare: 30, end: -45 });
-const CURLED = { hip: [0, 10.6], shoulders: undefined, lean: -75, curl: 38, nod: 10 } as const;
+const CURLED = { hip: [0, 11], lean: -76, curl: 38, nod: 10 } as const;
 
 const SIDE_PLANK_ARM = elbow(58, { lower: -90, lowerOut: 65 });
-const SIDE_PLANK_FEET = (straight: boolean) =>
+const stackedFeet = (straight: boolean) =>
     [
         foot(66, { y: 14, end: 12, turn: 70, flare: 90 }),
         foot(-64, { y: 5, end: 168, turn: 80, flare: 90, straight }),
@@ -52,9 +50,9 @@ export const TRUNK: Record<string, Exercise> = {
             lean: -58,
             curl: 25,
             arms: [free(115, 110), SIDE_PLANK_ARM],
-            legs: SIDE_PLANK_FEET(false),
+            legs: stackedFeet(false),
         },
-        { hip: [-13, 33], lean: -73, arms: [free(10), SIDE_PLANK_ARM], legs: SIDE_PLANK_FEET(true) },
+        { hip: [-13, 33], lean: -73, arms: [free(10), SIDE_PLANK_ARM], legs: stackedFeet(true) },
         FRONT,
     ),
     "dead-bug": alternate(TABLETOP, DEAD_BUG, otherSide(DEAD_BUG), 1.5),
@@ -63,7 +61,10 @@ export const TRUNK: Record<string, Exercise> = {
         arms: [free(84), palm(47, STRAIGHT)],
         legs: [knee(0), free(267, 267, { end: 200 })],
     }),
-    crunch: rep({ ...SUPINE, nod: 14, arms: AT_TEMPLES }, { ...SUPINE, ...CURLED, arms: AT_TEMPLES }),
-    "leg-raise": rep({ ...SUPINE, legs: pointed(84) }, { ...SUPINE, legs: pointed(3) }),
+    crunch: rep(
+        { ...CURLED, lean: -90, curl: 6, nod: 14, arms: BEHIND_HEAD, legs: SUPINE.legs },
+        { ...CURLED, arms: BEHIND_HEAD, legs: SUPINE.legs },
+    ),
+    "leg-raise": rep({ ...SUPINE, legs: pointed(3) }, { ...SUPINE, legs: pointed(72) }),
     "hollow-hold": hold(TABLETOP, { ...CURLED, lean: -79, curl: 30, arms: free(-68), legs: pointed(73) }),
 };

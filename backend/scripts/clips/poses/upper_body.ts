@@ -10,15 +10,16 @@ const onKnees = (lean: number) => ({
     ...inLine([0, 5.2], 41, lean),
     legs: knee(0, { lower: 283, end: 250 }),
 });
-export const KNEE_PLANK: Pose = { ...onKnees(55.8), arms: palm(76, STRAIGHT) };
-export const LOW_KNEE_PLANK: Pose = { ...onKnees(79), arms: palm(76, { flare: 25 }) };
+const KNEE_PLANK: Pose = { ...onKnees(55.8), arms: palm(76, STRAIGHT) };
+const LOW_KNEE_PLANK: Pose = { ...onKnees(79), arms: palm(76, { flare: 25 }) };
 
 const BENT_OVER: Pose = { hip: [-20, 80], lean: 60, nod: -6, arms: free(180), legs: foot(0) };
 
 const RACKED = free(150, 5);
 const RACK_STAND: Pose = { ...STANDING, arms: RACKED };
 const RACK_SQUAT: Pose = { ...SQUAT, hip: [-20, 44], lean: 30, nod: -18, arms: free(150, 8) };
-const PRESSED: Pose = { ...STANDING, arms: free(4, -2) };
+const DRIVING: Pose = { ...RACK_STAND, hip: [-3, 86], lean: 4 };
+const PRESSED: Pose = { ...STANDING, nod: 6, arms: free(-1, -3) };
 
 const onSeat = (flare = 0) => palm(-19, { y: SEAT_HEIGHT, end: 100, flare });
 
@@ -27,16 +28,16 @@ export const UPPER_BODY: Record<string, Exercise> = {
     "knee-push-up": rep(KNEE_PLANK, LOW_KNEE_PLANK),
     "incline-push-up": rep(
         {
-            ...inLine([2, 16.5], 81, 51),
-            arms: palm(112, { y: SEAT_HEIGHT, straight: true }),
-            legs: toes(-8, 52, STRAIGHT),
+            ...inLine([-2, 16.5], 81, 52),
+            arms: palm(110, { y: SEAT_HEIGHT, straight: true }),
+            legs: toes(-13, 52, STRAIGHT),
         },
         {
-            ...inLine([0, 16.7], 81, 66),
-            arms: palm(112, { y: SEAT_HEIGHT, flare: 25 }),
-            legs: toes(-8, 66, STRAIGHT),
+            ...inLine([-1, 16.7], 81, 64),
+            arms: palm(110, { y: SEAT_HEIGHT, flare: 25 }),
+            legs: toes(-13, 66, STRAIGHT),
         },
-        { furniture: { kind: "chair", x: 107, back: 1 } },
+        { furniture: { kind: "chair", x: 108, back: 1 } },
     ),
     "floor-press": rep(
         { ...SUPINE, arms: free(103, 0, { upperOut: 35 }) },
@@ -66,17 +67,15 @@ export const UPPER_BODY: Record<string, Exercise> = {
     ),
     "chair-dip": rep(
         { hip: [3, 54], lean: -10, nod: 8, arms: { ...onSeat(), straight: true }, legs: foot(52) },
-        { hip: [3, 34], lean: -4, nod: 4, arms: onSeat(), legs: foot(52) },
+        { hip: [2, 37], lean: -4, nod: 4, arms: onSeat(), legs: foot(52) },
         { furniture: { kind: "chair", x: -10, back: -1 } },
     ),
-    thruster: loop(
-        PRESSED,
-        [
-            to(RACK_STAND, 0.9, 0.1),
-            to(RACK_SQUAT, 1.1, 0.1),
-            via({ ...RACK_STAND, hip: [-3, 86], lean: 4 }, 0.6),
-            to(PRESSED, 0.45, 0.25),
-        ],
-        { dumbbells: "lengthwise" },
-    ),
+    thruster: {
+        ...loop(
+            PRESSED,
+            [to(RACK_STAND, 0.9, 0.1), to(RACK_SQUAT, 1.1, 0.1), via(DRIVING, 0.6), to(PRESSED, 0.45, 0.25)],
+            { dumbbells: "lengthwise" },
+        ),
+        ghost: RACK_SQUAT,
+    },
 };

@@ -1,13 +1,13 @@
 import type { Exercise } from "../exercise";
 import type { Pose } from "../figure/pose";
-import { foot, free, hold, knee, loop, palm, pointed, reach, STRAIGHT, to, toes, touch } from "./notation";
+import { foot, free, hold, knee, loop, palm, pointed, reach, STRAIGHT, to, toes } from "./notation";
 import {
     ALL_FOURS,
     FACING,
     facingFoot,
     FRONT,
+    HANGING,
     KNEELING,
-    ON_HIPS,
     PRONE,
     SEATED,
     STANDING,
@@ -23,13 +23,13 @@ const FOLD: Pose = {
     legs: foot(0),
 };
 
-const COW: Pose = { ...ALL_FOURS, curl: -38, nod: -18 };
+const COW: Pose = { ...ALL_FOURS, curl: -48, nod: -18 };
 const CAT: Pose = { ...ALL_FOURS, curl: 62, nod: 32 };
 
-const INSTEPS = foot(-80, { y: 5.5, end: 250, straight: true });
+const INSTEPS = foot(-80, { y: 7, end: 240, straight: true });
 const BY_RIBS = palm(34, { flare: 15 });
 
-const HALF_KNEELING: Pose = { hip: [0, 46], arms: ON_HIPS, legs: [foot(52), knee(-6)] };
+const HALF_KNEELING: Pose = { hip: [0, 46], arms: HANGING, legs: [foot(52), knee(-6)] };
 
 const WIDE_FRONT = foot(52, { turn: 10, flare: 8 });
 const WIDE_BACK = facingFoot(52, { turn: 75, straight: true });
@@ -38,16 +38,17 @@ const WARRIOR_TWO: Pose = { hip: [8, 60], arms: free(90), legs: [WIDE_FRONT, WID
 const ASIDE = { ...FRONT, looksAside: true };
 
 const BACK_HEEL = foot(-56, { turn: 45, straight: true });
-const AT_HEART = touch(3, -15, { z: 18, end: -5 });
+
+const SUPPORTED: Pose = { ...KNEELING, arms: reach(-12, 60, { flare: 25, end: 170 }) };
 
 export const YOGA: Record<string, Exercise> = {
     "upward-salute": hold(STANDING, {
         ...STANDING,
         hip: [3, 89],
-        lean: -3,
-        curl: -12,
-        nod: -14,
-        arms: free(2, 0),
+        lean: 0,
+        curl: -8,
+        nod: 0,
+        arms: free(-9, -9),
     }),
     "forward-fold": hold(STANDING, FOLD),
     "half-lift": hold(FOLD, {
@@ -57,7 +58,7 @@ export const YOGA: Record<string, Exercise> = {
         arms: reach(7, 43, { end: 195 }),
         legs: foot(0),
     }),
-    "chair-pose": hold(STANDING, { hip: [-23, 62], lean: 35, nod: -8, arms: free(33), legs: foot(0) }),
+    "chair-pose": hold(STANDING, { hip: [-23, 62], lean: 35, nod: 2, arms: free(28), legs: foot(0) }),
     "downward-dog": hold(
         { hip: [0, 46], lean: 84, arms: palm(62, STRAIGHT), legs: toes(-51, 70) },
         { hip: [2, 78], lean: 132, curl: -4, arms: palm(62, STRAIGHT), legs: toes(-51, 14, STRAIGHT) },
@@ -65,7 +66,7 @@ export const YOGA: Record<string, Exercise> = {
     cobra: hold({ ...PRONE, arms: BY_RIBS }, { ...PRONE, lean: 62, curl: -44, nod: -5, arms: BY_RIBS }),
     "upward-dog": hold(
         { ...PRONE, arms: BY_RIBS, legs: INSTEPS },
-        { hip: [0, 20], lean: 40, curl: -54, nod: -8, arms: { ...BY_RIBS, straight: true }, legs: INSTEPS },
+        { hip: [0, 22], lean: 42, curl: -54, nod: -8, arms: { ...BY_RIBS, straight: true }, legs: INSTEPS },
     ),
     "childs-pose": hold(
         { ...ALL_FOURS, lean: 84, arms: palm(62, STRAIGHT) },
@@ -75,35 +76,35 @@ export const YOGA: Record<string, Exercise> = {
     "low-lunge": hold(HALF_KNEELING, {
         ...HALF_KNEELING,
         hip: [17, 39],
-        lean: 2,
-        curl: -18,
-        nod: -6,
-        arms: free(0, -3),
+        lean: 4,
+        curl: -14,
+        nod: 2,
+        arms: free(-9, -10),
     }),
     "warrior-one": hold(
         { hip: [-8, 76], arms: free(178, 172), legs: [foot(38), BACK_HEEL] },
-        { hip: [3, 62], lean: 4, curl: -14, nod: -6, arms: free(0, -2), legs: [foot(38), BACK_HEEL] },
+        { hip: [3, 62], lean: 5, curl: -10, nod: 2, arms: free(-6, -7), legs: [foot(38), BACK_HEEL] },
     ),
     "warrior-two": hold({ ...WIDE, arms: free(160) }, WARRIOR_TWO, ASIDE),
     "warrior-three": hold(
-        { hip: [0, 89], lean: 6, arms: free(8), legs: [foot(0), free(194, 198, { end: 135 })] },
-        { hip: [-3, 89], lean: 87, arms: free(86), legs: [foot(0), pointed(269)] },
+        { hip: [0, 89], lean: 8, arms: free(4), legs: [foot(0), free(202, 206, { end: 135 })] },
+        { hip: [-3, 89], lean: 88, nod: 6, arms: free(85), legs: [foot(0), pointed(269)] },
     ),
     triangle: hold(
         WIDE,
-        { ...WIDE, hip: [-8, 74], lean: 72, curl: 30, nod: -8, arms: [free(180), free(0)] },
+        { ...WIDE, hip: [-8, 74], lean: 68, curl: 26, nod: -8, arms: [free(180), free(0)] },
         FRONT,
     ),
     "side-angle": hold(
         WARRIOR_TWO,
-        { ...WARRIOR_TWO, lean: 52, curl: 14, nod: -5, arms: [free(183, 262, { lowerOut: 35 }), free(-54)] },
+        { ...WARRIOR_TWO, lean: 44, curl: 12, nod: -5, arms: [free(180, 258, { lowerOut: 40 }), free(-48)] },
         FRONT,
     ),
     "tree-pose": hold(
-        { ...FACING, arms: AT_HEART, legs: [facingFoot(8, { flare: 40 }), facingFoot(6)] },
+        { ...FACING, arms: free(160, 156), legs: [facingFoot(8, { flare: 40 }), facingFoot(6)] },
         {
             hip: [-3, 89],
-            arms: touch(4, 46, { end: -12 }),
+            arms: free(10, -38, { end: -12 }),
             legs: [foot(4, { y: 64, z: 5, end: 172, turn: 20, flare: 18 }), facingFoot(6)],
         },
         FRONT,
@@ -119,16 +120,13 @@ export const YOGA: Record<string, Exercise> = {
         nod: 8,
         arms: reach(76, 17, { end: 85 }),
     }),
-    camel: hold(
-        { ...KNEELING, arms: touch(-11, -34, { flare: 20 }), legs: knee(0, { lower: 286, end: 181 }) },
-        {
-            hip: [3, 46],
-            lean: -42,
-            curl: -62,
-            nod: -18,
-            arms: reach(-39, 27, { end: 185 }),
-            legs: knee(0, { lower: 286, end: 181 }),
-        },
-    ),
-    "resting-pose": hold(SUPINE, { ...SUPINE, legs: foot(80.6, { y: 5.6, end: 30 }) }),
+    camel: hold(SUPPORTED, {
+        ...SUPPORTED,
+        hip: [4, 46],
+        lean: -26,
+        curl: -58,
+        nod: -14,
+        arms: reach(-13, 58, { flare: 25, end: 160 }),
+    }),
+    "resting-pose": hold(SUPINE, { ...SUPINE, legs: foot(80.9, { y: 7, end: 30 }) }),
 };
