@@ -1,9 +1,12 @@
 import type { Access, Endpoint } from "@fitness/core/contract/endpoint";
-import fastify, { type FastifyInstance } from "fastify";
+import fastify, { LogController, type FastifyInstance } from "fastify";
 import type { Context } from "./context";
 import { answerError, nothingHere } from "./middleware/errors";
 import { registerGate } from "./middleware/gate";
 import { registerInput } from "./middleware/input";
+import { LOG_SERIALIZERS, registerRequestLog } from "./middleware/logs";
+import { registerOpenApi } from "./middleware/openapi";
+import { registerRateLimits } from "./middleware/rate_limit";
 import { registerSignIn } from "./middleware/sign_in";
 import { registerRoutes } from "./routes";
 
@@ -24,11 +27,23 @@ declare module "fastify" {
 }
 
 export const MAX_JSON_BYTES = 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+/** A connection that was busy when the stop began would otherwise be kept alive for another minute. */
+function closeConnectionsOnceIdle(app: FastifyInstance): void {
+    const closing = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    app.server.once("close", () => clearInterval(closing));
+}
 
 /** The API, not yet listening. */
 export async function buildApp(context: Context): Promise<FastifyInstance> {
+    const { logLevel, rateLimits, trustedProxies } = context.settings;
     const app = fastify({
-        logger: { level: context.settings.logLevel },
+        logger: { level: logLevel, serializers: LOG_SERIALIZERS },
+        logController: new LogController({ disableRequestLogging: true }),
+        trustProxy: trustedProxies,
+        requestTimeout: REQUEST_TIMEOUT_MS,
+        return503OnClosing: false,
         bodyLimit: MAX_JSON_BYTES,
         frameworkErrors: answerError,
     });
@@ -37,9 +52,13 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     app.setNotFoundHandler(() => {
         throw nothingHere();
     });
+    app.addHook("preClose", async () => closeConnectionsOnceIdle(app));
+    if (logLevel === "info") registerRequestLog(app);
+    if (rateLimits) await registerRateLimits(app, rateLimits);
     registerInput(app);
     await registerSignIn(app);
     registerGate(app);
+    await registerOpenApi(app);
     await registerRoutes(app);
     return app;
 }

@@ -35,7 +35,7 @@ export const nothingHere = () => new Refusal(404, "not_found", "There is nothing
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
     const { status, code, message } = refusalOf(error);
-    if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, code);
+    if (status >= 500) request.log.error({ err: error, req: request }, code);
     void reply
         .status(status)
         .type("application/json")

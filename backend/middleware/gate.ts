@@ -19,16 +19,3 @@ export function registerGate(app: FastifyInstance): void {
         }, done);
     });
 }
-
-/** For plugins that add routes of their own: opens those, and no others, to anyone. */
-export async function registerPublic(
-    app: FastifyInstance,
-    plugin: (scope: FastifyInstance) => PromiseLike<unknown>,
-): Promise<void> {
-    await app.register(async (scope) => {
-        scope.addHook("onRoute", (options) => {
-            options.config = { ...options.config, access: "public" };
-        });
-        await plugin(scope);
-    });
-}

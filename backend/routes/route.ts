@@ -50,9 +50,10 @@ export function serve<Given>(
                 ...(body && (request.body as object)),
                 ...(params && (request.params as object)),
             } as Given;
+            void reply.header("x-content-type-options", "nosniff");
             const result = await handler({ input, userId: request.userId, request, reply });
             if (!endpoint.reply) return result;
-            void reply.type("application/json; charset=utf-8");
+            void reply.type("application/json; charset=utf-8").header("cache-control", "no-store");
             return serialised.get(result as object) ?? JSON.stringify(result);
         },
     });

@@ -2,13 +2,13 @@ import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 import { extname } from "node:path";
 import { nothingHere } from "../middleware/errors";
-import { registerPublic } from "../middleware/gate";
+import { registerPages } from "../middleware/pages";
 
 const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
 /** The web build at /app. Any path there that is not a file is a screen of the app. */
 export function registerWebApp(app: FastifyInstance, folder: string): Promise<void> {
-    return registerPublic(app, async (scope) => {
+    return registerPages(app, async (scope) => {
         await scope.register(fastifyStatic, { root: folder, serve: false, cacheControl: false });
         scope.get("/", (_request, reply) => reply.redirect("/app"));
         for (const url of ["/app", "/app/*"]) {

@@ -1,0 +1,48 @@
+import { Refusal } from "@fitness/core/refusal";
+import sharp from "sharp";
+
+export const MAX_MEGAPIXELS = 70;
+const LONGEST_SIDE = 2_048;
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+const MP4_BRAND = /^(iso\w|mp4[12]|avc1|M4V |MSNV|XAVC|dash)$/;
+
+export const isJpeg = (bytes: Buffer) => bytes.subarray(0, JPEG_START.length).equals(JPEG_START);
+
+/** Whether the bytes are a whole MP4: boxes that fill the file exactly, with an index and media among them. */
+export function isMp4(bytes: Buffer): boolean {
+    const textAt = (offset: number) => bytes.toString("latin1", offset, offset + 4);
+    if (textAt(4) !== "ftyp" || !MP4_BRAND.test(textAt(8))) return false;
+    const missing = new Set(["moov", "mdat"]);
+    let offset = 0;
+    while (offset + 8 <= bytes.length) {
+        // A size of 0 runs to the end of the file, and 1 says that a 64-bit size follows.
+        let size = bytes.readUInt32BE(offset) || bytes.length - offset;
+        if (size === 1 && offset + 16 <= bytes.length) size = Number(bytes.readBigUInt64BE(offset + 8));
+        if (size < 8) return false;
+        missing.delete(textAt(offset + 4));
+        offset += size;
+    }
+    return offset === bytes.length && missing.size === 0;
+}
+
+function threeByFour({ width, height }: { width: number; height: number }) {
+    const unit = Math.max(1, Math.floor(Math.min(width / 3, height / 4, LONGEST_SIDE / 4)));
+    return { width: 3 * unit, height: 4 * unit };
+}
+
+const damaged = (): never => {
+    throw new Refusal(400, "damaged_file", "That picture is damaged. Please choose another.");
+};
+
+/** Re-encodes a JPEG upright. That drops its metadata, such as where it was taken. */
+export async function cleanJpeg(bytes: Buffer, shape: "3:4" | "as it is"): Promise<Buffer> {
+    // Phones write harmless oddities that the default level would refuse.
+    const picture = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
+    const { autoOrient: size } = await picture.metadata().catch(damaged);
+    if (size.width * size.height > MAX_MEGAPIXELS * 1e6) {
+        throw new Refusal(413, "too_large", `A picture can have up to ${MAX_MEGAPIXELS} megapixels.`);
+    }
+    if (shape === "3:4") picture.resize(threeByFour(size));
+    else picture.resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true });
+    return picture.jpeg({ quality: 85 }).toBuffer().catch(damaged);
+}

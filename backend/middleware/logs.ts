@@ -1,0 +1,36 @@
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import { failureCode, rootCause } from "../database/failures";
+
+// Drivers and mail servers quote the values that they refuse.
+const QUOTED_OR_ADDRESS = /".*"|'.*'|\S+@\S+/gs;
+
+export function describeError(error: unknown) {
+    const cause = rootCause(error);
+    const { name, message, stack = "" } = cause instanceof Error ? cause : new Error("A value was thrown.");
+    return {
+        type: name,
+        code: failureCode(error),
+        message: message.replace(QUOTED_OR_ADDRESS, "[hidden]"),
+        stack:
+            stack
+                .replace(message, "")
+                .match(/^ +at .*/gm)
+                ?.join("\n") ?? "",
+    };
+}
+
+/** A request is logged by its route's pattern: never its address, query, headers or body. */
+export const LOG_SERIALIZERS = {
+    err: describeError,
+    req: ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions?.url }),
+};
+
+export function registerRequestLog(app: FastifyInstance): void {
+    app.addHook("onResponse", (request, reply, done) => {
+        request.log.info(
+            { req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+            "request",
+        );
+        done();
+    });
+}

@@ -1,0 +1,34 @@
+import { buildApp } from "../app";
+import { loadStarterContent } from "../domains/content/starter";
+import { deleteExpiredSignIns } from "../domains/sign_in/expired";
+import { environment, readSettings } from "../settings/environment";
+import { productionContext } from "./context";
+
+const HOUSEKEEPING_MS = 3_600_000;
+const STOP_WITHIN_MS = 25_000;
+
+async function start(): Promise<void> {
+    const env = readSettings(environment, process.env);
+    const context = await productionContext(env);
+    await loadStarterContent(context.db);
+    const app = await buildApp(context);
+    app.addHook("onClose", () => context.db.close());
+
+    const keepHouse = () => deleteExpiredSignIns(context.db, context.now());
+    setInterval(() => keepHouse().catch((err) => app.log.error({ err }, "housekeeping")), HOUSEKEEPING_MS);
+
+    async function stop(): Promise<void> {
+        app.log.info("stopping");
+        setTimeout(() => process.exit(1), STOP_WITHIN_MS);
+        await app.close();
+        process.exit();
+    }
+    for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void stop());
+
+    await app.listen({ host: env.HOST, port: env.PORT });
+}
+
+await start().catch((error: Error) => {
+    console.error(`The server did not start.\n${error.message}`);
+    process.exit(1);
+});
