@@ -7,12 +7,16 @@ import {
     publishedOf,
 } from "../domains/content/published";
 import type { ContentSnapshot } from "../domains/content/snapshot";
-import { preSerialised, route } from "./route";
+import { scheduledWorkoutIds } from "../domains/member/history";
+import { preSerialised, route, type Call } from "./route";
 
 function repliesOf(content: ContentSnapshot) {
     const programs = publishedOf(content.programs);
+    const catalogue = catalogueOf(content);
     return {
-        catalogue: preSerialised(catalogueOf(content)),
+        content,
+        listed: new Set(catalogue.workouts.map((workout) => workout.id)),
+        catalogue: preSerialised(catalogue),
         programs: preSerialised({ items: programs }),
         details: new Map(
             programs.map((program) => [program.id, preSerialised(programDetailOf(content, program))]),
@@ -33,11 +37,26 @@ export function contentRoutes(app: FastifyInstance): void {
         return ready;
     }
 
-    route(app, "GET /catalogue", async ({ request }) => (await replies(request)).catalogue);
+    /** Unpublishing hides a workout from everyone but those who have it on their calendar. */
+    async function withdrawnButScheduled({ userId, request }: Call<unknown>) {
+        const { content, listed } = await replies(request);
+        const scheduled = await scheduledWorkoutIds(app.context.db, userId);
+        return { content, kept: new Set([...scheduled].filter((id) => !listed.has(id))) };
+    }
+
+    route(app, "GET /catalogue", async (call) => {
+        const { content, kept } = await withdrawnButScheduled(call);
+        return kept.size > 0 ? catalogueOf(content, kept) : (await replies(call.request)).catalogue;
+    });
     route(app, "GET /programs", async ({ request }) => (await replies(request)).programs);
-    route(app, "GET /programs/:id", async ({ input, request }) =>
-        found((await replies(request)).details.get(input.id), "program"),
-    );
+    route(app, "GET /programs/:id", async (call) => {
+        const { id } = call.input;
+        const listed = (await replies(call.request)).details.get(id);
+        if (listed) return listed;
+        const { content, kept } = await withdrawnButScheduled(call);
+        const isHers = [...kept].some((workoutId) => content.workouts.get(workoutId)?.programId === id);
+        return programDetailOf(content, found(isHers ? content.programs.get(id) : null, "program"), kept);
+    });
     route(app, "GET /recipes", async ({ request }) => (await replies(request)).recipes);
     route(app, "GET /editorial-collections", async ({ request }) => (await replies(request)).collections);
     route(app, "GET /articles", async ({ request }) => (await replies(request)).articles);

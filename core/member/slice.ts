@@ -38,7 +38,7 @@ export function selectRows(tables: Tables, slice: Slice): Partial<MemberRows> {
         TABLE_NAMES.filter((name) => slice[name]).map((name) => {
             const rows = Object.values<Record<string, unknown>>(tables[name]);
             const selectors: readonly Selector[] = slice[name] ?? [];
-            return [name, selectors.flatMap((selector) => select(rows, selector))];
+            return [name, [...new Set(selectors.flatMap((selector) => select(rows, selector)))]];
         }),
     );
 }

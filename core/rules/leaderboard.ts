@@ -7,3 +7,8 @@ export const ALL_TIME = "all";
 export function leaderboardWeek(instant: Instant): PlainDate {
     return startOfWeek(utcDateOf(Date.parse(instant)));
 }
+
+/** Nicknames with the same key count as the same. Going by way of upper case makes "ß" and "ss" alike too. */
+export function nicknameKey(nickname: string): string {
+    return nickname.normalize("NFKC").toUpperCase().toLowerCase();
+}

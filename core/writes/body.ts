@@ -3,7 +3,7 @@ import { derivedId } from "../ids";
 import { grantAchievements, pointsSlice } from "../ledger/points";
 import type { Draft } from "../member/draft";
 import type { Slice } from "../member/slice";
-import { Refusal } from "../refusal";
+import { found, Refusal } from "../refusal";
 import type { PlainDate } from "../time/dates";
 import { noReply, type WriteContext, type WriteRule } from "./write_rule";
 
@@ -79,6 +79,6 @@ export const addPhoto: WriteRule<"POST /photos"> = {
 
 export const deletePhoto: WriteRule<"DELETE /photos/:id"> = {
     slice: photoSlice,
-    apply: (draft, { id }) => draft.remove("photos", id),
+    apply: (draft, { id }) => draft.remove("photos", found(draft.get("photos", id), "photo").id),
     reply: noReply,
 };

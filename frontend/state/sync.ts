@@ -53,7 +53,9 @@ export function createSync(member: MemberStore, call: Call, onFailure: FailureLi
             member.markSent(write);
         } catch (error) {
             if (!isRefused(error) || stopped) throw error;
-            await member.update(afterRefusal(write, error));
+            // What she wanted gone is gone, so there is nothing to tell her.
+            if (error.status === 404 && write.route.startsWith("DELETE")) await member.discard(write);
+            else await member.update(afterRefusal(write, error));
         }
     }
 

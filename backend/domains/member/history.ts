@@ -1,0 +1,62 @@
+import type { Reply } from "@fitness/core/contract/endpoints";
+import { ALL } from "@fitness/core/member/slice";
+import { tablesOf } from "@fitness/core/member/tables";
+import { entitlementAt } from "@fitness/core/rules/access";
+import { inDateOrder, sessionOn } from "@fitness/core/rules/scheduling";
+import { streakOn, streakSlice } from "@fitness/core/rules/streak";
+import { addDays, byTime, type PlainDate } from "@fitness/core/time/dates";
+import { localDate } from "@fitness/core/time/zones";
+import type { Context } from "../../context";
+import type { Queries } from "../../database/database";
+import { readMember } from "./read";
+
+type DateRange = { from: PlainDate; to: PlainDate };
+
+const within = ({ from, to }: DateRange) => [{ where: { date: { from, to } } }];
+const byDate = byTime((row: { date: PlainDate }) => row.date);
+
+export async function profileOf({ db }: Context, userId: string): Promise<Reply<"GET /me">> {
+    return (await readMember(db, userId, {}, { head: true })).head.user;
+}
+
+export async function summaryOf(context: Context, userId: string): Promise<Reply<"GET /me/summary">> {
+    const now = context.now();
+    // Her zone comes with the rows, and no zone is more than a day behind UTC.
+    const slice = streakSlice(addDays(localDate(now, "UTC"), -1));
+    const { head, rows } = await readMember(context.db, userId, slice, { head: true });
+    const today = localDate(now, head.user.timezone);
+    return {
+        today,
+        points: head.totals.points,
+        streak: streakOn({ ...head, tables: tablesOf(rows) }, today),
+        entitlement: entitlementAt(head.entitlement, now),
+    };
+}
+
+export async function calendarOf(context: Context, userId: string, range: DateRange): Promise<Reply<"GET /calendar">> {
+    const slice = { sessions: within(range), logs: within(range), days: within(range) };
+    const { rows, timezone } = await readMember(context.db, userId, slice, { timezone: true });
+    const { sessions = [], logs = [], days = [] } = rows;
+    const today = localDate(context.now(), timezone);
+    return {
+        sessions: sessions.map((session) => sessionOn(session, today)).sort(inDateOrder),
+        logs: logs.sort(byTime((log) => log.date + log.startedAt)),
+        days: days.sort(byDate),
+    };
+}
+
+export async function pointsOf({ db }: Context, userId: string, range: DateRange): Promise<Reply<"GET /points">> {
+    const { rows } = await readMember(db, userId, { pointsEvents: within(range) }, { timezone: true });
+    return { items: (rows.pointsEvents ?? []).sort(byTime((event) => event.date + event.createdAt)).reverse() };
+}
+
+export async function bodyEntriesOf({ db }: Context, userId: string): Promise<Reply<"GET /body-entries">> {
+    const { rows } = await readMember(db, userId, { bodyEntries: ALL }, { timezone: true });
+    return { items: (rows.bodyEntries ?? []).sort(byDate) };
+}
+
+/** The workouts that her open sessions play, whether or not they are still published. */
+export async function scheduledWorkoutIds(db: Queries, userId: string): Promise<Set<string>> {
+    const { rows } = await readMember(db, userId, { sessions: [{ where: { status: ["planned", "skipped"] } }] }, {});
+    return new Set(rows.sessions?.map((session) => session.workoutId));
+}

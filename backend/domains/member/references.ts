@@ -1,0 +1,55 @@
+import type { Input } from "@fitness/core/contract/endpoints";
+import type { MemberData } from "@fitness/core/member/tables";
+import { found, Refusal } from "@fitness/core/refusal";
+import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import { and, eq, ne } from "drizzle-orm";
+import type { Queries } from "../../database/database";
+import { media } from "../../models/media";
+import { progressPhotos } from "../../models/progress_photos";
+import type { ContentSnapshot } from "../content/snapshot";
+
+export interface Surroundings {
+    tx: Queries;
+    content: ContentSnapshot;
+    before: MemberData;
+    /** Takes the id of a file to remove once the transaction has committed. */
+    discardFile(mediaId: string): void;
+}
+
+type Step<R extends WriteRoute> = (input: Input<R>, surroundings: Surroundings) => Promise<void> | void;
+
+function assertOwnCollection({ id }: { id: string }, { content }: Surroundings): void {
+    if (content.collections.has(id)) {
+        throw new Refusal(403, "editorial_collection", "Our own collections can't be changed.");
+    }
+}
+
+function assertRecipe({ recipeId, saved }: { recipeId: string; saved: boolean }, { content }: Surroundings): void {
+    if (saved) found(content.recipes.get(recipeId), "recipe");
+}
+
+/** What a write must check or do outside her own rows, where core cannot see. */
+export const REFERENCE_STEPS: { [R in WriteRoute]?: Step<R> } = {
+    "PUT /favourites/:recipeId": assertRecipe,
+    "POST /collections": assertOwnCollection,
+    "PATCH /collections/:id": assertOwnCollection,
+    "DELETE /collections/:id": assertOwnCollection,
+    "PUT /collections/:id/recipes/:recipeId"(input, surroundings) {
+        assertOwnCollection(input, surroundings);
+        assertRecipe(input, surroundings);
+    },
+
+    async "POST /photos"({ id, mediaId }, { tx, before: { user } }) {
+        found(await tx.$count(media, and(eq(media.id, mediaId), eq(media.userId, user.id))) || null, "upload");
+        const { userId, mediaId: file, id: photoId } = progressPhotos;
+        if (await tx.$count(progressPhotos, and(eq(userId, user.id), eq(file, mediaId), ne(photoId, id)))) {
+            throw new Refusal(422, "photo_repeated", "That photo is already on your timeline.");
+        }
+    },
+
+    async "DELETE /photos/:id"({ id }, { tx, before, discardFile }) {
+        const { mediaId } = found(before.tables.photos[id], "photo");
+        await tx.delete(media).where(eq(media.id, mediaId));
+        discardFile(mediaId);
+    },
+};

@@ -1,0 +1,47 @@
+import type { Input } from "@fitness/core/contract/endpoints";
+import type { SyncReply } from "@fitness/core/contract/endpoints/member";
+import { ALL, horizonOn, phoneSlice, type Slice } from "@fitness/core/member/slice";
+import { entitlementAt } from "@fitness/core/rules/access";
+import { localDate } from "@fitness/core/time/zones";
+import type { Context } from "../../context";
+import { mediaKeyFor } from "../media/keys";
+import { readMember } from "./read";
+
+/** Further behind than this, the recent rows whole are less to send than all that changed. */
+const MAX_REVISIONS_BEHIND = 500;
+
+// Changed rows go whatever their date, since a change can take a row out of what the phone keeps.
+const everyRowOf = (slice: Slice): Slice => Object.fromEntries(Object.keys(slice).map((table) => [table, ALL]));
+
+export async function syncMember(context: Context, userId: string, phone: Input<"POST /sync">): Promise<SyncReply> {
+    const { db } = context;
+    const extras = { head: true, writeIds: phone.writeIds };
+    const now = context.now();
+    const glance = await readMember(db, userId, {}, extras);
+    const horizon = horizonOn(localDate(now, glance.head.user.timezone));
+    const behind = glance.head.revision - (phone.revision ?? -Infinity);
+    // A phone can be ahead after the database was restored from a backup.
+    const full = behind < 0 || behind > MAX_REVISIONS_BEHIND;
+
+    async function readChanges() {
+        if (behind === 0) return { ...glance, removals: [] };
+        if (full) return { ...(await readMember(db, userId, phoneSlice(horizon), extras)), removals: [] };
+        return readMember(db, userId, everyRowOf(phoneSlice(horizon)), { ...extras, since: phone.revision ?? 0 });
+    }
+
+    const { head: stored, rows, removals, applied } = await readChanges();
+    const { revision, contentVersion, ...head } = stored;
+    const content = contentVersion === phone.contentVersion ? undefined : await context.content.at(contentVersion);
+    return {
+        revision,
+        full,
+        horizon,
+        head: { ...head, entitlement: entitlementAt(head.entitlement, now) },
+        rows,
+        removals,
+        applied: applied.map((write) => write.id),
+        contentVersion,
+        achievementDefs: content?.achievementDefs.filter((definition) => definition.published),
+        mediaKey: mediaKeyFor(context, userId),
+    };
+}

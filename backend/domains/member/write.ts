@@ -1,0 +1,69 @@
+import type { Endpoint } from "@fitness/core/contract/endpoint";
+import { endpoints, type Input, type Reply } from "@fitness/core/contract/endpoints";
+import { tablesOf, type MemberData } from "@fitness/core/member/tables";
+import { Refusal } from "@fitness/core/refusal";
+import { hasAccess } from "@fitness/core/rules/access";
+import { earlier } from "@fitness/core/time/dates";
+import type { Instant } from "@fitness/core/time/instants";
+import { localDate } from "@fitness/core/time/zones";
+import { applyWrite, contextOf, WRITE_RULES, type Write } from "@fitness/core/writes/apply_write";
+import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import { randomUUID } from "node:crypto";
+import type { Context } from "../../context";
+import type { Queries } from "../../database/database";
+import { hadAccessAt, noAccess } from "../access";
+import { lockMember, readMember } from "./read";
+import { REFERENCE_STEPS } from "./references";
+import { saveMember } from "./save";
+
+export interface WriteRequest<R extends WriteRoute> {
+    route: R;
+    input: Input<R>;
+    key?: string;
+    madeAt?: Instant;
+    timezone?: string;
+}
+
+/** A write is accepted if she has access now, or had it when she made it. */
+async function assertAccess<R extends WriteRoute>(tx: Queries, member: MemberData, write: Write<R>, now: Instant) {
+    const endpoint: Endpoint = endpoints[write.route];
+    if (endpoint.access === "member" || hasAccess(member.entitlement, now)) return;
+    const moment = WRITE_RULES[write.route].accessMoment?.(write.input) ?? write.madeAt;
+    if (!(await hadAccessAt(tx, member.user.id, earlier(moment, now)))) throw noAccess();
+}
+
+/** Locks her row, loads what the rule needs, runs it, and stores the result with the write's key. */
+export async function performWrite<R extends WriteRoute>(
+    context: Context,
+    userId: string,
+    { route, input, key, madeAt, timezone }: WriteRequest<R>,
+): Promise<Reply<R>> {
+    const rule = WRITE_RULES[route];
+    const discardedFiles: string[] = [];
+
+    const reply = await context.db.transaction(async (tx) => {
+        const head = await lockMember(tx, userId);
+        // Read under the lock, so that writes with no time of their own are made in the order they apply.
+        const now = context.now();
+        const content = await context.content.at(head.contentVersion, tx);
+        const { user, totals, goalHistory, entitlement } = head;
+        const id = key ?? randomUUID();
+        const write = { id, route, input, madeAt: madeAt ?? now, timezone: timezone ?? user.timezone };
+        const judged = contextOf(write, now, content);
+        const { rows, applied } = await readMember(tx, userId, rule.slice(input, judged), { writeIds: [id] });
+        const before = { user, totals, goalHistory, entitlement, tables: tablesOf(rows) };
+        const replyFrom = (data: MemberData) => rule.reply(data, input, localDate(now, data.user.timezone));
+
+        if (applied[0]?.route === route) return replyFrom(before);
+        if (applied[0]) throw new Refusal(422, "key_reused", "That Idempotency-Key was used for another change.");
+        await assertAccess(tx, before, write, now);
+        const discardFile = (mediaId: string) => void discardedFiles.push(mediaId);
+        await REFERENCE_STEPS[route]?.(input, { tx, content, before, discardFile });
+        const { data, changes } = applyWrite(before, write, judged);
+        await saveMember(tx, head, data, changes, { key, route });
+        return replyFrom(data);
+    });
+
+    await Promise.all(discardedFiles.map((id) => context.media.remove(id)));
+    return reply;
+}

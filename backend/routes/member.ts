@@ -1,0 +1,28 @@
+import { writeHeaders } from "@fitness/core/contract/endpoints/writes";
+import { WRITE_RULES } from "@fitness/core/writes/apply_write";
+import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import type { FastifyInstance } from "fastify";
+import { bodyEntriesOf, calendarOf, pointsOf, profileOf, summaryOf } from "../domains/member/history";
+import { syncMember } from "../domains/member/sync";
+import { performWrite } from "../domains/member/write";
+import { parseInput } from "../middleware/input";
+import { route } from "./route";
+
+function writeRoute<R extends WriteRoute>(app: FastifyInstance, name: R): void {
+    route(app, name, ({ input, userId, request }) => {
+        const headers = parseInput(writeHeaders, request.headers);
+        const { "idempotency-key": key, "x-made-at": madeAt, "x-time-zone": timezone } = headers;
+        return performWrite(app.context, userId, { route: name, input, key, madeAt, timezone });
+    });
+}
+
+export function memberRoutes(app: FastifyInstance): void {
+    const { context } = app;
+    route(app, "GET /me", ({ userId }) => profileOf(context, userId));
+    route(app, "GET /me/summary", ({ userId }) => summaryOf(context, userId));
+    route(app, "GET /calendar", ({ userId, input }) => calendarOf(context, userId, input));
+    route(app, "GET /points", ({ userId, input }) => pointsOf(context, userId, input));
+    route(app, "GET /body-entries", ({ userId }) => bodyEntriesOf(context, userId));
+    route(app, "POST /sync", ({ userId, input }) => syncMember(context, userId, input));
+    for (const name of Object.keys(WRITE_RULES) as WriteRoute[]) writeRoute(app, name);
+}
