@@ -20,6 +20,21 @@ export default defineConfig({
                     hookTimeout: 60_000,
                 },
             },
+            {
+                extends: true,
+                test: { name: "frontend", include: ["frontend/tests/**/*.test.ts"], testTimeout: 30_000 },
+            },
+            {
+                extends: true,
+                test: {
+                    name: "e2e",
+                    globalSetup: "e2e/support/global_setup.ts",
+                    include: ["e2e/**/*.test.ts"],
+                    testTimeout: 240_000,
+                    hookTimeout: 120_000,
+                    expect: { poll: { timeout: 30_000 } },
+                },
+            },
         ],
     },
 });

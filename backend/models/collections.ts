@@ -2,9 +2,13 @@ import type { Row } from "@fitness/core/member/tables";
 import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { memberColumns, syncedBy } from "./member_columns";
 
-export const collections = pgTable("collections", {
-...memberColumns(),
-id: uuid("id").notNull(),
-title: text("title").notNull(),
-recipeIds: jsonb("recipe_ids").$type<Row<"collections">["recipeIds"]>().notNull(),
-}, (table) => syncedBy(table, table.id));
+export const collections = pgTable(
+    "collections",
+    {
+        ...memberColumns(),
+        id: uuid("id").notNull(),
+        title: text("title").notNull(),
+        recipeIds: jsonb("recipe_ids").$type<Row<"collections">["recipeIds"]>().notNull(),
+    },
+    (table) => syncedBy(table, table.id),
+);

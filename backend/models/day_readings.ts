@@ -3,8 +3,12 @@ import { jsonb, pgTable } from "drizzle-orm/pg-core";
 import { plainDate } from "../database/columns";
 import { memberColumns, syncedBy } from "./member_columns";
 
-export const dayReadings = pgTable("day_readings", {
-...memberColumns(),
-date: plainDate("date").notNull(),
-readings: jsonb("readings").$type<Row<"readings">["readings"]>().notNull(),
-}, (table) => syncedBy(table, table.date));
+export const dayReadings = pgTable(
+    "day_readings",
+    {
+        ...memberColumns(),
+        date: plainDate("date").notNull(),
+        readings: jsonb("readings").$type<Row<"readings">["readings"]>().notNull(),
+    },
+    (table) => syncedBy(table, table.date),
+);

@@ -2,6 +2,7 @@ import type { FastifyInstance } from "fastify";
 import { authRoutes } from "./auth";
 import { contentRoutes } from "./content";
 import { healthRoutes } from "./health";
+import { memberRoutes } from "./member";
 import { legalRoutes } from "./legal";
 import { mediaRoutes } from "./media";
 
@@ -9,6 +10,7 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
     authRoutes(app);
     contentRoutes(app);
     healthRoutes(app);
+    memberRoutes(app);
     await legalRoutes(app);
     await mediaRoutes(app);
 }

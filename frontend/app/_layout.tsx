@@ -1,11 +1,40 @@
 import "@/locales/i18n";
 import { Stack } from "expo-router";
+import { useEffect } from "react";
+import { MemberServices } from "@/components/entry/member_services";
+import { StageGuard } from "@/components/entry/stage_guard";
 import { AppFrame } from "@/components/general/app_frame";
+import { ScreenBanner } from "@/components/general/screen";
+import { SyncBanner } from "@/components/sync/sync_banner";
+import { runClock } from "@/state/clock";
+import { session, useCurrentAccount } from "@/state/current_account";
+import { AccountContext } from "@/state/hooks";
+import { useStage } from "@/state/stage";
+import { useForegroundSync } from "@/state/use_foreground_sync";
+
+// Begun before the first render, so that storage is read while the first screen's code loads.
+void session.restore();
 
 export default function RootLayout() {
+    const { account } = useCurrentAccount();
+    const stage = useStage(account);
+    const member = stage === "member" ? account : null;
+    useEffect(() => runClock(), []);
+    useForegroundSync(account);
+
     return (
-        <AppFrame>
-            <Stack screenOptions={{ headerShown: false }} />
+        <AppFrame ready={stage !== "starting"}>
+            <AccountContext value={member ?? null}>
+                <ScreenBanner value={member && <SyncBanner />}>
+                    <Stack
+                        screenOptions={{ headerShown: false }}
+                        screenLayout={({ route, children }) => (
+                            <StageGuard route={route.name}>{children}</StageGuard>
+                        )}
+                    />
+                </ScreenBanner>
+                {member && <MemberServices key={member.userId} />}
+            </AccountContext>
         </AppFrame>
     );
 }

@@ -23,7 +23,7 @@ export function createSession(transport: Call, vault: Vault) {
     let credentials: Credentials | null = null;
     let renewal: Promise<void> | undefined;
 
-    function use(next: Credentials | null): void {
+    function adopt(next: Credentials | null): void {
         credentials = next;
         store.setState({ restored: true, userId: next?.userId ?? null });
     }
@@ -32,11 +32,11 @@ export function createSession(transport: Call, vault: Vault) {
         const next = { ...tokens, expiresAtMs: Date.now() + expiresIn * 1000 };
         // Saved before it is used: the old refresh token stays good only until the new one is.
         await vault.write(next);
-        use(next);
+        adopt(next);
     }
 
     async function forget(): Promise<void> {
-        use(null);
+        adopt(null);
         await vault.write(null);
     }
 
@@ -44,7 +44,7 @@ export function createSession(transport: Call, vault: Vault) {
         // Another tab of the web build may have refreshed already.
         const saved = await vault.read();
         if (credentials !== stale) return;
-        if (saved?.userId === stale.userId && saved.expiresAtMs > stale.expiresAtMs) return use(saved);
+        if (saved?.userId === stale.userId && saved.expiresAtMs > stale.expiresAtMs) return adopt(saved);
         try {
             const tokens = await transport("POST /auth/refresh", { refreshToken: stale.refreshToken });
             if (credentials === stale) await begin(tokens);
@@ -95,7 +95,7 @@ export function createSession(transport: Call, vault: Vault) {
 
     async function restore(): Promise<void> {
         const saved = await vault.read();
-        if (!store.getState().restored) use(saved);
+        if (!store.getState().restored) adopt(saved);
     }
 
     return { store, restore, begin, signOut, callsFor };

@@ -33,7 +33,11 @@ export async function summaryOf(context: Context, userId: string): Promise<Reply
     };
 }
 
-export async function calendarOf(context: Context, userId: string, range: DateRange): Promise<Reply<"GET /calendar">> {
+export async function calendarOf(
+    context: Context,
+    userId: string,
+    range: DateRange,
+): Promise<Reply<"GET /calendar">> {
     const slice = { sessions: within(range), logs: within(range), days: within(range) };
     const { rows, timezone } = await readMember(context.db, userId, slice, { timezone: true });
     const { sessions = [], logs = [], days = [] } = rows;
@@ -45,9 +49,15 @@ export async function calendarOf(context: Context, userId: string, range: DateRa
     };
 }
 
-export async function pointsOf({ db }: Context, userId: string, range: DateRange): Promise<Reply<"GET /points">> {
+export async function pointsOf(
+    { db }: Context,
+    userId: string,
+    range: DateRange,
+): Promise<Reply<"GET /points">> {
     const { rows } = await readMember(db, userId, { pointsEvents: within(range) }, { timezone: true });
-    return { items: (rows.pointsEvents ?? []).sort(byTime((event) => event.date + event.createdAt)).reverse() };
+    return {
+        items: (rows.pointsEvents ?? []).sort(byTime((event) => event.date + event.createdAt)).reverse(),
+    };
 }
 
 export async function bodyEntriesOf({ db }: Context, userId: string): Promise<Reply<"GET /body-entries">> {
@@ -57,6 +67,11 @@ export async function bodyEntriesOf({ db }: Context, userId: string): Promise<Re
 
 /** The workouts that her open sessions play, whether or not they are still published. */
 export async function scheduledWorkoutIds(db: Queries, userId: string): Promise<Set<string>> {
-    const { rows } = await readMember(db, userId, { sessions: [{ where: { status: ["planned", "skipped"] } }] }, {});
+    const { rows } = await readMember(
+        db,
+        userId,
+        { sessions: [{ where: { status: ["planned", "skipped"] } }] },
+        {},
+    );
     return new Set(rows.sessions?.map((session) => session.workoutId));
 }

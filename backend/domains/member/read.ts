@@ -74,7 +74,9 @@ function rowsSql({ table, selects }: Plan[number], since: string | undefined): s
                 ? `${shape.column(field)} = any($${parameter}::${shape.type(field)}[])`
                 : `${shape.column(field)} ${operator} $${parameter}`,
         );
-        const where = ["user_id = $1", ...conditions, ...(since ? [`revision > ${since}`] : [])].join(" and ");
+        const where = ["user_id = $1", ...conditions, ...(since ? [`revision > ${since}`] : [])].join(
+            " and ",
+        );
         const top = highest ? ` order by ${shape.column(highest)} desc limit 1` : "";
         return `(select ${shape.selectList} from ${shape.table} where ${where}${top})`;
     });
@@ -82,24 +84,32 @@ function rowsSql({ table, selects }: Plan[number], since: string | undefined): s
 }
 
 /** A slice of her rows in one statement. A row that two selectors match comes twice. */
-export async function readMember<Asked extends Extras>(db: Queries, userId: string, slice: Slice, extras: Asked) {
+export async function readMember<Asked extends Extras>(
+    db: Queries,
+    userId: string,
+    slice: Slice,
+    extras: Asked,
+) {
     const values: unknown[] = [userId];
     const plan = planOf(slice, values);
     const writeIds = extras.writeIds && `$${values.push(extras.writeIds)}`;
     const since = extras.since === undefined ? undefined : `$${values.push(extras.since)}`;
 
-    const statement = statementFor(JSON.stringify([plan, writeIds, since, extras.head, extras.timezone]), () => {
-        const applied = `select id, route from applied_writes where user_id = $1 and id = any(${writeIds}::uuid[])`;
-        const removals = `select table_name as "table", key from removals where user_id = $1 and revision > ${since}`;
-        const columns = [
-            `${objectOf(plan.map((part) => rowsSql(part, since)).join(", "))} as rows`,
-            extras.head && `(select row_to_json(r) from (${HEAD}) r) as head`,
-            extras.timezone && "(select timezone from users where id = $1) as timezone",
-            writeIds && `${listOf(applied)} as applied`,
-            since && `${listOf(removals)} as removals`,
-        ];
-        return `select ${columns.filter(Boolean).join(", ")}`;
-    });
+    const statement = statementFor(
+        JSON.stringify([plan, writeIds, since, extras.head, extras.timezone]),
+        () => {
+            const applied = `select id, route from applied_writes where user_id = $1 and id = any(${writeIds}::uuid[])`;
+            const removals = `select table_name as "table", key from removals where user_id = $1 and revision > ${since}`;
+            const columns = [
+                `${objectOf(plan.map((part) => rowsSql(part, since)).join(", "))} as rows`,
+                extras.head && `(select row_to_json(r) from (${HEAD}) r) as head`,
+                extras.timezone && "(select timezone from users where id = $1) as timezone",
+                writeIds && `${listOf(applied)} as applied`,
+                since && `${listOf(removals)} as removals`,
+            ];
+            return `select ${columns.filter(Boolean).join(", ")}`;
+        },
+    );
 
     const [found] = await db.run<Found>(statement, values);
     if (!found || found.head === null || found.timezone === null) throw signedOut();

@@ -24,7 +24,10 @@ function assertOwnCollection({ id }: { id: string }, { content }: Surroundings):
     }
 }
 
-function assertRecipe({ recipeId, saved }: { recipeId: string; saved: boolean }, { content }: Surroundings): void {
+function assertRecipe(
+    { recipeId, saved }: { recipeId: string; saved: boolean },
+    { content }: Surroundings,
+): void {
     if (saved) found(content.recipes.get(recipeId), "recipe");
 }
 
@@ -40,7 +43,10 @@ export const REFERENCE_STEPS: { [R in WriteRoute]?: Step<R> } = {
     },
 
     async "POST /photos"({ id, mediaId }, { tx, before: { user } }) {
-        found(await tx.$count(media, and(eq(media.id, mediaId), eq(media.userId, user.id))) || null, "upload");
+        found(
+            (await tx.$count(media, and(eq(media.id, mediaId), eq(media.userId, user.id)))) || null,
+            "upload",
+        );
         const { userId, mediaId: file, id: photoId } = progressPhotos;
         if (await tx.$count(progressPhotos, and(eq(userId, user.id), eq(file, mediaId), ne(photoId, id)))) {
             throw new Refusal(422, "photo_repeated", "That photo is already on your timeline.");

@@ -70,7 +70,11 @@ export async function saveMember(
         (table) => [table, parameter(JSON.stringify(rows[table]))] as const,
     );
     const removed = [...new Set(removals.map(({ table }) => table))].map(
-        (table) => [table, parameter(removals.filter((each) => each.table === table).map(({ key }) => key))] as const,
+        (table) =>
+            [
+                table,
+                parameter(removals.filter((each) => each.table === table).map(({ key }) => key)),
+            ] as const,
     );
     const applied = write.key && `${parameter(write.key)}, ${parameter(write.route)}`;
 

@@ -43,7 +43,10 @@ export const MODELS = {
 } satisfies { [Name in TableName]: { $inferSelect: Row<Name> } };
 
 export const ROW_SHAPES = Object.fromEntries(
-    TABLE_NAMES.map((name) => [name, shapeOf(MODELS[name], Object.keys(memberRows.shape[name].element.shape))]),
+    TABLE_NAMES.map((name) => [
+        name,
+        shapeOf(MODELS[name], Object.keys(memberRows.shape[name].element.shape)),
+    ]),
 ) as Record<TableName, Shape>;
 
 export const USER_SHAPE = shapeOf(users, Object.keys(memberHead.shape.user.shape));

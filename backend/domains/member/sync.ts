@@ -11,9 +11,14 @@ import { readMember } from "./read";
 const MAX_REVISIONS_BEHIND = 500;
 
 // Changed rows go whatever their date, since a change can take a row out of what the phone keeps.
-const everyRowOf = (slice: Slice): Slice => Object.fromEntries(Object.keys(slice).map((table) => [table, ALL]));
+const everyRowOf = (slice: Slice): Slice =>
+    Object.fromEntries(Object.keys(slice).map((table) => [table, ALL]));
 
-export async function syncMember(context: Context, userId: string, phone: Input<"POST /sync">): Promise<SyncReply> {
+export async function syncMember(
+    context: Context,
+    userId: string,
+    phone: Input<"POST /sync">,
+): Promise<SyncReply> {
     const { db } = context;
     const extras = { head: true, writeIds: phone.writeIds };
     const now = context.now();
@@ -26,12 +31,16 @@ export async function syncMember(context: Context, userId: string, phone: Input<
     async function readChanges() {
         if (behind === 0) return { ...glance, removals: [] };
         if (full) return { ...(await readMember(db, userId, phoneSlice(horizon), extras)), removals: [] };
-        return readMember(db, userId, everyRowOf(phoneSlice(horizon)), { ...extras, since: phone.revision ?? 0 });
+        return readMember(db, userId, everyRowOf(phoneSlice(horizon)), {
+            ...extras,
+            since: phone.revision ?? 0,
+        });
     }
 
     const { head: stored, rows, removals, applied } = await readChanges();
     const { revision, contentVersion, ...head } = stored;
-    const content = contentVersion === phone.contentVersion ? undefined : await context.content.at(contentVersion);
+    const content =
+        contentVersion === phone.contentVersion ? undefined : await context.content.at(contentVersion);
     return {
         revision,
         full,

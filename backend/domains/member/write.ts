@@ -25,7 +25,12 @@ export interface WriteRequest<R extends WriteRoute> {
 }
 
 /** A write is accepted if she has access now, or had it when she made it. */
-async function assertAccess<R extends WriteRoute>(tx: Queries, member: MemberData, write: Write<R>, now: Instant) {
+async function assertAccess<R extends WriteRoute>(
+    tx: Queries,
+    member: MemberData,
+    write: Write<R>,
+    now: Instant,
+) {
     const endpoint: Endpoint = endpoints[write.route];
     if (endpoint.access === "member" || hasAccess(member.entitlement, now)) return;
     const moment = WRITE_RULES[write.route].accessMoment?.(write.input) ?? write.madeAt;
@@ -55,7 +60,8 @@ export async function performWrite<R extends WriteRoute>(
         const replyFrom = (data: MemberData) => rule.reply(data, input, localDate(now, data.user.timezone));
 
         if (applied[0]?.route === route) return replyFrom(before);
-        if (applied[0]) throw new Refusal(422, "key_reused", "That Idempotency-Key was used for another change.");
+        if (applied[0])
+            throw new Refusal(422, "key_reused", "That Idempotency-Key was used for another change.");
         await assertAccess(tx, before, write, now);
         const discardFile = (mediaId: string) => void discardedFiles.push(mediaId);
         await REFERENCE_STEPS[route]?.(input, { tx, content, before, discardFile });

@@ -20,9 +20,16 @@ const points = async (member = her) => (await member.ok("GET /me/summary")).poin
 describe("logging", () => {
     test("a done workout shows in the calendar, the summary and the points history", async () => {
         const log = await her.ok("POST /logs", logOf(sessions[0], "2027-01-06T12:00:00+01:00"));
-        expect(log).toMatchObject({ date: "2027-01-06", startedAt: "2027-01-06T11:00:00.000Z", pointsAwarded: 10 });
+        expect(log).toMatchObject({
+            date: "2027-01-06",
+            startedAt: "2027-01-06T11:00:00.000Z",
+            pointsAwarded: 10,
+        });
         await server.setClock("2027-01-07T12:00:00Z");
-        expect(await her.ok("GET /me/summary")).toMatchObject({ points: 15, streak: { current: 1, longest: 1 } });
+        expect(await her.ok("GET /me/summary")).toMatchObject({
+            points: 15,
+            streak: { current: 1, longest: 1 },
+        });
         await server.setClock("2027-01-09T12:00:00Z");
         const month = await her.ok(JANUARY);
         expect(month.logs).toEqual([log]);
@@ -32,12 +39,20 @@ describe("logging", () => {
         expect(items.map(({ amount }) => amount).sort()).toEqual([10, 5]);
     });
 
-    test.each([true, false])("twenty copies at once make one log and pay once (with a key: %s)", async (keyed) => {
-        const [log, headers] = [logOf(sessions[0], NOW), keyed ? { "idempotency-key": randomUUID() } : {}];
-        const replies = await Promise.all(Array.from({ length: 20 }, () => her.ok("POST /logs", log, headers)));
-        expect(replies.map((reply) => reply.pointsAwarded)).toEqual(Array(20).fill(10));
-        expect([(await her.ok(JANUARY)).logs.length, await points()]).toEqual([1, 15]);
-    });
+    test.each([true, false])(
+        "twenty copies at once make one log and pay once (with a key: %s)",
+        async (keyed) => {
+            const [log, headers] = [
+                logOf(sessions[0], NOW),
+                keyed ? { "idempotency-key": randomUUID() } : {},
+            ];
+            const replies = await Promise.all(
+                Array.from({ length: 20 }, () => her.ok("POST /logs", log, headers)),
+            );
+            expect(replies.map((reply) => reply.pointsAwarded)).toEqual(Array(20).fill(10));
+            expect([(await her.ok(JANUARY)).logs.length, await points()]).toEqual([1, 15]);
+        },
+    );
 
     test("two phones that finish one session pay once", async () => {
         await Promise.all([1, 2].map(() => her.ok("POST /logs", logOf(sessions[0], NOW))));
@@ -64,11 +79,17 @@ describe("keys and ids", () => {
         expect((await move("2027-01-07", key)).body.date).toBe("2027-01-07");
         await move("2027-01-09");
         expect(await move("2027-01-07", key)).toMatchObject({ status: 200, body: { date: "2027-01-09" } });
-        expect((await her.call("POST /logs", logOf(sessions[0], NOW), key)).body.error.code).toBe("key_reused");
+        expect((await her.call("POST /logs", logOf(sessions[0], NOW), key)).body.error.code).toBe(
+            "key_reused",
+        );
     });
 
     test("another member can neither read nor change her rows, even with the same ids and keys", async () => {
-        const [other, log, key] = [await onboarded(server), logOf(sessions[0], NOW), { "idempotency-key": randomUUID() }];
+        const [other, log, key] = [
+            await onboarded(server),
+            logOf(sessions[0], NOW),
+            { "idempotency-key": randomUUID() },
+        ];
         const { id, scheduleId } = sessions[1];
         expect((await other.call(`PATCH /sessions/${id}`, { status: "skipped" })).status).toBe(404);
         expect((await other.call(`POST /schedules/${scheduleId}/end`)).status).toBe(404);
@@ -101,14 +122,16 @@ describe("access", () => {
         await server.setClock("2027-01-08T12:00:00Z");
         expect((await her.call("POST /logs", logOf(sessions[0], "2027-01-06T12:50:00Z"))).status).toBe(200);
         expect((await her.call("POST /logs", logOf(sessions[1], "2027-01-06T13:10:00Z"))).status).toBe(402);
-        const skip = (headers) => her.call(`PATCH /sessions/${sessions[1].id}`, { status: "skipped" }, headers);
+        const skip = (headers) =>
+            her.call(`PATCH /sessions/${sessions[1].id}`, { status: "skipped" }, headers);
         expect((await skip({})).status).toBe(402);
         expect((await skip({ "x-made-at": "2027-01-06T12:30:00Z" })).status).toBe(200);
     });
 });
 
 describe("sync", () => {
-    const sync = (revision, writeIds = []) => her.ok("POST /sync", { revision, contentVersion: null, writeIds });
+    const sync = (revision, writeIds = []) =>
+        her.ok("POST /sync", { revision, contentVersion: null, writeIds });
 
     test("it brings what changed, with removals and the writes applied", async () => {
         const first = await sync(null);
@@ -130,6 +153,11 @@ describe("sync", () => {
         await her.ok("POST /logs", logOf(sessions[0], NOW));
         await server.setClock("2027-09-01T12:00:00Z");
         const { rows, horizon } = await sync(null);
-        expect([horizon, rows.logs, rows.sessions.length, rows.dayRuns.length]).toEqual(["2027-07-01", [], 11, 1]);
+        expect([horizon, rows.logs, rows.sessions.length, rows.dayRuns.length]).toEqual([
+            "2027-07-01",
+            [],
+            11,
+            1,
+        ]);
     });
 });

@@ -23,7 +23,12 @@ export function contentWith({ weeks = 4, sessionsPerWeek = 3, workouts = 3, badg
     return {
         programs: new Map([[program.id, program]]),
         workouts: new Map(list.map((workout) => [workout.id, workout])),
-        achievementDefs: badges.map((badge) => ({ title: badge.id, description: "", published: true, ...badge })),
+        achievementDefs: badges.map((badge) => ({
+            title: badge.id,
+            description: "",
+            published: true,
+            ...badge,
+        })),
     };
 }
 
@@ -31,7 +36,12 @@ export function contentWith({ weeks = 4, sessionsPerWeek = 3, workouts = 3, badg
  * An onboarded member whose writes run as on the server: each rule sees only the slice that it asked for.
  * `at` moves the clock, and a write's `madeAt` option makes it arrive late.
  */
-export function member({ start = "2027-03-01T08:00Z", timezone = "UTC", content = contentWith(), ...settings } = {}) {
+export function member({
+    start = "2027-03-01T08:00Z",
+    timezone = "UTC",
+    content = contentWith(),
+    ...settings
+} = {}) {
     let now = instantOf(start);
     let count = 0;
     const newId = () => derivedId("test", count++);
@@ -71,7 +81,10 @@ export function member({ start = "2027-03-01T08:00Z", timezone = "UTC", content 
             };
             return her.write("POST /logs", log, options);
         },
-        walk: (stepsByDate, { source = "health", deviceId = "phone", timezone = undefined, ...options } = {}) =>
+        walk: (
+            stepsByDate,
+            { source = "health", deviceId = "phone", timezone = undefined, ...options } = {},
+        ) =>
             her.write(
                 "PUT /activity",
                 {

@@ -48,7 +48,9 @@ describe("the streak", () => {
                 expect(her.streak.longest).toBe(Math.max(...runs.map((run) => run.length)));
                 expect(her.streak.current).toBe((runs.at(-1) || runs.at(-2)).length);
                 expect(her.points).toBe(5 * met.filter(Boolean).length);
-                expect(her.rows("pointsEvents").reduce((sum, event) => sum + event.amount, 0)).toBe(her.points);
+                expect(her.rows("pointsEvents").reduce((sum, event) => sum + event.amount, 0)).toBe(
+                    her.points,
+                );
             }),
             { seed: 11, numRuns: 60 },
         );
@@ -81,7 +83,11 @@ describe("changing a goal", () => {
         her.write("PATCH /me", { stepGoal: 7000 });
         her.walk({ "2027-03-01": 6000, "2027-03-02": 6000, "2027-03-03": 6000 });
         her.write("PATCH /me", { stepGoal: 5000 }, { madeAt: "2027-03-02T10:00Z" });
-        expect([her.data.user.stepGoal, her.points, her.day("2027-03-01").goalMet]).toEqual([7000, 10, false]);
+        expect([her.data.user.stepGoal, her.points, her.day("2027-03-01").goalMet]).toEqual([
+            7000,
+            10,
+            false,
+        ]);
     });
 });
 
@@ -94,7 +100,8 @@ describe("steps", () => {
             ["health", "manual"],
         ]) {
             const her = member();
-            for (const source of sources) her.walk({ "2027-03-01": source === "health" ? 5300 : 9000 }, { source });
+            for (const source of sources)
+                her.walk({ "2027-03-01": source === "health" ? 5300 : 9000 }, { source });
             expect([steps(her), her.day("2027-03-01").source, her.points]).toEqual([5300, "health", 0]);
         }
     });

@@ -16,7 +16,10 @@ describe("completing a workout", () => {
     test("the first workout of a day pays 10 and the goal's 5, and the log says 10", () => {
         const her = member();
         const [session] = her.schedule();
-        expect(her.train({ session, completedItems: 8 })).toMatchObject({ pointsAwarded: 10, outcome: "paid" });
+        expect(her.train({ session, completedItems: 8 })).toMatchObject({
+            pointsAwarded: 10,
+            outcome: "paid",
+        });
         expect(her.session(session).status).toBe("done");
         expect(her.points).toBe(15);
         expect(her.streak.current).toBe(1);
@@ -25,7 +28,10 @@ describe("completing a workout", () => {
     test("a partial log pays nothing, meets no goal and leaves the session open", () => {
         const her = member();
         const [session] = her.schedule();
-        expect(her.train({ session, completedItems: 7 })).toMatchObject({ pointsAwarded: 0, outcome: "partial" });
+        expect(her.train({ session, completedItems: 7 })).toMatchObject({
+            pointsAwarded: 0,
+            outcome: "partial",
+        });
         expect([her.session(session).status, her.points, her.streak.current]).toEqual(["planned", 0, 0]);
     });
 
@@ -125,7 +131,11 @@ describe("when and where it was done", () => {
     test("over midnight it belongs to the day it began", () => {
         const her = member();
         const session = tenthOfMarch(her);
-        her.at("2027-03-11T00:20Z").train({ session, startedAt: "2027-03-10T23:50Z", endedAt: "2027-03-11T00:20Z" });
+        her.at("2027-03-11T00:20Z").train({
+            session,
+            startedAt: "2027-03-10T23:50Z",
+            endedAt: "2027-03-11T00:20Z",
+        });
         expect(her.rows("logs").map((log) => log.date)).toEqual(["2027-03-10"]);
         expect(her.day("2027-03-11")).toBeUndefined();
     });

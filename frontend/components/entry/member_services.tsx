@@ -1,0 +1,8 @@
+import type { ComponentType } from "react";
+
+/** What runs beside the screens while a member is in the app. Each draws nothing of its own. */
+const SERVICES: Record<string, ComponentType> = {};
+
+export function MemberServices() {
+    return Object.entries(SERVICES).map(([name, Service]) => <Service key={name} />);
+}

@@ -1,0 +1,29 @@
+import { WEEKDAYS, type Weekday } from "@fitness/core/time/dates";
+import { firstWeekday, weekdayName } from "@/util/format";
+import { ChipGroup } from "./chip_group";
+
+type Props = {
+    label: string;
+    value: readonly Weekday[];
+    onChange: (weekdays: Weekday[]) => void;
+    showLabel?: boolean;
+    error?: string;
+};
+
+export function WeekdayChips({ onChange, ...rest }: Props) {
+    const start = firstWeekday() - 1;
+    const options = [...WEEKDAYS.slice(start), ...WEEKDAYS.slice(0, start)].map((value) => ({
+        value,
+        label: weekdayName(value, "short"),
+        spoken: weekdayName(value),
+    }));
+    return (
+        <ChipGroup
+            multiple
+            layout="fill"
+            options={options}
+            onChange={(days) => onChange([...days].sort())}
+            {...rest}
+        />
+    );
+}

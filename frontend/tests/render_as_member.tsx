@@ -1,0 +1,85 @@
+import { derivedId } from "@fitness/core/ids";
+import { newMember } from "@fitness/core/member/new_member";
+import { horizonOn } from "@fitness/core/member/slice";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, renderRouter } from "expo-router/testing-library";
+import { randomUUID } from "node:crypto";
+import { currentAccount, session } from "@/state/current_account";
+import { createAccountStorage } from "@/state/storage";
+import badges from "../../backend/fixtures/achievements.json";
+import exercises from "../../backend/fixtures/exercises.json";
+import strongStart from "../../backend/fixtures/programs/strong-start.json";
+
+/** Every request goes here. By default the phone is offline. */
+export const mockCall = jest.fn();
+jest.mock("@/api/transport", () => ({
+    createTransport:
+        () =>
+        (...request) =>
+            mockCall(...request),
+}));
+
+/** A Wednesday. */
+export const NOW = "2027-01-06T09:00:00.000Z";
+export const PROGRAM_ID = derivedId("program", "strong-start");
+
+const { slug: _, workouts, ...program } = strongStart;
+const withId =
+    (kind) =>
+    ({ slug, ...item }) => ({ id: derivedId(kind, slug), published: true, ...item });
+
+export const CATALOGUE = {
+    version: 1,
+    programs: [{ ...program, id: PROGRAM_ID, coverUrl: null, published: true }],
+    workouts: workouts.map((workout, order) => ({
+        ...workout,
+        id: derivedId("workout", "strong-start", order),
+        programId: PROGRAM_ID,
+        order,
+        published: true,
+        items: workout.items.map(({ exercise, ...item }, order) => ({
+            ...{ sets: null, reps: null, seconds: null, block: null },
+            ...item,
+            exerciseId: derivedId("exercise", exercise),
+            order,
+        })),
+    })),
+    exercises: exercises
+        .map(withId("exercise"))
+        .map((item) => ({ ...item, videoUrl: `/media/${item.id}`, thumbnailUrl: null })),
+};
+
+/**
+ * The whole app at `path`, for a member whose phone holds Strong Start. `prepare` gets her account
+ * before the first render, to make writes with. Timers are fake and start at NOW.
+ */
+export async function renderAsMember(
+    path = "/",
+    { status = "active", user = {}, prepare = async (_account) => {} } = {},
+) {
+    jest.useFakeTimers({ now: Date.parse(NOW) });
+    mockCall.mockReset().mockRejectedValue(new (require("@/api/errors").UnreachableError)());
+    const userId = randomUUID();
+    const head = newMember(userId, "ana@example.com", NOW);
+    Object.assign(head.user, { displayName: "Ana", nickname: "ana" }, user);
+    head.entitlement = { ...head.entitlement, status };
+    const { cache } = createAccountStorage(AsyncStorage, userId);
+    await cache.write("catalogue", CATALOGUE);
+    await cache.write("snapshot", {
+        revision: 1,
+        horizon: horizonOn("2027-01-06"),
+        head,
+        rows: {},
+        applied: [],
+        contentVersion: 1,
+        achievementDefs: badges.map(withId("achievement")).map((badge) => ({ ...badge, iconUrl: null })),
+        mediaKey: "key",
+    });
+    await session.begin({ userId, token: "token", refreshToken: "refresh", expiresIn: 900 });
+    const account = currentAccount();
+    await account.loaded;
+    await prepare(account);
+    renderRouter("./app", { initialUrl: path });
+    await act(async () => {});
+    return account;
+}
