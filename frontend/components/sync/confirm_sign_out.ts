@@ -1,0 +1,19 @@
+import { ask } from "@/components/general/ask";
+import { i18n } from "@/locales/i18n";
+import type { Account } from "@/state/account";
+import { signOut } from "@/state/current_account";
+
+/** Signs her out, after a warning if the server lacks some of her work. Resolves to whether it did. */
+export async function confirmSignOut(account: Account): Promise<boolean> {
+    const count = account.member.getState().queue.filter(({ state }) => state !== "sent").length;
+    const agreed =
+        count === 0 ||
+        (await ask({
+            title: i18n.t("sync:signOut.title", { count }),
+            message: i18n.t("sync:signOut.message"),
+            choices: [{ label: i18n.t("sync:signOut.anyway"), value: true, variant: "danger" }],
+            cancel: i18n.t("sync:signOut.stay"),
+        }));
+    if (agreed) await signOut();
+    return Boolean(agreed);
+}
