@@ -1,7 +1,68 @@
+import { streakOn } from "@fitness/core/rules/streak";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { BodySummary } from "@/components/body/body_summary";
+import { Card } from "@/components/general/card";
+import { Row, Rows } from "@/components/general/row";
 import { Screen } from "@/components/general/screen";
+import { useMember, useRows, useToday } from "@/state/hooks";
+import { formatNumber } from "@/util/format";
 
 export default function Progress() {
-    const { t } = useTranslation();
-    return <Screen title={t("tabs.progress")} />;
+    const { t } = useTranslation(["body", "common"]);
+    const today = useToday();
+    const steps = useMember((data) => data.tables.days[today]?.steps ?? 0);
+    const streak = useMember((data) => streakOn(data, today).current);
+    const points = useMember((data) => data.totals.points);
+    const listed = useMember((data) => data.user.leaderboardOptIn);
+    const photos = useRows("photos").length;
+    const badges = useRows("achievements").length;
+    return (
+        <Screen title={t("common:tabs.progress")}>
+            <BodySummary />
+            <Card>
+                <Row
+                    icon="camera"
+                    iconColor="primary"
+                    label={t("photos.title")}
+                    detail={t("photos.private")}
+                    value={photos > 0 ? formatNumber(photos) : undefined}
+                    onPress={() => router.push("/progress/photos")}
+                />
+            </Card>
+            <Card>
+                <Rows>
+                    <Row
+                        icon="shoe-prints"
+                        iconColor="primary"
+                        label={t("hub.activity")}
+                        detail={streak > 0 ? t("hub.streak", { count: streak }) : undefined}
+                        value={t("hub.steps", { count: steps })}
+                        onPress={() => router.push("/progress/activity")}
+                    />
+                    <Row
+                        icon="star"
+                        iconColor="primary"
+                        label={t("hub.points")}
+                        value={formatNumber(points)}
+                        onPress={() => router.push("/progress/points")}
+                    />
+                    <Row
+                        icon="medal"
+                        iconColor="primary"
+                        label={t("hub.achievements")}
+                        value={t("hub.earned", { count: badges })}
+                        onPress={() => router.push("/progress/achievements")}
+                    />
+                    <Row
+                        icon="ranking-star"
+                        iconColor="primary"
+                        label={t("hub.leaderboard")}
+                        value={t(listed ? "hub.listed" : "hub.hidden")}
+                        onPress={() => router.push("/progress/leaderboard")}
+                    />
+                </Rows>
+            </Card>
+        </Screen>
+    );
 }
