@@ -9,7 +9,7 @@ import type { Instant } from "@fitness/core/time/instants";
 import type { WriteRoute } from "@fitness/core/writes/write_rule";
 import { createStore } from "zustand/vanilla";
 import { QUEUE_PREFIX, queueKey, waitingAgain, type QueuedWrite } from "./queue";
-import { bringsNothing, nextSnapshot, type Snapshot } from "./snapshot";
+import { bringsNothing, isWhole, nextSnapshot, type Snapshot } from "./snapshot";
 import type { AccountStorage } from "./storage";
 import { contentOf, viewOf, withWrite, withWriteIfItFits, type Content } from "./view";
 
@@ -50,11 +50,12 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         store.getState().queue.map((write) => (write.id === changed.id ? changed : write));
 
     async function load(): Promise<void> {
-        const [snapshot = null, catalogue, stored] = await Promise.all([
+        const [cached, catalogue, stored] = await Promise.all([
             storage.cache.read<Snapshot>("snapshot"),
             storage.cache.read<Catalogue>("catalogue"),
             storage.work.readAll<QueuedWrite>(QUEUE_PREFIX),
         ]);
+        const snapshot = cached && isWhole(cached) ? cached : null;
         const isApplied = (write: QueuedWrite) => snapshot?.applied.includes(write.id);
         const queue = stored.filter((write) => !isApplied(write)).sort((a, b) => a.sequence - b.sequence);
         try {

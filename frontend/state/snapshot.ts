@@ -40,3 +40,10 @@ export function bringsNothing(previous: Snapshot, reply: SyncReply): boolean {
         JSON.stringify(reply.head) === JSON.stringify(previous.head)
     );
 }
+
+/** A glance, not the contract's schemas, which would cost every launch the loading of zod. */
+export function isWhole(stored: Partial<Snapshot>): boolean {
+    return (
+        Array.isArray(stored.applied) && Boolean(stored.head?.user && stored.rows && stored.achievementDefs)
+    );
+}

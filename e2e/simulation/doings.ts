@@ -1,0 +1,146 @@
+import { derivedId } from "@fitness/core/ids";
+import { dateIn, plusDays } from "./recount";
+
+const PROGRAMS = ["strong-start", "gentle-flow"].map((slug) => derivedId("program", slug));
+const RECIPES_TRIED = 3;
+
+/**
+ * What a member does with a phone. Each gives a write and, in `note`, records it among the facts once
+ * the phone has stored it. `data` is what that phone shows, which may be days out of date.
+ */
+export function doingsOf({ chance, facts, now, recipeIds }, phone, data) {
+    const today = dateIn(data.user.timezone, now);
+    const open = Object.values(data.tables.sessions)
+        .filter((session) => session.status !== "done")
+        .sort((a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id));
+    const someOpen = () => chance.pick(open.slice(0, 3));
+    const someDays = () =>
+        chance.pick([
+            [1, 3, 5],
+            [2, 4],
+            [1, 2, 3, 4, 5, 6, 7],
+        ]);
+
+    function train() {
+        const session = chance.happens(0.7) ? someOpen() : undefined;
+        const startedAt = new Date(Date.parse(now) - (5 + chance.below(80)) * 60_000).toISOString();
+        const input = {
+            id: chance.uuid(),
+            workoutId: session?.workoutId ?? derivedId("workout", "strong-start", chance.below(3)),
+            sessionId: session?.id,
+            startedAt,
+            endedAt: now,
+            completedItems: chance.pick([10, 10, 9, 8, 7, 2]),
+            totalItems: 10,
+            timezone: phone.zone,
+        };
+        const note = () => facts.logs.set(input.id, { ...input, date: dateIn(phone.zone, startedAt) });
+        return { route: "POST /logs", input, note };
+    }
+
+    function readHealth() {
+        const days = Array.from({ length: 1 + chance.below(4) }, (_, back) => ({
+            date: plusDays(dateIn(phone.zone, now), -back * chance.pick([1, 1, 1, 6])),
+            steps: chance.pick([1500, 6500, 8000, 9000, 12500]),
+            source: "health",
+        }));
+        const origin = `${phone.name} ${phone.zone}`;
+        const note = () =>
+            facts.readings.push(
+                ...days.filter((day) => day.date <= today).map((day) => ({ ...day, origin })),
+            );
+        return { route: "PUT /activity", input: { deviceId: phone.name, timezone: phone.zone, days }, note };
+    }
+
+    function typeSteps() {
+        const day = {
+            date: plusDays(today, -chance.below(8)),
+            steps: chance.pick([3000, 10000]),
+            source: "manual",
+        };
+        return { route: "PUT /activity", input: { days: [day] }, note: () => facts.readings.push(day) };
+    }
+
+    const changeGoal = (field, values, history) => () => {
+        const value = chance.pick(values);
+        return {
+            route: "PATCH /me",
+            input: { [field]: value },
+            note: () => history.push({ date: today, value }),
+        };
+    };
+
+    function weighIn() {
+        const [date, weightKg] = [plusDays(today, -chance.below(3)), 60 + chance.below(100) / 10];
+        if (chance.happens(0.2)) {
+            return {
+                route: "DELETE /body-entries/:date",
+                input: { date },
+                note: () => facts.weights.delete(date),
+            };
+        }
+        const input = {
+            date,
+            weightKg,
+            waistCm: null,
+            hipsCm: null,
+            chestCm: null,
+            bodyFatPct: null,
+            note: null,
+        };
+        const note = () => facts.weights.set(date, weightKg);
+        return { route: "PUT /body-entries/:date", input: { ...input, overwrite: true }, note };
+    }
+
+    function heart() {
+        const [recipeId, saved] = [recipeIds[chance.below(RECIPES_TRIED)], chance.happens(0.6)];
+        const note = () => facts.favourites[saved ? "add" : "delete"](recipeId);
+        return { route: "PUT /favourites/:recipeId", input: { recipeId, saved }, note };
+    }
+
+    function plan() {
+        const session = someOpen();
+        const date = plusDays(today, chance.below(4));
+        const schedule = {
+            id: chance.uuid(),
+            programId: chance.pick(PROGRAMS),
+            startDate: date,
+            weekdays: someDays(),
+        };
+        const clashes = open.some((each) => each.programId === schedule.programId);
+        if (!session) return { route: "POST /schedules", input: schedule };
+        return chance.pick([
+            {
+                route: "POST /schedules",
+                input: { ...schedule, replace: clashes ? chance.happens(0.8) : undefined },
+            },
+            { route: "PATCH /sessions/:id", input: { id: session.id, date } },
+            { route: "PATCH /sessions/:id", input: { id: session.id, status: "skipped" } },
+            { route: "POST /sessions/:id/undo", input: { id: session.id } },
+            { route: "POST /schedules/:id/shift", input: { id: session.scheduleId, startDate: date } },
+            { route: "POST /schedules/:id/end", input: { id: session.scheduleId } },
+        ]);
+    }
+
+    return {
+        inBackground: readHealth,
+        inForeground: () =>
+            chance.pick([
+                ...[
+                    train,
+                    train,
+                    train,
+                    train,
+                    readHealth,
+                    readHealth,
+                    typeSteps,
+                    plan,
+                    plan,
+                    weighIn,
+                    heart,
+                ],
+                changeGoal("stepGoal", [6000, 8000, 10000], facts.stepGoals),
+                changeGoal("workoutGoalPerWeek", [1, 2, 3], facts.weekGoals),
+            ])(),
+    };
+}

@@ -1,0 +1,73 @@
+// The rules again, as plainly as they can be put and with nothing from core, to check the real thing against.
+
+const DAY_MS = 86_400_000;
+const formats = new Map();
+
+export function dateIn(zone: string, time: string): string {
+    if (!formats.has(zone)) formats.set(zone, new Intl.DateTimeFormat("sv", { timeZone: zone }));
+    return formats.get(zone).format(new Date(time));
+}
+
+export const plusDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+const mondayOf = (date) => plusDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+
+/** `changes` are in the order she made them. */
+function lowestGoal(changes, from, to) {
+    const atStart = changes.findLast((change) => change.date < from) ?? changes[0];
+    const during = changes.filter((change) => change.date >= from && change.date <= to);
+    return Math.min(atStart.value, ...during.map((change) => change.value));
+}
+
+function stepsOn(readings, date) {
+    const thatDay = readings.filter((reading) => reading.date === date);
+    const health = new Map(
+        thatDay.filter(({ origin }) => origin).map(({ origin, steps }) => [origin, steps]),
+    );
+    return health.size > 0 ? Math.max(...health.values()) : (thatDay.at(-1)?.steps ?? 0);
+}
+
+function runEnding(met: Set<string>, lastThatCounts: string, step: number) {
+    const lengthBack = (date) => (met.has(date) ? 1 + lengthBack(plusDays(date, -step)) : 0);
+    return Math.max(0, ...[...met].filter((date) => date >= lastThatCounts).map(lengthBack));
+}
+
+/** `logs` are in the order the server first got them, each with the session it landed on. */
+export function recount({ logs, readings, stepGoals, weekGoals, firstDay }, today: string) {
+    const [finishedSessions, paid, counted, done] = [new Set(), [], [], []];
+    for (const log of logs.filter((each) => each.completedItems * 5 >= each.totalItems * 4)) {
+        const same = (other) => other.date === log.date && other.workoutId === log.workoutId;
+        const finishes = log.sessionId && !finishedSessions.has(log.sessionId);
+        const due = log.sessionId ? finishes : !paid.some(same);
+        if (due && paid.filter((other) => other.date === log.date).length < 5) paid.push(log);
+        if (finishes || !done.some(same)) counted.push(log);
+        finishedSessions.add(log.sessionId);
+        done.push(log);
+    }
+
+    const dates = [...new Set([...done, ...readings].map(({ date }) => date))].filter(
+        (date) => date >= firstDay,
+    );
+    const goalDays = new Set(
+        dates.filter(
+            (date) =>
+                done.some((log) => log.date === date) ||
+                stepsOn(readings, date) >= lowestGoal(stepGoals, date, date),
+        ),
+    );
+    const goalWeeks = new Set(
+        dates.map(mondayOf).filter((monday) => {
+            const workouts = counted.filter((log) => mondayOf(log.date) === monday).length;
+            return workouts >= lowestGoal(weekGoals, monday, plusDays(monday, 6));
+        }),
+    );
+    return {
+        points: 10 * paid.length + 5 * goalDays.size,
+        workouts: counted.length,
+        goalDays: [...goalDays].sort(),
+        streak: {
+            current: runEnding(goalDays, plusDays(today, -1), 1),
+            longest: runEnding(goalDays, "", 1),
+            weeks: runEnding(goalWeeks, plusDays(mondayOf(today), -7), 7),
+        },
+    };
+}

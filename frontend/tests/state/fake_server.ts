@@ -1,0 +1,81 @@
+import { newMember } from "@fitness/core/member/new_member";
+import { EMPTY_TABLES, TABLE_NAMES } from "@fitness/core/member/tables";
+import { applyWrite, contextOf } from "@fitness/core/writes/apply_write";
+import { randomUUID } from "node:crypto";
+import { openAccount } from "@/state/account";
+import { contentOf } from "@/state/view";
+import { memoryStore } from "../memory_store";
+
+export const NOW = "2027-03-01T08:00:00.000Z";
+
+const catalogue = {
+    version: 1,
+    programs: [],
+    exercises: [],
+    workouts: [{ id: "workout", title: "Legs", pointsValue: 10, published: true }],
+};
+
+export const newLog = () => ({
+    id: randomUUID(),
+    workoutId: "workout",
+    startedAt: NOW,
+    endedAt: NOW,
+    completedItems: 10,
+    totalItems: 10,
+});
+
+/** The least of a server that the queue needs. `before` and `after` run round each call, and can throw. */
+export function fakeServer() {
+    const head = newMember("her", "her@example.com", NOW);
+    const server = {
+        data: { ...head, entitlement: { ...head.entitlement, status: "active" }, tables: EMPTY_TABLES },
+        applied: [],
+        calls: [],
+        before: async (_route, _input) => {},
+        after: async (_route) => {},
+        async call(route, input, options) {
+            server.calls.push(route);
+            await server.before(route, input);
+            const reply = answer(route, input, options?.headers);
+            await server.after(route);
+            return reply;
+        },
+    };
+
+    function answer(route, input, headers) {
+        if (route === "GET /catalogue") return catalogue;
+        if (route === "POST /sync") {
+            const { tables, ...head } = server.data;
+            return {
+                revision: server.applied.length,
+                full: input.revision !== server.applied.length,
+                horizon: "2027-01-01",
+                head,
+                rows: Object.fromEntries(TABLE_NAMES.map((name) => [name, Object.values(tables[name])])),
+                removals: [],
+                applied: input.writeIds.filter((id) => server.applied.includes(id)),
+                contentVersion: 1,
+                mediaKey: "key",
+            };
+        }
+        const write = {
+            id: headers["Idempotency-Key"],
+            route,
+            input,
+            madeAt: headers["X-Made-At"],
+            timezone: "UTC",
+        };
+        if (server.applied.includes(write.id)) return {};
+        server.data = applyWrite(server.data, write, contextOf(write, NOW, contentOf(catalogue, []))).data;
+        server.applied.push(write.id);
+        return {};
+    }
+    return server;
+}
+
+export async function launch(server, keyValueStore = memoryStore(), onSyncFailure = () => {}) {
+    const phone = { keyValueStore, now: () => NOW, newId: randomUUID, timezone: () => "UTC", onSyncFailure };
+    const account = openAccount("her", server.call, phone);
+    await account.sync();
+    return account;
+}

@@ -1,0 +1,65 @@
+import { expect, test } from "vitest";
+import { ApiError, SignedOutError, UnreachableError } from "@/api/errors";
+import { createTransport } from "@/api/transport";
+import { createSession } from "@/auth/session";
+
+const tokens = (token, userId = "her") => ({
+    token,
+    refreshToken: `refresh ${token}`,
+    expiresIn: 900,
+    userId,
+});
+const unauthorised = () => new ApiError(401, "signed_out", "Please sign in again.");
+
+async function signedIn(refresh) {
+    const state = { refreshes: 0, saved: null };
+    const transport = async (route, _input, options) => {
+        if (route === "POST /auth/refresh") return refresh(state.refreshes++);
+        if (options?.headers.Authorization === "Bearer old") throw unauthorised();
+        return options?.headers.Authorization;
+    };
+    const vault = { read: async () => state.saved, write: async (saved) => void (state.saved = saved) };
+    const session = createSession(transport, vault);
+    await session.begin(tokens("old"));
+    return { session, state, call: () => session.callsFor("her")("GET /me", {}) };
+}
+
+test("many calls that meet a 401 share one refresh", async () => {
+    const { call, state } = await signedIn(async () => tokens("new"));
+    expect(await Promise.all([call(), call(), call()])).toEqual(Array(3).fill("Bearer new"));
+    expect([state.refreshes, state.saved.refreshToken]).toEqual([1, "refresh new"]);
+});
+
+test("a refused refresh signs her out", async () => {
+    const { call, session, state } = await signedIn(() => Promise.reject(unauthorised()));
+    await expect(call()).rejects.toThrow(SignedOutError);
+    expect([session.store.getState().userId, state.saved]).toEqual([null, null]);
+});
+
+test.each([
+    new UnreachableError(),
+    new ApiError(503, "unavailable", "Later."),
+    new ApiError(429, "too_often", "Wait."),
+])("a refresh that fails with %s leaves her signed in", async (failure) => {
+    const { call } = await signedIn(async (attempt) =>
+        attempt === 0 ? Promise.reject(failure) : tokens("new"),
+    );
+    await expect(call()).rejects.toBe(failure);
+    expect(await call()).toBe("Bearer new");
+});
+
+test("her call never goes out under the token of an account that signed in meanwhile", async () => {
+    const { call, session } = await signedIn(async () => {
+        await session.begin(tokens("theirs", "other"));
+        return tokens("new");
+    });
+    await expect(call()).rejects.toThrow(SignedOutError);
+    expect(session.store.getState().userId).toBe("other");
+});
+
+test.each([200, 401, 404])("a hotel's sign-in page with status %i counts as no answer", async (status) => {
+    const call = createTransport({
+        adapter: async () => ({ status, data: "<html>Log in</html>", headers: {} }),
+    });
+    await expect(call("GET /me", {})).rejects.toThrow(UnreachableError);
+});
