@@ -231,6 +231,19 @@ CREATE TABLE "progress_photos" (
 	CONSTRAINT "progress_photos_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "rank_marks" (
+	"period" text NOT NULL,
+	"sort_key" numeric NOT NULL,
+	"ahead" integer NOT NULL,
+	CONSTRAINT "rank_marks_period_sort_key_pk" PRIMARY KEY("period","sort_key")
+);
+--> statement-breakpoint
+CREATE TABLE "rank_moves" (
+	"period" text NOT NULL,
+	"sort_key" numeric NOT NULL,
+	"change" smallint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "recipes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"published" boolean NOT NULL,
@@ -285,6 +298,8 @@ CREATE TABLE "scores" (
 	"period" text NOT NULL,
 	"points" integer NOT NULL,
 	"reached_at" timestamp (3) with time zone NOT NULL,
+	"sort_key" numeric DEFAULT '0' NOT NULL,
+	"listed" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "scores_user_id_period_pk" PRIMARY KEY("user_id","period")
 );
 --> statement-breakpoint
@@ -471,8 +486,10 @@ CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statem
 CREATE INDEX "points_events_user_id_revision_index" ON "points_events" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "points_events_user_id_date_index" ON "points_events" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "progress_photos_user_id_revision_index" ON "progress_photos" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "rank_moves_period_index" ON "rank_moves" USING btree ("period");--> statement-breakpoint
 CREATE INDEX "removals_user_id_revision_index" ON "removals" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "schedules_user_id_revision_index" ON "schedules" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "scores_period_sort_key_index" ON "scores" USING btree ("period","sort_key") WHERE listed;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_revision_index" ON "sessions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_date_index" ON "sessions" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_schedule_id_index" ON "sessions" USING btree ("user_id","schedule_id");--> statement-breakpoint
@@ -483,4 +500,44 @@ CREATE INDEX "user_achievements_user_id_revision_index" ON "user_achievements" U
 CREATE INDEX "week_runs_user_id_revision_index" ON "week_runs" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "week_runs_user_id_last_index" ON "week_runs" USING btree ("user_id","last");--> statement-breakpoint
 CREATE INDEX "workout_logs_user_id_revision_index" ON "workout_logs" USING btree ("user_id","revision");--> statement-breakpoint
-CREATE INDEX "workout_logs_user_id_date_index" ON "workout_logs" USING btree ("user_id","date");
+CREATE INDEX "workout_logs_user_id_date_index" ON "workout_logs" USING btree ("user_id","date");--> statement-breakpoint
+-- Drizzle cannot declare triggers, so `npm run db:generate` appends database/leaderboard.sql to the migration.
+-- As triggers they also see what no code of ours does, such as the cascade when an account is deleted.
+create sequence score_arrivals;
+--> statement-breakpoint
+-- More points first, then whoever reached them earlier, then whoever's write arrived first.
+create function place_score() returns trigger language plpgsql as $$
+begin
+    if tg_op = 'INSERT' or (new.points, new.reached_at) <> (old.points, old.reached_at) then
+        new.sort_key := new.points * -1e30 + round(extract(epoch from new.reached_at) * 1e18)
+            + nextval('score_arrivals');
+    end if;
+    new.listed := new.points > 0
+        and exists (select from users where id = new.user_id and leaderboard_opt_in and nickname is not null);
+    return new;
+end $$;
+--> statement-breakpoint
+create trigger place_score before insert or update on scores for each row execute function place_score();
+--> statement-breakpoint
+create function record_rank_move() returns trigger language plpgsql as $$
+begin
+    insert into rank_moves (period, sort_key, change)
+    select old.period, old.sort_key, -1 where old.listed
+    union all
+    select new.period, new.sort_key, 1 where new.listed;
+    return null;
+end $$;
+--> statement-breakpoint
+create trigger record_rank_move after insert or update or delete on scores
+    for each row execute function record_rank_move();
+--> statement-breakpoint
+-- Touching her scores makes place_score judge them again.
+create function relist_scores() returns trigger language plpgsql as $$
+begin
+    update scores set modified_at = now() where user_id = new.id;
+    return null;
+end $$;
+--> statement-breakpoint
+create trigger relist_scores after update of leaderboard_opt_in, nickname on users for each row
+    when (old.leaderboard_opt_in <> new.leaderboard_opt_in or (old.nickname is null) <> (new.nickname is null))
+    execute function relist_scores();

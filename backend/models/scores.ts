@@ -1,7 +1,9 @@
-import { integer, pgTable, text } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { boolean, index, integer, numeric, pgTable, text } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
 import { keyedBy, memberColumns } from "./member_columns";
 
+/** `sortKey` and `listed` are set by the triggers in database/leaderboard.sql. */
 export const scores = pgTable(
     "scores",
     {
@@ -9,6 +11,15 @@ export const scores = pgTable(
         period: text("period").notNull(),
         points: integer("points").notNull(),
         reachedAt: instant("reached_at").notNull(),
+        /** Unique, and lower for a better rank. */
+        sortKey: numeric("sort_key").notNull().default("0"),
+        /** Whether others see it. */
+        listed: boolean("listed").notNull().default(false),
     },
-    (table) => [keyedBy(table, table.period)],
+    (table) => [
+        keyedBy(table, table.period),
+        index()
+            .on(table.period, table.sortKey)
+            .where(sql`listed`),
+    ],
 );

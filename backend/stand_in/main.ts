@@ -13,6 +13,7 @@ try {
         port,
         dataDir: DATA_DIR || ".data",
         databaseUrl: DATABASE_URL,
+        demoMembers: true,
     });
     for (const signal of ["SIGINT", "SIGTERM"])
         process.on(signal, () => void close().then(() => process.exit()));

@@ -8,6 +8,7 @@ import { loadStarterContent } from "../domains/content/starter";
 import { folderMediaStore } from "../services/media_store";
 import { WEB_APP_FOLDER } from "../settings/paths";
 import { standInCodes } from "./codes";
+import { addDemoMembers } from "./demo_members";
 import { standInRoutes } from "./routes";
 import { openStorage, type StorageOptions } from "./storage";
 import { registerWebApp } from "./web_app";
@@ -16,6 +17,8 @@ export interface StandInOptions extends StorageOptions {
     /** The default, 0, takes any free port. */
     port?: number;
     webAppFolder?: string;
+    /** Puts made-up members on the leaderboard. */
+    demoMembers?: boolean;
     /** Parts to use instead of the stand-in's own. */
     context?: Partial<Omit<Context, "settings">>;
     settings?: Partial<Settings>;
@@ -51,6 +54,7 @@ export async function buildStandIn(options: StandInOptions = {}): Promise<Fastif
         settings: { ...SETTINGS, ...options.settings },
     });
     app.addHook("onClose", close);
+    if (options.demoMembers) await addDemoMembers(db, app.context.now());
     standInRoutes(app, (at) => (stoppedAt = at));
     await registerWebApp(app, resolve(options.webAppFolder ?? WEB_APP_FOLDER));
     return app;

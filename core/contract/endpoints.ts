@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import { authEndpoints } from "./endpoints/auth";
 import { contentEndpoints } from "./endpoints/content";
+import { leaderboardEndpoints } from "./endpoints/leaderboard";
 import { mediaEndpoints } from "./endpoints/media";
 import { memberEndpoints } from "./endpoints/member";
 import { writeEndpoints } from "./endpoints/writes";
@@ -9,6 +10,7 @@ import { writeEndpoints } from "./endpoints/writes";
 export const endpoints = {
     ...authEndpoints,
     ...contentEndpoints,
+    ...leaderboardEndpoints,
     ...mediaEndpoints,
     ...memberEndpoints,
     ...writeEndpoints,
