@@ -1,6 +1,7 @@
 import type { Instant } from "@fitness/core/time/instants";
 import type { Database } from "./database/database";
 import type { ContentCache } from "./domains/content/cache";
+import type { RelyingParty } from "./domains/passkeys/relying_party";
 import type { Mail } from "./services/mail";
 import type { MediaStore } from "./services/media_store";
 
@@ -17,6 +18,8 @@ export interface Settings {
     operator: Operator;
     /** A login for store reviewers, whose code is fixed and is not mailed. */
     reviewer?: { email: string; code: string };
+    /** Absent, passkeys are off. */
+    passkeys?: RelyingParty;
     /** Requests a minute from one network address. Absent, there is no limit. */
     rateLimits?: { signIn: number; other: number };
     /** The proxies whose X-Forwarded-For is believed, as addresses or ranges. */

@@ -8,12 +8,14 @@ import { mailedCodes } from "../domains/sign_in/mailed_codes";
 import { folderMediaStore } from "../services/media_store";
 import { smtpMail } from "../services/smtp_mail";
 import type { Environment } from "../settings/environment";
+import { relyingPartyFrom } from "../settings/passkeys";
 
 const blaming = (setting: string) => (error: Error) => {
     throw new Error(`${setting} cannot be used: ${error.message || String(Reflect.get(error, "code"))}`);
 };
 
 export async function productionContext(env: Environment): Promise<Context> {
+    const passkeys = relyingPartyFrom(env);
     const mediaFolder = resolve(env.MEDIA_DIR);
     await mkdir(mediaFolder, { recursive: true })
         .then(() => access(mediaFolder, constants.W_OK))
@@ -31,6 +33,7 @@ export async function productionContext(env: Environment): Promise<Context> {
             secret: env.SECRET,
             operator: { name: env.OPERATOR_NAME, address: env.OPERATOR_ADDRESS, email: env.OPERATOR_EMAIL },
             reviewer: email && code ? { email, code } : undefined,
+            passkeys,
             rateLimits: { signIn: env.SIGN_IN_REQUESTS_PER_MINUTE, other: env.REQUESTS_PER_MINUTE },
             trustedProxies: env.TRUSTED_PROXIES,
             logLevel: env.LOG_LEVEL,

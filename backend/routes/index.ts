@@ -1,4 +1,5 @@
 import type { FastifyInstance } from "fastify";
+import { adminRoutes } from "./admin";
 import { authRoutes } from "./auth";
 import { contentRoutes } from "./content";
 import { healthRoutes } from "./health";
@@ -6,9 +7,12 @@ import { leaderboardRoutes } from "./leaderboard";
 import { memberRoutes } from "./member";
 import { legalRoutes } from "./legal";
 import { mediaRoutes } from "./media";
+import { passkeyRoutes } from "./passkeys";
 
 export async function registerRoutes(app: FastifyInstance): Promise<void> {
+    adminRoutes(app);
     authRoutes(app);
+    passkeyRoutes(app);
     contentRoutes(app);
     healthRoutes(app);
     leaderboardRoutes(app);

@@ -2,6 +2,7 @@ import { email } from "@fitness/core/contract/fields";
 import { isIP } from "node:net";
 import { z } from "zod";
 import { DEFAULT_POOL_SIZE } from "../database/postgres";
+import { passkeySettings } from "./passkeys";
 
 const required = z.string("is missing");
 const address = required.pipe(email);
@@ -51,6 +52,7 @@ export const environment = z
             .string()
             .refine((code) => /^\d{6}$/.test(code) && isHardToGuess(code), "must be six random digits")
             .optional(),
+        ...passkeySettings,
         LOG_LEVEL: z.enum(["error", "warn", "info"], "must be error, warn or info").default("info"),
     })
     .refine((set) => !set.REVIEWER_EMAIL === !set.REVIEWER_CODE, {

@@ -35,6 +35,8 @@ const SETTINGS: Settings = {
     // Anyone can sign in to the stand-in as anyone, so this guards nothing.
     secret: "stand-in",
     operator: { name: "The operator of this app", address: "(postal address)", email: "help@example.com" },
+    // Browsers refuse an IP address here, so passkeys work at http://localhost only.
+    passkeys: { domain: "localhost" },
     logLevel: "error",
 };
 

@@ -1,18 +1,22 @@
 import type { z } from "zod";
+import { adminEndpoints } from "./endpoints/admin";
 import { authEndpoints } from "./endpoints/auth";
 import { contentEndpoints } from "./endpoints/content";
 import { leaderboardEndpoints } from "./endpoints/leaderboard";
 import { mediaEndpoints } from "./endpoints/media";
 import { memberEndpoints } from "./endpoints/member";
+import { passkeyEndpoints } from "./endpoints/passkeys";
 import { writeEndpoints } from "./endpoints/writes";
 
 /** The whole API. The server validates with it and the app takes its types from it. */
 export const endpoints = {
+    ...adminEndpoints,
     ...authEndpoints,
     ...contentEndpoints,
     ...leaderboardEndpoints,
     ...mediaEndpoints,
     ...memberEndpoints,
+    ...passkeyEndpoints,
     ...writeEndpoints,
 };
 
