@@ -4,6 +4,7 @@ import type { ContentCache } from "./domains/content/cache";
 import type { RelyingParty } from "./domains/passkeys/relying_party";
 import type { Mail } from "./services/mail";
 import type { MediaStore } from "./services/media_store";
+import type { Stores } from "./services/stores/store";
 
 /** Who runs the service, for the legal pages. */
 export interface Operator {
@@ -42,5 +43,6 @@ export interface Context {
     mail: Mail;
     media: MediaStore;
     content: ContentCache;
+    stores: Stores;
     settings: Settings;
 }

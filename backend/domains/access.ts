@@ -2,9 +2,9 @@ import type { Entitlement } from "@fitness/core/contract/entitlement";
 import type { User } from "@fitness/core/contract/user";
 import { Refusal } from "@fitness/core/refusal";
 import { hasAccess } from "@fitness/core/rules/access";
+import { earlier } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
 import { and, eq, gt, gte, isNull, or, sql } from "drizzle-orm";
-import type { Context } from "../context";
 import type { Queries } from "../database/database";
 import { accessPeriods } from "../models/access_periods";
 import { entitlements } from "../models/entitlements";
@@ -35,30 +35,32 @@ export async function standingOf(db: Queries, userId: string): Promise<Standing>
     return standing;
 }
 
-/** Refuses unless she is an editor, or has access now, as `level` asks. */
-export async function admit(
-    context: Context,
-    userId: string,
-    level: "subscriber" | "editor",
-): Promise<Standing> {
-    const standing = await standingOf(context.db, userId);
-    if (level === "editor" && standing.role !== "editor") {
-        throw new Refusal(403, "not_editor", "Only editors can do this.");
-    }
-    if (level === "subscriber" && !hasAccess(standing, context.now())) throw noAccess();
-    return standing;
-}
-
 export async function hadAccessAt(db: Queries, userId: string, instant: Instant): Promise<boolean> {
     return (await db.run(HAD_ACCESS, [userId, instant])).length > 0;
 }
 
-/** Locks her row and stores the entitlement. The past keeps its periods; from `now` on, this one decides. */
+/** Records a stretch of access. Periods may overlap. */
+export async function addAccessPeriod(tx: Queries, userId: string, startsAt: Instant, endsAt: Instant) {
+    if (startsAt >= endsAt) return;
+    await tx
+        .insert(accessPeriods)
+        .values({ userId, startsAt, endsAt })
+        .onConflictDoUpdate({
+            target: [accessPeriods.userId, accessPeriods.startsAt],
+            set: { endsAt: sql`greatest(${accessPeriods.endsAt}, excluded.ends_at)` },
+        });
+}
+
+/**
+ * Locks her row and stores the entitlement. The past keeps its periods; from `now` on, this one decides.
+ * `since` is when it really began, if the store told us late.
+ */
 export async function saveEntitlement(
     tx: Queries,
     userId: string,
     entitlement: Entitlement,
     now: Instant,
+    since = now,
 ): Promise<void> {
     const locked = await tx
         .update(users)
@@ -82,6 +84,7 @@ export async function saveEntitlement(
         .update(accessPeriods)
         .set({ endsAt: sql`least(${now}::timestamptz, ${reportedEnd})` })
         .where(and(hers, or(isNull(endsAt), gt(endsAt, now))));
+    await addAccessPeriod(tx, userId, since, earlier(expiresAt ?? now, now));
     if (hasAccess(entitlement, now)) {
         await tx.insert(accessPeriods).values({ userId, startsAt: now, endsAt: expiresAt });
     }

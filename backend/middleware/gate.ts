@@ -1,5 +1,5 @@
 import type { FastifyInstance } from "fastify";
-import { admit } from "../domains/access";
+import { admit } from "../domains/admission";
 import { bearerOf } from "./sign_in";
 
 /** Guards every route before its body is read. One that names no level is for subscribers. */

@@ -29,6 +29,7 @@ export async function productionContext(env: Environment): Promise<Context> {
         mail: smtpMail(env.SMTP_URL, env.MAIL_FROM),
         media: folderMediaStore(mediaFolder),
         content: contentCache(db),
+        stores: {},
         settings: {
             secret: env.SECRET,
             operator: { name: env.OPERATOR_NAME, address: env.OPERATOR_ADDRESS, email: env.OPERATOR_EMAIL },

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import { adminRoutes } from "./admin";
 import { authRoutes } from "./auth";
+import { billingRoutes } from "./billing";
 import { contentRoutes } from "./content";
 import { healthRoutes } from "./health";
 import { leaderboardRoutes } from "./leaderboard";
@@ -13,6 +14,7 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
     adminRoutes(app);
     authRoutes(app);
     passkeyRoutes(app);
+    billingRoutes(app);
     contentRoutes(app);
     healthRoutes(app);
     leaderboardRoutes(app);

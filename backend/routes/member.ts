@@ -2,6 +2,7 @@ import { writeHeaders } from "@fitness/core/contract/endpoints/writes";
 import { WRITE_RULES } from "@fitness/core/writes/apply_write";
 import type { WriteRoute } from "@fitness/core/writes/write_rule";
 import type { FastifyInstance } from "fastify";
+import { askingStoreFirst } from "../domains/billing/renewals";
 import { bodyEntriesOf, calendarOf, pointsOf, profileOf, summaryOf } from "../domains/member/history";
 import { syncMember } from "../domains/member/sync";
 import { performWrite } from "../domains/member/write";
@@ -12,7 +13,8 @@ function writeRoute<R extends WriteRoute>(app: FastifyInstance, name: R): void {
     route(app, name, ({ input, userId, request }) => {
         const headers = parseInput(writeHeaders, request.headers);
         const { "idempotency-key": key, "x-made-at": madeAt, "x-time-zone": timezone } = headers;
-        return performWrite(app.context, userId, { route: name, input, key, madeAt, timezone });
+        const write = { route: name, input, key, madeAt, timezone };
+        return askingStoreFirst(app.context, userId, () => performWrite(app.context, userId, write));
     });
 }
 

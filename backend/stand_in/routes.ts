@@ -1,17 +1,19 @@
 import { standInEndpoints, type StandInInput } from "@fitness/core/contract/endpoints/stand_in";
 import type { Entitlement, EntitlementStatus } from "@fitness/core/contract/entitlement";
+import { TRIAL_DAYS } from "@fitness/core/plans";
 import { entitlementAt } from "@fitness/core/rules/access";
 import { DAY_MS } from "@fitness/core/time/dates";
 import { addMs, type Instant } from "@fitness/core/time/instants";
 import type { FastifyInstance } from "fastify";
 import { saveEntitlement, standingOf } from "../domains/access";
 import { serve, type Call } from "../routes/route";
+import { endLocalPurchases } from "./local_store";
 
 type Name = keyof typeof standInEndpoints;
 
 /** With no `expiresAt`, a trial lasts a week, and "active" and "grace" hold until they are changed. */
 function defaultExpiry(status: EntitlementStatus, now: Instant): Instant | null {
-    if (status === "trial") return addMs(now, 7 * DAY_MS);
+    if (status === "trial") return addMs(now, TRIAL_DAYS * DAY_MS);
     return status === "expired" ? now : null;
 }
 
@@ -36,6 +38,7 @@ export function standInRoutes(app: FastifyInstance, stopClock: (at: Instant | nu
                 updatedAt: now,
             };
             await saveEntitlement(tx, userId, entitlement, now);
+            await endLocalPurchases(tx, userId, now);
             return entitlementAt(entitlement, now);
         }),
     );

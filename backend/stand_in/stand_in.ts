@@ -9,6 +9,7 @@ import { folderMediaStore } from "../services/media_store";
 import { WEB_APP_FOLDER } from "../settings/paths";
 import { standInCodes } from "./codes";
 import { addDemoMembers } from "./demo_members";
+import { localStore } from "./local_store";
 import { standInRoutes } from "./routes";
 import { openStorage, type StorageOptions } from "./storage";
 import { registerWebApp } from "./web_app";
@@ -52,6 +53,7 @@ export async function buildStandIn(options: StandInOptions = {}): Promise<Fastif
         mail: { send: async ({ to, text }) => console.log(`Mail to ${to}: ${text}`) },
         media: folderMediaStore(mediaFolder),
         content: contentCache(db),
+        stores: { local: localStore(db) },
         ...options.context,
         settings: { ...SETTINGS, ...options.settings },
     });

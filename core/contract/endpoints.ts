@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import { adminEndpoints } from "./endpoints/admin";
 import { authEndpoints } from "./endpoints/auth";
+import { billingEndpoints } from "./endpoints/billing";
 import { contentEndpoints } from "./endpoints/content";
 import { leaderboardEndpoints } from "./endpoints/leaderboard";
 import { mediaEndpoints } from "./endpoints/media";
@@ -12,6 +13,7 @@ import { writeEndpoints } from "./endpoints/writes";
 export const endpoints = {
     ...adminEndpoints,
     ...authEndpoints,
+    ...billingEndpoints,
     ...contentEndpoints,
     ...leaderboardEndpoints,
     ...mediaEndpoints,

@@ -11,5 +11,9 @@ export const entitlement = z.object({
     updatedAt: instant.nullable(),
 });
 
+/** Only the stand-in knows "local". */
+export const storeName = z.enum(["apple", "google", "local"]);
+
+export type StoreName = z.infer<typeof storeName>;
 export type EntitlementStatus = z.infer<typeof entitlementStatus>;
 export type Entitlement = z.infer<typeof entitlement>;

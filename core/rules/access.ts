@@ -3,7 +3,9 @@ import { DAY_MS } from "../time/dates";
 import { addMs, type Instant } from "../time/instants";
 
 const OPEN_STATUSES: readonly EntitlementStatus[] = ["trial", "active", "grace"];
-const OFFLINE_LEEWAY_MS = 3 * DAY_MS;
+
+/** How long a plan that was set to renew holds while nobody can tell whether it did. */
+export const RENEWAL_LEEWAY_MS = 3 * DAY_MS;
 
 export const NO_ENTITLEMENT: Entitlement = {
     status: "none",
@@ -33,5 +35,24 @@ export function hasAccess(entitlement: Entitlement, now: Instant): boolean {
  * little longer, since it has most likely renewed. Once the server says "expired", that stands.
  */
 export function lastKnownEntitlementAt(entitlement: Entitlement, now: Instant): Entitlement {
-    return entitlementAt(entitlement, entitlement.willRenew ? addMs(now, -OFFLINE_LEEWAY_MS) : now);
+    return entitlementAt(entitlement, entitlement.willRenew ? addMs(now, -RENEWAL_LEEWAY_MS) : now);
+}
+
+/** It was set to renew, its time is up, and the store has not said what became of it. */
+export function isOverdue(entitlement: Entitlement, now: Instant): boolean {
+    return entitlement.willRenew && opensApp(entitlement.status) && !hasAccess(entitlement, now);
+}
+
+/** Both must agree: the store knows her store account, and we know her account with us. */
+export function offersTrial({ trialUsed }: Entitlement, eligibleInStore: boolean): boolean {
+    return eligibleInStore && !trialUsed;
+}
+
+/** What `expiresAt` means to her, if there is one. */
+export function standingDate(entitlement: Entitlement, now: Instant) {
+    const { status, expiresAt, willRenew } = entitlement;
+    if (status === "none" || expiresAt === null) return undefined;
+    if (isOverdue(entitlement, now)) return "renewing";
+    if (status === "active") return willRenew ? "renews" : "ends";
+    return ({ trial: "trialEnds", grace: "graceEnds", expired: "ended" } as const)[status];
 }

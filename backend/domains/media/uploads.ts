@@ -1,14 +1,16 @@
 import { derivedId } from "@fitness/core/ids";
 import { MAX_JPEG_BYTES, MAX_MP4_BYTES } from "@fitness/core/limits";
 import { Refusal } from "@fitness/core/refusal";
-import { hasAccess } from "@fitness/core/rules/access";
+import { opensApp } from "@fitness/core/rules/access";
 import type { Instant } from "@fitness/core/time/instants";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { Context } from "../../context";
 import { media } from "../../models/media";
 import { users } from "../../models/users";
-import { admit, hadAccessAt, noAccess, signedOut, standingOf } from "../access";
+import { hadAccessAt, noAccess, signedOut, standingOf } from "../access";
+import { admit } from "../admission";
+import { currentEntitlement } from "../billing/renewals";
 import { cleanJpeg, isJpeg, isMp4 } from "./formats";
 
 export const MAX_PHOTOS = 2_000;
@@ -30,8 +32,9 @@ export function fileTooLarge(purpose: Upload["purpose"]): Refusal {
 /** Content needs an editor. A photo is judged like any queued write. */
 export async function admitUpload(context: Context, { userId, purpose, madeAt }: Upload): Promise<void> {
     if (purpose === "content") return void (await admit(context, userId, "editor"));
+    const { status } = await currentEntitlement(context, userId, await standingOf(context.db, userId));
+    if (opensApp(status)) return;
     const now = context.now();
-    if (hasAccess(await standingOf(context.db, userId), now)) return;
     if (!madeAt || madeAt >= now || !(await hadAccessAt(context.db, userId, madeAt))) throw noAccess();
 }
 

@@ -1,13 +1,13 @@
 import type { Reply } from "@fitness/core/contract/endpoints";
 import { ALL } from "@fitness/core/member/slice";
 import { tablesOf } from "@fitness/core/member/tables";
-import { entitlementAt } from "@fitness/core/rules/access";
 import { inDateOrder, sessionOn } from "@fitness/core/rules/scheduling";
 import { streakOn, streakSlice } from "@fitness/core/rules/streak";
 import { addDays, byTime, type PlainDate } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
 import type { Context } from "../../context";
 import type { Queries } from "../../database/database";
+import { currentEntitlement } from "../billing/renewals";
 import { readMember } from "./read";
 
 type DateRange = { from: PlainDate; to: PlainDate };
@@ -29,7 +29,7 @@ export async function summaryOf(context: Context, userId: string): Promise<Reply
         today,
         points: head.totals.points,
         streak: streakOn({ ...head, tables: tablesOf(rows) }, today),
-        entitlement: entitlementAt(head.entitlement, now),
+        entitlement: await currentEntitlement(context, userId, head.entitlement),
     };
 }
 

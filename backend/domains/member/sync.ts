@@ -1,9 +1,9 @@
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { SyncReply } from "@fitness/core/contract/endpoints/member";
 import { ALL, horizonOn, phoneSlice, type Slice } from "@fitness/core/member/slice";
-import { entitlementAt } from "@fitness/core/rules/access";
 import { localDate } from "@fitness/core/time/zones";
 import type { Context } from "../../context";
+import { currentEntitlement } from "../billing/renewals";
 import { mediaKeyFor } from "../media/keys";
 import { readMember } from "./read";
 
@@ -45,7 +45,7 @@ export async function syncMember(
         revision,
         full,
         horizon,
-        head: { ...head, entitlement: entitlementAt(head.entitlement, now) },
+        head: { ...head, entitlement: await currentEntitlement(context, userId, head.entitlement) },
         rows,
         removals,
         applied: applied.map((write) => write.id),

@@ -34,7 +34,9 @@ async function assertAccess<R extends WriteRoute>(
     const endpoint: Endpoint = endpoints[write.route];
     if (endpoint.access === "member" || hasAccess(member.entitlement, now)) return;
     const moment = WRITE_RULES[write.route].accessMoment?.(write.input) ?? write.madeAt;
-    if (!(await hadAccessAt(tx, member.user.id, earlier(moment, now)))) throw noAccess();
+    if (await hadAccessAt(tx, member.user.id, earlier(moment, now))) return;
+    // The leeway for an overdue renewal is kept as a period of access.
+    if (!(await hadAccessAt(tx, member.user.id, now))) throw noAccess();
 }
 
 /** Locks her row, loads what the rule needs, runs it, and stores the result with the write's key. */

@@ -1,0 +1,17 @@
+import type { FastifyInstance } from "fastify";
+import { receiveNotification, verifyPurchase } from "../domains/billing/purchases";
+import { route } from "./route";
+
+export function billingRoutes(app: FastifyInstance): void {
+    const { context } = app;
+    route(app, "POST /entitlements/verify", ({ userId, input }) => verifyPurchase(context, userId, input));
+    route(app, "POST /stores/apple/notifications", ({ input }) =>
+        receiveNotification(context, "apple", { payload: input.signedPayload }),
+    );
+    route(app, "POST /stores/google/notifications", ({ input, request: { headers } }) =>
+        receiveNotification(context, "google", {
+            payload: input.message.data,
+            authorization: headers.authorization,
+        }),
+    );
+}
