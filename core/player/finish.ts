@@ -1,0 +1,80 @@
+import type { PointsEvent, UserAchievement } from "../contract/activity";
+import type { Input } from "../contract/endpoints";
+import type { Effort, WorkoutLog } from "../contract/training";
+import type { MemberData } from "../member/tables";
+import { isDone } from "../rules/completion";
+import { beats } from "../rules/records";
+import { streakOn } from "../rules/streak";
+import { msBetween, type Instant } from "../time/instants";
+import { localDate } from "../time/zones";
+import { countsOf, type Play } from "./play";
+
+const REASONS: readonly PointsEvent["reason"][] = ["workout", "goal", "achievement"];
+
+function trainedSeconds({ activeMs, startedAt, lastSetAt }: Play): number {
+    return Math.round(Math.min(activeMs, msBetween(startedAt, lastSetAt)) / 1000);
+}
+
+/** A workout ends with its last set, however much later it is saved. */
+export function logOf(play: Play): Input<"POST /logs"> {
+    const { logId, workoutId, sessionId, startedAt, lastSetAt, timezone, items } = play;
+    return {
+        id: logId,
+        workoutId,
+        sessionId,
+        startedAt,
+        endedAt: lastSetAt,
+        timezone,
+        ...countsOf(play),
+        activeSeconds: trainedSeconds(play),
+        sets: items.flatMap(({ exercise, efforts, setsDone }) =>
+            efforts.slice(0, setsDone).map((effort) => ({ exerciseId: exercise.id, ...effort })),
+        ),
+    };
+}
+
+export interface Celebration {
+    logId: string;
+    savedAt: Instant;
+    title: string;
+    completedItems: number;
+    totalItems: number;
+    activeSeconds: number;
+    /** "unjudged" when the phone's catalogue has lost the workout, so that only the server can pay for it. */
+    outcome: WorkoutLog["outcome"] | "unjudged";
+    points: { reason: PointsEvent["reason"]; amount: number }[];
+    streak: { before: number; after: number };
+    badges: UserAchievement[];
+    bests: { name: string; effort: Effort }[];
+}
+
+function added<Row>(before: Readonly<Record<string, Row>>, after: Readonly<Record<string, Row>>): Row[] {
+    return Object.entries(after).flatMap(([key, row]) => (key in before ? [] : [row]));
+}
+
+/** What the log changed, read from her data just before and just after it was written. */
+export function celebrationOf(play: Play, before: MemberData, after: MemberData, now: Instant): Celebration {
+    const today = localDate(now, after.user.timezone);
+    const counts = countsOf(play);
+    const events = added(before.tables.pointsEvents, after.tables.pointsEvents);
+    const exercises = new Map(play.items.map(({ exercise }) => [exercise.id, exercise.name]));
+    return {
+        logId: play.logId,
+        savedAt: now,
+        title: play.title,
+        ...counts,
+        activeSeconds: trainedSeconds(play),
+        outcome: after.tables.logs[play.logId]?.outcome ?? (isDone(counts) ? "unjudged" : "partial"),
+        points: REASONS.map((reason) => ({
+            reason,
+            amount: events.reduce((sum, event) => sum + (event.reason === reason ? event.amount : 0), 0),
+        })).filter(({ amount }) => amount > 0),
+        streak: { before: streakOn(before, today).current, after: streakOn(after, today).current },
+        badges: added(before.tables.achievements, after.tables.achievements),
+        // A first time beats nothing, so it is not called a best.
+        bests: [...exercises].flatMap(([id, name]) => {
+            const [old, effort] = [before.tables.records[id]?.best, after.tables.records[id]?.best];
+            return old && effort && beats(effort, old) ? [{ name, effort }] : [];
+        }),
+    };
+}

@@ -1,0 +1,36 @@
+import { isIdle } from "@fitness/core/player/play";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/general/button";
+import { useClock } from "@/state/clock";
+import { usePlayer, usePlayerState } from "@/state/workout_under_way";
+import { IdleChoices } from "./idle_choices";
+import { UnderWayCard } from "./under_way_card";
+
+/** Home's way back into a workout that she left, or that a kill interrupted. */
+export function ResumeCard() {
+    const { t } = useTranslation("workout");
+    const player = usePlayer();
+    const play = usePlayerState((state) => state.play);
+    const idle = useClock(({ now }) => play !== null && isIdle(play, now));
+    if (!play) return null;
+
+    function resume() {
+        player.dispatch({ type: "resume" });
+        router.navigate("/workout");
+    }
+
+    return (
+        <UnderWayCard play={play} idle={idle}>
+            {idle ? (
+                <IdleChoices
+                    play={play}
+                    onSaved={() => router.navigate("/celebration")}
+                    onRestarted={() => router.navigate("/workout")}
+                />
+            ) : (
+                <Button label={t("underWay.resume")} onPress={resume} />
+            )}
+        </UnderWayCard>
+    );
+}
