@@ -52,6 +52,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
                 "android.permission.health.READ_DISTANCE",
                 "android.permission.health.READ_ACTIVE_CALORIES_BURNED",
                 "android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND",
+                // Without it, Android may deliver the end of a rest minutes late.
+                "android.permission.SCHEDULE_EXACT_ALARM",
             ],
         },
         web: { output: "single", favicon: "./assets/splash.png" },

@@ -79,6 +79,9 @@ jest.mock("expo-notifications", () => {
         getAllScheduledNotificationsAsync: jest.fn(async () => []),
         cancelScheduledNotificationAsync: jest.fn(async () => {}),
         cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+        dismissAllNotificationsAsync: jest.fn(async () => {}),
+        getLastNotificationResponse: jest.fn(() => null),
+        clearLastNotificationResponse: jest.fn(),
         addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
     };
 });

@@ -1,8 +1,12 @@
 import type { ComponentType } from "react";
 import { BillingService } from "@/components/billing/billing_service";
+import { NotificationService } from "@/components/workout/notification_service";
 
 /** What runs beside the screens while a member is in the app. Each draws nothing of its own. */
-const SERVICES: Record<string, ComponentType> = { BillingService };
+const SERVICES: Record<string, ComponentType> = {
+    NotificationService,
+    BillingService,
+};
 
 export function MemberServices() {
     return Object.entries(SERVICES).map(([name, Service]) => <Service key={name} />);
