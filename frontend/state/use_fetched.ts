@@ -15,6 +15,8 @@ type Cached<Value> = { value: Value; version: unknown };
 type Entry<Value> = {
     store: StoreApi<Fetched<Value>>;
     load(version: unknown, force: boolean): Promise<void>;
+    /** Makes sure that the phone holds this version, without reading it if it does. */
+    prefetch(version: number | string): Promise<void>;
 };
 
 const entries = new WeakMap<Account, Map<string, Entry<unknown>>>();
@@ -23,8 +25,24 @@ function createEntry<Value>({ storage }: Account, name: string, fetch: () => Pro
     const store = createStore<Fetched<Value>>(() => ({ fetching: true }));
     let cached: Promise<Cached<Value> | undefined> | undefined;
     let latestLoad = 0;
+    let underWay: { version: unknown; done: Promise<void> } | undefined;
+    const versionName = `version of ${name}`;
 
-    async function load(version: unknown, force: boolean): Promise<void> {
+    /** Those who ask for one version at once share a request. */
+    function load(version: unknown, force: boolean): Promise<void> {
+        if (!force && version !== undefined && underWay?.version === version) return underWay.done;
+        const done: Promise<void> = loadAnew(version, force).finally(() => {
+            if (underWay?.done === done) underWay = undefined;
+        });
+        underWay = { version, done };
+        return done;
+    }
+
+    async function prefetch(version: number | string): Promise<void> {
+        if ((await storage.cache.read(versionName)) !== version) await load(version, false);
+    }
+
+    async function loadAnew(version: unknown, force: boolean): Promise<void> {
         const thisLoad = ++latestLoad;
         const known = await (cached ??= storage.cache.read<Cached<Value>>(name));
         if (thisLoad !== latestLoad) return;
@@ -36,12 +54,13 @@ function createEntry<Value>({ storage }: Account, name: string, fetch: () => Pro
             if (thisLoad !== latestLoad) return;
             cached = Promise.resolve({ value, version });
             store.setState({ value, fetching: false });
-            await storage.cache.write(name, { value, version });
+            const stored = await storage.cache.write(name, { value, version });
+            if (version !== undefined) await storage.cache.write(versionName, stored ? version : null);
         } catch (error) {
             if (thisLoad === latestLoad) store.setState({ error, fetching: false });
         }
     }
-    return { store, load };
+    return { store, load, prefetch };
 }
 
 /** One per account and request, so that screens share a reply. */
