@@ -9,6 +9,7 @@ import { memberRoutes } from "./member";
 import { legalRoutes } from "./legal";
 import { mediaRoutes } from "./media";
 import { passkeyRoutes } from "./passkeys";
+import { ownDataRoutes } from "./own_data";
 
 export async function registerRoutes(app: FastifyInstance): Promise<void> {
     adminRoutes(app);
@@ -19,6 +20,7 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
     healthRoutes(app);
     leaderboardRoutes(app);
     memberRoutes(app);
+    ownDataRoutes(app);
     await legalRoutes(app);
     await mediaRoutes(app);
 }

@@ -7,6 +7,7 @@ import { leaderboardEndpoints } from "./endpoints/leaderboard";
 import { mediaEndpoints } from "./endpoints/media";
 import { memberEndpoints } from "./endpoints/member";
 import { passkeyEndpoints } from "./endpoints/passkeys";
+import { ownDataEndpoints } from "./endpoints/own_data";
 import { writeEndpoints } from "./endpoints/writes";
 
 /** The whole API. The server validates with it and the app takes its types from it. */
@@ -19,6 +20,7 @@ export const endpoints = {
     ...mediaEndpoints,
     ...memberEndpoints,
     ...passkeyEndpoints,
+    ...ownDataEndpoints,
     ...writeEndpoints,
 };
 

@@ -1,0 +1,165 @@
+import { randomUUID } from "node:crypto";
+import { existsSync, readFileSync } from "node:fs";
+import { beforeAll, describe, expect, test, vi } from "vitest";
+import { exportMember } from "../../domains/own_data/export";
+import { mailedCodes } from "../../domains/sign_in/mailed_codes";
+import { testServer } from "../support/server";
+import { logOf, onboarded, scheduleFrom } from "../support/training";
+import { formWith, picture } from "../support/uploads";
+
+const server = testServer();
+const NOW = "2027-03-01T12:00:00.000Z";
+beforeAll(() => server.setClock(NOW));
+
+/** Every other table must have a user_id that cascades. That is what gets it exported and deleted. */
+const WITHOUT_USER_ID = {
+    content: [
+        "achievement_defs",
+        "articles",
+        "content_version",
+        "editorial_collections",
+        "exercises",
+        "programs",
+        "recipes",
+        "starter_items",
+        "workouts",
+    ],
+    deletedByName: ["users", "sign_in_codes"],
+};
+
+const query = (text: string, params = []) => server.context.db.run({ name: "", text }, params);
+const camelCase = (name: string) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+const tables = () =>
+    query(`select relname::text as name,
+               exists (select 1 from pg_attribute where attrelid = t.oid and attname = 'user_id') as "hasUserId",
+               exists (select 1 from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
+                       where conrelid = t.oid and attname = 'user_id'
+                           and confrelid = 'users'::regclass and confdeltype = 'c') as cascades
+           from pg_class t where relkind in ('r', 'p') and relnamespace = 'public'::regnamespace`);
+
+/** How many rows of each table name her, in any column. */
+async function rowsNaming({ userId, email }) {
+    const counts = {};
+    for (const { name } of await tables()) {
+        const [{ count }] = await query(
+            `select count(*) from "${name}" t where strpos(t::text, $1) > 0 or strpos(t::text, $2) > 0`,
+            [userId, email],
+        );
+        if (count > 0) counts[name] = count;
+    }
+    return counts;
+}
+
+async function upload(her) {
+    return (await her.ok("POST /media", formWith(await picture(30, 40).jpeg().toBuffer()))).mediaId;
+}
+
+async function memberWithHistory() {
+    const her = await onboarded(server, { leaderboardOptIn: true, startWeightKg: 62.5 });
+    const { sessions } = await her.ok("POST /schedules", scheduleFrom("2027-03-01"));
+    await her.ok("POST /logs", logOf(sessions[0], NOW), { "idempotency-key": randomUUID() });
+    await her.ok("PUT /activity", { days: [{ date: "2027-03-01", steps: 9000, source: "health" }] });
+    await her.ok("PUT /body-entries/2027-02-01", { waistCm: 70, note: 'Said "hi"\n' });
+    await her.ok("POST /collections", { id: randomUUID(), title: "Lunches" });
+    // The second was uploaded and never added to her timeline.
+    const mediaIds = [await upload(her), await upload(her)];
+    await her.ok("POST /photos", {
+        id: randomUUID(),
+        date: "2027-03-01",
+        pose: "side",
+        mediaId: mediaIds[0],
+    });
+    return { ...her, mediaIds, paths: mediaIds.map(server.context.media.pathOf) };
+}
+
+test("no table is left out of deletion or export", async () => {
+    const all = await tables();
+    const names = (list) => list.map(({ name }) => name).sort();
+    expect(names(all.filter(({ hasUserId }) => !hasUserId))).toEqual(
+        Object.values(WITHOUT_USER_ID).flat().sort(),
+    );
+    const hers = all.filter(({ hasUserId }) => hasUserId);
+    expect(names(hers.filter(({ cascades }) => !cascades))).toEqual([]);
+    const exported = await (await server.signIn()).ok("GET /me/export");
+    expect(names(hers).filter((name) => !Array.isArray(exported[camelCase(name)]))).toEqual([]);
+});
+
+describe("export", () => {
+    test("holds every row and photo of a lapsed member, and nothing of another's", async () => {
+        const [her, other] = [await memberWithHistory(), await memberWithHistory()];
+        await her.setEntitlement("expired");
+        const exported = await her.ok("GET /me/export");
+
+        const { users: _, ...counts } = await rowsNaming(her);
+        for (const [name, count] of Object.entries(counts))
+            expect(exported[camelCase(name)], name).toHaveLength(count);
+        expect(exported.user).toMatchObject({ id: her.userId, email: her.email, stepGoal: 8000 });
+        expect(exported.workoutLogs).toMatchObject([{ startedAt: NOW, pointsAwarded: 10 }]);
+        expect(exported.bodyEntries).toMatchObject([
+            { date: "2027-02-01", waistCm: 70, note: 'Said "hi"' },
+            { date: "2027-03-01", weightKg: 62.5 },
+        ]);
+        expect(new Map(exported.files.map(({ mediaId, base64 }) => [mediaId, base64]))).toEqual(
+            new Map(her.mediaIds.map((id, place) => [id, readFileSync(her.paths[place], "base64")])),
+        );
+        for (const id of [other.userId, ...other.mediaIds])
+            expect(JSON.stringify(exported)).not.toContain(id);
+    });
+
+    test("lists her sign-ins without their secrets", async () => {
+        const her = await server.signIn();
+        const exported = await her.ok("GET /me/export");
+        const [{ token_hash }] = await query("select token_hash from sign_ins where user_id = $1", [
+            her.userId,
+        ]);
+        expect(exported.signIns).toHaveLength(1);
+        expect(JSON.stringify(exported)).not.toContain(token_hash);
+    });
+
+    test("reads photos only as they are taken, and survives one deleted meanwhile", async () => {
+        const her = await memberWithHistory();
+        const stream = await exportMember(server.context, her.userId);
+        await server.context.media.remove(her.mediaIds[1]);
+        const { files } = JSON.parse(Buffer.concat(await stream.toArray()).toString());
+        expect(files.filter(({ base64 }) => base64 === null)).toMatchObject([{ mediaId: her.mediaIds[1] }]);
+    });
+});
+
+describe("deletion", () => {
+    test("leaves no row, file, code or sign-in of a lapsed member, and all of another's", async () => {
+        const [her, other] = [await memberWithHistory(), await memberWithHistory()];
+        await her.setEntitlement("expired");
+        const mail = { send: async () => {} };
+        for (const { email } of [her, other]) await mailedCodes.send({ ...server.context, mail }, email);
+        const othersRows = await rowsNaming(other);
+
+        await her.ok("DELETE /me");
+        expect(await rowsNaming(her)).toEqual({});
+        expect(await rowsNaming(other)).toEqual(othersRows);
+        expect([...her.paths, ...other.paths].map(existsSync)).toEqual([false, false, true, true]);
+        expect(await query("select 1 from sign_in_codes")).toHaveLength(1);
+        expect((await server.call("POST /auth/refresh", { refreshToken: her.refreshToken })).status).toBe(
+            401,
+        );
+        for (const line of ["GET /me", "GET /me/export", "GET /body-entries"])
+            expect((await her.call(line)).status, line).toBe(401);
+    });
+
+    test("frees her address and nickname, and a repeat spares the new account", async () => {
+        const her = await onboarded(server, { nickname: "Leaver", startWeightKg: 60 });
+        await her.ok("DELETE /me");
+        const again = await server.signIn({ email: her.email });
+        await again.ok("PATCH /me", { nickname: "Leaver" });
+        await her.ok("DELETE /me");
+        expect(await again.ok("GET /body-entries")).toEqual({ items: [] });
+    });
+
+    test("that fails on a file can be tried again", async () => {
+        const her = await memberWithHistory();
+        vi.spyOn(server.context.media, "remove").mockRejectedValueOnce(new Error("The disk is away"));
+        expect((await her.call("DELETE /me")).status).toBe(500);
+        await her.ok("DELETE /me");
+        expect(her.paths.map(existsSync)).toEqual([false, false]);
+    });
+});
