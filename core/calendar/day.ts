@@ -1,0 +1,124 @@
+import type { ActivityDay, PointsEvent } from "../contract/activity";
+import type { Calendar } from "../contract/endpoints/member";
+import type { ScheduledSession, SessionStatus, WorkoutLog } from "../contract/training";
+import type { GoalHistory } from "../contract/user";
+import { stepGoalOn } from "../rules/goals";
+import { inDateOrder, sessionOn } from "../rules/scheduling";
+import { byTime, type PlainDate } from "../time/dates";
+
+export interface CalendarDay {
+    date: PlainDate;
+    /** With "missed" worked out. */
+    sessions: ScheduledSession[];
+    logs: WorkoutLog[];
+    activity: ActivityDay | undefined;
+}
+
+/** "extra" is a workout done outside the calendar, or done again. */
+export type Mark = SessionStatus | "partial" | "extra";
+
+export type ByDate<Row> = ReadonlyMap<PlainDate, readonly Row[]>;
+
+export function groupByDate<Row extends { date: PlainDate }>(rows: readonly Row[]): ByDate<Row> {
+    const groups = new Map<PlainDate, Row[]>();
+    for (const row of rows) groups.set(row.date, [...(groups.get(row.date) ?? []), row]);
+    return groups;
+}
+
+/** The phone's rows, indexed once, so that a month costs the same however many there are. */
+export interface HeldRows {
+    sessions: ByDate<ScheduledSession>;
+    logs: ByDate<WorkoutLog>;
+    days: Readonly<Record<string, ActivityDay>>;
+}
+
+/** Where both have a row, the phone's is the newer. */
+export function mergedById<Row extends { id: string }>(fetched: readonly Row[], held: readonly Row[]): Row[] {
+    return [...new Map([...fetched, ...held].map((row) => [row.id, row])).values()];
+}
+
+/** `fetched` fills in a month older than the phone holds. */
+export function calendarDay(
+    date: PlainDate,
+    today: PlainDate,
+    held: HeldRows,
+    fetched?: Calendar,
+): CalendarDay {
+    const thatDay = (row: { date: PlainDate }) => row.date === date;
+    // The phone holds every open session, so a fetched one that is open may have moved since.
+    const done = fetched?.sessions.filter((session) => thatDay(session) && session.status === "done");
+    return {
+        date,
+        sessions: mergedById(done ?? [], held.sessions.get(date) ?? [])
+            .map((session) => sessionOn(session, today))
+            .sort(inDateOrder),
+        logs: mergedById(fetched?.logs.filter(thatDay) ?? [], held.logs.get(date) ?? []).sort(
+            byTime((log) => log.startedAt),
+        ),
+        activity: held.days[date] ?? fetched?.days.find(thatDay),
+    };
+}
+
+export function finishingLog(day: CalendarDay, session: ScheduledSession): WorkoutLog | undefined {
+    if (session.status !== "done") return undefined;
+    return day.logs.find((log) => log.sessionId === session.id && log.outcome !== "partial");
+}
+
+/** The logs that no done session of the day stands for. */
+export function looseLogs(day: CalendarDay): WorkoutLog[] {
+    const finishing = day.sessions.map((session) => finishingLog(day, session));
+    return day.logs.filter((log) => !finishing.includes(log));
+}
+
+export function markOfLog(log: WorkoutLog): Mark {
+    return log.outcome === "partial" ? "partial" : "extra";
+}
+
+/** What she can still act on comes first, since a day has room for few. */
+export const MARKS: readonly Mark[] = ["planned", "done", "missed", "extra", "partial", "skipped"];
+
+export function marksOf(day: CalendarDay): Mark[] {
+    return [...day.sessions.map((session) => session.status), ...looseLogs(day).map(markOfLog)].sort(
+        (a, b) => MARKS.indexOf(a) - MARKS.indexOf(b),
+    );
+}
+
+/** The session that a long press on the day lifts. */
+export function liftableSession({ sessions }: CalendarDay): ScheduledSession | undefined {
+    const open = sessions.filter((session) => session.status !== "done");
+    return open.find((session) => session.status !== "skipped") ?? open[0];
+}
+
+export interface GoalVerdict {
+    reason: "both" | "steps" | "workout" | "open" | "short" | "noData" | "ahead" | "beforeFirstDay";
+    stepGoal: number;
+    stepsLeft: number;
+}
+
+/** Why a day met its goal or did not, by the goal that was in force on it. */
+export function goalVerdict(
+    { date, activity }: Pick<CalendarDay, "date" | "activity">,
+    her: { today: PlainDate; firstDay: PlainDate; goalHistory: GoalHistory },
+): GoalVerdict {
+    const stepGoal = stepGoalOn(her.goalHistory, date);
+    const stepsLeft = Math.max(0, stepGoal - (activity?.steps ?? 0));
+
+    function reason(): GoalVerdict["reason"] {
+        if (activity?.goalMet)
+            return activity.workouts === 0 ? "steps" : stepsLeft === 0 ? "both" : "workout";
+        if (date < her.firstDay) return "beforeFirstDay";
+        if (date >= her.today) return date === her.today ? "open" : "ahead";
+        return activity?.source ? "short" : "noData";
+    }
+    return { reason: reason(), stepGoal, stepsLeft };
+}
+
+/** A day's points by what earned them. A goal that was paid and taken back leaves no line. */
+export function pointsByReason(events: readonly PointsEvent[]): Pick<PointsEvent, "reason" | "amount">[] {
+    return (["workout", "goal", "achievement"] as const)
+        .map((reason) => ({
+            reason,
+            amount: events.reduce((sum, event) => sum + (event.reason === reason ? event.amount : 0), 0),
+        }))
+        .filter(({ amount }) => amount !== 0);
+}

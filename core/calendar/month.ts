@@ -1,0 +1,36 @@
+import { addDays, startOfMonth, startOfWeek, type PlainDate, type Weekday } from "../time/dates";
+import type { CalendarDay } from "./day";
+
+const MOST_WEEKS = 6;
+
+/** The six weeks that any month fits in, row by row. Places outside the month are null. */
+export function monthSlots(date: PlainDate, firstWeekday: Weekday): (PlainDate | null)[] {
+    const month = startOfMonth(date);
+    const corner = startOfWeek(month, firstWeekday);
+    return Array.from({ length: MOST_WEEKS * 7 }, (_, slot) => addDays(corner, slot)).map((day) =>
+        startOfMonth(day) === month ? day : null,
+    );
+}
+
+/** How many of the six rows hold a day. */
+export function weeksUsed(slots: readonly unknown[]): number {
+    return new Set(slots.flatMap((day, slot) => (day ? Math.floor(slot / 7) : []))).size;
+}
+
+/** Workouts count as they do for her goals. Minutes include partial workouts and repeats. */
+export function monthTotals(days: readonly CalendarDay[]) {
+    const seconds = days.flatMap((day) => day.logs).reduce((sum, log) => sum + log.activeSeconds, 0);
+    return {
+        workouts: days.reduce((sum, day) => sum + (day.activity?.workouts ?? 0), 0),
+        minutes: Math.round(seconds / 60),
+        goalDays: days.filter((day) => day.activity?.goalMet).length,
+    };
+}
+
+/** A date from a link, which may hold anything. */
+export function linkedDate(text: unknown): PlainDate | undefined {
+    if (typeof text !== "string" || !/^2\d{3}-\d\d-\d\d$/.test(text) || Number.isNaN(Date.parse(text)))
+        return undefined;
+    const date = text as PlainDate;
+    return addDays(date, 0) === date ? date : undefined;
+}

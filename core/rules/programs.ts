@@ -1,0 +1,58 @@
+import { LEVELS, PROGRAM_TYPES } from "../content_kinds";
+import type { Exercise, Program, Workout, WorkoutItem } from "../contract/content";
+import type { Range } from "../limits";
+
+export type ProgramFilter = Partial<Pick<Program, "type" | "level">>;
+
+const levelOf = (program: Program) => LEVELS.indexOf(program.level);
+
+/** The published programs that match, gentlest first. */
+export function listPrograms(programs: Iterable<Program>, { type, level }: ProgramFilter = {}): Program[] {
+    return [...programs]
+        .filter((each) => each.published && (!type || each.type === type) && (!level || each.level === level))
+        .sort(
+            (a, b) =>
+                levelOf(a) - levelOf(b) ||
+                PROGRAM_TYPES.indexOf(a.type) - PROGRAM_TYPES.indexOf(b.type) ||
+                a.title.localeCompare(b.title),
+        );
+}
+
+/** One that she has not tried: the next step up in the same type, or else another at the nearest level. */
+export function programAfter(
+    finished: Program | undefined,
+    programs: Iterable<Program>,
+    triedIds: readonly string[],
+): Program | undefined {
+    const untried = listPrograms(programs).filter(({ id }) => !triedIds.includes(id));
+    if (!finished) return untried[0];
+    const rise = (program: Program) => levelOf(program) - levelOf(finished);
+    return (
+        untried.find((program) => program.type === finished.type && rise(program) === 1) ??
+        untried.sort((a, b) => Math.abs(rise(a)) - Math.abs(rise(b)))[0]
+    );
+}
+
+export function equipmentFor(
+    workouts: readonly Workout[],
+    exercises: ReadonlyMap<string, Exercise>,
+): string[] {
+    const items = workouts.flatMap((workout) => workout.items);
+    return [...new Set(items.flatMap((item) => exercises.get(item.exerciseId)?.equipment ?? []))].sort();
+}
+
+export function minutesRange(workouts: readonly Workout[]): Range | undefined {
+    const minutes = workouts.map((workout) => workout.durationMin);
+    return minutes.length > 0 ? { min: Math.min(...minutes), max: Math.max(...minutes) } : undefined;
+}
+
+/** A workout's items in order, grouped where neighbours share a label such as "Warm-up". */
+export function blocksOf(workout: Workout): { label: string | null; items: WorkoutItem[] }[] {
+    const blocks: ReturnType<typeof blocksOf> = [];
+    for (const item of [...workout.items].sort((a, b) => a.order - b.order)) {
+        const last = blocks.at(-1);
+        if (last?.label === item.block) last.items.push(item);
+        else blocks.push({ label: item.block, items: [item] });
+    }
+    return blocks;
+}

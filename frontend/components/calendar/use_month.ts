@@ -1,0 +1,41 @@
+import { calendarDay, groupByDate, mergedById } from "@fitness/core/calendar/day";
+import { monthSlots } from "@fitness/core/calendar/month";
+import type { Input } from "@fitness/core/contract/endpoints";
+import { endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
+import { useMemo } from "react";
+import { useMemberState, useRows, useTable, useToday } from "@/state/hooks";
+import { useFetched } from "@/state/use_fetched";
+import { firstWeekday } from "@/util/format";
+
+/** A read of the date's month, made only when that is older than what the phone holds. */
+function useOlderMonth<R extends "GET /calendar" | "GET /points">(route: R, date: PlainDate) {
+    const older = useMemberState(({ snapshot }) => date < (snapshot?.horizon ?? date));
+    const range = { from: startOfMonth(date), to: endOfMonth(date) };
+    const { value, error, refresh } = useFetched<R>(route, range as Input<R>, { enabled: older });
+    const state = !older || value ? "ready" : error ? "failed" : "loading";
+    return { value: older ? value : undefined, state, refresh } as const;
+}
+
+/** The month's days in their places on the grid. */
+export function useMonth(month: PlainDate) {
+    const today = useToday();
+    const sessions = useRows("sessions");
+    const logs = useRows("logs");
+    const days = useTable("days");
+    const held = useMemo(
+        () => ({ sessions: groupByDate(sessions), logs: groupByDate(logs), days }),
+        [sessions, logs, days],
+    );
+    const { value, state, refresh } = useOlderMonth("GET /calendar", month);
+    const slots = useMemo(
+        () => monthSlots(month, firstWeekday()).map((date) => date && calendarDay(date, today, held, value)),
+        [month, today, held, value],
+    );
+    return { slots, state, refresh };
+}
+
+export function usePointsOn(date: PlainDate) {
+    const held = useRows("pointsEvents");
+    const { value } = useOlderMonth("GET /points", date);
+    return mergedById(value?.items ?? [], held).filter((event) => event.date === date);
+}

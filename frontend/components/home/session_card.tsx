@@ -1,0 +1,34 @@
+import { weekOf } from "@fitness/core/calendar/program_runs";
+import type { ScheduledSession } from "@fitness/core/contract/training";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/general/button";
+import { Card } from "@/components/general/card";
+import { Text } from "@/components/general/text";
+import { Touchable } from "@/components/general/touchable";
+import { describeWorkout } from "@/components/programs/describe";
+import { previewWorkout, startWorkout } from "@/components/programs/links";
+import { useContent, useTable } from "@/state/hooks";
+
+export function SessionCard({ session }: { session: ScheduledSession }) {
+    const { t } = useTranslation("home");
+    const { workouts, exercises } = useContent();
+    const { id, workoutId, scheduleId, title } = session;
+    const schedule = useTable("schedules")[scheduleId];
+    const workout = workouts.get(workoutId);
+    return (
+        <Card testID="todays-session">
+            <Touchable onPress={() => previewWorkout(workoutId, id)}>
+                {schedule && (
+                    <Text variant="caption">
+                        {t("session.place", { program: schedule.programTitle, ...weekOf(session, schedule) })}
+                    </Text>
+                )}
+                <Text variant="heading" role="none">
+                    {title}
+                </Text>
+                {workout && <Text variant="caption">{describeWorkout(workout, exercises)}</Text>}
+            </Touchable>
+            <Button label={t("session.start")} onPress={() => startWorkout(workoutId, id)} />
+        </Card>
+    );
+}

@@ -1,0 +1,85 @@
+import { agendaOn } from "@fitness/core/calendar/agenda";
+import { goalVerdict } from "@fitness/core/calendar/day";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Card } from "@/components/general/card";
+import { Ring } from "@/components/general/ring";
+import { Row, Rows } from "@/components/general/row";
+import { Text } from "@/components/general/text";
+import { Touchable } from "@/components/general/touchable";
+import { useMember, useRows, useToday, useUser } from "@/state/hooks";
+import { radius, spacing } from "@/styles/theme";
+import { formatNumber } from "@/util/format";
+import { openProgress } from "./links";
+import { useStreak } from "./use_streak";
+
+const RING_GROWTH = 1.15;
+
+export function StepsCard() {
+    const { t } = useTranslation(["home", "common"]);
+    const { fontScale } = useWindowDimensions();
+    const today = useToday();
+    const { firstDay } = useUser();
+    const goalHistory = useMember((data) => data.goalHistory);
+    const activity = useMember((data) => data.tables.days[today]);
+    const points = useMember((data) => data.totals.points);
+    const streak = useStreak().current;
+    const { due } = agendaOn(useRows("sessions"), [], today);
+    const { stepGoal: goal, stepsLeft } = goalVerdict(
+        { date: today, activity },
+        { today, firstDay, goalHistory },
+    );
+    const steps = activity?.steps ?? 0;
+    const label = t("steps.label", { steps, goal });
+    const toKeep = t(streak > 0 ? "keep.grows" : "keep.starts", {
+        steps: t("keep.steps", { count: stepsLeft }),
+        workout: t(due.length > 0 ? "keep.todays" : "keep.any"),
+        streak: streak + 1,
+    });
+    return (
+        <Card style={styles.card}>
+            <Touchable aria-label={label} onPress={() => openProgress("activity")} style={styles.ring}>
+                <Ring progress={steps / goal} label={label} size={120}>
+                    <Text variant="figure" role="none" maxFontSizeMultiplier={RING_GROWTH}>
+                        {formatNumber(steps)}
+                    </Text>
+                    <Text variant="small" center maxFontSizeMultiplier={RING_GROWTH}>
+                        {t("steps.of", { goal })}
+                    </Text>
+                </Ring>
+            </Touchable>
+            <View style={{ flexGrow: 1, flexBasis: 150 * fontScale }}>
+                <Rows>
+                    <Row
+                        icon="fire"
+                        label={t("streak")}
+                        value={t("common:days", { count: streak })}
+                        onPress={() => openProgress("activity")}
+                    />
+                    <Row
+                        icon="star"
+                        label={t("points")}
+                        value={formatNumber(points)}
+                        onPress={() => openProgress("points")}
+                    />
+                    <Text variant="caption" style={styles.toKeep}>
+                        {activity?.goalMet ? t("keep.met") : toKeep}
+                    </Text>
+                </Rows>
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "center",
+        columnGap: spacing.lg,
+        paddingVertical: spacing.md,
+    },
+    ring: { borderRadius: radius.round },
+    toKeep: { paddingVertical: spacing.sm },
+});

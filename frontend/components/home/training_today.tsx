@@ -1,0 +1,61 @@
+import { agendaOn } from "@fitness/core/calendar/agenda";
+import { runToCelebrate } from "@fitness/core/calendar/program_runs";
+import { addDays } from "@fitness/core/time/dates";
+import { useTranslation } from "react-i18next";
+import { useProgramRuns } from "@/components/calendar/use_program_runs";
+import { Button } from "@/components/general/button";
+import { Card } from "@/components/general/card";
+import { Row, Rows } from "@/components/general/row";
+import { Text } from "@/components/general/text";
+import { openCalendar, openPrograms, previewWorkout } from "@/components/programs/links";
+import { useRows, useToday } from "@/state/hooks";
+import { formatDate } from "@/util/format";
+import { SessionCard } from "./session_card";
+
+/** Today's sessions or, on a day without any, what comes next. */
+export function TrainingToday() {
+    const { t } = useTranslation(["home", "calendar"]);
+    const today = useToday();
+    const runs = useProgramRuns();
+    const { due, next, trainedTitles } = agendaOn(useRows("sessions"), useRows("logs"), today);
+    if (due.length > 0) return due.map((session) => <SessionCard key={session.id} session={session} />);
+
+    const missed = runs.find((run) => run.state === "running" && run.missedInARow.length > 0)
+        ?.missedInARow[0];
+    const planned = next !== undefined || missed !== undefined;
+    const day = trainedTitles.length > 0 ? "trained" : planned ? "rest" : "unplanned";
+    return (
+        <Card>
+            <Text variant="heading">{t(`${day}.title`)}</Text>
+            <Text variant="caption">{t(`${day}.message`, { titles: trainedTitles.join(", ") })}</Text>
+            {planned ? (
+                <Rows>
+                    {missed && (
+                        <Row
+                            label={t("catchUp", { title: missed.title })}
+                            value={formatDate(missed.date, "short")}
+                            onPress={() => openCalendar({ date: missed.date })}
+                        />
+                    )}
+                    {next && (
+                        <Row
+                            label={t("next", { title: next.title })}
+                            value={
+                                next.date === addDays(today, 1)
+                                    ? t("tomorrow")
+                                    : formatDate(next.date, "short")
+                            }
+                            onPress={() => previewWorkout(next.workoutId, next.id)}
+                        />
+                    )}
+                </Rows>
+            ) : (
+                <Button
+                    variant={runToCelebrate(runs, today) ? "outline" : "primary"}
+                    label={t("calendar:empty.action")}
+                    onPress={openPrograms}
+                />
+            )}
+        </Card>
+    );
+}

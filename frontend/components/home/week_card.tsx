@@ -1,0 +1,35 @@
+import { workoutsInWeek } from "@fitness/core/ledger/goal_days";
+import { workoutGoalInWeek } from "@fitness/core/rules/goals";
+import { startOfWeek } from "@fitness/core/time/dates";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/general/card";
+import { Row, Rows } from "@/components/general/row";
+import { useMember, useTable, useToday, useUser } from "@/state/hooks";
+import { openProgress } from "./links";
+import { useStreak } from "./use_streak";
+
+/** The week of her weekly goal: Monday to Sunday, whichever day the calendar starts on. */
+export function WeekCard() {
+    const { t } = useTranslation("home");
+    const today = useToday();
+    const monday = startOfWeek(today);
+    const days = useTable("days");
+    const goal = useMember((data) => workoutGoalInWeek(data.goalHistory, monday));
+    const { activeCalGoal } = useUser();
+    const { weeks } = useStreak();
+    return (
+        <Card title={t("week.title")} onPress={() => openProgress("activity")}>
+            <Rows>
+                <Row
+                    label={t("week.workouts")}
+                    value={t("week.of", { value: workoutsInWeek((date) => days[date], monday), goal })}
+                />
+                {weeks > 0 && <Row label={t("week.streak")} value={weeks} />}
+                <Row
+                    label={t("week.calories")}
+                    value={t("week.of", { value: days[today]?.activeKcal ?? 0, goal: activeCalGoal })}
+                />
+            </Rows>
+        </Card>
+    );
+}

@@ -1,0 +1,34 @@
+import type { Exercise, WorkoutItem } from "@fitness/core/contract/content";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/general/icon";
+import { Text } from "@/components/general/text";
+import { Touchable } from "@/components/general/touchable";
+import { spacing } from "@/styles/theme";
+import { describeDose } from "./describe";
+import { Picture } from "./picture";
+
+/** Unfolds to show the cues. */
+export function ExerciseRow({ item, exercise }: { item: WorkoutItem; exercise: Exercise }) {
+    const [open, setOpen] = useState(false);
+    return (
+        <View>
+            <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
+                <Picture url={exercise.thumbnailUrl} style={styles.thumbnail} />
+                <View style={styles.words}>
+                    <Text>{exercise.name}</Text>
+                    <Text variant="caption">{describeDose(item, exercise)}</Text>
+                </View>
+                <Icon name={open ? "chevron-up" : "chevron-down"} size={12} color="muted" />
+            </Touchable>
+            {open && <Text style={styles.cues}>{exercise.cues}</Text>}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: 6 },
+    thumbnail: { width: 64, height: 48 },
+    words: { flex: 1 },
+    cues: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,29 @@
+import type { PlainDate } from "@fitness/core/time/dates";
+import { router } from "expo-router";
+
+// From another tab, this puts the calendar beneath the screen for Back to land on.
+const OVER_CALENDAR = { withAnchor: true };
+
+export function openPrograms(): void {
+    router.navigate("/train/programs", OVER_CALENDAR);
+}
+
+export function openProgram(id: string): void {
+    router.push({ pathname: "/train/programs/[id]", params: { id } }, OVER_CALENDAR);
+}
+
+export function previewWorkout(id: string, sessionId?: string): void {
+    router.push(
+        { pathname: "/train/workouts/[id]", params: { id, ...(sessionId && { sessionId }) } },
+        OVER_CALENDAR,
+    );
+}
+
+export function startWorkout(workoutId: string, sessionId?: string): void {
+    router.push({ pathname: "/workout", params: { workoutId, ...(sessionId && { sessionId }) } });
+}
+
+/** `shift` names a schedule whose "Shift the rest" opens over the calendar. */
+export function openCalendar(params: { date: PlainDate; shift?: string }): void {
+    router.navigate({ pathname: "/train", params });
+}

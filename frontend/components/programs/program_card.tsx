@@ -1,0 +1,36 @@
+import type { ProgramRun } from "@fitness/core/calendar/program_runs";
+import type { Program } from "@fitness/core/contract/content";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/general/card";
+import { Text } from "@/components/general/text";
+import { spacing } from "@/styles/theme";
+import { describeProgram } from "./describe";
+import { openProgram } from "./links";
+import { Picture } from "./picture";
+
+export function ProgramCard({ program, run }: { program: Program; run?: ProgramRun }) {
+    const { t } = useTranslation("programs");
+    return (
+        <Card onPress={() => openProgram(program.id)} style={styles.card}>
+            <Picture url={program.coverUrl} style={styles.cover} />
+            <View style={styles.words}>
+                <Text variant="figure" color="primary" role="none">
+                    {program.title}
+                </Text>
+                <Text variant="caption">{describeProgram(program)}</Text>
+                {run && run.state !== "ended" && (
+                    <Text variant="caption" color="text" bold>
+                        {t(`run.tag.${run.state}`)}
+                    </Text>
+                )}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flexDirection: "row", alignItems: "center", gap: spacing.card, padding: spacing.md },
+    cover: { width: "34%", aspectRatio: 4 / 3 },
+    words: { flex: 1, gap: 2 },
+});

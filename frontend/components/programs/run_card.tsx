@@ -1,0 +1,49 @@
+import type { ProgramRun } from "@fitness/core/calendar/program_runs";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { endProgram } from "@/components/calendar/actions";
+import { ShiftSheet } from "@/components/calendar/shift_sheet";
+import { Button, ButtonRow } from "@/components/general/button";
+import { Card } from "@/components/general/card";
+import { ProgressBar } from "@/components/general/progress_bar";
+import { Row } from "@/components/general/row";
+import { Text } from "@/components/general/text";
+import { formatDate } from "@/util/format";
+import { previewWorkout } from "./links";
+
+/** Her progress through a program, and the ways to change its plan. */
+export function RunCard({ run }: { run: ProgramRun }) {
+    const { t } = useTranslation(["programs", "calendar"]);
+    const [shifting, setShifting] = useState(false);
+    const { schedule, state, done, next } = run;
+    const progress = t("run.done", { done, total: schedule.totalSessions });
+    if (state === "ended" && done === 0) return null;
+    return (
+        <Card title={t(`run.${state}`)}>
+            <Text>{progress}</Text>
+            <ProgressBar progress={done / schedule.totalSessions} label={progress} />
+            {next && (
+                <Row
+                    label={t("run.next", { title: next.title })}
+                    value={formatDate(next.date, "short")}
+                    onPress={() => previewWorkout(next.workoutId, next.id)}
+                />
+            )}
+            {state === "running" && (
+                <ButtonRow>
+                    <Button
+                        variant="outline"
+                        label={t("calendar:shift.title")}
+                        onPress={() => setShifting(true)}
+                    />
+                    <Button
+                        variant="danger"
+                        label={t("calendar:end.action")}
+                        onPress={() => endProgram(schedule)}
+                    />
+                </ButtonRow>
+            )}
+            <ShiftSheet run={shifting ? run : undefined} onClose={() => setShifting(false)} />
+        </Card>
+    );
+}

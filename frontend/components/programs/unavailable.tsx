@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/general/empty_state";
+import { Screen } from "@/components/general/screen";
+import { useContent } from "@/state/hooks";
+import { openPrograms } from "./links";
+
+export function Unavailable({ kind }: { kind: "program" | "workout" }) {
+    const { t } = useTranslation("programs");
+    const fetched = useContent().version !== null;
+    return (
+        <Screen back="/train">
+            <EmptyState
+                icon="dumbbell"
+                title={t(fetched ? `gone.${kind}` : "notFetched.title")}
+                message={t(fetched ? "gone.message" : "notFetched.message")}
+                action={{ label: t("browse"), onPress: openPrograms }}
+            />
+        </Screen>
+    );
+}
