@@ -1,12 +1,10 @@
 import type { ComponentType } from "react";
 import { BillingService } from "@/components/billing/billing_service";
 import { NotificationService } from "@/components/workout/notification_service";
+import { LapseWatch } from "@/components/home/lapse_watch";
 
 /** What runs beside the screens while a member is in the app. Each draws nothing of its own. */
-const SERVICES: Record<string, ComponentType> = {
-    NotificationService,
-    BillingService,
-};
+const SERVICES: Record<string, ComponentType> = { LapseWatch, NotificationService, BillingService };
 
 export function MemberServices() {
     return Object.entries(SERVICES).map(([name, Service]) => <Service key={name} />);
