@@ -22,12 +22,9 @@ export function accountFor(db: Database, email: string, now: Instant): Promise<s
     });
 }
 
-/** False when the address has no account. */
-export async function setRole(db: Queries, email: string, role: User["role"]): Promise<boolean> {
-    const changed = await db
+export async function setRole(db: Queries, email: string, role: User["role"]): Promise<void> {
+    await db
         .update(users)
         .set({ role, revision: sql`${users.revision} + 1` })
-        .where(eq(users.email, email))
-        .returning({ id: users.id });
-    return changed.length > 0;
+        .where(eq(users.email, email));
 }

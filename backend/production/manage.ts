@@ -1,33 +1,44 @@
 import { email } from "@fitness/core/contract/fields";
-import { z } from "zod";
-import type { Database } from "../database/database";
-import { openPostgres } from "../database/postgres";
+import { eq } from "drizzle-orm";
+import type { Context } from "../context";
 import { setRole } from "../domains/accounts";
-import { databaseUrl, readSettings } from "../settings/environment";
+import { deleteMember } from "../domains/own_data/deletion";
+import { users } from "../models/users";
+import { environment, readSettings } from "../settings/environment";
+import { productionContext } from "./context";
 
-const USAGE = "Usage: womens-fitness-manage grant-editor <e-mail> | remove-editor <e-mail>";
-
-async function changeRole(db: Database, address: string, role: "editor" | "member"): Promise<string> {
-    if (!(await setRole(db, address, role))) {
-        throw new Error(`${address} has no account. Sign in with it once, then try again.`);
-    }
-    return `${address} is ${role === "editor" ? "now" : "no longer"} an editor.`;
+interface Command {
+    run(context: Context, account: { id: string; email: string }): Promise<unknown>;
+    outcome: string;
 }
 
-const COMMANDS = new Map<string, (db: Database, address: string) => Promise<string>>([
-    ["grant-editor", (db, address) => changeRole(db, address, "editor")],
-    ["remove-editor", (db, address) => changeRole(db, address, "member")],
+const COMMANDS = new Map<string, Command>([
+    ["grant-editor", { run: ({ db }, her) => setRole(db, her.email, "editor"), outcome: "is now an editor" }],
+    [
+        "remove-editor",
+        { run: ({ db }, her) => setRole(db, her.email, "member"), outcome: "is no longer an editor" },
+    ],
+    ["delete-account", { run: (context, her) => deleteMember(context, her.id), outcome: "has been deleted" }],
 ]);
 
-try {
-    const [name = "", typed] = process.argv.slice(2);
+async function manage(name = "", typedAddress?: string): Promise<string> {
     const command = COMMANDS.get(name);
-    const address = email.safeParse(typed).data;
-    if (!command || !address) throw new Error(USAGE);
-    const { DATABASE_URL } = readSettings(z.object({ DATABASE_URL: databaseUrl }), process.env);
-    const db = await openPostgres(DATABASE_URL, 1);
-    console.log(await command(db, address).finally(() => db.close()));
-} catch (error) {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
+    const address = email.safeParse(typedAddress).data;
+    if (!command || !address) {
+        throw new Error(`Usage: womens-fitness-manage <${[...COMMANDS.keys()].join(" | ")}> <e-mail>`);
+    }
+    const context = await productionContext(readSettings(environment, process.env));
+    try {
+        const [account] = await context.db.select().from(users).where(eq(users.email, address));
+        if (!account) throw new Error(`${address} has no account. One is made at the first sign-in.`);
+        await command.run(context, account);
+        return `${address} ${command.outcome}.`;
+    } finally {
+        await context.db.close();
+    }
 }
+
+await manage(process.argv[2], process.argv[3]).then(console.log, (error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+});

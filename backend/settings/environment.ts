@@ -21,7 +21,7 @@ const isStrong = (secret: string) =>
 /** Not one digit repeated, a repeated group, or a run up or down. */
 const isHardToGuess = (code: string) => !/^(.+)\1+$/.test(code) && !"01234567890 9876543210".includes(code);
 
-export const databaseUrl = url(/^postgres(ql)?:\/\//, "postgres://user:password@host/database");
+const databaseUrl = url(/^postgres(ql)?:\/\//, "postgres://user:password@host/database");
 
 /** Production's settings, as .env.example describes them. */
 export const environment = z

@@ -109,15 +109,15 @@ describe.skipIf(lacksPostgres)("the production server", () => {
         expect([response.resume().statusCode, await stopped]).toEqual([200, 0]);
     });
 
-    test("lets its operator grant and remove the editor role", async () => {
+    test("lets its operator grant and remove the editor role, and delete an account", async () => {
         const site = await rig.site();
         const her = await site.signIn(await site.start());
-        const manage = (...args) =>
-            launch(["backend/dist/manage.mjs", ...args], { DATABASE_URL: site.settings.DATABASE_URL }).exited;
+        const manage = (...args) => launch(["backend/dist/manage.mjs", ...args], site.settings).exited;
         const jpeg = await picture(9, 9).jpeg().toBuffer();
         const upload = async () => (await her.call("POST /media?purpose=content", formWith(jpeg))).status;
         expect([await manage("grant-editor", her.email.toUpperCase()), await upload()]).toEqual([0, 200]);
         expect([await manage("remove-editor", her.email), await upload()]).toEqual([0, 403]);
         expect(await manage("grant-editor", "stranger@example.com")).toBe(1);
+        expect([await manage("delete-account", her.email), await upload()]).toEqual([0, 401]);
     });
 });
