@@ -7,10 +7,10 @@ import { useContent, useHasAccess } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
 import { showFailure } from "@/util/failure";
 
-type Props = { play: Play; onSaved?: () => void; onRestarted?: () => void; onDropped?: () => void };
+type Props = { play: Play; onSaved?: () => void; onRestarted?: () => void };
 
 /** What she can do with a workout that was left for hours. */
-export function IdleChoices({ play, onSaved, onRestarted, onDropped }: Props) {
+export function IdleChoices({ play, onSaved, onRestarted }: Props) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
     const content = useContent();
@@ -33,11 +33,6 @@ export function IdleChoices({ play, onSaved, onRestarted, onDropped }: Props) {
         onRestarted?.();
     }
 
-    function drop() {
-        player.discard();
-        onDropped?.();
-    }
-
     return (
         <>
             {worthSaving && <Button label={t("idle.save")} onPress={save} />}
@@ -48,7 +43,7 @@ export function IdleChoices({ play, onSaved, onRestarted, onDropped }: Props) {
                     onPress={restart}
                 />
             )}
-            {!worthSaving && <Button label={t("idle.drop")} variant="outline" onPress={drop} />}
+            {!worthSaving && <Button label={t("idle.drop")} variant="outline" onPress={player.discard} />}
         </>
     );
 }

@@ -1,0 +1,105 @@
+import type { Exercise } from "@fitness/core/contract/content";
+import { Image } from "expo-image";
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from "expo-video";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useMediaUrl } from "@/state/hooks";
+import { onForeground } from "@/util/foreground";
+import { ClipNotice } from "./clip_notice";
+
+type Props = { exercise: Exercise; shown: boolean; paused: boolean; mirrored: boolean; offline: boolean };
+
+export function Clip({ exercise, shown, paused, mirrored, offline }: Props) {
+    const { t } = useTranslation("workout");
+    const uri = useMediaUrl(exercise.videoUrl);
+    const poster = useMediaUrl(exercise.thumbnailUrl);
+    const [status, setStatus] = useState<VideoPlayerStatus>("loading");
+    const [attempt, setAttempt] = useState(0);
+
+    function retry() {
+        setStatus("loading");
+        setAttempt(attempt + 1);
+    }
+
+    // A clip that failed gets another go when its turn comes, and when the connection returns.
+    const worthLoading = shown && !offline;
+    const [wasWorthLoading, setWasWorthLoading] = useState(worthLoading);
+    if (worthLoading !== wasWorthLoading) {
+        setWasWorthLoading(worthLoading);
+        if (worthLoading && status === "error") retry();
+    }
+
+    const ready = status === "readyToPlay";
+    const problem = !uri ? "none" : ready ? null : offline ? "offline" : status === "error" ? "failed" : null;
+    return (
+        <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.unseen]}>
+            <View
+                accessible={!problem}
+                aria-hidden={Boolean(problem)}
+                role="img"
+                aria-label={t("clip.label", { name: exercise.name })}
+                style={[StyleSheet.absoluteFill, shown && mirrored && styles.mirrored]}
+            >
+                {!ready && poster && (
+                    <Image source={poster} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+                )}
+                {uri && (
+                    <Loop key={attempt} uri={uri} playing={shown && ready && !paused} onStatus={setStatus} />
+                )}
+            </View>
+            {shown && problem && (
+                <ClipNotice
+                    title={t(`clip.${problem}`)}
+                    cues={exercise.cues}
+                    onRetry={problem === "failed" ? retry : undefined}
+                />
+            )}
+        </View>
+    );
+}
+
+type LoopProps = { uri: string; playing: boolean; onStatus: (status: VideoPlayerStatus) => void };
+
+function Loop({ uri, playing, onStatus }: LoopProps) {
+    const player = useVideoPlayer({ uri, useCaching: true }, (created) => {
+        created.loop = true;
+        created.muted = true;
+        // Without it iOS stops her music, even for a muted clip.
+        created.audioMixingMode = "mixWithOthers";
+    });
+
+    useEffect(() => {
+        onStatus(player.status);
+        // A loop reports "loading" for a moment each time it goes round.
+        const subscription = player.addListener("statusChange", ({ status }) => {
+            if (status === "readyToPlay" || status === "error") onStatus(status);
+        });
+        return () => subscription.remove();
+    }, [player, onStatus]);
+
+    useEffect(() => {
+        // The system pauses a clip when the app goes to the background.
+        if (playing) return onForeground(() => player.play());
+        player.pause();
+    }, [player, playing]);
+
+    return (
+        <VideoView
+            player={player}
+            nativeControls={false}
+            playsInline
+            allowsVideoFrameAnalysis={false}
+            contentFit="contain"
+            // Android's default surface can be neither mirrored nor hidden.
+            surfaceType="textureView"
+            style={styles.video}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    unseen: { opacity: 0, pointerEvents: "none" },
+    mirrored: { transform: [{ scaleX: -1 }] },
+    video: { position: "absolute", width: "100%", height: "100%" },
+});

@@ -1,0 +1,65 @@
+import { effortOf, itemAt, type Play } from "@fitness/core/player/play";
+import * as Haptics from "expo-haptics";
+import * as Speech from "expo-speech";
+import { useEffect, useEffectEvent } from "react";
+import { i18n } from "@/locales/i18n";
+import { useSecondsLeft } from "./beat";
+import { doseText } from "./words";
+
+const COUNT_FROM = 3;
+const t = i18n.getFixedT(null, "workout");
+
+function announcement(play: Play): string | undefined {
+    const item = itemAt(play);
+    const { name, sided } = item.exercise;
+    switch (play.phase) {
+        case "ready":
+            return undefined;
+        case "countdown":
+            return play.side === "right" ? t("speech.switchSides") : t("speech.getReady", { name });
+        case "work":
+            if (item.seconds !== null)
+                return t(sided && play.side === "left" ? "speech.goLeft" : "speech.go");
+            return t("speech.counted", {
+                name,
+                dose: doseText({ ...item, reps: effortOf(item, play.set).reps }),
+            });
+        case "rest":
+            return play.set > 0
+                ? t("speech.restBetweenSets", { set: play.set + 1, sets: item.sets })
+                : t("speech.rest", { name });
+        case "review":
+            return t("speech.review");
+    }
+}
+
+function say(words: string): void {
+    // In a session of its own, iOS lowers her music for the voice and does not stop it.
+    Speech.speak(words, { language: i18n.language, useApplicationAudioSession: false });
+}
+
+/** The voice and the haptics, which let her leave the phone on the floor. Muting unmounts it. */
+export function Coach({ play }: { play: Play }) {
+    const secondsLeft = useSecondsLeft(play);
+    const step = `${play.position} ${play.set} ${play.phase}`;
+
+    const announce = useEffectEvent(() => {
+        const words = play.paused ? undefined : announcement(play);
+        if (!words) return;
+        void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
+        say(words);
+    });
+    useEffect(() => {
+        announce();
+        return () => void Speech.stop();
+    }, [step]);
+
+    const count = play.timer && !play.paused && secondsLeft <= COUNT_FROM ? secondsLeft : 0;
+    useEffect(() => {
+        if (count === 0) return;
+        void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+        say(String(count));
+    }, [count]);
+
+    return null;
+}

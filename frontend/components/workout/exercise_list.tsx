@@ -1,0 +1,48 @@
+import { isComplete, type Play, type PlayItem } from "@fitness/core/player/play";
+import { useTranslation } from "react-i18next";
+import { Row, Rows } from "@/components/general/row";
+import { doseText, setsText, useWeightUnit } from "./words";
+
+type Props = { play: Play; onChoose: (position: number) => void };
+
+export function ExerciseList({ play, onChoose }: Props) {
+    const { t } = useTranslation("workout");
+    const unit = useWeightUnit();
+
+    function detailOf(item: PlayItem): string {
+        const planned = [item.sets > 1 && item.sets, doseText(item)].filter(Boolean).join(" × ");
+        const logged = item.setsDone > 0 && (item.seconds === null || item.exercise.weighted);
+        const sets = logged ? setsText(item.efforts.slice(0, item.setsDone), unit) : planned;
+        return [item.block, sets].filter(Boolean).join(" · ");
+    }
+
+    return (
+        <Rows>
+            {play.items.map((item, position) => {
+                const now = position === play.position && play.phase !== "review";
+                const done = isComplete(item);
+                const some =
+                    item.setsDone > 0 ? t("list.some", { done: item.setsDone, sets: item.sets }) : undefined;
+                return (
+                    <Row
+                        key={position}
+                        icon={
+                            now
+                                ? "circle-play"
+                                : done
+                                  ? "circle-check"
+                                  : some
+                                    ? "circle-half-stroke"
+                                    : "circle"
+                        }
+                        iconColor={now ? "medal" : done || some ? "primary" : "hairline"}
+                        label={item.exercise.name}
+                        detail={detailOf(item)}
+                        value={now ? t("list.now") : done ? t("list.done") : some}
+                        onPress={() => onChoose(position)}
+                    />
+                );
+            })}
+        </Rows>
+    );
+}

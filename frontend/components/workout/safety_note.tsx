@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/general/button";
+import { Card } from "@/components/general/card";
+import { Row, Rows } from "@/components/general/row";
+import { Screen } from "@/components/general/screen";
+import { usePlayer } from "@/state/workout_under_way";
+
+export function SafetyNote() {
+    const { t } = useTranslation("workout");
+    const player = usePlayer();
+    return (
+        <Screen title={t("safety.title")} back banner={null}>
+            <Card>
+                <Rows>
+                    <Row icon="hand" iconColor="primary" label={t("safety.pain")} />
+                    <Row icon="stethoscope" iconColor="primary" label={t("safety.clinician")} />
+                </Rows>
+            </Card>
+            <Button label={t("safety.accept")} onPress={() => player.prefer({ readSafetyNote: true })} />
+        </Screen>
+    );
+}

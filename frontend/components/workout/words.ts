@@ -1,0 +1,54 @@
+import type { Effort } from "@fitness/core/contract/training";
+import { countsOf, type Play, type PlayItem } from "@fitness/core/player/play";
+import { itemsNeeded } from "@fitness/core/rules/completion";
+import { unitOf, type Unit } from "@fitness/core/units";
+import { i18n } from "@/locales/i18n";
+import { useMember } from "@/state/hooks";
+import { formatQuantity } from "@/util/format";
+
+const t = i18n.getFixedT(null, "workout");
+
+export function useWeightUnit(): Unit {
+    return useMember((data) => unitOf("weight", data.user.unitSystem));
+}
+
+/** "08:42", or "1:08:42" past the hour. */
+export function clockText(seconds: number): string {
+    return new Date(seconds * 1000)
+        .toISOString()
+        .slice(11, 19)
+        .replace(/^00:|^0/, "");
+}
+
+/** "12 × 6 kg", "12 reps" or "6 kg". Empty for a timed set without a weight. */
+export function effortText({ reps, weightKg }: Effort, unit: Unit): string {
+    if (!weightKg) return reps === null ? "" : t("effort.reps", { count: reps });
+    return reps === null ? formatQuantity(weightKg, unit) : `${reps} × ${formatQuantity(weightKg, unit)}`;
+}
+
+/** Each set that has figures, or else how many there were. */
+export function setsText(efforts: readonly Effort[], unit: Unit): string {
+    const each = efforts.map((effort) => effortText(effort, unit)).filter(Boolean);
+    return each.join(", ") || t("effort.sets", { count: efforts.length });
+}
+
+/** What one set asks for, such as "10 reps each side". */
+export function doseText({ exercise, seconds, reps }: PlayItem): string {
+    if (seconds === null && reps === null) return "";
+    const dose = seconds === null ? t("effort.reps", { count: reps ?? 0 }) : t("effort.seconds", { seconds });
+    return exercise.sided ? t("effort.eachSide", { dose }) : dose;
+}
+
+export function standingText(play: Play): string {
+    const { completedItems, totalItems } = countsOf(play);
+    const count = itemsNeeded(totalItems) - completedItems;
+    if (count > 0) return `${t("standing.short", { count })} ${t("standing.partial")}`;
+    return t(completedItems === totalItems ? "standing.all" : "standing.counts");
+}
+
+export function cueLines(cues: string): string[] {
+    return cues
+        .split("\n")
+        .map((line) => line.trim())
+        .filter(Boolean);
+}
