@@ -13,6 +13,7 @@ const inter = Object.entries({ 400: "Regular", 600: "SemiBold", 700: "Bold" }).m
 }));
 
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
+    const apiUrl = process.env.EXPO_PUBLIC_API_URL || undefined;
     const ifPresent = (file: string) => (existsSync(path.join(projectRoot, file)) ? file : undefined);
     const firebaseIos = ifPresent("./GoogleService-Info.plist");
     const firebaseAndroid = ifPresent("./google-services.json");
@@ -58,7 +59,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         },
         web: { output: "single", favicon: "./assets/splash.png" },
         experiments: { baseUrl: "/app" },
-        extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL || undefined },
+        extra: { apiUrl },
         plugins: [
             ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
             [
@@ -91,6 +92,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
                         "Women's Fitness only reads your activity and adds nothing to Health.",
                 },
             ],
+            ["./plugins/health_policy", { url: `${apiUrl?.replace(/\/$/, "") ?? ""}/legal/privacy` }],
             "react-native-health-connect",
             [
                 "expo-camera",

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/general/button";
+import { Card } from "@/components/general/card";
+import type { IconName } from "@/components/general/icon";
+import { Row, Rows } from "@/components/general/row";
+import { Screen } from "@/components/general/screen";
+import { Text } from "@/components/general/text";
+import { showFailure } from "@/util/failure";
+
+type Props = {
+    title: string;
+    subtitle: string;
+    reasons: { icon: IconName; label: string; detail: string }[];
+    /** What saying no means for her. */
+    otherwise: string;
+    action: string;
+    request: () => Promise<unknown>;
+    onDone: () => void;
+};
+
+/** Says why before the system asks. Whatever she answers, the way goes on. */
+export function PermissionStep({ title, subtitle, reasons, otherwise, action, request, onDone }: Props) {
+    const { t } = useTranslation("activity");
+    const [asking, setAsking] = useState(false);
+
+    async function askSystem() {
+        setAsking(true);
+        await request().catch(showFailure);
+        onDone();
+    }
+
+    return (
+        <Screen
+            title={title}
+            subtitle={subtitle}
+            footer={
+                <>
+                    <Button label={action} busy={asking} onPress={askSystem} />
+                    <Button
+                        variant="text"
+                        label={t("permissions.notNow")}
+                        disabled={asking}
+                        onPress={onDone}
+                    />
+                </>
+            }
+        >
+            <Card>
+                <Rows>
+                    {reasons.map((reason) => (
+                        <Row key={reason.icon} iconColor="primary" {...reason} />
+                    ))}
+                </Rows>
+            </Card>
+            <Text variant="caption">{otherwise}</Text>
+        </Screen>
+    );
+}

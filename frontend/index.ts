@@ -1,0 +1,2 @@
+import "@/services/health/background_task";
+import "expo-router/entry";

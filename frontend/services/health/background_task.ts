@@ -1,0 +1,23 @@
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+import { session, useCurrentAccount } from "@/state/current_account";
+import { healthSyncOf } from ".";
+
+const TASK = "sync";
+/** The system treats it as a lower bound. */
+const EVERY_MINUTES = 60;
+
+// The entry file imports this, because a start in the background may never load a route.
+defineTask(TASK, async () => {
+    await session.restore();
+    const { account } = useCurrentAccount.getState();
+    if (!account) return BackgroundTaskResult.Success;
+    await healthSyncOf(account).sync();
+    // Not `syncInForeground`: her zone follows only the phone that she has open.
+    return (await account.sync()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
+});
+
+/** Has the system wake the app now and then, to read the health store and send the queue. */
+export function scheduleBackgroundSync(): Promise<void> {
+    return registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES });
+}

@@ -1,0 +1,2 @@
+/** A browser cannot wake a closed page. */
+export async function scheduleBackgroundSync(): Promise<void> {}
