@@ -2,10 +2,12 @@ import { ask } from "@/components/general/ask";
 import { i18n } from "@/locales/i18n";
 import type { Account } from "@/state/account";
 import { signOut } from "@/state/current_account";
+import { heldIn, waitingIn } from "./unsent";
 
 /** Signs her out, after a warning if the server lacks some of her work. Resolves to whether it did. */
 export async function confirmSignOut(account: Account): Promise<boolean> {
-    const count = account.member.getState().queue.filter(({ state }) => state !== "sent").length;
+    const { queue } = account.member.getState();
+    const count = waitingIn(queue).length + heldIn(queue).length;
     const agreed =
         count === 0 ||
         (await ask({

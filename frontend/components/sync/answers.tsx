@@ -1,0 +1,89 @@
+import type { Input } from "@fitness/core/contract/endpoints";
+import { nickname } from "@fitness/core/contract/user";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { Button, ButtonRow } from "@/components/general/button";
+import { FormTextField } from "@/components/general/form_text_field";
+import { Text } from "@/components/general/text";
+import { useAccount, useTable, useUser } from "@/state/hooks";
+import type { QueuedWrite } from "@/state/queue";
+import { showFailure } from "@/util/failure";
+import { textField } from "@/util/typed_fields";
+import { describeFigures } from "./describe_write";
+
+type AnswerProps = { write: QueuedWrite; answer: (fields?: object) => void };
+
+/** The ways to get a held write on its way again. */
+export function Answers({ write }: { write: QueuedWrite }) {
+    const { t } = useTranslation(["sync", "common"]);
+    const account = useAccount();
+    const answer = (fields?: object) => void account.resend(write, fields).catch(showFailure);
+
+    if (write.state === "parked")
+        return <Button variant="outline" label={t("plans")} onPress={() => router.push("/paywall")} />;
+    switch (write.problem?.code) {
+        case "already_scheduled":
+            return (
+                <ButtonRow>
+                    <Button label={t("answer.replace")} onPress={() => answer({ replace: true })} />
+                    <Button
+                        variant="outline"
+                        label={t("answer.keepBoth")}
+                        onPress={() => answer({ replace: false })}
+                    />
+                </ButtonRow>
+            );
+        case "date_taken":
+            return <Overwrite write={write} answer={answer} />;
+        case "nickname_taken":
+            return <OtherNickname write={write} answer={answer} />;
+        default:
+            return <Button variant="outline" label={t("common:retry")} onPress={() => answer()} />;
+    }
+}
+
+function Overwrite({ write, answer }: AnswerProps) {
+    const { t } = useTranslation("sync");
+    const { unitSystem } = useUser();
+    const other = useTable("bodyEntries")[(write.input as Input<"PUT /body-entries/:date">).date];
+    return (
+        <>
+            {other && (
+                <Text color="muted">
+                    {t("answer.otherEntry", { figures: describeFigures(other, unitSystem) })}
+                </Text>
+            )}
+            <Button label={t("answer.overwrite")} onPress={() => answer({ overwrite: true })} />
+        </>
+    );
+}
+
+function OtherNickname({ write, answer }: AnswerProps) {
+    const { t } = useTranslation("sync");
+    const present = useUser().nickname;
+    const { control, handleSubmit } = useForm({
+        resolver: zodResolver(z.object({ nickname: textField(nickname, t("answer.nickname")) })),
+        defaultValues: { nickname: (write.input as Input<"PATCH /me">).nickname ?? "" },
+    });
+    const submit = handleSubmit((fields) => answer(fields));
+    return (
+        <>
+            <FormTextField
+                control={control}
+                name="nickname"
+                label={t("answer.nickname")}
+                onSubmitEditing={submit}
+            />
+            <Button label={t("answer.useNickname")} onPress={submit} />
+            {/* Unlike discarding, this still saves the settings that went with the nickname. */}
+            <Button
+                variant="outline"
+                label={t("answer.keepNickname", { nickname: present })}
+                onPress={() => answer({ nickname: present })}
+            />
+        </>
+    );
+}

@@ -1,0 +1,101 @@
+import type { BodyMetrics } from "@fitness/core/contract/body";
+import type { Input } from "@fitness/core/contract/endpoints";
+import type { MemberData } from "@fitness/core/member/tables";
+import type { PlainDate } from "@fitness/core/time/dates";
+import { unitOf, type UnitSystem } from "@fitness/core/units";
+import type { Write } from "@fitness/core/writes/apply_write";
+import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import moment from "moment";
+import { i18n } from "@/locales/i18n";
+import type { Content } from "@/state/view";
+import { formatDate, formatQuantity } from "@/util/format";
+
+type Known = { data: MemberData; content: Content };
+
+const t = i18n.getFixedT(null, "sync");
+const day = (date: PlainDate) => formatDate(date, "short");
+
+const MEASURES = {
+    weightKg: "weight",
+    waistCm: "length",
+    hipsCm: "length",
+    chestCm: "length",
+    bodyFatPct: "percent",
+} as const;
+
+export function describeFigures(entry: Partial<BodyMetrics>, system: UnitSystem): string {
+    return (Object.keys(MEASURES) as (keyof typeof MEASURES)[])
+        .flatMap((measure) => {
+            const stored = entry[measure];
+            const unit = unitOf(MEASURES[measure], system);
+            return stored ? [t(`measure.${measure}`, { value: formatQuantity(stored, unit) })] : [];
+        })
+        .join(", ");
+}
+
+const programOf = (scheduleId: string, { data }: Known) =>
+    data.tables.schedules[scheduleId]?.programTitle ?? t("unnamed.program");
+
+const workoutOf = (sessionId: string, { data }: Known) =>
+    data.tables.sessions[sessionId]?.title ?? t("unnamed.workout");
+
+const DESCRIPTIONS: { [R in WriteRoute]: (input: Input<R>, known: Known) => string } = {
+    "PATCH /me"(input) {
+        const changed = (Object.keys(input) as (keyof typeof input)[]).filter(
+            (key) => input[key] !== undefined,
+        );
+        return t("write.settings", { fields: changed.map((key) => t(`field.${key}`)).join(", ") });
+    },
+    "POST /schedules": ({ programId, startDate }, { content }) =>
+        t("write.schedule", {
+            program: content.programs.get(programId)?.title ?? t("unnamed.program"),
+            date: day(startDate),
+        }),
+    "POST /schedules/:id/shift": ({ id, startDate }, known) =>
+        t("write.shift", { program: programOf(id, known), date: day(startDate) }),
+    "POST /schedules/:id/end": ({ id }, known) => t("write.end", { program: programOf(id, known) }),
+    "PATCH /sessions/:id": ({ id, date }, known) =>
+        date
+            ? t("write.move", { workout: workoutOf(id, known), date: day(date) })
+            : t("write.skip", { workout: workoutOf(id, known) }),
+    "POST /sessions/:id/undo": ({ id }, known) => t("write.undo", { workout: workoutOf(id, known) }),
+    "POST /logs": ({ workoutId, sessionId, completedItems, totalItems }, known) =>
+        t("write.log", {
+            workout: known.content.workouts.get(workoutId)?.title ?? workoutOf(sessionId ?? "", known),
+            done: completedItems,
+            total: totalItems,
+        }),
+    "PUT /activity"({ days }) {
+        const date = days[0] && day(days[0].date);
+        return days[0]?.source === "manual"
+            ? t("write.manualSteps", { steps: days[0].steps, date })
+            : t("write.health", { count: days.length, date });
+    },
+    "POST /achievements/announced": () => t("write.announced"),
+    "PUT /body-entries/:date": (entry, { data }) =>
+        t("write.body", { date: day(entry.date), figures: describeFigures(entry, data.user.unitSystem) }),
+    "DELETE /body-entries/:date": ({ date }) => t("write.deleteBody", { date: day(date) }),
+    "POST /photos": ({ date }) => t("write.photo", { date: day(date) }),
+    "DELETE /photos/:id": () => t("write.deletePhoto"),
+    "PUT /favourites/:recipeId": ({ saved }) => t(saved ? "write.favourite" : "write.unfavourite"),
+    "POST /collections": ({ title }) => t("write.createCollection", { title }),
+    "PATCH /collections/:id": ({ title }) => t("write.renameCollection", { title }),
+    "DELETE /collections/:id": () => t("write.deleteCollection"),
+    "PUT /collections/:id/recipes/:recipeId": ({ id, saved }, { data }) =>
+        t(saved ? "write.addRecipe" : "write.removeRecipe", {
+            collection: data.tables.collections[id]?.title ?? t("unnamed.collection"),
+        }),
+};
+
+/** A queued write in her words, such as "Move Legs and glutes to Fri 8 Jan". */
+export function describeWrite<R extends WriteRoute>({ route, input }: Write<R>, known: Known): string {
+    return DESCRIPTIONS[route](input, known);
+}
+
+export function describeMoment({ madeAt }: Write): string {
+    const made = moment(madeAt);
+    return t("madeOn", {
+        date: made.format(i18n.t("dateFormat.short")),
+        time: made.format(i18n.t("pickerFormat.time")),
+    });
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { ask } from "@/components/general/ask";
+import { Button } from "@/components/general/button";
+import { Card } from "@/components/general/card";
+import { Row, Rows } from "@/components/general/row";
+import { Text } from "@/components/general/text";
+import { useAccount, useContent, useMember } from "@/state/hooks";
+import type { QueuedWrite } from "@/state/queue";
+import { spacing } from "@/styles/theme";
+import { showFailure } from "@/util/failure";
+import { Answers } from "./answers";
+import { describeMoment, describeWrite } from "./describe_write";
+import type { HeldState } from "./unsent";
+
+const MOST_LISTED = 50;
+const ICONS = { question: "circle-question", refused: "triangle-exclamation", parked: "lock" } as const;
+
+function useDescribe() {
+    const known = { data: useMember((data) => data), content: useContent() };
+    return (write: QueuedWrite) => describeWrite(write, known);
+}
+
+export function HeldWriteCard({ write, state }: { write: QueuedWrite; state: HeldState }) {
+    const { t } = useTranslation("sync");
+    const account = useAccount();
+    const change = useDescribe()(write);
+
+    async function discard() {
+        const agreed = await ask({
+            title: t("discard.title"),
+            message: t("discard.message", { change }),
+            choices: [{ label: t("discard.action"), value: true, variant: "danger" }],
+            cancel: t("discard.keep"),
+        });
+        if (agreed) await account.discard(write).catch(showFailure);
+    }
+
+    return (
+        <Card title={t(`state.${state}`)} style={{ gap: spacing.sm }} testID={`held ${write.route}`}>
+            <Row
+                icon={ICONS[state]}
+                iconColor={state === "refused" ? "danger" : "primary"}
+                label={change}
+                detail={describeMoment(write)}
+            />
+            <Text>{state === "parked" ? t("parked") : write.problem?.message}</Text>
+            <Answers write={write} />
+            <Button variant="text" label={t("discard.action")} onPress={discard} />
+        </Card>
+    );
+}
+
+export function WaitingCard({ writes }: { writes: QueuedWrite[] }) {
+    const { t } = useTranslation("sync");
+    const describe = useDescribe();
+    return (
+        <Card title={t("waitingTitle")}>
+            <Rows>
+                {writes.slice(0, MOST_LISTED).map((write) => (
+                    <Row
+                        key={write.id}
+                        icon="clock"
+                        iconColor="muted"
+                        label={describe(write)}
+                        detail={describeMoment(write)}
+                    />
+                ))}
+            </Rows>
+            {writes.length > MOST_LISTED && (
+                <Text variant="caption">{t("more", { count: writes.length - MOST_LISTED })}</Text>
+            )}
+        </Card>
+    );
+}
