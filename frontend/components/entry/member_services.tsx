@@ -1,10 +1,18 @@
 import type { ComponentType } from "react";
+import { AchievementAnnouncer } from "@/components/achievements/announcer";
+import { HealthService } from "@/components/activity/health_service";
 import { BillingService } from "@/components/billing/billing_service";
 import { NotificationService } from "@/components/workout/notification_service";
 import { LapseWatch } from "@/components/home/lapse_watch";
 
 /** What runs beside the screens while a member is in the app. Each draws nothing of its own. */
 const SERVICES: Record<string, ComponentType> = { LapseWatch, NotificationService, BillingService };
+const SERVICES: Record<string, ComponentType> = {
+    NotificationService,
+    BillingService,
+    HealthService,
+    AchievementAnnouncer,
+};
 
 export function MemberServices() {
     return Object.entries(SERVICES).map(([name, Service]) => <Service key={name} />);

@@ -1,0 +1,108 @@
+import type { PointsEvent } from "@fitness/core/contract/activity";
+import { byTime, endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/general/button";
+import { Card } from "@/components/general/card";
+import { Loading } from "@/components/general/loading";
+import { Row, Rows } from "@/components/general/row";
+import { Text } from "@/components/general/text";
+import { useMemberState, useRows } from "@/state/hooks";
+import { useFetched } from "@/state/use_fetched";
+import { formatDate, formatNumber } from "@/util/format";
+
+const ICONS = { workout: "dumbbell", goal: "fire", achievement: "medal" } as const;
+/** What one workout sets off happens at one instant, and in this order. */
+const ORDER = ["workout", "goal", "achievement"];
+
+const signed = (amount: number) => (amount < 0 ? "−" : "+") + formatNumber(Math.abs(amount));
+
+/** One month of her points: from the phone if it holds that month, and otherwise from the server. */
+export function PointsMonth({ month }: { month: PlainDate }) {
+    const { t } = useTranslation(["activity", "common"]);
+    const isHeld = useMemberState(({ snapshot }) => month >= (snapshot?.horizon ?? month));
+    // An old month changes only through a late write, which changes her total too.
+    const version = useMemberState(({ snapshot }) => snapshot?.head.totals.points);
+    const range = { from: month, to: endOfMonth(month) };
+    const older = useFetched("GET /points", range, { enabled: !isHeld, version });
+    const held = useRows("pointsEvents").filter((event) => startOfMonth(event.date) === month);
+    const events = isHeld ? held : older.value?.items;
+
+    if (!events) {
+        return (
+            <MonthCard month={month}>
+                {older.fetching ? (
+                    <View style={styles.loading}>
+                        <Loading />
+                    </View>
+                ) : (
+                    <>
+                        <Text color="muted">{t("points.notLoaded")}</Text>
+                        <Button variant="outline" label={t("common:retry")} onPress={older.refresh} />
+                    </>
+                )}
+            </MonthCard>
+        );
+    }
+    const newestFirst = [...events]
+        .sort(
+            byTime(
+                ({ date, createdAt, reason, amount }) =>
+                    `${date}${createdAt}${ORDER.indexOf(reason)}${Number(amount < 0)}`,
+            ),
+        )
+        .reverse();
+    return (
+        <MonthCard month={month} total={events.reduce((sum, event) => sum + event.amount, 0)}>
+            {events.length === 0 && <Text color="muted">{t("points.noneInMonth")}</Text>}
+            <Rows>
+                {newestFirst.map((event) => (
+                    <EventRow key={event.id} event={event} />
+                ))}
+            </Rows>
+        </MonthCard>
+    );
+}
+
+function MonthCard({ month, total, children }: { month: PlainDate; total?: number; children: ReactNode }) {
+    const { t } = useTranslation();
+    return (
+        <Card>
+            <View style={styles.heading}>
+                <Text variant="subheading">{formatDate(month, "month")}</Text>
+                {total ? (
+                    <Text variant="strong" color="primary">
+                        {t("points", { count: total })}
+                    </Text>
+                ) : null}
+            </View>
+            {children}
+        </Card>
+    );
+}
+
+function EventRow({ event: { reason, amount, title, date } }: { event: PointsEvent }) {
+    const { t } = useTranslation("activity");
+    const isTakenBack = amount < 0;
+    return (
+        <Row
+            icon={isTakenBack ? "rotate-left" : ICONS[reason]}
+            iconColor={isTakenBack ? "muted" : reason === "achievement" ? "medal" : "primary"}
+            label={title ?? t(isTakenBack ? "points.takenBack" : "points.goal")}
+            detail={`${formatDate(date, "short")} · ${t(`points.reason.${isTakenBack ? "takenBack" : reason}`)}`}
+            right={<Text variant="strong">{signed(amount)}</Text>}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "space-between",
+        alignItems: "center",
+    },
+    // About a month's height, so that the list asks only for the months that come into view.
+    loading: { height: 400, justifyContent: "center" },
+});

@@ -1,0 +1,59 @@
+import { MANUAL_STEPS } from "@fitness/core/limits";
+import { addDays, datesBetween, type PlainDate } from "@fitness/core/time/dates";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { Button } from "@/components/general/button";
+import { Card } from "@/components/general/card";
+import { Text } from "@/components/general/text";
+import { healthStore, healthSyncOf } from "@/services/health";
+import { useAccount, useTable, useToday } from "@/state/hooks";
+import { spacing } from "@/styles/theme";
+import { showFailure } from "@/util/failure";
+import { StepsForm } from "./steps_form";
+
+/** Where her steps come from: a way to connect the health store, and manual entry where it gives nothing. */
+export function SourceCard() {
+    const { t } = useTranslation("activity");
+    const account = useAccount();
+    const health = healthSyncOf(account);
+    const status = useStore(health.store, (state) => state.status);
+    const today = useToday();
+    const days = useTable("days");
+    const [unfolded, setUnfolded] = useState(false);
+    // Health data wins, so steps typed for a day that has some would change nothing.
+    const dates = datesBetween(addDays(today, -MANUAL_STEPS.daysBack), today)
+        .filter((date) => days[date]?.source !== "health")
+        .reverse();
+    const store = t(`store.${healthStore.kind}`);
+    const isWell = status === "connected" && !dates.includes(today);
+
+    if (!status || (isWell && dates.length === 0)) return null;
+    if (isWell && !unfolded)
+        return <Button variant="text" label={t("source.otherDay")} onPress={() => setUnfolded(true)} />;
+
+    const save = (date: PlainDate, steps: number) =>
+        account.write("PUT /activity", { days: [{ date, steps, source: "manual" }] });
+    const openSettings = () => healthStore.openSettings().then(health.sync).catch(showFailure);
+
+    return (
+        <Card title={t("source.title")} style={{ gap: spacing.sm }}>
+            {!isWell && <Text color="muted">{t(`source.${status}`, { store })}</Text>}
+            {status === "off" && (
+                <Button
+                    variant="outline"
+                    icon="heart-pulse"
+                    label={t("source.connect", { store })}
+                    onPress={() => health.connect().catch(showFailure)}
+                />
+            )}
+            {dates.length > 0 && <StepsForm kind="entry" dates={dates} max={MANUAL_STEPS.max} save={save} />}
+            <Button variant="text" icon="gear" label={t("source.settings")} onPress={openSettings} />
+            {status === "empty" && healthStore.kind === "appleHealth" && (
+                <Text variant="caption" center>
+                    {t("source.appleHealthPath")}
+                </Text>
+            )}
+        </Card>
+    );
+}

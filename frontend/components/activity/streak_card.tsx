@@ -1,0 +1,46 @@
+import { workoutsInWeek } from "@fitness/core/ledger/goal_days";
+import { workoutGoalInWeek } from "@fitness/core/rules/goals";
+import { streakOn } from "@fitness/core/rules/streak";
+import { startOfWeek } from "@fitness/core/time/dates";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/general/card";
+import { Row, Rows } from "@/components/general/row";
+import { Text } from "@/components/general/text";
+import { useMember, useToday } from "@/state/hooks";
+
+export function StreakCard() {
+    const { t } = useTranslation(["activity", "common"]);
+    const data = useMember((all) => all);
+    const today = useToday();
+    const monday = startOfWeek(today);
+    const { current, longest, weeks } = streakOn(data, today);
+    const thisWeek = {
+        value: workoutsInWeek((date) => data.tables.days[date], monday),
+        goal: workoutGoalInWeek(data.goalHistory, monday),
+    };
+    return (
+        <Card>
+            <Rows>
+                <Row
+                    icon="fire"
+                    label={t("streak.current")}
+                    value={t("common:days", { count: current })}
+                    testID="current-streak"
+                />
+                <Row
+                    icon="trophy"
+                    label={t("streak.longest")}
+                    value={t("common:days", { count: longest })}
+                    testID="longest-streak"
+                />
+                <Row
+                    icon="calendar-check"
+                    label={t("streak.weekly")}
+                    value={t("streak.weeks", { count: weeks })}
+                />
+                <Row icon="dumbbell" label={t("streak.thisWeek")} value={t("outOf", thisWeek)} />
+            </Rows>
+            <Text variant="caption">{t("streak.explained")}</Text>
+        </Card>
+    );
+}
