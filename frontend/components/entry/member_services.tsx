@@ -6,8 +6,8 @@ import { NotificationService } from "@/components/workout/notification_service";
 import { LapseWatch } from "@/components/home/lapse_watch";
 
 /** What runs beside the screens while a member is in the app. Each draws nothing of its own. */
-const SERVICES: Record<string, ComponentType> = { LapseWatch, NotificationService, BillingService };
 const SERVICES: Record<string, ComponentType> = {
+    LapseWatch,
     NotificationService,
     BillingService,
     HealthService,
