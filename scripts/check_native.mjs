@@ -1,0 +1,21 @@
+// Bundles the app and generates its native projects for both phones. Neither step needs a platform SDK.
+import { cpSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { exportForPhones, expo } from "./lib/expo.mjs";
+import { ROOT } from "./lib/run.mjs";
+
+const folder = mkdtempSync(join(tmpdir(), "fitness-native-"));
+try {
+    exportForPhones(join(ROOT, "frontend"), join(folder, "bundles"));
+
+    // In a copy, so that a developer's own ios and android folders stay as they are.
+    const copy = join(folder, "frontend");
+    const generated = ["node_modules", "dist", "ios", "android"];
+    const isSource = (path) => !generated.some((name) => path === join(ROOT, "frontend", name));
+    cpSync(join(ROOT, "frontend"), copy, { recursive: true, filter: isSource });
+    symlinkSync(join(ROOT, "node_modules"), join(folder, "node_modules"));
+    for (const platform of ["ios", "android"]) expo(copy, "prebuild", "--no-install", "--platform", platform);
+} finally {
+    rmSync(folder, { recursive: true, force: true });
+}

@@ -1,0 +1,24 @@
+import { run } from "./run.mjs";
+
+export function expo(project, ...args) {
+    run("npx", ["expo", ...args], {
+        cwd: project,
+        env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    });
+}
+
+export function exportForPhones(project, output) {
+    // Hermes's compiler has no build for Linux on Arm.
+    const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+    expo(
+        project,
+        "export",
+        "--platform",
+        "ios",
+        "--platform",
+        "android",
+        "--output-dir",
+        output,
+        ...bytecode,
+    );
+}
