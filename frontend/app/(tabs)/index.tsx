@@ -5,6 +5,7 @@ import { ProgramNews } from "@/components/home/program_news";
 import { StepsCard } from "@/components/home/steps_card";
 import { TrainingToday } from "@/components/home/training_today";
 import { WeekCard } from "@/components/home/week_card";
+import { ResumeCard } from "@/components/workout/resume_card";
 import { useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
 
@@ -12,6 +13,7 @@ export default function Home() {
     const { t } = useTranslation("home");
     return (
         <Screen title={t("title")} subtitle={formatDate(useToday(), "long")}>
+            <ResumeCard />
             <ProgramNews />
             <TrainingToday />
             <StepsCard />

@@ -8,6 +8,7 @@ import { Touchable } from "@/components/general/touchable";
 import { describeWorkout } from "@/components/programs/describe";
 import { previewWorkout, startWorkout } from "@/components/programs/links";
 import { useContent, useTable } from "@/state/hooks";
+import { spacing } from "@/styles/theme";
 
 export function SessionCard({ session }: { session: ScheduledSession }) {
     const { t } = useTranslation("home");
@@ -16,7 +17,7 @@ export function SessionCard({ session }: { session: ScheduledSession }) {
     const schedule = useTable("schedules")[scheduleId];
     const workout = workouts.get(workoutId);
     return (
-        <Card testID="todays-session">
+        <Card testID="todays-session" style={{ gap: spacing.md }}>
             <Touchable onPress={() => previewWorkout(workoutId, id)}>
                 {schedule && (
                     <Text variant="caption">

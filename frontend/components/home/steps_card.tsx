@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
         flexWrap: "wrap",
         alignItems: "center",
         justifyContent: "center",
-        columnGap: spacing.lg,
+        gap: spacing.card,
         paddingVertical: spacing.md,
     },
     ring: { borderRadius: radius.round },

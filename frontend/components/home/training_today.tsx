@@ -9,6 +9,7 @@ import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
 import { openCalendar, openPrograms, previewWorkout } from "@/components/programs/links";
 import { useRows, useToday } from "@/state/hooks";
+import { usePlayerState } from "@/state/workout_under_way";
 import { formatDate } from "@/util/format";
 import { SessionCard } from "./session_card";
 
@@ -18,7 +19,13 @@ export function TrainingToday() {
     const today = useToday();
     const runs = useProgramRuns();
     const { due, next, trainedTitles } = agendaOn(useRows("sessions"), useRows("logs"), today);
-    if (due.length > 0) return due.map((session) => <SessionCard key={session.id} session={session} />);
+    const underWay = usePlayerState(({ play }) => play?.sessionId);
+    if (due.length > 0) {
+        // The one under way has a card of its own, to resume it.
+        return due.map(
+            (session) => session.id !== underWay && <SessionCard key={session.id} session={session} />,
+        );
+    }
 
     const missed = runs.find((run) => run.state === "running" && run.missedInARow.length > 0)
         ?.missedInARow[0];

@@ -7,13 +7,19 @@ export function factLine(...facts: (string | false | undefined)[]): string {
     return facts.filter(Boolean).join(" · ");
 }
 
-export function describeProgram({ type, level, weeks, sessionsPerWeek }: Program): string {
+export function describeKind({ type, level }: Program): string {
+    return factLine(i18n.t(`programs:type.${type}`), i18n.t(`programs:level.${level}`).toLowerCase());
+}
+
+export function describePace({ weeks, sessionsPerWeek }: Program): string {
     return factLine(
-        i18n.t(`programs:type.${type}`),
-        i18n.t(`programs:level.${level}`).toLowerCase(),
         i18n.t("programs:weeks", { count: weeks }),
         i18n.t("programs:perWeek", { count: sessionsPerWeek }),
     );
+}
+
+export function describeProgram(program: Program): string {
+    return factLine(describeKind(program), describePace(program));
 }
 
 export function describeEquipment(

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/general/card";
 import { Text } from "@/components/general/text";
 import { spacing } from "@/styles/theme";
-import { describeProgram } from "./describe";
+import { describeKind, describePace } from "./describe";
 import { openProgram } from "./links";
 import { Picture } from "./picture";
 
@@ -18,7 +18,8 @@ export function ProgramCard({ program, run }: { program: Program; run?: ProgramR
                 <Text variant="figure" color="primary" role="none">
                     {program.title}
                 </Text>
-                <Text variant="caption">{describeProgram(program)}</Text>
+                <Text variant="caption">{describeKind(program)}</Text>
+                <Text variant="caption">{describePace(program)}</Text>
                 {run && run.state !== "ended" && (
                     <Text variant="caption" color="text" bold>
                         {t(`run.tag.${run.state}`)}
