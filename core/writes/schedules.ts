@@ -112,6 +112,7 @@ export const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
     apply(draft, { id, startDate, weekdays: chosen }, { today, madeAt }) {
         const schedule = found(draft.get("schedules", id), "schedule");
         assertPlannable(startDate, today);
+        if (schedule.endedAt && schedule.endedAt > madeAt) return;
         const weekdays = chosen ?? schedule.weekdays;
         if (draft.claim(`weekdays:${id}`, madeAt))
             draft.put("schedules", { ...schedule, weekdays, endedAt: null });
