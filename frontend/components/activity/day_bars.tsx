@@ -27,7 +27,7 @@ export function DayBars({ days, figure, goal }: { days: DayValue[]; figure: Figu
     const { colors } = useTheme();
     const look = useChartLook();
     const { plotWidth, onLayout } = usePlotWidth();
-    const slot = plotWidth / days.length;
+    const slot = plotWidth / (days.length - 1 + BAR_SHARE);
     const gap = slot * (1 - BAR_SHARE);
     const step = axisStep(Math.max(goal, ...days.map((day) => day.value)) / figure.unitSize);
     const tick = (value: number) =>
@@ -50,7 +50,8 @@ export function DayBars({ days, figure, goal }: { days: DayValue[]; figure: Figu
                         width={plotWidth}
                         barWidth={slot - gap}
                         spacing={gap}
-                        initialSpacing={gap / 2}
+                        // A browser would apply it twice.
+                        initialSpacing={0}
                         endSpacing={0}
                         barBorderTopLeftRadius={4}
                         barBorderTopRightRadius={4}
@@ -62,6 +63,7 @@ export function DayBars({ days, figure, goal }: { days: DayValue[]; figure: Figu
                         showReferenceLine1
                         referenceLine1Position={goal / figure.unitSize}
                         referenceLine1Config={{
+                            type: "solid",
                             color: colors.medal,
                             thickness: 2,
                             width: plotWidth,
@@ -71,17 +73,20 @@ export function DayBars({ days, figure, goal }: { days: DayValue[]; figure: Figu
                     />
                 )}
             </View>
-            <DateAxis dates={days.map((day) => day.date)} />
+            <DateAxis dates={days.map((day) => day.date)} gap={gap} />
         </View>
     );
 }
 
 // The library cuts a label to the width of its bar, which in a month is too narrow for a date.
-function DateAxis({ dates }: { dates: PlainDate[] }) {
+function DateAxis({ dates, gap }: { dates: PlainDate[]; gap: number }) {
     const isWeek = dates.length <= 7;
     const named = isWeek ? dates : [dates[0], dates[Math.floor(dates.length / 2)], dates.at(-1)];
     return (
-        <View aria-hidden style={styles.axis}>
+        <View
+            aria-hidden
+            style={[styles.axis, { marginLeft: CHART_AXIS_WIDTH - gap / 2, marginRight: -gap / 2 }]}
+        >
             {named.map(
                 (date) =>
                     date && (
@@ -103,6 +108,6 @@ function DateAxis({ dates }: { dates: PlainDate[] }) {
 
 const styles = StyleSheet.create({
     plot: { height: CHART_HEIGHT + HEADROOM + spacing.xs, overflow: "hidden", pointerEvents: "none" },
-    axis: { flexDirection: "row", justifyContent: "space-between", marginLeft: CHART_AXIS_WIDTH },
+    axis: { flexDirection: "row", justifyContent: "space-between" },
     weekday: { flex: 1 },
 });

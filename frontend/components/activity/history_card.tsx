@@ -40,8 +40,7 @@ export function HistoryCard() {
             />
             <DayBars days={days} figure={figure} goal={goal} />
             <View style={styles.legend}>
-                <View style={[styles.dash, { backgroundColor: colors.medal }]} />
-                <View style={[styles.dash, { backgroundColor: colors.medal }]} />
+                <View style={[styles.line, { backgroundColor: colors.medal }]} />
                 <Text variant="caption">{t("chart.goal", { goal: figure.format(goal) })}</Text>
             </View>
             <ChipGroup
@@ -88,5 +87,5 @@ function Summary({ days, figure }: { days: DayValue[]; figure: FigureLook }) {
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
     legend: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.xs },
-    dash: { width: 6, height: 2 },
+    line: { width: 16, height: 2 },
 });

@@ -1,4 +1,5 @@
 import type { PointsEvent } from "@fitness/core/contract/activity";
+import { stepGoalOn } from "@fitness/core/rules/goals";
 import { byTime, endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,13 +9,16 @@ import { Card } from "@/components/general/card";
 import { Loading } from "@/components/general/loading";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
-import { useMemberState, useRows } from "@/state/hooks";
+import { useMember, useMemberState, useRows, useTable } from "@/state/hooks";
 import { useFetched } from "@/state/use_fetched";
 import { formatDate, formatNumber } from "@/util/format";
 
 const ICONS = { workout: "dumbbell", goal: "fire", achievement: "medal" } as const;
 /** What one workout sets off happens at one instant, and in this order. */
 const ORDER = ["workout", "goal", "achievement"];
+
+const placeInHistory = ({ date, createdAt, reason, amount }: PointsEvent) =>
+    [date, createdAt, ORDER.indexOf(reason), Number(amount < 0)].join();
 
 const signed = (amount: number) => (amount < 0 ? "−" : "+") + formatNumber(Math.abs(amount));
 
@@ -45,14 +49,7 @@ export function PointsMonth({ month }: { month: PlainDate }) {
             </MonthCard>
         );
     }
-    const newestFirst = [...events]
-        .sort(
-            byTime(
-                ({ date, createdAt, reason, amount }) =>
-                    `${date}${createdAt}${ORDER.indexOf(reason)}${Number(amount < 0)}`,
-            ),
-        )
-        .reverse();
+    const newestFirst = [...events].sort(byTime(placeInHistory)).reverse();
     return (
         <MonthCard month={month} total={events.reduce((sum, event) => sum + event.amount, 0)}>
             {events.length === 0 && <Text color="muted">{t("points.noneInMonth")}</Text>}
@@ -85,12 +82,23 @@ function MonthCard({ month, total, children }: { month: PlainDate; total?: numbe
 function EventRow({ event: { reason, amount, title, date } }: { event: PointsEvent }) {
     const { t } = useTranslation("activity");
     const isTakenBack = amount < 0;
+    const day = useTable("days")[date];
+    const stepGoal = useMember((data) => stepGoalOn(data.goalHistory, date));
+
+    function why(): string {
+        if (isTakenBack) return t("points.reason.takenBack");
+        if (reason !== "goal" || !day?.goalMet) return t(`points.reason.${reason}`);
+        return day.steps >= stepGoal
+            ? t("points.reason.steps", { steps: day.steps })
+            : t("points.reason.trained");
+    }
+
     return (
         <Row
             icon={isTakenBack ? "rotate-left" : ICONS[reason]}
             iconColor={isTakenBack ? "muted" : reason === "achievement" ? "medal" : "primary"}
             label={title ?? t(isTakenBack ? "points.takenBack" : "points.goal")}
-            detail={`${formatDate(date, "short")} · ${t(`points.reason.${isTakenBack ? "takenBack" : reason}`)}`}
+            detail={`${formatDate(date, "short")} · ${why()}`}
             right={<Text variant="strong">{signed(amount)}</Text>}
         />
     );

@@ -34,7 +34,13 @@ export function SourceCard() {
 
     const save = (date: PlainDate, steps: number) =>
         account.write("PUT /activity", { days: [{ date, steps, source: "manual" }] });
-    const openSettings = () => healthStore.openSettings().then(health.sync).catch(showFailure);
+
+    async function openSettings() {
+        // The system lists an app in its health settings only once the app has asked.
+        if (status === "off" && (await health.connect()) === "connected") return;
+        await healthStore.openSettings();
+        await health.sync();
+    }
 
     return (
         <Card title={t("source.title")} style={{ gap: spacing.sm }}>
@@ -48,7 +54,12 @@ export function SourceCard() {
                 />
             )}
             {dates.length > 0 && <StepsForm kind="entry" dates={dates} max={MANUAL_STEPS.max} save={save} />}
-            <Button variant="text" icon="gear" label={t("source.settings")} onPress={openSettings} />
+            <Button
+                variant="text"
+                icon="gear"
+                label={t("source.settings")}
+                onPress={() => openSettings().catch(showFailure)}
+            />
             {status === "empty" && healthStore.kind === "appleHealth" && (
                 <Text variant="caption" center>
                     {t("source.appleHealthPath")}
