@@ -17,6 +17,11 @@ export function localDate(instant: Instant, timezone: string): PlainDate {
     return utcDateOf(epochMs - zone.utcOffset(epochMs) * 60_000);
 }
 
+/** What the clock in that zone shows, as `HH:mm`. */
+export function localTime(instant: Instant, timezone: string): string {
+    return moment.tz(instant, timezone).format("HH:mm");
+}
+
 /** When the clock in that zone shows `time` (`HH:mm`) on that date. */
 export function localInstant(date: PlainDate, time: string, timezone: string): Instant {
     return instantOf(moment.tz(`${date}T${time}`, timezone).valueOf());
