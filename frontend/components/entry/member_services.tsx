@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 import { AchievementAnnouncer } from "@/components/achievements/announcer";
 import { HealthService } from "@/components/activity/health_service";
 import { BillingService } from "@/components/billing/billing_service";
+import { PublishedPrefetch } from "@/components/recipes/published";
 import { NotificationService } from "@/components/workout/notification_service";
 import { LapseWatch } from "@/components/home/lapse_watch";
 
@@ -12,6 +13,7 @@ const SERVICES: Record<string, ComponentType> = {
     BillingService,
     HealthService,
     AchievementAnnouncer,
+    PublishedPrefetch,
 };
 
 export function MemberServices() {

@@ -1,0 +1,58 @@
+import type { Leaderboard } from "@fitness/core/contract/endpoints/leaderboard";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ask } from "@/components/general/ask";
+import { Button } from "@/components/general/button";
+import { Card } from "@/components/general/card";
+import { Icon } from "@/components/general/icon";
+import { Text } from "@/components/general/text";
+import { useAccount, useUser } from "@/state/hooks";
+import { spacing, useTheme } from "@/styles/theme";
+import { showFailure } from "@/util/failure";
+import { RankRow } from "./rank_row";
+
+/** Her own row, which stays in view under the board. */
+export function OwnRank({ rank, points }: Leaderboard["me"]) {
+    const { t } = useTranslation("leaderboard");
+    const { colors } = useTheme();
+    const account = useAccount();
+    const { nickname, leaderboardOptIn } = useUser();
+
+    async function joinIfSure() {
+        const sure = await ask({
+            title: t("joinQuestion"),
+            message: t("joinHelp", { nickname }),
+            choices: [{ label: t("joinAnswer"), value: true }],
+        });
+        if (sure) await account.write("PATCH /me", { leaderboardOptIn: true }).catch(showFailure);
+    }
+
+    return (
+        <>
+            <Card style={[styles.card, { borderColor: colors.primary }]}>
+                <RankRow hers rank={rank} nickname={nickname ?? ""} points={points} testID="own-rank" />
+                {(!leaderboardOptIn || points === 0) && (
+                    <View style={styles.note}>
+                        <Icon name={leaderboardOptIn ? "star" : "eye-slash"} size={12} color="muted" />
+                        <Text variant="caption" style={styles.words}>
+                            {t(leaderboardOptIn ? "noPoints" : "private")}
+                        </Text>
+                    </View>
+                )}
+            </Card>
+            {!leaderboardOptIn && <Button label={t("join")} onPress={joinIfSure} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 0, borderWidth: 2, paddingHorizontal: spacing.card - 2, paddingVertical: spacing.xs },
+    note: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 6,
+        marginTop: -spacing.xs,
+        paddingBottom: spacing.sm,
+    },
+    words: { flex: 1 },
+});
