@@ -1,6 +1,8 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Gate } from "@/components/gate/gate";
+import { hasStack } from "@/components/gate/tab_stack";
 import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 
@@ -18,6 +20,9 @@ export default function TabsLayout() {
     const { bottom } = useSafeAreaInsets();
     return (
         <Tabs
+            screenLayout={({ route, children }) =>
+                hasStack(route.name) ? children : <Gate route={route.name}>{children}</Gate>
+            }
             screenOptions={{
                 headerShown: false,
                 tabBarLabelPosition: "below-icon",

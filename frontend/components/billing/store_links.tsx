@@ -7,9 +7,8 @@ import { Button, ButtonRow, type Action } from "@/components/general/button";
 import { Text } from "@/components/general/text";
 import { billing } from "@/services/billing";
 import { showFailure } from "@/util/failure";
+import { openManage } from "./open_manage";
 import type { StoreAction } from "./use_store_action";
-
-export const openManage = () => void billing.openManage().catch(showFailure);
 
 /** Restore and Manage, above the links that both stores ask for. `first` is one more link. */
 export function StoreLinks({ action: { busy, run }, first }: { action: StoreAction; first?: Action }) {

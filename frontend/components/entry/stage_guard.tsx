@@ -1,11 +1,14 @@
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
+import { Gate } from "@/components/gate/gate";
 import { useCurrentAccount } from "@/state/current_account";
 import { AccountContext } from "@/state/hooks";
 import { useStage } from "@/state/stage";
 import { FirstSync } from "./first_sync";
 
 const OPEN_TO_ALL = ["+not-found"];
+/** Onboarding comes before any subscription, and the tabs gate their own screens. */
+const UNGATED = ["onboarding", "(tabs)"];
 
 type Props = { route: string; children: ReactNode };
 
@@ -22,7 +25,7 @@ export function StageGuard({ route, children }: Props) {
     if (route === "welcome") return <Redirect href="/" />;
     return (
         <AccountContext key={account.userId} value={account}>
-            {children}
+            {UNGATED.includes(route) ? children : <Gate route={route}>{children}</Gate>}
         </AccountContext>
     );
 }

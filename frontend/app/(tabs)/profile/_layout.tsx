@@ -1,7 +1,7 @@
-import { Stack } from "expo-router";
+import { TabStack } from "@/components/gate/tab_stack";
 
 export const unstable_settings = { anchor: "index" };
 
 export default function ProfileLayout() {
-    return <Stack screenOptions={{ headerShown: false }} />;
+    return <TabStack tab="profile" />;
 }
