@@ -9,6 +9,7 @@ import { folderMediaStore } from "../services/media_store";
 import { smtpMail } from "../services/smtp_mail";
 import type { Environment } from "../settings/environment";
 import { relyingPartyFrom } from "../settings/passkeys";
+import { liveStores } from "./stores";
 
 const blaming = (setting: string) => (error: Error) => {
     throw new Error(`${setting} cannot be used: ${error.message || String(Reflect.get(error, "code"))}`);
@@ -16,6 +17,7 @@ const blaming = (setting: string) => (error: Error) => {
 
 export async function productionContext(env: Environment): Promise<Context> {
     const passkeys = relyingPartyFrom(env);
+    const stores = liveStores(env);
     const mediaFolder = resolve(env.MEDIA_DIR);
     await mkdir(mediaFolder, { recursive: true })
         .then(() => access(mediaFolder, constants.W_OK))
@@ -29,7 +31,7 @@ export async function productionContext(env: Environment): Promise<Context> {
         mail: smtpMail(env.SMTP_URL, env.MAIL_FROM),
         media: folderMediaStore(mediaFolder),
         content: contentCache(db),
-        stores: {},
+        stores,
         settings: {
             secret: env.SECRET,
             operator: { name: env.OPERATOR_NAME, address: env.OPERATOR_ADDRESS, email: env.OPERATOR_EMAIL },

@@ -3,6 +3,7 @@ import { isIP } from "node:net";
 import { z } from "zod";
 import { DEFAULT_POOL_SIZE } from "../database/postgres";
 import { passkeySettings } from "./passkeys";
+import { storeSettings } from "./stores";
 
 const required = z.string("is missing");
 const address = required.pipe(email);
@@ -53,6 +54,7 @@ export const environment = z
             .refine((code) => /^\d{6}$/.test(code) && isHardToGuess(code), "must be six random digits")
             .optional(),
         ...passkeySettings,
+        ...storeSettings,
         LOG_LEVEL: z.enum(["error", "warn", "info"], "must be error, warn or info").default("info"),
     })
     .refine((set) => !set.REVIEWER_EMAIL === !set.REVIEWER_CODE, {

@@ -3,7 +3,7 @@ import { Refusal } from "@fitness/core/refusal";
 import type { Subscription } from "@fitness/core/rules/subscriptions";
 import type { Instant } from "@fitness/core/time/instants";
 
-export const STORE_TIMEOUT_MS = 5_000;
+const STORE_TIMEOUT_MS = 5_000;
 
 export interface Report {
     subscription: Subscription;
@@ -42,3 +42,11 @@ export const storeUnreachable = (cause: unknown) =>
         new Refusal(503, "store_unavailable", "We can't reach the store just now. Please try again shortly."),
         { cause },
     );
+
+/** A member waits on these calls, and the stores' clients would wait much longer. */
+export function inTime<Result>(work: Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+        const timer = setTimeout(reject, STORE_TIMEOUT_MS, new Error("The store took too long."));
+        work.then(resolve, reject).finally(() => clearTimeout(timer));
+    });
+}
