@@ -119,3 +119,18 @@ jest.mock("@react-native-firebase/crashlytics", () => ({
     getCrashlytics: jest.fn(() => ({})),
     recordError: jest.fn(),
 }));
+
+jest.mock("expo-iap", () => ({
+    ErrorCode: jest.requireActual("expo-iap/build/types").ErrorCode,
+    initConnection: jest.fn(async () => true),
+    fetchProducts: jest.fn(async () => []),
+    isEligibleForIntroOfferIOS: jest.fn(async () => true),
+    requestPurchase: jest.fn(async () => []),
+    finishTransaction: jest.fn(async () => {}),
+    restorePurchases: jest.fn(async () => {}),
+    getAvailablePurchases: jest.fn(async () => []),
+    getPendingTransactionsIOS: jest.fn(async () => []),
+    deepLinkToSubscriptions: jest.fn(async () => {}),
+    purchaseUpdatedListener: jest.fn(() => ({ remove: jest.fn() })),
+    purchaseErrorListener: jest.fn(() => ({ remove: jest.fn() })),
+}));

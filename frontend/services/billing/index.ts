@@ -1,5 +1,5 @@
 import { currentAccount } from "@/state/current_account";
 import { createBilling } from "./create_billing";
-import { localStorefront } from "./local_storefront";
+import { storefront } from "./storefront";
 
-export const billing = createBilling(localStorefront, currentAccount);
+export const billing = createBilling(storefront, currentAccount);

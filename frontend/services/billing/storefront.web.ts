@@ -1,0 +1,1 @@
+export { localStorefront as storefront } from "./local_storefront";
