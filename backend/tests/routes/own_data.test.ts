@@ -21,9 +21,11 @@ const WITHOUT_USER_ID = {
         "exercises",
         "programs",
         "recipes",
+        "released_workouts",
         "starter_items",
         "workouts",
     ],
+    namingNobody: ["passkey_challenges", "rank_marks", "rank_moves"],
     deletedByName: ["users", "sign_in_codes"],
 };
 
@@ -144,6 +146,20 @@ describe("deletion", () => {
         );
         for (const line of ["GET /me", "GET /me/export", "GET /body-entries"])
             expect((await her.call(line)).status, line).toBe(401);
+    });
+
+    test("takes her off the leaderboard at once", async () => {
+        const [her, other] = [await memberWithHistory(), await memberWithHistory()];
+        const { nickname } = await her.ok("GET /me");
+        const before = await other.ok("GET /leaderboard?period=all");
+        await her.ok("DELETE /me");
+        const after = await other.ok("GET /leaderboard?period=all");
+        const lists = ({ items }) => items.some((row) => row.nickname === nickname);
+        expect([lists(before), lists(after), after.items.length]).toEqual([
+            true,
+            false,
+            before.items.length - 1,
+        ]);
     });
 
     test("frees her address and nickname, and a repeat spares the new account", async () => {
