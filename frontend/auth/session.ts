@@ -65,25 +65,30 @@ export function createSession(transport: Call, vault: Vault) {
         return credentials;
     }
 
+    /** Runs a request with her token, and once more with a new one if it rejects with a 401. */
+    async function authorised<Result>(
+        userId: string,
+        request: (headers: Record<string, string>) => Promise<Result>,
+    ): Promise<Result> {
+        const send = ({ token }: Credentials) => request({ Authorization: `Bearer ${token}` });
+        if (credentialsOf(userId).expiresAtMs - RENEW_AHEAD_MS < Date.now())
+            await renew(credentialsOf(userId));
+        const used = credentialsOf(userId);
+        try {
+            return await send(used);
+        } catch (error) {
+            if (!(error instanceof ApiError && error.status === 401)) throw error;
+            await renew(used);
+            return send(credentialsOf(userId));
+        }
+    }
+
     /** Bound to one account, so that a call can never go out under another's token. */
     function callsFor(userId: string): Call {
-        return async (route, input, options) => {
-            const send = ({ token }: Credentials) =>
-                transport(route, input, {
-                    ...options,
-                    headers: { ...options?.headers, Authorization: `Bearer ${token}` },
-                });
-            if (credentialsOf(userId).expiresAtMs - RENEW_AHEAD_MS < Date.now())
-                await renew(credentialsOf(userId));
-            const used = credentialsOf(userId);
-            try {
-                return await send(used);
-            } catch (error) {
-                if (!(error instanceof ApiError && error.status === 401)) throw error;
-                await renew(used);
-                return send(credentialsOf(userId));
-            }
-        };
+        return (route, input, options) =>
+            authorised(userId, (headers) =>
+                transport(route, input, { ...options, headers: { ...options?.headers, ...headers } }),
+            );
     }
 
     async function signOut(): Promise<void> {
@@ -98,5 +103,5 @@ export function createSession(transport: Call, vault: Vault) {
         if (!store.getState().restored) adopt(saved);
     }
 
-    return { store, restore, begin, signOut, callsFor };
+    return { store, restore, begin, signOut, authorised, callsFor };
 }

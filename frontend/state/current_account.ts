@@ -8,6 +8,7 @@ import { API_URL } from "@/api/address";
 import { createTransport } from "@/api/transport";
 import { createSession } from "@/auth/session";
 import { vault } from "@/auth/vault";
+import { privateFiles } from "@/services/private_files";
 import { openAccount, type Account, type Phone } from "./account";
 import { now } from "./clock";
 
@@ -32,6 +33,8 @@ session.store.subscribe(({ userId }) => {
     const { account } = useCurrentAccount.getState();
     if (account?.userId === userId) return;
     account?.close();
+    // However her sign-in ended, the copies of her photos go with it.
+    if (account) privateFiles.folder(account.userId, "cache").erase().catch(console.warn);
     useCurrentAccount.setState({
         account: userId ? openAccount(userId, session.callsFor(userId), phone) : null,
     });
@@ -42,8 +45,12 @@ export function currentAccount(): Account {
     return found(useCurrentAccount.getState().account, "account");
 }
 
-export async function signOut(erase: "cache" | "everything" = "cache"): Promise<void> {
-    const { storage } = currentAccount();
+/** Pass the account when its sign-in may have ended already, as it can once she has deleted it. */
+export async function signOut(
+    erase: "cache" | "everything" = "cache",
+    { userId, storage } = currentAccount(),
+): Promise<void> {
     await session.signOut();
     await storage.erase(erase);
+    if (erase === "everything") await privateFiles.folder(userId, "work").erase();
 }
