@@ -1,6 +1,6 @@
 import type { Range } from "@fitness/core/limits";
 import { parseCount, parseDecimal } from "@fitness/core/typed_numbers";
-import { rangeIn, toStored, type Unit } from "@fitness/core/units";
+import { fromStored, rangeIn, toStored, type Unit } from "@fitness/core/units";
 import { z } from "zod";
 import { i18n } from "@/locales/i18n";
 
@@ -21,9 +21,18 @@ export function countField(range: Range) {
     });
 }
 
-/** Left empty it is null. `range` is in the stored unit, and the message in hers. */
-export function quantityField(range: Range, unit: Unit) {
+/** The text that a `quantityField` opens with. */
+export function quantityText(stored: number | null | undefined, unit: Unit): string {
+    return stored == null ? "" : String(fromStored(stored, unit));
+}
+
+/**
+ * Left empty it is null. `range` is in the stored unit, and the message in hers. While the text is that of
+ * the `opened` value, it gives that value exactly, so that rounding for display never changes it.
+ */
+export function quantityField(range: Range, unit: Unit, opened: number | null = null) {
     return z.string().transform((typed, context) => {
+        if (typed === quantityText(opened, unit)) return opened;
         // People often type the unit too.
         const figure = typed
             .trim()

@@ -2,9 +2,9 @@ import { streakOn } from "@fitness/core/rules/streak";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { BodySummary } from "@/components/body/body_summary";
-import { Card } from "@/components/general/card";
-import { Row, Rows } from "@/components/general/row";
+import { Row } from "@/components/general/row";
 import { Screen } from "@/components/general/screen";
+import { RowCard } from "@/components/general/row_card";
 import { useMember, useRows, useToday } from "@/state/hooks";
 import { formatNumber } from "@/util/format";
 
@@ -20,7 +20,7 @@ export default function Progress() {
     return (
         <Screen title={t("common:tabs.progress")}>
             <BodySummary />
-            <Card>
+            <RowCard>
                 <Row
                     icon="camera"
                     iconColor="primary"
@@ -29,40 +29,38 @@ export default function Progress() {
                     value={photos > 0 ? formatNumber(photos) : undefined}
                     onPress={() => router.push("/progress/photos")}
                 />
-            </Card>
-            <Card>
-                <Rows>
-                    <Row
-                        icon="shoe-prints"
-                        iconColor="primary"
-                        label={t("hub.activity")}
-                        detail={streak > 0 ? t("hub.streak", { count: streak }) : undefined}
-                        value={t("hub.steps", { count: steps })}
-                        onPress={() => router.push("/progress/activity")}
-                    />
-                    <Row
-                        icon="star"
-                        iconColor="primary"
-                        label={t("hub.points")}
-                        value={formatNumber(points)}
-                        onPress={() => router.push("/progress/points")}
-                    />
-                    <Row
-                        icon="medal"
-                        iconColor="primary"
-                        label={t("hub.achievements")}
-                        value={t("hub.earned", { count: badges })}
-                        onPress={() => router.push("/progress/achievements")}
-                    />
-                    <Row
-                        icon="ranking-star"
-                        iconColor="primary"
-                        label={t("hub.leaderboard")}
-                        value={t(listed ? "hub.listed" : "hub.hidden")}
-                        onPress={() => router.push("/progress/leaderboard")}
-                    />
-                </Rows>
-            </Card>
+            </RowCard>
+            <RowCard>
+                <Row
+                    icon="shoe-prints"
+                    iconColor="primary"
+                    label={t("hub.activity")}
+                    detail={streak > 0 ? t("hub.streak", { count: streak }) : undefined}
+                    value={t("hub.steps", { count: steps })}
+                    onPress={() => router.push("/progress/activity")}
+                />
+                <Row
+                    icon="star"
+                    iconColor="primary"
+                    label={t("hub.points")}
+                    value={formatNumber(points)}
+                    onPress={() => router.push("/progress/points")}
+                />
+                <Row
+                    icon="medal"
+                    iconColor="primary"
+                    label={t("hub.achievements")}
+                    value={t("hub.earned", { count: badges })}
+                    onPress={() => router.push("/progress/achievements")}
+                />
+                <Row
+                    icon="ranking-star"
+                    iconColor="primary"
+                    label={t("hub.leaderboard")}
+                    value={t(listed ? "hub.listed" : "hub.hidden")}
+                    onPress={() => router.push("/progress/leaderboard")}
+                />
+            </RowCard>
         </Screen>
     );
 }
