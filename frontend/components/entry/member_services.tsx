@@ -3,6 +3,7 @@ import { AchievementAnnouncer } from "@/components/achievements/announcer";
 import { HealthService } from "@/components/activity/health_service";
 import { BillingService } from "@/components/billing/billing_service";
 import { PublishedPrefetch } from "@/components/recipes/published";
+import { PhotoService } from "@/components/photos/photo_service";
 import { NotificationService } from "@/components/workout/notification_service";
 import { LapseWatch } from "@/components/home/lapse_watch";
 
@@ -10,6 +11,7 @@ import { LapseWatch } from "@/components/home/lapse_watch";
 const SERVICES: Record<string, ComponentType> = {
     LapseWatch,
     NotificationService,
+    PhotoService,
     BillingService,
     HealthService,
     AchievementAnnouncer,

@@ -1,0 +1,120 @@
+import type { ProgressPhoto } from "@fitness/core/contract/body";
+import { found, Refusal } from "@fitness/core/refusal";
+import { byTime } from "@fitness/core/time/dates";
+import type { Instant } from "@fitness/core/time/instants";
+import { createStore } from "zustand/vanilla";
+import { isRefused, UnreachableError } from "@/api/errors";
+import { privateFiles } from "@/services/private_files";
+import type { Account } from "./account";
+import { phone, useCurrentAccount } from "./current_account";
+import { photoFileName } from "./photo_files";
+
+const PREFIX = "photo:";
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** A photo that only this phone has. */
+export interface PendingPhoto extends Omit<ProgressPhoto, "mediaId"> {
+    madeAt: Instant;
+    timezone: string;
+    /** Why it was refused. It then waits for her to retry or discard it. */
+    problem?: { code: string; message: string };
+}
+
+function createPhotoUploads(account: Account) {
+    const store = createStore(() => ({ pending: [] as PendingPhoto[], sendingId: null as string | null }));
+    const { work } = account.storage;
+    const files = privateFiles.folder(account.userId, "work");
+    const without = (id: string) => store.getState().pending.filter((photo) => photo.id !== id);
+    const show = (pending: PendingPhoto[]) =>
+        store.setState({ pending: pending.sort(byTime((photo) => photo.madeAt)) });
+    const nextDue = () => store.getState().pending.find((photo) => !photo.problem);
+    const fileOf = async (id: string) => found(await files.find(photoFileName(id)), "photo");
+    // Nothing may be put back on the phone once she has signed out or deleted her account.
+    const isSignedIn = () => useCurrentAccount.getState().account === account;
+    const loaded = work.readAll<PendingPhoto>(PREFIX).then(show);
+    let running: Promise<void> | undefined;
+
+    async function keep(photo: PendingPhoto): Promise<void> {
+        await loaded;
+        await work.write(PREFIX + photo.id, photo);
+        show([...without(photo.id), photo]);
+    }
+
+    async function forget(id: string): Promise<void> {
+        show(without(id));
+        await work.remove(PREFIX + id);
+        await files.remove(photoFileName(id));
+    }
+
+    /** Every step can be repeated, and the phone keeps the photo until her timeline has it. */
+    async function upload({ id, date, pose, madeAt, timezone }: PendingPhoto): Promise<void> {
+        // Not through the queue, which would judge the photo as of now and not of when she took it.
+        const headers = { "Idempotency-Key": id, "X-Made-At": madeAt, "X-Time-Zone": timezone };
+        const uri = await fileOf(id);
+        const file = { headers, data: await privateFiles.uploadForm(uri), timeout: UPLOAD_TIMEOUT_MS };
+        const { mediaId } = await account.call("POST /media", { purpose: "photo" }, file);
+        await account.call("POST /photos", { id, date, pose, mediaId }, { headers });
+        if (isSignedIn())
+            await privateFiles.folder(account.userId, "cache").copyIn(photoFileName(mediaId), uri);
+        if (!(await account.sync())) throw new UnreachableError();
+    }
+
+    async function run(): Promise<void> {
+        await loaded;
+        for (let photo; (photo = nextDue());) {
+            store.setState({ sendingId: photo.id });
+            try {
+                await upload(photo);
+                await forget(photo.id);
+            } catch (error) {
+                if (!isSignedIn() || !(isRefused(error) || error instanceof Refusal)) throw error;
+                await keep({ ...photo, problem: { code: error.code, message: error.message } });
+            }
+        }
+    }
+
+    /** Uploads what is due, oldest first. It never rejects. */
+    function send(): Promise<void> {
+        return (running ??= run()
+            // The sync then watches the connection, and its return is the cue to send again.
+            .catch(() => void account.sync())
+            .finally(() => {
+                running = undefined;
+                store.setState({ sendingId: null });
+            }));
+    }
+
+    /** Settles once the photo is safe on the phone, never waiting for the network. */
+    async function add(
+        uri: string,
+        details: Pick<PendingPhoto, "date" | "pose" | "timezone">,
+    ): Promise<void> {
+        const id = phone.newId();
+        await files.copyIn(photoFileName(id), uri);
+        await keep({ ...details, id, madeAt: phone.now() });
+        void send();
+    }
+
+    async function retry({ problem: _, ...photo }: PendingPhoto): Promise<void> {
+        await keep(photo);
+        void send();
+    }
+
+    async function discard({ id }: PendingPhoto): Promise<void> {
+        // Its upload may have begun, or even ended, while she was being asked.
+        if (store.getState().sendingId === id) await running;
+        await forget(id);
+        if (account.member.getState().data?.tables.photos[id])
+            await account.write("DELETE /photos/:id", { id });
+    }
+
+    return { store, loaded, nextDue, fileOf, add, send, retry, discard };
+}
+
+const uploads = new WeakMap<Account, ReturnType<typeof createPhotoUploads>>();
+
+export function photoUploadsOf(account: Account) {
+    const hers = uploads.get(account) ?? createPhotoUploads(account);
+    uploads.set(account, hers);
+    return hers;
+}
