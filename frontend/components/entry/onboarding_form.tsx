@@ -1,10 +1,8 @@
-import { settings } from "@fitness/core/contract/user";
-import { HEIGHT_CM, STEP_GOAL, WEIGHT_KG } from "@fitness/core/limits";
-import { WEEKDAYS } from "@fitness/core/time/dates";
+import { WEIGHT_KG } from "@fitness/core/limits";
 import { unitOf, type UnitSystem } from "@fitness/core/units";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller, FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { UnreachableError } from "@/api/errors";
@@ -12,24 +10,26 @@ import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { FormTextField } from "@/components/general/form_text_field";
-import { Select } from "@/components/general/select";
-import { SwitchRow } from "@/components/general/switch_row";
-import { WeekdayChips } from "@/components/general/weekday_chips";
-import { i18n } from "@/locales/i18n";
+import { LeaderboardSwitch, UnitsSelect } from "@/components/profile/preference_rows";
+import {
+    detailRules,
+    HeightField,
+    NameFields,
+    StepGoalField,
+    trainingRules,
+    WeekdaysField,
+} from "@/components/profile/profile_fields";
 import { phone } from "@/state/current_account";
 import { useAccount, useUser } from "@/state/hooks";
 import { codeOf, messageOf } from "@/util/failure";
-import { countField, quantityField, textField } from "@/util/typed_fields";
+import { quantityField } from "@/util/typed_fields";
 
 function formSchema(system: UnitSystem) {
     return z.object({
-        displayName: textField(settings.shape.displayName, i18n.t("auth:onboarding.name")),
-        nickname: textField(settings.shape.nickname, i18n.t("auth:onboarding.nickname")),
+        ...detailRules(system),
+        ...trainingRules(),
         leaderboardOptIn: z.boolean(),
-        heightCm: quantityField(HEIGHT_CM, unitOf("length", system)),
         startWeightKg: quantityField(WEIGHT_KG, unitOf("weight", system)),
-        stepGoal: countField(STEP_GOAL),
-        preferredWeekdays: z.array(z.literal(WEEKDAYS)).min(1, i18n.t("field.noWeekday")),
     });
 }
 
@@ -38,7 +38,7 @@ export function OnboardingForm() {
     const account = useAccount();
     const user = useUser();
     const [unitSystem, setUnitSystem] = useState(user.unitSystem);
-    const { control, handleSubmit, setError, formState } = useForm({
+    const form = useForm({
         resolver: zodResolver(formSchema(unitSystem)),
         defaultValues: {
             displayName: user.displayName,
@@ -50,6 +50,7 @@ export function OnboardingForm() {
             preferredWeekdays: user.preferredWeekdays,
         },
     });
+    const { control, handleSubmit, setError, formState } = form;
 
     // Not queued: the nickname must be hers before she goes on.
     const submit = handleSubmit(async (values) => {
@@ -63,43 +64,19 @@ export function OnboardingForm() {
     });
 
     return (
-        <>
-            <FormTextField control={control} name="displayName" label={t("onboarding.name")} />
-            <FormTextField
-                control={control}
-                name="nickname"
-                label={t("onboarding.nickname")}
-                hint={t("onboarding.nicknameHint")}
-            />
+        <FormProvider {...form}>
+            <NameFields />
             <Card>
                 <Controller
                     control={control}
                     name="leaderboardOptIn"
                     render={({ field }) => (
-                        <SwitchRow
-                            label={t("onboarding.listMe")}
-                            value={field.value}
-                            onChange={field.onChange}
-                        />
+                        <LeaderboardSwitch value={field.value} onChange={field.onChange} />
                     )}
                 />
-                <Select
-                    label={t("common:units.label")}
-                    value={unitSystem}
-                    onChange={setUnitSystem}
-                    options={settings.shape.unitSystem.options.map((value) => ({
-                        value,
-                        label: t(`common:units.${value}`),
-                    }))}
-                />
+                <UnitsSelect value={unitSystem} onChange={setUnitSystem} />
             </Card>
-            <FormTextField
-                control={control}
-                name="heightCm"
-                keypad="decimal"
-                label={t("onboarding.height", { unit: unitOf("length", unitSystem).symbol })}
-                hint={t("onboarding.heightHint")}
-            />
+            <HeightField system={unitSystem} />
             <FormTextField
                 control={control}
                 name="startWeightKg"
@@ -107,29 +84,12 @@ export function OnboardingForm() {
                 label={t("onboarding.weight", { unit: unitOf("weight", unitSystem).symbol })}
                 hint={t("onboarding.weightHint")}
             />
-            <FormTextField
-                control={control}
-                name="stepGoal"
-                keypad="number"
-                label={t("onboarding.stepGoal")}
-            />
-            <Controller
-                control={control}
-                name="preferredWeekdays"
-                render={({ field, fieldState }) => (
-                    <WeekdayChips
-                        showLabel
-                        label={t("onboarding.weekdays")}
-                        value={field.value}
-                        onChange={field.onChange}
-                        error={fieldState.error?.message}
-                    />
-                )}
-            />
+            <StepGoalField />
+            <WeekdaysField />
             {formState.errors.root?.message ? (
                 <Banner tone="danger" message={formState.errors.root.message} />
             ) : null}
             <Button label={t("common:continue")} busy={formState.isSubmitting} onPress={submit} />
-        </>
+        </FormProvider>
     );
 }

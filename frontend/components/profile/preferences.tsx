@@ -1,24 +1,54 @@
 import type { Settings } from "@fitness/core/contract/user";
-import { Card } from "@/components/general/card";
-import { Rows } from "@/components/general/row";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/general/banner";
+import { TimeField } from "@/components/general/date_field";
+import { SwitchRow } from "@/components/general/switch_row";
+import { notifier } from "@/services/notifier";
 import { useAccount, useUser } from "@/state/hooks";
 import { showFailure } from "@/util/failure";
+import { settingsAction } from "@/util/settings_action";
 import { LeaderboardSwitch, UnitsSelect } from "./preference_rows";
+import { RowCard } from "@/components/general/row_card";
+
+const FIRST_REMINDER_TIME = "08:00";
 
 /** The settings that take effect as she touches them. */
 export function Preferences() {
+    const { t } = useTranslation("profile");
     const account = useAccount();
     const user = useUser();
+    const [denied, setDenied] = useState(false);
     const change = (settings: Partial<Settings>) => account.write("PATCH /me", settings).catch(showFailure);
+
+    async function switchReminders(on: boolean) {
+        // Asked first, so that the reminders which the change plans are allowed.
+        setDenied(on && !(await notifier.requestPermission()));
+        await change({ reminderTime: on ? FIRST_REMINDER_TIME : null });
+    }
+
     return (
-        <Card>
-            <Rows>
+        <>
+            <RowCard>
                 <UnitsSelect value={user.unitSystem} onChange={(unitSystem) => change({ unitSystem })} />
                 <LeaderboardSwitch
                     value={user.leaderboardOptIn}
                     onChange={(leaderboardOptIn) => change({ leaderboardOptIn })}
                 />
-            </Rows>
-        </Card>
+                <SwitchRow
+                    label={t("reminders.label")}
+                    value={user.reminderTime !== null}
+                    onChange={(on) => switchReminders(on).catch(showFailure)}
+                />
+                {user.reminderTime !== null && (
+                    <TimeField
+                        label={t("reminders.time")}
+                        value={user.reminderTime}
+                        onChange={(reminderTime) => change({ reminderTime })}
+                    />
+                )}
+            </RowCard>
+            {denied && <Banner icon="bell-slash" message={t("reminders.denied")} action={settingsAction()} />}
+        </>
     );
 }

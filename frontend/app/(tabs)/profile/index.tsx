@@ -1,30 +1,75 @@
 import { router } from "expo-router";
+import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/general/button";
-import { Card } from "@/components/general/card";
-import { Row, Rows } from "@/components/general/row";
+import { API_URL } from "@/api/address";
+import { useStanding } from "@/components/billing/use_standing";
+import { Button, ButtonRow } from "@/components/general/button";
+import { Row } from "@/components/general/row";
 import { Screen } from "@/components/general/screen";
+import { ExportRow } from "@/components/profile/export_row";
 import { Preferences } from "@/components/profile/preferences";
-import { signOut } from "@/state/current_account";
+import { RowCard } from "@/components/general/row_card";
+import { SignOutButton } from "@/components/profile/sign_out_button";
 import { useUser } from "@/state/hooks";
+import { showFailure } from "@/util/failure";
+
+const LEGAL_PAGES = ["terms", "privacy"] as const;
+
+const leadsTo = (path: string) => ({ iconColor: "primary", onPress: () => router.push(path) }) as const;
 
 export default function Profile() {
     const { t } = useTranslation(["profile", "common"]);
     const user = useUser();
+    const standing = useStanding();
     return (
         <Screen title={t("common:tabs.profile")} subtitle={user.email}>
+            <RowCard>
+                <Row
+                    icon="user"
+                    label={t("details.title")}
+                    value={user.displayName}
+                    {...leadsTo("/profile/details")}
+                />
+                <Row
+                    icon="bullseye"
+                    label={t("goals.title")}
+                    value={t("goals.summary", { steps: user.stepGoal })}
+                    {...leadsTo("/profile/goals")}
+                />
+                <Row
+                    icon="credit-card"
+                    label={t("subscription")}
+                    value={standing.status}
+                    detail={standing.detail}
+                    {...leadsTo("/profile/subscription")}
+                />
+                {user.role === "editor" && (
+                    <Row icon="pen-to-square" label={t("admin")} {...leadsTo("/profile/admin")} />
+                )}
+            </RowCard>
             <Preferences />
-            <Card>
-                <Rows>
-                    <Row label={t("subscription")} onPress={() => router.push("/profile/subscription")} />
-                    <Row label={t("sync")} onPress={() => router.push("/sync")} />
-                    <Row label={t("passkeys")} onPress={() => router.push("/profile/passkeys")} />
-                    {user.role === "editor" && (
-                        <Row label={t("admin")} onPress={() => router.push("/profile/admin")} />
-                    )}
-                </Rows>
-            </Card>
-            <Button variant="outline" label={t("signOut")} onPress={() => signOut()} />
+            <RowCard>
+                <Row icon="key" label={t("passkeys")} {...leadsTo("/profile/passkeys")} />
+                <Row icon="rotate" label={t("sync")} {...leadsTo("/sync")} />
+                <ExportRow />
+                <Row
+                    icon="trash"
+                    color="danger"
+                    label={t("delete.title")}
+                    onPress={() => router.push("/profile/delete")}
+                />
+            </RowCard>
+            <SignOutButton />
+            <ButtonRow>
+                {LEGAL_PAGES.map((page) => (
+                    <Button
+                        key={page}
+                        variant="text"
+                        label={t(page)}
+                        onPress={() => openBrowserAsync(`${API_URL}/legal/${page}`).catch(showFailure)}
+                    />
+                ))}
+            </ButtonRow>
         </Screen>
     );
 }

@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { UnreachableError } from "@/api/errors";
+import { ask } from "@/components/general/ask";
+import { Row } from "@/components/general/row";
+import { i18n } from "@/locales/i18n";
+import { privateFiles } from "@/services/private_files";
+import type { Account } from "@/state/account";
+import { download } from "@/state/downloads";
+import { useAccount } from "@/state/hooks";
+import { photoUploadsOf } from "@/state/photo_uploads";
+import { useTheme } from "@/styles/theme";
+import { showFailure } from "@/util/failure";
+
+const FILE_NAME = "womens-fitness-data.json";
+
+/** The file comes from the server, so all that the phone holds is sent first. */
+async function exportData(account: Account): Promise<void> {
+    const uploads = photoUploadsOf(account);
+    await uploads.send();
+    if (!(await account.sync())) throw new UnreachableError();
+    const count = account.member.getState().queue.length + uploads.store.getState().pending.length;
+    const goOn =
+        count === 0 ||
+        (await ask({
+            title: i18n.t("profile:export.unsentTitle"),
+            message: i18n.t("profile:export.unsent", { count }),
+            choices: [{ label: i18n.t("profile:export.anyway"), value: true }],
+        }));
+    // The file stays until she signs out, as Android reads it after the share sheet has closed.
+    if (goOn) await privateFiles.share(await download(account.userId, "/me/export", FILE_NAME), FILE_NAME);
+}
+
+export function ExportRow() {
+    const { t } = useTranslation("profile");
+    const { colors } = useTheme();
+    const account = useAccount();
+    const [busy, setBusy] = useState(false);
+
+    async function start() {
+        if (busy) return;
+        setBusy(true);
+        await exportData(account).catch(showFailure);
+        setBusy(false);
+    }
+
+    return (
+        <Row
+            icon="file-export"
+            iconColor="primary"
+            label={t("export.label")}
+            detail={t(busy ? "export.busy" : "export.detail")}
+            right={busy ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}
+            onPress={start}
+        />
+    );
+}
