@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { openManage } from "@/components/billing/store_links";
+import { openManage } from "@/components/billing/open_manage";
 import { ask } from "@/components/general/ask";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
