@@ -1,0 +1,97 @@
+import { expect, test } from "vitest";
+import { celebrationOf, logOf } from "../../player/finish";
+import { isPlayable } from "../../player/start";
+import { contentWith, member } from "../support/member";
+import { counted, playing, workoutOf } from "../support/player";
+
+function finish(her, player, sets = Infinity) {
+    for (let set = 0; set < sets && player.play.phase !== "review"; set++) player.tap();
+    const before = her.data;
+    her.at(player.now).write("POST /logs", logOf(player.play));
+    return celebrationOf(player.play, before, her.data, player.now);
+}
+
+test("Celebration lists the points line by line, the streak and the new badges", () => {
+    const badges = [
+        { id: "first", metric: "workouts", threshold: 1, rewardPoints: 0 },
+        { id: "two days", metric: "streak", threshold: 2, rewardPoints: 10 },
+    ];
+    const her = member({ content: contentWith({ badges }) });
+    her.train();
+    const celebration = finish(her, playing(counted(10), { her, at: "2027-03-02T09:00Z" }), 8);
+    expect(celebration).toMatchObject({
+        outcome: "paid",
+        completedItems: 8,
+        points: [
+            { reason: "workout", amount: 10 },
+            { reason: "goal", amount: 5 },
+            { reason: "achievement", amount: 10 },
+        ],
+        streak: { before: 1, after: 2 },
+        badges: [{ achievementId: "two days" }],
+    });
+
+    const repeat = finish(her, playing(counted(10), { her, at: "2027-03-02T10:00Z" }));
+    expect(repeat).toMatchObject({
+        outcome: "repeat",
+        points: [],
+        badges: [],
+        streak: { before: 2, after: 2 },
+    });
+    const partial = finish(her, playing(counted(10), { her, at: "2027-03-02T11:00Z" }), 7);
+    expect(partial).toMatchObject({ outcome: "partial", points: [] });
+});
+
+test("a workout from 23:50 to 00:20 is one log on the day it began, in the zone where it began", () => {
+    const her = member({ start: "2027-03-10T08:00Z", timezone: "Europe/London" });
+    const [session] = her.schedule();
+    const player = playing(counted(1), { her, at: "2027-03-10T23:50Z", sessionId: session.id }).wait(1799);
+    her.write("PATCH /me", { timezone: "Europe/Berlin" });
+    finish(her, player);
+    expect(her.rows("logs")).toMatchObject([{ date: "2027-03-10", endedAt: "2027-03-11T00:20:00.000Z" }]);
+    expect(her.session(session)).toMatchObject({ status: "done", date: "2027-03-10" });
+    expect(her.day("2027-03-11")).toBeUndefined();
+});
+
+test("a session id that is not hers is left out of the log", () => {
+    expect(logOf(playing(counted(1), { sessionId: "constructor" }).play).sessionId).toBeNull();
+});
+
+test("a workout cannot be played without items, or without one of its exercises", () => {
+    const content = { workouts: new Map(), exercises: new Map([["squat", {}]]) };
+    const playable = (...names) => isPlayable(workoutOf(names.map((name) => ({ name }))), content);
+    expect([playable("squat"), playable(), playable("squat", "row")]).toEqual([true, false, false]);
+});
+
+const row = (reps) => ({ name: "row", weighted: true, reps });
+const effortsOf = (player) => player.play.items.flatMap((item) => item.efforts);
+
+function afterTwoRounds() {
+    const her = member();
+    const player = playing([row(10), row(10)], { her });
+    player.tap("adjust", { position: 0, set: 0, effort: { reps: 10, weightKg: 6 } }).tap();
+    player.tap("adjust", { position: 1, set: 0, effort: { reps: 7, weightKg: 5 } });
+    expect(finish(her, player).bests).toEqual([]);
+    return her;
+}
+
+test("each round is filled in from the same round last time", () => {
+    const player = playing([row(10), row(10)], { her: afterTwoRounds(), at: "2027-03-03T09:00Z" });
+    expect(effortsOf(player)).toEqual([
+        { reps: 10, weightKg: 6 },
+        { reps: 7, weightKg: 5 },
+    ]);
+});
+
+test("when the program asks for more reps, they are offered at last time's weight, and make a best", () => {
+    const her = afterTwoRounds();
+    const others = [workoutOf([row(10), row(10)])];
+    const player = playing([{ ...row(12), sets: 3 }], {
+        her,
+        at: "2027-03-03T09:00Z",
+        id: "workout-1",
+        others,
+    });
+    expect(effortsOf(player)).toEqual([6, 5, 5].map((weightKg) => ({ reps: 12, weightKg })));
+    expect(finish(her, player).bests).toMatchObject([{ name: "row", effort: { reps: 12, weightKg: 6 } }]);
+});

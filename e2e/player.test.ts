@@ -1,0 +1,128 @@
+import { expect, test } from "vitest";
+import { browserApp } from "./support/app";
+import { firstSession, trainingOn, workoutPath } from "./support/training";
+
+const app = browserApp();
+
+const logsOf = async (her) => (await her.call("GET /calendar?from=2027-01-06&to=2027-01-07")).logs;
+const pointsOf = async (her) => (await her.call("GET /points?from=2027-01-06&to=2027-01-07")).items;
+const amounts = (events) => events.map(({ reason, amount }) => `${reason} ${amount}`).sort();
+
+async function begin(her, path) {
+    const phone = await app.open(her, path);
+    const training = await trainingOn(app, phone);
+    await phone.sees(/^Stop if something hurts/);
+    await phone.tap("Got it, let's start");
+    return { phone, ...training };
+}
+
+async function seesClipPlay(phone, name) {
+    const video = phone.control(`Video of ${name}`, "img").locator("video");
+    const position = () => video.evaluate((element) => element.currentTime);
+    await expect.poll(position).toBeGreaterThan(0);
+    await expect.poll(position).not.toBe(await position());
+    return video;
+}
+
+test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kill and a reload", async () => {
+    const her = await app.member();
+    const session = await firstSession(her);
+    const { phone, wait, press, train, saved } = await begin(her, session.path);
+    const video = await seesClipPlay(phone, "March in place");
+    expect(await video.evaluate(({ loop, muted }) => loop && muted)).toBe(true);
+    const nextClip = phone.page.locator("video").nth(1);
+    await expect.poll(() => nextClip.evaluate((element) => element.readyState)).toBeGreaterThan(1);
+
+    await train(2);
+    await press("Skip rest");
+    await phone.sees("Strength · Set 1 of 2");
+    await wait(30);
+    await phone.control("Set done").dblclick();
+    await phone.sees("Up next: Squat");
+    await press("Rest 15 seconds longer");
+    await phone.sees("1:14");
+    expect((await saved()).items[2].setsDone).toBe(1);
+
+    await train(7);
+    await phone.go("/");
+    await phone.sees(/^7 of 10 done · next: Side-lying leg lift, set 1 of 2$/);
+    await phone.tap("Resume workout");
+    await phone.sees("8 of 10");
+    await press("End");
+    await phone.sees(/One more exercise and this counts/);
+    await phone.tap("Keep going");
+    await press("Skip rest");
+    await press("Set done");
+    await phone.page.reload();
+    await phone.sees(/Set 2 of 2/);
+    await seesClipPlay(phone, "Side-lying leg lift");
+    await train(8);
+    await press("End");
+    await phone.tap("Finish workout");
+
+    await phone.sees("Done!");
+    await phone.page.reload();
+    for (const line of [/^Legs and glutes · 8 of 10 · \d+ min$/, "+10", "+5", "0 → 1 day", /^New: /])
+        await phone.sees(line);
+    await phone.sees("Next: Back and arms, Friday");
+    await phone.tap("Continue");
+    await phone.synced();
+    const { sessions } = await her.call("GET /calendar?from=2027-01-06&to=2027-01-06");
+    expect(sessions).toMatchObject([{ id: session.id, status: "done" }]);
+    expect(await logsOf(her)).toMatchObject([{ completedItems: 8, totalItems: 10, pointsAwarded: 10 }]);
+
+    await phone.go(session.path);
+    await train(8);
+    await press("End");
+    await phone.tap("Finish workout");
+    await phone.sees(/^You've already earned this workout's points/);
+    await phone.synced();
+    expect((await logsOf(her)).map((log) => log.pointsAwarded).sort()).toEqual([0, 10]);
+    expect(amounts(await pointsOf(her))).toEqual(["goal 5", "workout 10"]);
+});
+
+test("acceptance 10: a strength workout done in airplane mode syncs once", async () => {
+    const her = await app.member();
+    const phone = await app.open(her, (await firstSession(her)).path);
+    const { wait, press, train } = await trainingOn(app, phone);
+    await phone.sees("Before you start");
+    // A phone has every screen installed, while a browser must have fetched them.
+    await phone.page.waitForFunction(() =>
+        [...document.scripts].some((script) => /\/celebration-/.test(script.src)),
+    );
+    await phone.page.waitForLoadState("networkidle");
+    await phone.page.context().setOffline(true);
+    await phone.tap("Got it, let's start");
+    await phone.sees("Video unavailable offline");
+    await phone.sees("Breathing:");
+
+    expect(await train()).toBe(12);
+    await phone.sees("That's every exercise. Well done.");
+    await wait(1);
+    await phone.control("Finish workout").dblclick();
+    await phone.sees("+10");
+    expect(await logsOf(her)).toEqual([]);
+
+    await phone.page.context().setOffline(false);
+    await phone.synced();
+    await phone.page.reload();
+    await phone.sees("Done!");
+    expect(await logsOf(her)).toMatchObject([{ completedItems: 10, outcome: "paid" }]);
+    expect(amounts(await pointsOf(her))).toEqual(["goal 5", "workout 10"]);
+});
+
+test.each([
+    ["yoga", "gentle-flow", 2],
+    ["mobility", "loosen-up", 0],
+    ["circuit", "first-rounds", 0],
+])("a %s workout plays to its end", async (_type, program, order) => {
+    const her = await app.member();
+    const { phone, press, train, saved } = await begin(her, workoutPath(program, order));
+    await train();
+    const { items } = await saved();
+    await press("Finish workout");
+    await phone.sees("Done!");
+    await phone.synced();
+    const totalItems = items.length;
+    expect(await logsOf(her)).toMatchObject([{ completedItems: totalItems, totalItems, outcome: "paid" }]);
+});
