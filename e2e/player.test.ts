@@ -84,7 +84,7 @@ test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kil
 test("acceptance 10: a strength workout done in airplane mode syncs once", async () => {
     const her = await app.member();
     const phone = await app.open(her, (await firstSession(her)).path);
-    const { wait, press, train } = await trainingOn(app, phone);
+    const { wait, train } = await trainingOn(app, phone);
     await phone.sees("Before you start");
     // A phone has every screen installed, while a browser must have fetched them.
     await phone.page.waitForFunction(() =>

@@ -70,7 +70,7 @@ function Piece({ x, y, turn, color, progress }: (typeof PIECES)[number] & { prog
 const styles = StyleSheet.create({
     burst: {
         flexGrow: 1,
-        minHeight: DISC + 16,
+        minHeight: 160,
         maxHeight: 220,
         alignItems: "center",
         justifyContent: "center",

@@ -1,6 +1,7 @@
 import { isComplete, type Play, type PlayItem } from "@fitness/core/player/play";
 import { useTranslation } from "react-i18next";
 import { Row, Rows } from "@/components/general/row";
+import { Text } from "@/components/general/text";
 import { doseText, setsText, useWeightUnit } from "./words";
 
 type Props = { play: Play; onChoose: (position: number) => void };
@@ -38,7 +39,9 @@ export function ExerciseList({ play, onChoose }: Props) {
                         iconColor={now ? "medal" : done || some ? "primary" : "hairline"}
                         label={item.exercise.name}
                         detail={detailOf(item)}
-                        value={now ? t("list.now") : done ? t("list.done") : some}
+                        right={
+                            <Text variant="strong">{now ? t("list.now") : done ? t("list.done") : some}</Text>
+                        }
                         onPress={() => onChoose(position)}
                     />
                 );

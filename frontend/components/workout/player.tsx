@@ -18,6 +18,7 @@ import { Review } from "./review";
 import { Stage } from "./stage";
 import { StepWords } from "./step_words";
 import { Tiles } from "./tiles";
+import { useShortScreen } from "./use_short_screen";
 
 export function Player({ play }: { play: Play }) {
     const muted = usePlayerState((state) => state.preferences.muted);
@@ -37,6 +38,7 @@ function Step({ play }: { play: Play }) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
     const unsaved = usePlayerState((state) => state.unsaved);
+    const short = useShortScreen();
     const [open, setOpen] = useState<SheetName>();
     // A sheet stays on the set that it was opened for, while timers run on beneath it.
     const [about, setAbout] = useState({ position: 0, set: 0, visit: 0 });
@@ -60,13 +62,15 @@ function Step({ play }: { play: Play }) {
             footer={
                 <>
                     <Controls play={play} />
-                    <Text variant="caption" center>
-                        {next === undefined
-                            ? t("player.last")
-                            : t(play.phase === "rest" ? "player.then" : "player.next", {
-                                  name: itemAt(play, next).exercise.name,
-                              })}
-                    </Text>
+                    {!short && (
+                        <Text variant="caption" center>
+                            {next === undefined
+                                ? t("player.last")
+                                : t(play.phase === "rest" ? "player.then" : "player.next", {
+                                      name: itemAt(play, next).exercise.name,
+                                  })}
+                        </Text>
+                    )}
                 </>
             }
         >

@@ -2,14 +2,15 @@ import { effortOf, itemAt, type Play } from "@fitness/core/player/play";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/general/text";
-import { typeScale } from "@/styles/theme";
+import { spacing, typeScale } from "@/styles/theme";
+import { SideLabel } from "./side_label";
 import { cueLines, doseText, effortText, useWeightUnit } from "./words";
 
 export function StepWords({ play }: { play: Play }) {
     const { t } = useTranslation("workout");
     const unit = useWeightUnit();
     const item = itemAt(play);
-    const { name, cues } = item.exercise;
+    const { name, cues, sided } = item.exercise;
     const resting = play.phase === "rest";
     const last = item.lastTime[play.set];
     const lastTime = last && effortText(last, unit);
@@ -18,17 +19,22 @@ export function StepWords({ play }: { play: Play }) {
     const facts = [
         item.block,
         item.sets > 1 && t("player.set", { set: play.set + 1, sets: item.sets }),
-        (resting || item.seconds !== null) && doseText(item),
+        !resting && item.seconds !== null && doseText(item),
         !resting && offTarget && t("player.aim", { reps: item.reps }),
         lastTime && t("player.lastTime", { effort: lastTime }),
     ];
     return (
         <View aria-live="polite" style={styles.words}>
-            <Text variant="heading">{resting ? t("player.rest") : name}</Text>
-            <Text style={styles.cue}>
-                {resting && <Text bold>{t("player.upNext", { name })} </Text>}
-                {!resting && cueLines(cues)[0]}
-            </Text>
+            <View style={styles.title}>
+                <Text variant="heading" style={styles.name}>
+                    {resting ? t("player.rest") : name}
+                </Text>
+                {sided && !resting && <SideLabel play={play} />}
+            </View>
+            <View style={styles.cue}>
+                {resting && <Text bold>{t("player.upNext", { name })}</Text>}
+                <Text>{resting ? doseText(item) : cueLines(cues)[0]}</Text>
+            </View>
             <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
         </View>
     );
@@ -36,6 +42,8 @@ export function StepWords({ play }: { play: Play }) {
 
 const styles = StyleSheet.create({
     words: { gap: 2 },
+    title: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+    name: { flex: 1 },
     // Room for two lines, so that the clip keeps its size from step to step.
     cue: { minHeight: 2 * typeScale.body.lineHeight },
 });

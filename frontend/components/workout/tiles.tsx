@@ -9,6 +9,7 @@ import { usePlayer } from "@/state/workout_under_way";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import { formatNumber } from "@/util/format";
 import { useSecondsLeft } from "./beat";
+import { useShortScreen } from "./use_short_screen";
 import { clockText, useWeightUnit } from "./words";
 
 /** The figures that she reads from the floor: the timer, or reps and weight. */
@@ -16,6 +17,7 @@ export function Tiles({ play, onChange }: { play: Play; onChange: () => void }) 
     const { t } = useTranslation("workout");
     const player = usePlayer();
     const unit = useWeightUnit();
+    const short = useShortScreen();
     const item = itemAt(play);
     const { reps, weightKg } = effortOf(item, play.set);
     const resting = play.phase === "rest";
@@ -31,7 +33,7 @@ export function Tiles({ play, onChange }: { play: Play; onChange: () => void }) 
     );
 
     return (
-        <View style={styles.tiles}>
+        <View style={[styles.tiles, { minHeight: short ? 0 : 92 }]}>
             {timed ? (
                 <Timer play={play} />
             ) : (
@@ -106,13 +108,14 @@ function Figure({ value, caption }: FigureProps) {
 }
 
 const styles = StyleSheet.create({
-    tiles: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 14 },
+    tiles: { flexDirection: "row", justifyContent: "center", gap: 14 },
     tile: {
         minWidth: 100,
-        minHeight: 92,
         alignItems: "center",
         justifyContent: "center",
+        flexShrink: 1,
         paddingHorizontal: spacing.md,
+        paddingVertical: 2,
         borderWidth: 1,
         borderRadius: radius.card,
         overflow: "hidden",

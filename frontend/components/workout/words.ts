@@ -26,10 +26,13 @@ export function effortText({ reps, weightKg }: Effort, unit: Unit): string {
     return reps === null ? formatQuantity(weightKg, unit) : `${reps} × ${formatQuantity(weightKg, unit)}`;
 }
 
-/** Each set that has figures, or else how many there were. */
+/** "3 sets of 8 × 6 kg" when they were alike, or else each set. */
 export function setsText(efforts: readonly Effort[], unit: Unit): string {
-    const each = efforts.map((effort) => effortText(effort, unit)).filter(Boolean);
-    return each.join(", ") || t("effort.sets", { count: efforts.length });
+    const each = efforts.map((effort) => effortText(effort, unit));
+    const [first] = each;
+    if (each.some((text) => text !== first)) return each.filter(Boolean).join(", ");
+    if (first && each.length === 1) return first;
+    return t(first ? "effort.setsOf" : "effort.sets", { count: each.length, effort: first });
 }
 
 /** What one set asks for, such as "10 reps each side". */
