@@ -28,8 +28,7 @@ const project = (platform) => ({
         // As in Metro, worklets are compiled from source: the CommonJS builds capture all of react-native.
         "^(@gorhom/bottom-sheet|react-native-draggable-flatlist)$": "$1/src",
         // The router's test helpers ask for the mock, which is too thin for the bottom sheet.
-        "^react-native-reanimated/mock$":
-            "<rootDir>/../node_modules/react-native-reanimated/lib/module/index.js",
+        "^react-native-reanimated/mock$": "<rootDir>/tests/real_reanimated.js",
     },
     transformIgnorePatterns: [
         `/node_modules/(?!(${UNCOMPILED.join("|")}))`,
