@@ -83,14 +83,12 @@ test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kil
 
 test("acceptance 10: a strength workout done in airplane mode syncs once", async () => {
     const her = await app.member();
-    const phone = await app.open(her, (await firstSession(her)).path);
+    await firstSession(her);
+    // A phone has every screen installed, while a browser must have fetched them. With nothing to show, this leads Home.
+    const phone = await app.open(her, "/celebration");
     const { wait, train } = await trainingOn(app, phone);
+    await phone.tap("Start workout");
     await phone.sees("Before you start");
-    // A phone has every screen installed, while a browser must have fetched them.
-    await phone.page.waitForFunction(() =>
-        [...document.scripts].some((script) => /\/celebration-/.test(script.src)),
-    );
-    await phone.page.waitForLoadState("networkidle");
     await phone.page.context().setOffline(true);
     await phone.tap("Got it, let's start");
     await phone.sees("Video unavailable offline");

@@ -4,7 +4,6 @@ import * as Haptics from "expo-haptics";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Icon } from "@/components/general/icon";
 import { Row, Rows } from "@/components/general/row";
@@ -14,6 +13,7 @@ import { effortText, useWeightUnit } from "@/components/workout/words";
 import { usePlayer } from "@/state/workout_under_way";
 import { spacing } from "@/styles/theme";
 import { Burst } from "./burst";
+import { ContinueButton } from "./continue_button";
 import { NextSession } from "./next_session";
 
 type Props = { celebration: Celebration; onContinue: () => void };
@@ -34,7 +34,7 @@ export function CelebrationView({ celebration, onContinue }: Props) {
     }, [player]);
 
     return (
-        <Screen banner={null} footer={<Button label={t("common:continue")} onPress={onContinue} />}>
+        <Screen banner={null} footer={<ContinueButton onPress={onContinue} />}>
             <Burst done={done} />
             <View>
                 <Text variant="display" center>
