@@ -56,6 +56,11 @@ test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kil
     await phone.page.reload();
     await phone.sees(/Set 2 of 2/);
     await seesClipPlay(phone, "Side-lying leg lift");
+    await press("Left side. Show the other side");
+    const clip = phone.control("Video of Side-lying leg lift", "img");
+    await expect
+        .poll(() => clip.evaluate((element) => getComputedStyle(element).transform))
+        .toMatch(/^matrix\(-1,/);
     await train(8);
     await press("End");
     await phone.tap("Finish workout");
@@ -109,18 +114,35 @@ test("acceptance 10: a strength workout done in airplane mode syncs once", async
     expect(amounts(await pointsOf(her))).toEqual(["goal 5", "workout 10"]);
 });
 
-test.each([
-    ["yoga", "gentle-flow", 2],
-    ["mobility", "loosen-up", 0],
-    ["circuit", "first-rounds", 0],
-])("a %s workout plays to its end", async (_type, program, order) => {
-    const her = await app.member();
-    const { phone, press, train, saved } = await begin(her, workoutPath(program, order));
+async function playsToItsEnd(her, { phone, press, train, saved }) {
     await train();
-    const { items } = await saved();
+    const totalItems = (await saved()).items.length;
     await press("Finish workout");
     await phone.sees("Done!");
     await phone.synced();
-    const totalItems = items.length;
     expect(await logsOf(her)).toMatchObject([{ completedItems: totalItems, totalItems, outcome: "paid" }]);
+}
+
+test.each([
+    ["yoga", "gentle-flow", 2],
+    ["circuit", "first-rounds", 0],
+])("a %s workout plays to its end", async (_type, program, order) => {
+    const her = await app.member();
+    await playsToItsEnd(her, await begin(her, workoutPath(program, order)));
+});
+
+test("a mobility workout plays to its end, past a clip that fails to load", async () => {
+    const her = await app.member();
+    const phone = await app.open(her, workoutPath("loosen-up"));
+    const training = await trainingOn(app, phone);
+    await phone.page.route("**/media/*", (route) => route.fulfill({ status: 500 }));
+    await phone.tap("Got it, let's start");
+    await phone.sees("This video didn't load");
+    await training.train(1);
+    await phone.sees("This video didn't load");
+    await phone.page.unroute("**/media/*");
+    await phone.tap("Try again");
+    const { items, position } = await training.saved();
+    await seesClipPlay(phone, items[position].exercise.name);
+    await playsToItsEnd(her, { phone, ...training });
 });

@@ -195,10 +195,10 @@ describe("notifications", () => {
         await pass(300);
         expect(heldTitles()).toEqual(["Rest is over", ...Array(12).fill("You have a workout today")]);
 
-        await act(() => account.write("PATCH /me", { reminderTime: "07:00" }));
+        await act(() => account.write("PATCH /me", { reminderTime: "03:00" }));
         await pass(300);
         expect(heldTitles()).toEqual(["Rest is over", ...Array(11).fill("You have a workout today")]);
-        expect([...held.values()][1].trigger.date).toBe(Date.parse("2027-01-08T07:00Z"));
+        expect([...held.values()][1].trigger.date).toBe(Date.parse("2027-01-08T03:00-05:00"));
 
         Notifications.scheduleNotificationAsync.mockClear();
         await press("Skip rest");
