@@ -4,7 +4,7 @@ import { ApiError, UnreachableError } from "./errors";
 
 const TIMEOUT_MS = 20_000;
 
-export type RequestOptions = Pick<AxiosRequestConfig, "data" | "timeout" | "responseType"> & {
+export type RequestOptions = Pick<AxiosRequestConfig, "data" | "params" | "timeout" | "responseType"> & {
     headers?: Record<string, string>;
 };
 

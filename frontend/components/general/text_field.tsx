@@ -20,6 +20,7 @@ export type TextFieldProps = Pick<
     TextInputProps,
     | "placeholder"
     | "multiline"
+    | "numberOfLines"
     | "maxLength"
     | "autoFocus"
     | "autoCapitalize"
