@@ -1,11 +1,13 @@
 import "@/locales/i18n";
 import { Stack } from "expo-router";
 import { useEffect } from "react";
+import { FailedApp, FailedScreen } from "@/components/crash/failed_screen";
 import { MemberServices } from "@/components/entry/member_services";
 import { StageGuard } from "@/components/entry/stage_guard";
 import { AppFrame } from "@/components/general/app_frame";
 import { ScreenBanner } from "@/components/general/screen";
 import { SyncBanner } from "@/components/sync/sync_banner";
+import { crashReports } from "@/services/crash_reports";
 import { runClock } from "@/state/clock";
 import { session, useCurrentAccount } from "@/state/current_account";
 import { AccountContext } from "@/state/hooks";
@@ -14,6 +16,10 @@ import { useForegroundSync } from "@/state/use_foreground_sync";
 
 // Begun before the first render, so that storage is read while the first screen's code loads.
 void session.restore();
+crashReports.start();
+
+export const ErrorBoundary = FailedApp;
+export const unstable_settings = { screenErrorBoundary: FailedScreen };
 
 export default function RootLayout() {
     const { account } = useCurrentAccount();

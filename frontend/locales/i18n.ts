@@ -7,6 +7,7 @@ import billing from "./en/billing.json";
 import body from "./en/body.json";
 import calendar from "./en/calendar.json";
 import common from "./en/common.json";
+import crash from "./en/crash.json";
 import home from "./en/home.json";
 import leaderboard from "./en/leaderboard.json";
 import library from "./en/library.json";
@@ -26,6 +27,7 @@ const en = {
     body,
     calendar,
     common,
+    crash,
     home,
     leaderboard,
     library,

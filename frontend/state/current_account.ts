@@ -9,6 +9,7 @@ import { createTransport } from "@/api/transport";
 import { createSession } from "@/auth/session";
 import { vault } from "@/auth/vault";
 import { privateFiles } from "@/services/private_files";
+import { crashReports } from "@/services/crash_reports";
 import { openAccount, type Account, type Phone } from "./account";
 import { now } from "./clock";
 
@@ -17,7 +18,7 @@ export const phone: Phone = {
     now,
     newId: randomUUID,
     timezone: () => zoneName(getCalendars()[0].timeZone ?? ""),
-    onSyncFailure: (error, route) => console.warn(`Sync failed at ${route}`, error),
+    onSyncFailure: crashReports.syncFailed,
 };
 
 /** For calls that need no sign-in. */
