@@ -3,6 +3,7 @@ import { SignInForm } from "@/components/entry/sign_in_form";
 import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";
 import { Screen } from "@/components/general/screen";
+import { PasskeySignIn } from "@/components/passkeys/passkey_sign_in";
 
 export default function Welcome() {
     const { t } = useTranslation("auth");
@@ -16,6 +17,7 @@ export default function Welcome() {
                 </Rows>
             </Card>
             <SignInForm />
+            <PasskeySignIn />
         </Screen>
     );
 }
