@@ -1,6 +1,5 @@
 import type { PlainDate, Weekday } from "@fitness/core/time/dates";
 import { fromStored, type Unit } from "@fitness/core/units";
-import { getCalendars } from "expo-localization";
 import moment from "moment";
 import { i18n } from "@/locales/i18n";
 import type common from "@/locales/en/common.json";
@@ -14,13 +13,6 @@ export function formatDate(date: PlainDate, style: DateStyle): string {
 
 export function weekdayName(weekday: Weekday, length: "short" | "long" = "long"): string {
     return (length === "short" ? moment.weekdaysShort : moment.weekdays)(weekday % 7);
-}
-
-/** The day that the phone starts its weeks on. */
-export function firstWeekday(): Weekday {
-    // The phone counts from Sunday as 1.
-    const fromSunday = getCalendars()[0].firstWeekday ?? 2;
-    return (fromSunday - 1 || 7) as Weekday;
 }
 
 const numbers = new Intl.NumberFormat(i18n.language, { maximumFractionDigits: 2 });

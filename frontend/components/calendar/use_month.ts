@@ -5,7 +5,7 @@ import { endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dat
 import { useMemo } from "react";
 import { useMemberState, useRows, useTable, useToday } from "@/state/hooks";
 import { useFetched } from "@/state/use_fetched";
-import { firstWeekday } from "@/util/format";
+import { firstWeekday } from "@/util/first_weekday";
 
 /** A read of the date's month, made only when that is older than what the phone holds. */
 function useOlderMonth<R extends "GET /calendar" | "GET /points">(route: R, date: PlainDate) {

@@ -1,5 +1,6 @@
 import { WEEKDAYS, type Weekday } from "@fitness/core/time/dates";
-import { firstWeekday, weekdayName } from "@/util/format";
+import { firstWeekday } from "@/util/first_weekday";
+import { weekdayName } from "@/util/format";
 import { ChipGroup } from "./chip_group";
 
 type Props = {
