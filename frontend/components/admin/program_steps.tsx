@@ -25,8 +25,8 @@ export function ProgramSteps({ step, onStep, wasPublished }: Props) {
             <Segments label={t("step.label")} options={options} value={step} onChange={onStep} />
             {step === "details" && <Fields layout={PROGRAM_DETAILS} />}
             {step === "days" && <Fields layout={[PROGRAM_DAYS]} />}
-            {step === "review" && <Review wasPublished={wasPublished} />}
             {step === "review" && <Fields layout={[PUBLISHED]} />}
+            {step === "review" && <Review wasPublished={wasPublished} />}
         </>
     );
 }
@@ -42,6 +42,11 @@ function Review({ wasPublished }: Pick<Props, "wasPublished">) {
     const problems = publishProblems(days, Object.fromEntries(exercises.map((each) => [each.id, each])));
     return (
         <>
+            {problems.length === 0 ? (
+                <Banner icon="circle-check" message={t("review.ready")} />
+            ) : (
+                <Banner tone="danger" message={[t("review.blocked"), ...problems].join("\n")} />
+            )}
             <Card title={title}>
                 <Rows>
                     <Row label={t(`option.${type}`)} value={t(`option.${level}`)} />
@@ -58,11 +63,6 @@ function Review({ wasPublished }: Pick<Props, "wasPublished">) {
                     ))}
                 </Rows>
             </Card>
-            {problems.length === 0 ? (
-                <Banner icon="circle-check" message={t("review.ready")} />
-            ) : (
-                <Banner tone="danger" message={[t("review.blocked"), ...problems].join("\n")} />
-            )}
         </>
     );
 }
