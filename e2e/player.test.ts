@@ -56,6 +56,7 @@ test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kil
     await phone.page.reload();
     await phone.sees(/Set 2 of 2/);
     await seesClipPlay(phone, "Side-lying leg lift");
+    await press("Skip rest");
     await press("Left side. Show the other side");
     const clip = phone.control("Video of Side-lying leg lift", "img");
     await expect
