@@ -63,7 +63,7 @@ export function createAccountStorage(store: KeyValueStore, userId: string) {
                 if (closed) return;
                 await store.setItem(`${key}#${place}`, piece);
             }
-            await store.setItem(key, String(pieces.length));
+            if (!closed) await store.setItem(key, String(pieces.length));
         });
         lastLongWrite = written.catch(() => undefined);
         return written;
