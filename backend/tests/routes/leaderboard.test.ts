@@ -90,7 +90,7 @@ test("demo members have points in the week of each start, and are added once", a
 test("on a crowded board with ties, ranks stay exact through earning, opting out and deleting", async () => {
     const { db } = server.context;
     const crowd = 2 * MAX_MOVES;
-    await listed("model");
+    const model = await listed("model");
     await server.setClock(NOW);
     await query(`insert into users select crowd.* from users model, generate_series(1, ${crowd}) n,
         jsonb_populate_record(model, jsonb_build_object('id', md5(n::text), 'email', n, 'nickname', n,
@@ -128,4 +128,15 @@ test("on a crowded board with ties, ranks stay exact through earning, opting out
         await query(changes[round % 3](`step_goal % ${every} = ${round % every}`));
         await expectExactRanks();
     }
+
+    // On a PostgreSQL server these overlap, so scores move while the marks are being laid.
+    await query("update scores set points = points + 5");
+    const { id } = await model.ok("GET /me");
+    await Promise.all(
+        Array.from({ length: 30 }, (_, n) => [
+            leaderboardOf(server.context, id, "weekly"),
+            query(changes[n % 3](`step_goal % 100 = ${n}`)),
+        ]).flat(),
+    );
+    await expectExactRanks();
 });
