@@ -21,8 +21,10 @@ const TABLE: [path: string, access: ScreenAccess][] = [
     ["/progress/activity", "history"],
     ["/progress/points", "history"],
     ["/progress/achievements", "history"],
-    ["/progress/body/*", "history"],
-    ["/progress/photos/*", "history"],
+    ["/progress/body", "history"],
+    ["/progress/photos", "history"],
+    ["/progress/photos/[id]", "history"],
+    ["/progress/photos/compare", "history"],
     ["/workout", "workout"],
     ["/celebration", "workout"],
 ];
