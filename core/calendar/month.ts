@@ -23,6 +23,7 @@ export function monthTotals(days: readonly CalendarDay[]) {
     return {
         workouts: days.reduce((sum, day) => sum + (day.activity?.workouts ?? 0), 0),
         minutes: Math.round(seconds / 60),
+        planned: days.flatMap((day) => day.sessions).filter(({ status }) => status === "planned").length,
         goalDays: days.filter((day) => day.activity?.goalMet).length,
     };
 }

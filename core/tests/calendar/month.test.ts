@@ -162,8 +162,9 @@ test("a month's totals count a repeat and a partial workout as minutes only", ()
     const span = { startedAt: "2027-03-02T08:00Z", endedAt: "2027-03-02T08:20:20Z" };
     for (const completedItems of [10, 10, 2]) her.train({ ...span, completedItems });
     her.walk({ "2027-03-01": 9000 });
+    her.schedule();
     const days = datesBetween("2027-03-01", "2027-03-31").map((date) => dayOf(her, date));
-    expect(monthTotals(days)).toEqual({ workouts: 1, minutes: 61, goalDays: 2 });
+    expect(monthTotals(days)).toEqual({ workouts: 1, minutes: 61, goalDays: 2, planned: 12 });
 });
 
 test("today's agenda keeps a session due until it is done, and then names the next", () => {

@@ -27,7 +27,8 @@ export function CalendarView({
     const { t } = useTranslation("calendar");
     const today = useToday();
     const hasAccess = useHasAccess();
-    const running = useProgramRuns().filter((run) => run.state === "running");
+    const runs = useProgramRuns();
+    const running = runs.filter((run) => run.state === "running");
     const [moving, setMoving] = useState<ScheduledSession>();
     const selected = date ?? today;
     const month = startOfMonth(selected);
@@ -48,6 +49,7 @@ export function CalendarView({
         return moved;
     }
 
+    const programButtons = <ProgramButtons running={running} onShift={(id) => onChange({ shift: id })} />;
     return (
         <>
             <MonthHeader month={month} onTurn={turn} />
@@ -69,6 +71,8 @@ export function CalendarView({
                     onPress={() => select(today)}
                 />
             )}
+            {/* On an empty calendar the way to fill it comes first. */}
+            {hasAccess && runs.length === 0 && programButtons}
             {selectedDay && (
                 <DayCard
                     day={selectedDay}
@@ -79,7 +83,7 @@ export function CalendarView({
             )}
             {hasAccess && (
                 <>
-                    <ProgramButtons running={running} onShift={(id) => onChange({ shift: id })} />
+                    {runs.length > 0 && programButtons}
                     <MoveSheet session={moving} onMove={move} onClose={() => setMoving(undefined)} />
                     <ShiftSheet
                         run={running.find((run) => run.schedule.id === shift)}

@@ -6,8 +6,6 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import type { GridEvents } from "./use_grid_gestures";
 
 const TURN_AFTER_MS = 700;
-/** A mouse sends a click straight after a drag or a swipe. */
-const STRAY_CLICK_MS = 100;
 
 export interface GridProps {
     slots: readonly (CalendarDay | null)[];
@@ -26,18 +24,23 @@ export function useGridEvents(props: GridProps) {
     const latest = useRef(props);
     const inHand = useRef<ScheduledSession>(undefined);
     const turning = useRef<ReturnType<typeof setInterval>>(undefined);
-    const gestureEndedAt = useRef(-Infinity);
+    const gestureJustEnded = useRef(false);
 
     useLayoutEffect(() => {
         latest.current = props;
     });
     useEffect(() => () => clearInterval(turning.current), []);
 
-    const events = useMemo<GridEvents & { pressed(date: PlainDate): void }>(
-        () => ({
+    const events = useMemo<GridEvents & { pressed(date: PlainDate): void }>(() => {
+        // A mouse sends a click straight after a drag or a swipe.
+        function ignoreStrayClick() {
+            gestureJustEnded.current = true;
+            setTimeout(() => (gestureJustEnded.current = false));
+        }
+
+        return {
             pressed(date) {
-                if (performance.now() - gestureEndedAt.current > STRAY_CLICK_MS)
-                    latest.current.onSelect(date);
+                if (!gestureJustEnded.current) latest.current.onSelect(date);
             },
             held(slot) {
                 const { slots, canMove, onSelect } = latest.current;
@@ -56,7 +59,7 @@ export function useGridEvents(props: GridProps) {
             },
             async released(slot) {
                 clearInterval(turning.current);
-                gestureEndedAt.current = performance.now();
+                ignoreStrayClick();
                 const session = inHand.current;
                 inHand.current = undefined;
                 if (!session) return;
@@ -71,11 +74,10 @@ export function useGridEvents(props: GridProps) {
             },
             settled: () => setLifted(inHand.current),
             swiped(months) {
-                gestureEndedAt.current = performance.now();
+                ignoreStrayClick();
                 if (months !== 0) latest.current.onTurn(months);
             },
-        }),
-        [],
-    );
+        };
+    }, []);
     return { lifted, events };
 }

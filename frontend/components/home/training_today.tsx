@@ -7,16 +7,19 @@ import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
-import { openCalendar, openPrograms, previewWorkout } from "@/components/programs/links";
+import { openPrograms, previewWorkout } from "@/components/programs/links";
 import { useRows, useToday } from "@/state/hooks";
 import { usePlayerState } from "@/state/workout_under_way";
+import { spacing } from "@/styles/theme";
 import { formatDate } from "@/util/format";
+import { useOpenCalendar } from "./links";
 import { SessionCard } from "./session_card";
 
 /** Today's sessions or, on a day without any, what comes next. */
 export function TrainingToday() {
     const { t } = useTranslation(["home", "calendar"]);
     const today = useToday();
+    const openCalendar = useOpenCalendar();
     const runs = useProgramRuns();
     const { due, next, trainedTitles } = agendaOn(useRows("sessions"), useRows("logs"), today);
     const underWay = usePlayerState(({ play }) => play?.sessionId);
@@ -40,7 +43,7 @@ export function TrainingToday() {
                     {missed && (
                         <Row
                             label={t("catchUp", { title: missed.title })}
-                            value={formatDate(missed.date, "short")}
+                            detail={formatDate(missed.date, "long")}
                             onPress={() => openCalendar({ date: missed.date })}
                         />
                     )}
@@ -61,6 +64,7 @@ export function TrainingToday() {
                     variant={runToCelebrate(runs, today) ? "outline" : "primary"}
                     label={t("calendar:empty.action")}
                     onPress={openPrograms}
+                    style={{ marginTop: spacing.xs }}
                 />
             )}
         </Card>

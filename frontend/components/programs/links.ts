@@ -1,4 +1,3 @@
-import type { PlainDate } from "@fitness/core/time/dates";
 import { router } from "expo-router";
 
 // From another tab, this puts the calendar beneath the screen for Back to land on.
@@ -21,9 +20,4 @@ export function previewWorkout(id: string, sessionId?: string): void {
 
 export function startWorkout(workoutId: string, sessionId?: string): void {
     router.push({ pathname: "/workout", params: { workoutId, ...(sessionId && { sessionId }) } });
-}
-
-/** `shift` names a schedule whose "Shift the rest" opens over the calendar. */
-export function openCalendar(params: { date: PlainDate; shift?: string }): void {
-    router.navigate({ pathname: "/train", params });
 }
