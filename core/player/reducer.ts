@@ -84,7 +84,8 @@ function runTimers(play: Play, now: Instant): Play {
     if (!endsAt || endsAt > now) return play;
     const ended = broughtTo(play, endsAt);
     const next = play.phase === "work" ? finishSet(ended) : startSet(ended);
-    const unseen = msBetween(endsAt, now) > AWAY_MS && next.timer !== null && next.phase !== "rest";
+    const lateMs = msBetween(endsAt, now);
+    const unseen = next.timer && next.phase !== "rest" && lateMs >= Math.min(AWAY_MS, next.timer.totalMs);
     return unseen ? enter(next, "ready") : runTimers(next, now);
 }
 

@@ -191,8 +191,7 @@ test("no order of actions miscounts, or leaves a state that she cannot finish", 
             const couldFinish = !before.paused && (before.timer ? type !== "restore" : type === "advance");
             expect(Math.min(...gained)).toBeGreaterThanOrEqual(0);
             if (!couldFinish) expect(sum(gained)).toBe(0);
-            // However long she was away. A second set fits only when it and its rest last a second each.
-            expect(sum(gained)).toBeLessThanOrEqual(before.timer ? 2 : 1);
+            expect(sum(gained)).toBeLessThanOrEqual(1);
             expect(play.set).toBeLessThanOrEqual(Math.min(itemAt(play).setsDone, itemAt(play).sets - 1));
 
             const log = logOf(play);
