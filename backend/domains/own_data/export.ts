@@ -8,6 +8,8 @@ type Row = Record<string, unknown>;
 
 /** Columns that prove who she is or what she bought. An export gets passed around, so it holds none. */
 const SECRET = /hash|token|secret|challenge|receipt/;
+/** At Google Play these are purchase tokens. */
+const SECRET_COLUMNS = ["subscriptions.id", "subscriptions.replaces"];
 const BOOKKEEPING = ["user_id", "revision", "nickname_key"];
 
 // Asked of the database, so that a new table about a member is exported without a change here.
@@ -24,6 +26,7 @@ const camelCase = (name: string) => name.replace(/_(.)/g, (_, letter: string) =>
 function rowsOf(tx: Queries, userId: string, { name, columns }: { name: string; columns: string[] }) {
     const fields = columns
         .filter((column) => !SECRET.test(column) && !BOOKKEEPING.includes(column))
+        .filter((column) => !SECRET_COLUMNS.includes(`${name}.${column}`))
         .map((column) => `"${column}" as "${camelCase(column)}"`);
     const order = ["date", "created_at"].filter((column) => columns.includes(column));
     const text = `select ${fields} from "${name}" where ${name === "users" ? "id" : "user_id"} = $1

@@ -109,14 +109,21 @@ describe("export", () => {
             expect(JSON.stringify(exported)).not.toContain(id);
     });
 
-    test("lists her sign-ins without their secrets", async () => {
+    test("lists her sign-ins and subscriptions without their secrets", async () => {
         const her = await server.signIn();
+        await query(
+            `insert into subscriptions (store, id, replaces, user_id, had_trial, term)
+             values ('google', 'purchase-token', 'older-purchase-token', $1, true, '{}')`,
+            [her.userId],
+        );
         const exported = await her.ok("GET /me/export");
         const [{ token_hash }] = await query("select token_hash from sign_ins where user_id = $1", [
             her.userId,
         ]);
         expect(exported.signIns).toHaveLength(1);
         expect(JSON.stringify(exported)).not.toContain(token_hash);
+        expect(exported.subscriptions).toMatchObject([{ store: "google", hadTrial: true }]);
+        expect(JSON.stringify(exported)).not.toContain("purchase-token");
     });
 
     test("reads photos only as they are taken, and survives one deleted meanwhile", async () => {
