@@ -43,6 +43,8 @@ test("acceptance 12: an editor publishes a recipe that a member then finds, and 
     await phone.screenshot("admin recipe errors");
     await phone.tap("Back");
     await phone.tap("Keep editing");
+    await phone.page.evaluate(() => history.back());
+    await phone.tap("Keep editing");
 
     await phone.tap("Easy", "radio");
     await fill(phone, {

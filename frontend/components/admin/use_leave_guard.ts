@@ -16,10 +16,20 @@ export function useLeaveGuard(unsaved: boolean): void {
             navigation.dispatch(data.action);
     });
 
+    // The navigator hears of neither a closing browser tab nor, in time, the browser's Back button.
     useEffect(() => {
         if (!unsaved || Platform.OS !== "web") return;
-        const warn = (event: Event) => event.preventDefault();
-        window.addEventListener("beforeunload", warn);
-        return () => window.removeEventListener("beforeunload", warn);
-    }, [unsaved]);
+        const listening = new AbortController();
+        const { signal } = listening;
+
+        function stay(event: NavigateEvent) {
+            if (event.navigationType !== "traverse" || !event.cancelable || !navigation.isFocused()) return;
+            event.preventDefault();
+            navigation.goBack();
+        }
+
+        window.addEventListener("beforeunload", (event) => event.preventDefault(), { signal });
+        window.navigation?.addEventListener("navigate", stay, { signal });
+        return () => listening.abort();
+    }, [unsaved, navigation]);
 }
