@@ -88,6 +88,10 @@ test("after a missed week, two taps on Home carry on from her next training day,
 
     expect(await phone.page.getByTestId("month-grid").count()).toBe(1);
 
+    await phone.tab("Home");
+    await phone.seesNo("Carry on");
+    await phone.tab("Train");
+    await phone.sees("Friday 15 January");
     await phone.tap("Shift the rest of Strong Start");
     await phone.tap("End program");
     await phone.sees("End Strong Start?");
