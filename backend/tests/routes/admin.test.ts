@@ -1,8 +1,12 @@
 import { KINDS } from "@fitness/core/editing/library";
 import { derivedId } from "@fitness/core/ids";
 import { randomUUID } from "node:crypto";
-import { beforeAll, expect, test } from "vitest";
-import { loadStarterContent } from "../../domains/content/starter";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { beforeAll, expect, onTestFinished, test } from "vitest";
+import { STAND_IN_CODE } from "../../stand_in/codes";
+import { buildStandIn } from "../../stand_in/stand_in";
 import { testServer } from "../support/server";
 import { logOf, onboarded, scheduleFrom, STRONG_START } from "../support/training";
 import { formWith, picture } from "../support/uploads";
@@ -176,12 +180,28 @@ test("editing and unpublishing a program breaks neither her sessions, her histor
     expect((await offline.ok("POST /logs", unsent)).pointsAwarded).toBe(10);
 });
 
-test("the starter content that a restart loads leaves an editor's changes alone", async () => {
+test("an editor's change and her deletion survive a restart", async () => {
+    const dataDir = mkdtempSync(join(tmpdir(), "admin-restart-"));
+    onTestFinished(() => rmSync(dataDir, { recursive: true }));
     const [changed, deleted] = await listed("articles");
-    await save("articles", { ...changed, title: "Rewritten" });
-    await editor.ok(`DELETE /admin/articles/${deleted.id}`);
-    const before = await listed("articles");
-    await loadStarterContent(server.context.db);
-    expect(await listed("articles")).toEqual(before);
-    expect(before.map(({ title }) => title)).toContain("Rewritten");
-});
+
+    /** Starts a server on the folder, makes these calls as an editor, and stops it. Gives the last reply. */
+    async function run(...requests) {
+        const app = await buildStandIn({ dataDir });
+        const payload = { email: editor.email, code: STAND_IN_CODE };
+        const { token } = (await app.inject({ method: "POST", url: "/auth/otp/verify", payload })).json();
+        let reply;
+        for (const request of requests)
+            reply = await app.inject({ ...request, headers: { authorization: `Bearer ${token}` } });
+        await app.close();
+        return reply.json();
+    }
+
+    await run(
+        { method: "PUT", url: `/admin/articles/${changed.id}`, payload: { ...changed, title: "Rewritten" } },
+        { method: "DELETE", url: `/admin/articles/${deleted.id}` },
+    );
+    const { items } = await run({ url: "/admin/articles" });
+    const kept = items.filter(({ id }) => [changed.id, deleted.id].includes(id));
+    expect(kept).toEqual([{ ...changed, title: "Rewritten", version: 2 }]);
+}, 120_000);
