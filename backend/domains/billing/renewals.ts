@@ -10,7 +10,7 @@ import { subscriptions } from "../../models/subscriptions";
 import { addAccessPeriod, standingOf } from "../access";
 import { lockAccounts, recordReport, subscriptionsOf, withKey } from "./record";
 
-export const ASK_EVERY_MS = 5 * 60_000;
+const ASK_EVERY_MS = 5 * 60_000;
 
 /** Her requests that arrive together wait for one answer. */
 const settling = new Map<string, Promise<Entitlement>>();
