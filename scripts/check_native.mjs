@@ -15,7 +15,8 @@ try {
     const isSource = (path) => !generated.some((name) => path === join(ROOT, "frontend", name));
     cpSync(join(ROOT, "frontend"), copy, { recursive: true, filter: isSource });
     symlinkSync(join(ROOT, "node_modules"), join(folder, "node_modules"));
-    for (const platform of ["ios", "android"]) expo(copy, "prebuild", "--no-install", "--platform", platform);
+    for (const platform of ["ios", "android"])
+        expo(copy, ["prebuild", "--no-install", "--platform", platform]);
 } finally {
     rmSync(folder, { recursive: true, force: true });
 }
