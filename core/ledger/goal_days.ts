@@ -1,6 +1,7 @@
 import type { ActivityDay } from "../contract/activity";
 import type { Draft } from "../member/draft";
 import { stepGoalOn, workoutGoalInWeek } from "../rules/goals";
+import { leaderboardWeek } from "../rules/leaderboard";
 import { addDays, datesBetween, earlier, type PlainDate } from "../time/dates";
 import type { Instant } from "../time/instants";
 import { endOfDay } from "../time/zones";
@@ -24,6 +25,9 @@ export function blankDay(date: PlainDate): ActivityDay {
     };
 }
 
+const goalEvent = (date: PlainDate, amount: number, createdAt: Instant) =>
+    ({ reason: "goal", amount, refId: date, title: null, date, createdAt }) as const;
+
 /**
  * Brings a day's goal, its points and the streak in line with the day's facts, as known at `moment`.
  * A caller that can take a day below its goal must have loaded `dayRunsFrom`.
@@ -37,12 +41,22 @@ export function judgeDay(draft: Draft, context: WriteContext, day: ActivityDay, 
     // Points that are taken back count in the week where they were given.
     const createdAt = day.goalMetAt ?? earlier(moment, endOfDay(date, context.timezone));
     draft.put("days", { ...day, goalMet: met, goalMetAt: met ? createdAt : null });
-    const amount = met ? DAY_GOAL_POINTS : -DAY_GOAL_POINTS;
-    pay(draft, context, { reason: "goal", amount, refId: date, title: null, date, createdAt });
+    pay(draft, context, goalEvent(date, met ? DAY_GOAL_POINTS : -DAY_GOAL_POINTS, createdAt));
 
     setInRuns(draft, "dayRuns", date, met);
     const lengths = draft.rows("dayRuns").map((run) => run.length);
     draft.setTotal("longestStreak", Math.max(met ? draft.head.totals.longestStreak : 0, ...lengths));
+}
+
+/** Late data shows that a goal was met by `moment`. If that is in an earlier leaderboard week, its points move there. */
+export function backdateGoal(draft: Draft, context: WriteContext, date: PlainDate, moment: Instant): void {
+    const day = draft.get("days", date);
+    if (!day?.goalMetAt || moment >= day.goalMetAt) return;
+    const goalMetAt = earlier(moment, endOfDay(date, context.timezone));
+    if (leaderboardWeek(goalMetAt) === leaderboardWeek(day.goalMetAt)) return;
+    draft.put("days", { ...day, goalMetAt });
+    pay(draft, context, goalEvent(date, -DAY_GOAL_POINTS, day.goalMetAt));
+    pay(draft, context, goalEvent(date, DAY_GOAL_POINTS, goalMetAt));
 }
 
 export function workoutsInWeek(

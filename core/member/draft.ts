@@ -1,6 +1,6 @@
 import type { MemberHead } from "../contract/member";
 import type { Totals } from "../contract/user";
-import type { Instant } from "../time/instants";
+import { standsAgainst, type WriteTimes } from "../rules/write_order";
 import {
     keyOf,
     withChanges,
@@ -55,10 +55,9 @@ export class Draft {
     }
 
     /** False when a write made later has already changed the subject, in which case that one stands. */
-    claim(subject: string, madeAt: Instant): boolean {
-        const stamp = this.get("stamps", subject);
-        if (stamp && stamp.madeAt > madeAt) return false;
-        this.put("stamps", { subject, madeAt });
+    claim(subject: string, write: WriteTimes): boolean {
+        if (standsAgainst(this.get("stamps", subject)?.madeAt, write)) return false;
+        this.put("stamps", { subject, madeAt: write.madeAt });
         return true;
     }
 

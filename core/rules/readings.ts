@@ -2,6 +2,7 @@ import type { ActivityDay, Reading } from "../contract/activity";
 import { HEALTH_STEPS, MANUAL_STEPS } from "../limits";
 import { Refusal } from "../refusal";
 import { daysBetween, later, type PlainDate } from "../time/dates";
+import { standsAgainst, type WriteTimes } from "./write_order";
 
 const MAX_READINGS_A_DAY = 12;
 
@@ -30,8 +31,12 @@ export function originOf(source: Reading["source"], deviceId: string, timezone: 
     return source === "manual" ? source : `${timezone} ${deviceId}`;
 }
 
-export function withReading(readings: readonly Reading[], reading: Reading): readonly Reading[] {
-    if (readings.some(({ origin, madeAt }) => origin === reading.origin && madeAt > reading.madeAt))
+export function withReading(
+    readings: readonly Reading[],
+    reading: Reading,
+    write: WriteTimes,
+): readonly Reading[] {
+    if (readings.some(({ origin, madeAt }) => origin === reading.origin && standsAgainst(madeAt, write)))
         return readings;
     return [...readings.filter(({ origin }) => origin !== reading.origin), reading]
         .sort((a, b) => b.steps - a.steps)

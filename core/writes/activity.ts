@@ -1,7 +1,8 @@
 import type { Input } from "../contract/endpoints";
-import { blankDay, judgeDay } from "../ledger/goal_days";
+import { backdateGoal, blankDay, judgeDay } from "../ledger/goal_days";
 import { grantAchievements, pointsSlice } from "../ledger/points";
 import { dayRunsFrom } from "../member/slice";
+import { stepGoalOn } from "../rules/goals";
 import {
     assertManualEntry,
     isUsableHealthDay,
@@ -31,14 +32,15 @@ export const reportActivity: WriteRule<"PUT /activity"> = {
         const totalsBefore = draft.head.totals;
         for (const { date, steps, distanceM, activeKcal, source } of days) {
             if (source === "manual") assertManualEntry({ date, steps }, today);
-            const readings = withReading(draft.get("readings", date)?.readings ?? [], {
+            const reading = {
                 origin: originOf(source, input.deviceId ?? "", input.timezone ?? context.timezone),
                 source,
                 steps,
                 distanceM: Math.round(distanceM ?? 0),
                 activeKcal: Math.round(activeKcal ?? 0),
                 madeAt,
-            });
+            };
+            const readings = withReading(draft.get("readings", date)?.readings ?? [], reading, context);
             draft.put("readings", { date, readings: [...readings] });
             draft.put("days", {
                 ...(draft.get("days", date) ?? blankDay(date)),
@@ -46,8 +48,12 @@ export const reportActivity: WriteRule<"PUT /activity"> = {
             });
         }
         // Days are judged once all readings are in, so a date reported twice pays at most once.
-        for (const { date } of days)
-            judgeDay(draft, context, draft.get("days", date) ?? blankDay(date), madeAt);
+        for (const { date, steps, source } of days) {
+            const day = draft.get("days", date) ?? blankDay(date);
+            judgeDay(draft, context, day, madeAt);
+            if (source === day.source && steps >= stepGoalOn(draft.head.goalHistory, date))
+                backdateGoal(draft, context, date, madeAt);
+        }
         if (draft.head.totals !== totalsBefore) grantAchievements(draft, context, today, madeAt);
     },
 

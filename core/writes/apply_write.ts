@@ -16,7 +16,7 @@ import {
 } from "./saved_recipes";
 import { endSchedule, scheduleProgram, shiftSchedule } from "./schedules";
 import { changeSession, undoSessionChange } from "./sessions";
-import { changeSettings } from "./settings";
+import { changeSettings, openDaysBeforeOnboarding } from "./settings";
 import type { WriteContent, WriteContext, WriteRoute, WriteRule } from "./write_rule";
 
 export const WRITE_RULES: { [R in WriteRoute]: WriteRule<R> } = {
@@ -63,6 +63,10 @@ export function applyWrite<R extends WriteRoute>(
     context: WriteContext,
 ): { data: MemberData; changes: Changes } {
     const draft = new Draft(data);
-    WRITE_RULES[write.route].apply(draft, write.input, context);
+    const rule = WRITE_RULES[write.route];
+    if (!rule.isRepeat?.(data.tables, write.input)) {
+        openDaysBeforeOnboarding(draft, context);
+        rule.apply(draft, write.input, context);
+    }
     return draft.finish();
 }

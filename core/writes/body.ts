@@ -1,6 +1,7 @@
 import type { BodyEntry, BodyMetrics } from "../contract/body";
 import { derivedId } from "../ids";
 import { grantAchievements, pointsSlice } from "../ledger/points";
+import { deleteForGood, deletionSlice, wasCreated } from "../member/deletions";
 import type { Draft } from "../member/draft";
 import type { Slice } from "../member/slice";
 import { found, Refusal } from "../refusal";
@@ -42,14 +43,16 @@ export function putBodyEntry(
 export const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
     slice: ({ date }, { today }) => ({ ...pointsSlice(today), ...entrySlice(date) }),
     apply(draft, { date, overwrite, note, ...figures }, context) {
-        assertNotAhead(date, context.today);
+        const taken = draft.get("bodyEntries", date) !== undefined;
+        // After a flight west, an entry of hers can lie on a day that has not begun.
+        if (!taken) assertNotAhead(date, context.today);
         if (Object.values(figures).every((figure) => figure === null)) {
             throw new Refusal(400, "empty_entry", "Enter a weight or at least one measurement.");
         }
-        if (draft.get("bodyEntries", date) && !overwrite) {
+        if (taken && !overwrite) {
             throw new Refusal(409, "date_taken", "You already have an entry for that day. Overwrite it?");
         }
-        if (!draft.claim(`body:${date}`, context.madeAt)) return;
+        if (!draft.claim(`body:${date}`, context)) return;
         putBodyEntry(draft, context, date, { ...figures, note: note || null });
     },
     reply: ({ tables }, { date }) => tables.bodyEntries[date] ?? null,
@@ -57,8 +60,8 @@ export const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
 
 export const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
     slice: ({ date }) => entrySlice(date),
-    apply(draft, { date }, { madeAt }) {
-        if (!draft.claim(`body:${date}`, madeAt)) return;
+    apply(draft, { date }, context) {
+        if (!draft.claim(`body:${date}`, context)) return;
         draft.addToTotal("weighIns", -weighIns(draft.get("bodyEntries", date)));
         draft.remove("bodyEntries", date);
     },
@@ -68,9 +71,9 @@ export const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
 const photoSlice = ({ id }: { id: string }): Slice => ({ photos: [{ where: { id: [id] } }] });
 
 export const addPhoto: WriteRule<"POST /photos"> = {
-    slice: photoSlice,
+    slice: (photo) => ({ ...photoSlice(photo), ...deletionSlice("photos", photo.id) }),
+    isRepeat: (tables, { id }) => wasCreated(tables, "photos", id),
     apply(draft, photo, { today }) {
-        if (draft.get("photos", photo.id)) return;
         assertNotAhead(photo.date, today);
         draft.put("photos", photo);
     },
@@ -79,6 +82,7 @@ export const addPhoto: WriteRule<"POST /photos"> = {
 
 export const deletePhoto: WriteRule<"DELETE /photos/:id"> = {
     slice: photoSlice,
-    apply: (draft, { id }) => draft.remove("photos", found(draft.get("photos", id), "photo").id),
+    apply: (draft, { id }, context) =>
+        deleteForGood(draft, "photos", found(draft.get("photos", id), "photo").id, context),
     reply: noReply,
 };

@@ -1,6 +1,6 @@
 import type { Input } from "../contract/endpoints";
 import type { Effort, PerformedSet, WorkoutLog } from "../contract/training";
-import { blankDay, judgeDay, judgeWeek } from "../ledger/goal_days";
+import { backdateGoal, blankDay, judgeDay, judgeWeek } from "../ledger/goal_days";
 import { grantAchievements, pay, pointsSlice } from "../ledger/points";
 import type { Draft } from "../member/draft";
 import { found } from "../refusal";
@@ -45,6 +45,7 @@ function countWorkout(draft: Draft, context: WriteContext, { date, endedAt }: Wo
     draft.put("days", day);
     draft.addToTotal("workouts", 1);
     judgeDay(draft, context, day, endedAt);
+    backdateGoal(draft, context, date, endedAt);
     judgeWeek(draft, startOfWeek(date));
 }
 
@@ -68,8 +69,9 @@ export const logWorkout: WriteRule<"POST /logs"> = {
         };
     },
 
+    isRepeat: (tables, { id }) => id in tables.logs,
+
     apply(draft, input, context) {
-        if (draft.get("logs", input.id)) return;
         const { id, workoutId, completedItems, totalItems } = input;
         const { title, pointsValue } = found(context.content.workouts.get(workoutId), "workout");
         const { startedAt, endedAt, date, timezone } = timesOf(input, context);

@@ -1,4 +1,5 @@
 import { MAX_COLLECTIONS, MAX_RECIPES_PER_COLLECTION } from "../limits";
+import { deleteForGood, deletionSlice, wasCreated } from "../member/deletions";
 import { ALL, type Slice } from "../member/slice";
 import type { MemberData } from "../member/tables";
 import { found, Refusal } from "../refusal";
@@ -16,18 +17,19 @@ export const setFavourite: WriteRule<"PUT /favourites/:recipeId"> = {
         favourites: [{ where: { recipeId: [recipeId] } }],
         stamps: [{ where: { subject: [`favourite:${recipeId}`] } }],
     }),
-    apply(draft, { recipeId, saved }, { madeAt }) {
-        if (!draft.claim(`favourite:${recipeId}`, madeAt)) return;
+    apply(draft, { recipeId, saved }, context) {
+        if (!draft.claim(`favourite:${recipeId}`, context)) return;
         if (!saved) draft.remove("favourites", recipeId);
-        else if (!draft.get("favourites", recipeId)) draft.put("favourites", { recipeId, createdAt: madeAt });
+        else if (!draft.get("favourites", recipeId))
+            draft.put("favourites", { recipeId, createdAt: context.madeAt });
     },
     reply: noReply,
 };
 
 export const createCollection: WriteRule<"POST /collections"> = {
-    slice: () => ({ collections: ALL }),
+    slice: ({ id }) => ({ collections: ALL, ...deletionSlice("collections", id) }),
+    isRepeat: (tables, { id }) => wasCreated(tables, "collections", id),
     apply(draft, { id, title }, { madeAt }) {
-        if (draft.get("collections", id)) return;
         if (draft.rows("collections").length >= MAX_COLLECTIONS) {
             const message = `You can have up to ${MAX_COLLECTIONS} collections. Delete one to make room.`;
             throw new Refusal(422, "too_many_collections", message);
@@ -39,25 +41,25 @@ export const createCollection: WriteRule<"POST /collections"> = {
 
 export const renameCollection: WriteRule<"PATCH /collections/:id"> = {
     slice: ({ id }) => collectionSlice(id, `collection:${id}`),
-    apply(draft, { id, title }, { madeAt }) {
+    apply(draft, { id, title }, context) {
         const collection = found(draft.get("collections", id), "collection");
-        if (draft.claim(`collection:${id}`, madeAt)) draft.put("collections", { ...collection, title });
+        if (draft.claim(`collection:${id}`, context)) draft.put("collections", { ...collection, title });
     },
     reply,
 };
 
 export const deleteCollection: WriteRule<"DELETE /collections/:id"> = {
     slice: ({ id }) => ({ collections: [{ where: { id: [id] } }] }),
-    apply: (draft, { id }) =>
-        draft.remove("collections", found(draft.get("collections", id), "collection").id),
+    apply: (draft, { id }, context) =>
+        deleteForGood(draft, "collections", found(draft.get("collections", id), "collection").id, context),
     reply: noReply,
 };
 
 export const setCollectionRecipe: WriteRule<"PUT /collections/:id/recipes/:recipeId"> = {
     slice: ({ id, recipeId }) => collectionSlice(id, `collection:${id}:${recipeId}`),
-    apply(draft, { id, recipeId, saved }, { madeAt }) {
+    apply(draft, { id, recipeId, saved }, context) {
         const collection = found(draft.get("collections", id), "collection");
-        if (!draft.claim(`collection:${id}:${recipeId}`, madeAt)) return;
+        if (!draft.claim(`collection:${id}:${recipeId}`, context)) return;
         const others = collection.recipeIds.filter((other) => other !== recipeId);
         if (saved && others.length >= MAX_RECIPES_PER_COLLECTION) {
             const message = `A collection holds up to ${MAX_RECIPES_PER_COLLECTION} recipes.`;

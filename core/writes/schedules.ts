@@ -14,8 +14,14 @@ import {
     sessionOn,
     workoutSequence,
 } from "../rules/scheduling";
-import type { PlainDate } from "../time/dates";
+import { standsAgainst } from "../rules/write_order";
+import { later, type PlainDate } from "../time/dates";
+import { instantOf } from "../time/instants";
+import { localDate } from "../time/zones";
 import { noReply, type WriteContext, type WriteRule } from "./write_rule";
+
+/** Laying a session out is no change to it, so a move from a phone whose clock is behind still counts. */
+const NEVER_CHANGED = instantOf(0);
 
 const scheduleSlice = ({ id }: { id: string }): Slice => ({
     schedules: [{ where: { id: [id] } }],
@@ -29,17 +35,21 @@ function sessionsReply(sessions: ScheduledSession[], today: PlainDate) {
 const sessionsOf = ({ tables }: MemberData, scheduleId: string) =>
     Object.values(tables.sessions).filter((session) => session.scheduleId === scheduleId);
 
-/** Done, missed and skipped sessions stay as her history. */
-function end(draft: Draft, scheduleId: string, { today, madeAt }: WriteContext): void {
+/** Done, missed and skipped sessions stay as her history, and so do those that she moved afterwards. */
+function end(draft: Draft, scheduleId: string, context: WriteContext): void {
     const schedule = found(draft.get("schedules", scheduleId), "schedule");
-    const upcoming = remainingSessions(draft.rows("sessions"), scheduleId).filter((entry) =>
-        isUpcoming(entry, today),
+    const sessions = draft.rows("sessions").filter((session) => session.scheduleId === scheduleId);
+    const changedSince = (session: ScheduledSession) => standsAgainst(session.changedAt, context);
+    const upcoming = sessions.filter(
+        (session) => isUpcoming(session, context.today) && !changedSince(session),
     );
+    // She has shifted all that was left since, so the program goes on.
+    if (upcoming.length === 0 && sessions.some(changedSince)) return;
     for (const session of upcoming) draft.remove("sessions", session.id);
     draft.put("schedules", {
         ...schedule,
         totalSessions: schedule.totalSessions - upcoming.length,
-        endedAt: madeAt,
+        endedAt: later(schedule.endedAt ?? context.madeAt, context.madeAt),
     });
 }
 
@@ -47,10 +57,12 @@ export const scheduleProgram: WriteRule<"POST /schedules"> = {
     slice: ({ id, programId }, { today }) => ({
         schedules: [{ where: { id: [id] } }, { where: { programId: [programId] } }],
         sessions: [{ where: { scheduleId: [id] } }, { where: { date: { from: today } } }],
+        stamps: [{ where: { subject: [`replace:${programId}`] } }],
     }),
 
+    isRepeat: (tables, { id }) => id in tables.schedules,
+
     apply(draft, { id, programId, startDate, weekdays, replace }, context) {
-        if (draft.get("schedules", id)) return;
         const { today, madeAt, content } = context;
         const listed = content.programs.get(programId);
         const program = found(listed?.published ? listed : undefined, "program");
@@ -64,8 +76,12 @@ export const scheduleProgram: WriteRule<"POST /schedules"> = {
             const message = `${program.title} is already on your calendar. Replace its planned sessions, or keep both?`;
             throw new Refusal(409, "already_scheduled", message);
         }
-        if (replace)
-            new Set(clashing.map((session) => session.scheduleId)).forEach((old) => end(draft, old, context));
+        if (replace) {
+            draft.claim(`replace:${programId}`, context);
+            for (const old of new Set(clashing.map((session) => session.scheduleId))) {
+                if (!standsAgainst(draft.get("schedules", old)?.createdAt, context)) end(draft, old, context);
+            }
+        }
         if (upcoming().length + workouts.length > MAX_UPCOMING_SESSIONS) {
             throw new Refusal(422, "calendar_full", "Your calendar is full. End a program to make room.");
         }
@@ -94,10 +110,19 @@ export const scheduleProgram: WriteRule<"POST /schedules"> = {
                     date,
                     status: "planned",
                     completedAt: null,
-                    changedAt: madeAt,
+                    changedAt: NEVER_CHANGED,
                     previous: null,
                 }),
         );
+
+        // A Replace that was made later and got here first takes this schedule's place too.
+        const replacedAt = draft.get("stamps", `replace:${programId}`)?.madeAt;
+        if (replace && replacedAt && standsAgainst(replacedAt, context))
+            end(draft, id, {
+                ...context,
+                madeAt: replacedAt,
+                today: localDate(replacedAt, context.timezone),
+            });
     },
 
     reply: (data, { id }, today) => sessionsReply(sessionsOf(data, id), today),
@@ -109,16 +134,17 @@ export const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
         stamps: [{ where: { subject: [`weekdays:${input.id}`] } }],
     }),
 
-    apply(draft, { id, startDate, weekdays: chosen }, { today, madeAt }) {
+    apply(draft, { id, startDate, weekdays: chosen }, context) {
+        const { today, madeAt } = context;
         const schedule = found(draft.get("schedules", id), "schedule");
         assertPlannable(startDate, today);
-        if (schedule.endedAt && schedule.endedAt > madeAt) return;
+        if (standsAgainst(schedule.endedAt, context)) return;
         const weekdays = chosen ?? schedule.weekdays;
-        if (draft.claim(`weekdays:${id}`, madeAt))
+        if (draft.claim(`weekdays:${id}`, context))
             draft.put("schedules", { ...schedule, weekdays, endedAt: null });
         const remaining = remainingSessions(draft.rows("sessions"), id);
         for (const { entry: session, date } of layOut(remaining, { ...schedule, startDate, weekdays })) {
-            if (session.changedAt > madeAt) continue;
+            if (standsAgainst(session.changedAt, context)) continue;
             draft.put("sessions", { ...session, date, changedAt: madeAt, previous: null });
         }
     },

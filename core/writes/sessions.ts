@@ -4,6 +4,7 @@ import type { Slice } from "../member/slice";
 import type { MemberData } from "../member/tables";
 import { found, Refusal } from "../refusal";
 import { assertPlannable, sessionOn } from "../rules/scheduling";
+import { standsAgainst } from "../rules/write_order";
 import type { PlainDate } from "../time/dates";
 import type { WriteRule } from "./write_rule";
 
@@ -24,10 +25,11 @@ function unfinishedSession(draft: Draft, id: string): ScheduledSession {
 
 export const changeSession: WriteRule<"PATCH /sessions/:id"> = {
     slice,
-    apply(draft, { id, date }, { today, madeAt }) {
+    apply(draft, { id, date }, context) {
+        const { today, madeAt } = context;
         const session = unfinishedSession(draft, id);
         if (date) assertPlannable(date, today);
-        if (session.changedAt > madeAt) return;
+        if (standsAgainst(session.changedAt, context)) return;
         draft.put("sessions", {
             ...session,
             date: date ?? session.date,
@@ -42,10 +44,10 @@ export const changeSession: WriteRule<"PATCH /sessions/:id"> = {
 /** A write of its own, because a move back to a past date would be refused. */
 export const undoSessionChange: WriteRule<"POST /sessions/:id/undo"> = {
     slice,
-    apply(draft, { id }, { madeAt }) {
+    apply(draft, { id }, context) {
         const session = unfinishedSession(draft, id);
-        if (!session.previous || session.changedAt > madeAt) return;
-        draft.put("sessions", { ...session, ...session.previous, changedAt: madeAt, previous: null });
+        if (!session.previous || standsAgainst(session.changedAt, context)) return;
+        draft.put("sessions", { ...session, ...session.previous, changedAt: context.madeAt, previous: null });
     },
     reply,
 };

@@ -16,9 +16,9 @@ function inNewZone(context: WriteContext, timezone = context.timezone): WriteCon
     return { ...context, timezone, today: localDate(context.madeAt, timezone) };
 }
 
-function applyLatest(draft: Draft, settings: Partial<Settings>, { madeAt }: WriteContext): void {
+function applyLatest(draft: Draft, settings: Partial<Settings>, context: WriteContext): void {
     const standing = Object.entries(settings).filter(
-        ([field, value]) => value !== undefined && draft.claim(`user:${field}`, madeAt),
+        ([field, value]) => value !== undefined && draft.claim(`user:${field}`, context),
     );
     draft.head = { ...draft.head, user: { ...draft.head.user, ...Object.fromEntries(standing) } };
 }
@@ -44,6 +44,14 @@ function changeGoals(draft: Draft, settings: Partial<Settings>, context: WriteCo
 
 function setFirstDay(draft: Draft, firstDay: WriteContext["today"]): void {
     draft.head = { ...draft.head, user: { ...draft.head.user, firstDay } };
+}
+
+/** Until Onboarding sets her first day, it is the day she signed up, and never one still to come. */
+export function openDaysBeforeOnboarding(draft: Draft, { now, timezone }: WriteContext): void {
+    const { nickname, firstDay } = draft.head.user;
+    if (nickname !== null) return;
+    const today = localDate(now, timezone);
+    if (today < firstDay) setFirstDay(draft, today);
 }
 
 function onboard(draft: Draft, startWeightKg: number | null | undefined, context: WriteContext): void {

@@ -3,7 +3,8 @@ import type { Input, Reply } from "../contract/endpoints";
 import type { writeEndpoints } from "../contract/endpoints/writes";
 import type { Draft } from "../member/draft";
 import type { Slice } from "../member/slice";
-import type { MemberData } from "../member/tables";
+import type { MemberData, Tables } from "../member/tables";
+import type { WriteTimes } from "../rules/write_order";
 import type { PlainDate } from "../time/dates";
 import type { Instant } from "../time/instants";
 
@@ -16,20 +17,19 @@ export interface WriteContent {
 }
 
 /** A write is judged as of when and where it was made, however late it arrives. */
-export interface WriteContext {
+export interface WriteContext extends WriteTimes {
     writeId: string;
-    madeAt: Instant;
     timezone: string;
     /** Her date at `madeAt`. */
     today: PlainDate;
-    /** When it is being applied. */
-    now: Instant;
     content: WriteContent;
 }
 
 export interface WriteRule<R extends WriteRoute> {
     /** Every row that `apply` and `reply` may read. */
     slice(input: Input<R>, context: WriteContext): Slice;
+    /** For a create: whether its id has been used, even by a row since deleted. If so, nothing is applied. */
+    isRepeat?(tables: Tables, input: Input<R>): boolean;
     /** Changes the draft, or throws a Refusal. */
     apply(draft: Draft, input: Input<R>, context: WriteContext): void;
     /** Read from the data afterwards, so that a repeated write gets its answer too. */

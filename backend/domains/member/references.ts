@@ -2,7 +2,7 @@ import type { Input } from "@fitness/core/contract/endpoints";
 import type { MemberData } from "@fitness/core/member/tables";
 import { found, Refusal } from "@fitness/core/refusal";
 import type { WriteRoute } from "@fitness/core/writes/write_rule";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Queries } from "../../database/database";
 import { media } from "../../models/media";
 import { progressPhotos } from "../../models/progress_photos";
@@ -42,13 +42,13 @@ export const REFERENCE_STEPS: { [R in WriteRoute]?: Step<R> } = {
         assertRecipe(input, surroundings);
     },
 
-    async "POST /photos"({ id, mediaId }, { tx, before: { user } }) {
+    async "POST /photos"({ mediaId }, { tx, before: { user } }) {
         found(
             (await tx.$count(media, and(eq(media.id, mediaId), eq(media.userId, user.id)))) || null,
             "upload",
         );
-        const { userId, mediaId: file, id: photoId } = progressPhotos;
-        if (await tx.$count(progressPhotos, and(eq(userId, user.id), eq(file, mediaId), ne(photoId, id)))) {
+        const { userId, mediaId: file } = progressPhotos;
+        if (await tx.$count(progressPhotos, and(eq(userId, user.id), eq(file, mediaId)))) {
             throw new Refusal(422, "photo_repeated", "That photo is already on your timeline.");
         }
     },

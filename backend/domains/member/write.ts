@@ -64,9 +64,12 @@ export async function performWrite<R extends WriteRoute>(
         if (applied[0]?.route === route) return replyFrom(before);
         if (applied[0])
             throw new Refusal(422, "key_reused", "That Idempotency-Key was used for another change.");
-        await assertAccess(tx, before, write, now);
-        const discardFile = (mediaId: string) => void discardedFiles.push(mediaId);
-        await REFERENCE_STEPS[route]?.(input, { tx, content, before, discardFile });
+        // A repeated id changes nothing, but its key is still stored: a phone waits to see that.
+        if (!rule.isRepeat?.(before.tables, input)) {
+            await assertAccess(tx, before, write, now);
+            const discardFile = (mediaId: string) => void discardedFiles.push(mediaId);
+            await REFERENCE_STEPS[route]?.(input, { tx, content, before, discardFile });
+        }
         const { data, changes } = applyWrite(before, write, judged);
         await saveMember(tx, head, data, changes, { key, route });
         return replyFrom(data);

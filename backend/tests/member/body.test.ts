@@ -63,4 +63,6 @@ test("one upload is one photo, however often it is added", async () => {
     const photo = await photoOf(her);
     expect(await her.ok("POST /photos", photo)).toEqual(photo);
     expect((await her.call("POST /photos", { ...photo, id: randomUUID() })).status).toBe(422);
+    await her.ok(`DELETE /photos/${photo.id}`);
+    expect(await her.ok("POST /photos", photo)).toBeNull();
 });

@@ -84,6 +84,27 @@ describe("keys and ids", () => {
         );
     });
 
+    test("a repeated id succeeds without access, and does not bring back what she deleted", async () => {
+        const collection = { id: randomUUID(), title: "Sundays" };
+        await her.ok("POST /collections", collection);
+        await her.ok(`DELETE /collections/${collection.id}`);
+        expect(await her.ok("POST /collections", collection)).toBeNull();
+        expect((await her.ok("GET /me/export")).collections).toEqual([]);
+
+        const log = logOf(sessions[0], "2027-01-06T09:00:00Z");
+        const saved = await her.ok("POST /logs", log);
+        await her.setEntitlement("expired");
+        const key = randomUUID();
+        expect(await her.ok("POST /logs", log, { "idempotency-key": key })).toEqual(saved);
+        const synced = await her.ok("POST /sync", { revision: null, contentVersion: null, writeIds: [key] });
+        expect(synced.applied).toEqual([key]);
+        const again = await her.ok(
+            "POST /schedules",
+            scheduleFrom("2027-01-06", { id: sessions[0].scheduleId }),
+        );
+        expect(again.sessions).toHaveLength(12);
+    });
+
     test("another member can neither read nor change her rows, even with the same ids and keys", async () => {
         const [other, log, key] = [
             await onboarded(server),
@@ -114,6 +135,13 @@ describe("keys and ids", () => {
         expect((await her.call(`DELETE /collections/${editorial.id}`)).status).toBe(403);
         expect((await her.call(`PUT /favourites/${derivedId("none")}`, { saved: true })).status).toBe(404);
     });
+});
+
+test("a member who skips Onboarding earns points, also on a clock set back before her sign-up", async () => {
+    const other = await server.signIn({ status: "active" });
+    await server.setClock("2027-01-04T12:00:00Z");
+    await other.ok("POST /logs", logOf(sessions[0], "2027-01-04T11:00:00Z"));
+    expect(await points(other)).toBe(15);
 });
 
 describe("access", () => {

@@ -152,6 +152,49 @@ describe("ending a program", () => {
     });
 });
 
+describe("a write that arrives after a later one", () => {
+    const early = { madeAt: "2027-01-14T07:00Z" };
+
+    test("End gives way to a shift", () => {
+        const { her, sessions } = partWay();
+        const shifted = shift(her, sessions[0], { startDate: "2027-01-14" });
+        end(her, sessions[0], early);
+        expect(withStatus(her, "planned")).toEqual(shifted);
+        expect(her.rows("schedules")).toMatchObject([{ endedAt: null, totalSessions: 12 }]);
+    });
+
+    test("End spares the one session that was moved", () => {
+        const { her, sessions } = partWay();
+        her.write("PATCH /sessions/:id", { id: sessions[6].id, date: "2027-01-19" });
+        end(her, sessions[0], early);
+        expect(days(withStatus(her, "planned"))).toBe("01-19");
+    });
+
+    test.each([
+        [[0, 1], "in order"],
+        [[1, 0], "reversed"],
+    ])("of two Replaces arriving as %j, %s, only the later one's sessions are planned", (order) => {
+        const { her } = partWay();
+        const replaces = [
+            [{ id: "first", weekdays: [2] }, early],
+            [{ id: "second", weekdays: [4, 5, 6] }, {}],
+        ];
+        for (const [input, options] of order.map((place) => replaces[place])) {
+            const rest = { programId: "program", startDate: "2027-01-14", replace: true };
+            her.write("POST /schedules", { ...input, ...rest }, options);
+        }
+        expect(withStatus(her, "planned").map(({ scheduleId }) => scheduleId)).toEqual(
+            Array(12).fill("second"),
+        );
+    });
+
+    test("a move counts, though her other phone's clock dates it before the schedule", () => {
+        const her = member({ start: "2027-01-14T07:02Z" });
+        const [{ id }] = her.schedule();
+        expect(her.write("PATCH /sessions/:id", { id, date: "2027-01-16" }, early).date).toBe("2027-01-16");
+    });
+});
+
 describe("in any zone, over clock changes and leap days", () => {
     /** The rule read literally, a day at a time, with none of core's date arithmetic. */
     function walked(count, perWeek, weekdays, start) {
