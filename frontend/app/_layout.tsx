@@ -13,9 +13,10 @@ import { session, useCurrentAccount } from "@/state/current_account";
 import { AccountContext } from "@/state/hooks";
 import { useStage } from "@/state/stage";
 import { useForegroundSync } from "@/state/use_foreground_sync";
+import { untilForeground } from "@/util/foreground";
 
 // Begun before the first render, so that storage is read while the first screen's code loads.
-void session.restore();
+void session.restoreOrWelcome(untilForeground);
 crashReports.start();
 
 export const ErrorBoundary = FailedApp;

@@ -15,6 +15,10 @@ export interface Vault {
     write(credentials: Credentials | null): Promise<void>;
 }
 
+function credentialsFrom({ expiresIn, ...tokens }: Tokens): Credentials {
+    return { ...tokens, expiresAtMs: Date.now() + expiresIn * 1000 };
+}
+
 export type Session = ReturnType<typeof createSession>;
 
 /** Who is signed in, and calls made in her name. Only a refused refresh signs her out unasked. */
@@ -28,26 +32,37 @@ export function createSession(transport: Call, vault: Vault) {
         store.setState({ restored: true, userId: next?.userId ?? null });
     }
 
-    async function begin({ expiresIn, ...tokens }: Tokens): Promise<void> {
-        const next = { ...tokens, expiresAtMs: Date.now() + expiresIn * 1000 };
-        // Saved before it is used: the old refresh token stays good only until the new one is.
+    async function begin(tokens: Tokens): Promise<void> {
+        const next = credentialsFrom(tokens);
         await vault.write(next);
         adopt(next);
     }
 
+    /** The old refresh token stays good until the new one is used, so the new one is used only once saved. */
+    async function rotate(stale: Credentials, tokens: Tokens): Promise<void> {
+        const next = credentialsFrom(tokens);
+        const usable = await vault.write(next).then(
+            () => next,
+            () => ({ ...next, refreshToken: stale.refreshToken }),
+        );
+        // She may have signed out while it was being saved.
+        if (credentials === stale) adopt(usable);
+    }
+
     async function forget(): Promise<void> {
         adopt(null);
-        await vault.write(null);
+        // Tokens that stay behind are ones that the server has refused, or is about to be told to.
+        await vault.write(null).catch(console.warn);
     }
 
     async function refresh(stale: Credentials): Promise<void> {
         // Another tab of the web build may have refreshed already.
-        const saved = await vault.read();
+        const saved = await vault.read().catch(() => null);
         if (credentials !== stale) return;
         if (saved?.userId === stale.userId && saved.expiresAtMs > stale.expiresAtMs) return adopt(saved);
         try {
             const tokens = await transport("POST /auth/refresh", { refreshToken: stale.refreshToken });
-            if (credentials === stale) await begin(tokens);
+            if (credentials === stale) await rotate(stale, tokens);
         } catch (error) {
             if (!(error instanceof ApiError && (error.status === 401 || isRefused(error)))) throw error;
             if (credentials === stale) await forget();
@@ -98,10 +113,19 @@ export function createSession(transport: Call, vault: Vault) {
         if (refreshToken) transport("POST /auth/sign-out", { refreshToken }).catch(() => undefined);
     }
 
+    /** Rejects if the keychain cannot be read, as before a phone's first unlock, and can then be tried again. */
     async function restore(): Promise<void> {
+        if (store.getState().restored) return;
         const saved = await vault.read();
         if (!store.getState().restored) adopt(saved);
     }
 
-    return { store, restore, begin, signOut, authorised, callsFor };
+    /** For a launch. If the keychain still fails once she has the app open, she is asked to sign in. */
+    async function restoreOrWelcome(untilOpen: () => Promise<void>): Promise<void> {
+        await restore()
+            .catch(() => untilOpen().then(restore))
+            .catch(() => store.getState().restored || adopt(null));
+    }
+
+    return { store, restore, restoreOrWelcome, begin, signOut, authorised, callsFor };
 }
