@@ -20,7 +20,7 @@ export function openAccount(userId: string, call: Call, phone: Phone) {
     const member = createMemberStore(storage, phone);
     const syncer = createSync(member, call, phone.onSyncFailure);
     const loaded = member.load();
-    const sync = () => loaded.then(syncer.sync);
+    const sync = () => loaded.then(member.recoverQueue).then(syncer.sync);
 
     /**
      * Makes a change. The screen shows it at once, and the promise settles when it is stored on the phone,

@@ -8,7 +8,7 @@ import { later } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
 import type { WriteRoute } from "@fitness/core/writes/write_rule";
 import { createStore } from "zustand/vanilla";
-import { QUEUE_PREFIX, queueKey, waitingAgain, type QueuedWrite } from "./queue";
+import { bySequence, QUEUE_PREFIX, queueKey, waitingAgain, type QueuedWrite } from "./queue";
 import { bringsNothing, isWhole, nextSnapshot, type Snapshot } from "./snapshot";
 import type { AccountStorage } from "./storage";
 import { contentOf, viewOf, withWrite, withWriteIfItFits, type Content } from "./view";
@@ -45,19 +45,28 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         store.setState({ ...change, data: snapshot && viewOf(snapshot, queue, content) });
     }
 
+    let queueUnread = false;
+
+    async function readQueue(): Promise<QueuedWrite[]> {
+        const stored = await storage.work.readAll<QueuedWrite>(QUEUE_PREFIX).catch(console.warn);
+        queueUnread = !stored;
+        return stored ?? [];
+    }
+
     const save = (write: QueuedWrite) => storage.work.write(queueKey(write), write);
     const queueWith = (changed: QueuedWrite) =>
         store.getState().queue.map((write) => (write.id === changed.id ? changed : write));
 
+    /** Never rejects, since the splash screen waits for it. */
     async function load(): Promise<void> {
         const [cached, catalogue, stored] = await Promise.all([
             storage.cache.read<Snapshot>("snapshot"),
             storage.cache.read<Catalogue>("catalogue"),
-            storage.work.readAll<QueuedWrite>(QUEUE_PREFIX),
+            readQueue(),
         ]);
         const snapshot = cached && isWhole(cached) ? cached : null;
         const isApplied = (write: QueuedWrite) => snapshot?.applied.includes(write.id);
-        const queue = stored.filter((write) => !isApplied(write)).sort((a, b) => a.sequence - b.sequence);
+        const queue = stored.filter((write) => !isApplied(write)).sort(bySequence);
         try {
             rebuild({
                 loaded: true,
@@ -70,7 +79,16 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
             rebuild({ loaded: true, snapshot: null, queue });
         }
         if (queue.length < stored.length)
-            await storage.work.remove(...stored.filter(isApplied).map(queueKey));
+            await storage.work.remove(...stored.filter(isApplied).map(queueKey)).catch(console.warn);
+    }
+
+    /** Takes in the stored writes that `load` could not read. */
+    async function recoverQueue(): Promise<void> {
+        if (!queueUnread) return;
+        const stored = await readQueue();
+        const { queue } = store.getState();
+        const missing = stored.filter((write) => !queue.some(({ id }) => id === write.id));
+        if (missing.length > 0) rebuild({ queue: [...missing, ...queue].sort(bySequence) });
     }
 
     /** The screen changes before this returns. The promise settles once the write is safe on the phone. */
@@ -85,7 +103,8 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
             // A clock that was set back must not let an earlier write win.
             madeAt: last?.state === "waiting" ? later(phone.now(), last.madeAt) : phone.now(),
             timezone: before.user.timezone,
-            sequence: (last?.sequence ?? 0) + 1,
+            // The time in milliseconds comes after the number of any write that could not be read.
+            sequence: (last?.sequence ?? (queueUnread ? Date.parse(phone.now()) : 0)) + 1,
             state: "waiting",
         };
         // A workout is queued even if this phone's catalogue no longer knows it.
@@ -138,5 +157,5 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         await storage.cache.write("catalogue", catalogue);
     }
 
-    return { store, load, append, markSent, update, discard, receive, receiveCatalogue };
+    return { store, load, recoverQueue, append, markSent, update, discard, receive, receiveCatalogue };
 }

@@ -31,7 +31,8 @@ function createPhotoUploads(account: Account) {
     const fileOf = async (id: string) => found(await files.find(photoFileName(id)), "photo");
     // Nothing may be put back on the phone once she has signed out or deleted her account.
     const isSignedIn = () => useCurrentAccount.getState().account === account;
-    const loaded = work.readAll<PendingPhoto>(PREFIX).then(show);
+    // Photos that cannot be read now stay stored for the next launch, and must not stop her adding more.
+    const loaded = work.readAll<PendingPhoto>(PREFIX).then(show, console.warn);
     let running: Promise<void> | undefined;
 
     async function keep(photo: PendingPhoto): Promise<void> {

@@ -18,6 +18,8 @@ export interface QueuedWrite extends Write {
 export const QUEUE_PREFIX = "queue:";
 export const queueKey = (write: Write) => QUEUE_PREFIX + write.id;
 
+export const bySequence = (a: QueuedWrite, b: QueuedWrite) => a.sequence - b.sequence;
+
 /** Whether the screen shows it as made. */
 export function isUnderWay({ state }: QueuedWrite): boolean {
     return state === "waiting" || state === "sent";

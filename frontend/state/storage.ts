@@ -52,6 +52,7 @@ export function createAccountStorage(store: KeyValueStore, userId: string) {
     const keysUnder = async (prefix: string) =>
         (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
     let closed = false;
+    let deleted = false;
     let lastLongWrite: Promise<unknown> = Promise.resolve();
 
     /** A long value's own row holds the number of its pieces. It is written last, so a kill leaves no mixture. */
@@ -102,6 +103,7 @@ export function createAccountStorage(store: KeyValueStore, userId: string) {
             return entries.map(([, stored]) => decode<Value>(stored)).filter((value) => value !== undefined);
         },
         async write(name: string, value: unknown): Promise<void> {
+            if (deleted) return;
             const save = () => store.setItem(workPrefix + name, encode(value));
             try {
                 await save();
@@ -119,6 +121,7 @@ export function createAccountStorage(store: KeyValueStore, userId: string) {
     /** After signing out her unsent work waits for her. After deleting the account nothing stays. */
     async function erase(what: "cache" | "everything"): Promise<void> {
         closed = true;
+        deleted ||= what === "everything";
         await store.multiRemove(await keysUnder(what === "cache" ? cachePrefix : `${userId}:`));
     }
 

@@ -135,3 +135,40 @@ test("a launch with nothing changed makes one request and stores nothing", async
     expect(server.calls).toEqual(["POST /sync"]);
     expect(operations).not.toContain("set");
 });
+
+test.each(["get", "keys"])(
+    "storage that fails to %s at launch loses no write and no order",
+    async (broken) => {
+        const [server, disk] = [fakeServer(), memoryStore()];
+        const first = await launch(server, disk);
+        server.before = offline;
+        await Promise.all([first.write("POST /logs", newLog()), first.write("POST /logs", newLog())]);
+        first.close();
+
+        let failing = true;
+        const flaky = memoryStore(disk.values, (operation) => {
+            if (failing && operation === broken) throw new Error("The database is locked.");
+        });
+        server.before = async () => {};
+        const account = await launch(server, flaky);
+        server.before = offline;
+        await heart(account);
+        await account.sync();
+
+        failing = false;
+        server.before = async () => {};
+        server.calls.length = 0;
+        await account.sync();
+        expect(server.calls.slice(0, 3)).toEqual(["POST /logs", "POST /logs", "PUT /favourites/:recipeId"]);
+        expect([server.applied.length, states(account)]).toEqual([3, []]);
+    },
+);
+
+test("nothing is stored again once her account has been erased", async () => {
+    const [server, disk] = [fakeServer(), memoryStore()];
+    const account = await launch(server, disk);
+    account.close();
+    await account.storage.erase("everything");
+    await heart(account);
+    expect([...disk.values.keys()]).toEqual([]);
+});
