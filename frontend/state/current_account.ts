@@ -30,12 +30,16 @@ export const useCurrentAccount = create<{ account: Account | null | undefined }>
     account: undefined,
 }));
 
+/** However her sign-in ended, the copies of her data go with it. Her unsent work waits for her. */
+async function dropCache({ userId, storage }: Account): Promise<void> {
+    await Promise.all([storage.erase("cache"), privateFiles.folder(userId, "cache").erase()]);
+}
+
 session.store.subscribe(({ userId }) => {
     const { account } = useCurrentAccount.getState();
     if (account?.userId === userId) return;
     account?.close();
-    // However her sign-in ended, the copies of her photos go with it.
-    if (account) privateFiles.folder(account.userId, "cache").erase().catch(console.warn);
+    if (account) dropCache(account).catch(console.warn);
     useCurrentAccount.setState({
         account: userId ? openAccount(userId, session.callsFor(userId), phone) : null,
     });

@@ -54,6 +54,9 @@ function wantedNow() {
 }
 
 async function reconcile(): Promise<void> {
+    const { account } = useCurrentAccount.getState();
+    // Until the workout under way has been read, its timers would look unwanted.
+    if (account) await playerOf(account).loaded;
     const held = await notifier.scheduledIds();
     const wanted = wantedNow();
     const stale = held.filter((id) => !wanted.some(({ text }) => text.id === id));
@@ -66,13 +69,18 @@ async function reconcile(): Promise<void> {
 let lastJob = Promise.resolve();
 
 /** One job at a time, so that a slow rebuild cannot bring back what a later one removed. */
-function inTurn(job: () => Promise<void>): void {
-    lastJob = lastJob.then(job).catch(console.warn);
+function inTurn(job: () => Promise<void>): Promise<void> {
+    return (lastJob = lastJob.then(job).catch(console.warn));
+}
+
+/** Makes the phone's notifications equal to the plan, once. It never rejects. */
+export function rebuildNotifications(): Promise<void> {
+    return inTurn(reconcile);
 }
 
 // Not tied to unmounting: Android also unmounts the app when she backs out of it.
 useCurrentAccount.subscribe(({ account }) => {
-    if (account === null) inTurn(notifier.cancelAll);
+    if (account === null) void inTurn(notifier.cancelAll);
 });
 
 /** Keeps the phone's notifications equal to the plan, until the returned function is called. */
@@ -81,7 +89,7 @@ export function keepNotificationsPlanned(account: Account): () => void {
     function rebuild() {
         clearTimeout(timer);
         timer = undefined;
-        inTurn(reconcile);
+        void rebuildNotifications();
     }
     const rebuildSoon = () => void (timer ??= setTimeout(rebuild, GATHER_MS));
 

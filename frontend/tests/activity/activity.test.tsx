@@ -1,5 +1,7 @@
 import { CATALOGUE, mockCall, NOW, PROGRAM_ID, renderAsMember } from "../render_as_member";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { scheduleNotificationAsync } from "expo-notifications";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { defineTask } from "expo-task-manager";
@@ -162,6 +164,39 @@ test("two phones, two zones: a background sync sends the phone's days and leaves
         days: [{ steps: 5300 }],
     });
     expect(stateOf(account).data.user.timezone).toBe(timezone);
+});
+
+test("a background sync rebuilds her reminders", async () => {
+    fakeSteps({});
+    const account = await renderAsMember("/sync", { user: { reminderTime: "18:00" } });
+    screen.unmount();
+    await account.write("POST /schedules", {
+        id: randomUUID(),
+        programId: PROGRAM_ID,
+        startDate: TODAY,
+        weekdays: [1, 3, 5],
+    });
+    scheduleNotificationAsync.mockClear();
+    await defineTask.mock.calls[0][1]();
+    const sessions = Object.keys(stateOf(account).data.tables.sessions);
+    expect(sessions.length).toBeGreaterThan(0);
+    expect(scheduleNotificationAsync).toHaveBeenCalledTimes(sessions.length);
+});
+
+test("a sign-in that the server ends takes her cached data, and leaves her unsent work", async () => {
+    const account = await renderAsMember("/sync", { prepare: train });
+    screen.unmount();
+    await pass(10);
+    mockCall.mockRejectedValue(new ApiError(401, "signed_out", "Please sign in again."));
+    await defineTask.mock.calls[0][1]();
+    await pass(10);
+    const hers = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(account.userId));
+    expect(hers.sort()).toEqual(
+        stateOf(account)
+            .queue.map(({ id }) => `${account.userId}:work:queue:${id}`)
+            .sort(),
+    );
+    expect(stateOf(account).queue[0].route).toBe("POST /logs");
 });
 
 test("a new badge is announced once, never on the way in, and its points are explained", async () => {
