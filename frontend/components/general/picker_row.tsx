@@ -1,6 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import moment from "moment";
-import { useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 import { useTheme } from "@/styles/theme";
 import { VALUE_FORMAT, type PickerRowProps } from "./picker_value";
@@ -12,6 +12,20 @@ export function PickerRow({ mode, label, value, shown, icon, onChange, min, max 
     const [open, setOpen] = useState(false);
     const read = (text: string) => moment(text, VALUE_FORMAT[mode]);
     const wheel = Platform.OS === "ios" && mode === "time";
+
+    // Android puts its open dialog back to `value` whenever a handler changes, so these keep their identity.
+    const latestOnChange = useRef(onChange);
+    useEffect(() => void (latestOnChange.current = onChange));
+    const dismiss = useCallback(() => setOpen(false), []);
+    const pick = useCallback(
+        (_event: unknown, picked: Date) => {
+            // A wheel reports every turn, so it stays until the row is tapped again.
+            setOpen(wheel);
+            latestOnChange.current(moment(picked).format(VALUE_FORMAT[mode]));
+        },
+        [mode, wheel],
+    );
+
     return (
         <>
             <Row label={label} value={shown} right={icon} onPress={() => setOpen(!open)} />
@@ -26,12 +40,8 @@ export function PickerRow({ mode, label, value, shown, icon, onChange, min, max 
                     value={read(value).toDate()}
                     minimumDate={min ? read(min).toDate() : undefined}
                     maximumDate={max ? read(max).endOf("day").toDate() : undefined}
-                    onDismiss={() => setOpen(false)}
-                    onValueChange={(_event, picked) => {
-                        // A wheel reports every turn, so it stays until the row is tapped again.
-                        setOpen(wheel);
-                        onChange(moment(picked).format(VALUE_FORMAT[mode]));
-                    }}
+                    onDismiss={dismiss}
+                    onValueChange={pick}
                 />
             )}
         </>

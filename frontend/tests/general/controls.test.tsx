@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Picker } from "@react-native-picker/picker";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { Dimensions, Platform } from "react-native";
 import { z } from "zod";
@@ -83,6 +84,25 @@ test.each([
     fireEvent.press(screen.getByText(shown));
     fireEvent(screen.getByTestId("date-time-picker"), "valueChange", {}, picked);
     expect(onChange.mock.calls).toEqual([[expected]]);
+});
+
+test("an open picker keeps its handlers when its screen redraws, since Android would reset it", async () => {
+    function Form() {
+        const [draws, setDraws] = useState(1);
+        return (
+            <>
+                <TimeField label="Start" value="18:00" onChange={(time) => onChange(time, draws)} />
+                <Button label="Redraw" onPress={() => setDraws(draws + 1)} />
+            </>
+        );
+    }
+    await renderInApp(<Form />);
+    fireEvent.press(screen.getByText("Start"));
+    const { onValueChange, onDismiss } = screen.getByTestId("date-time-picker").props;
+    tap("button", "Redraw");
+    expect(screen.getByTestId("date-time-picker").props).toMatchObject({ onValueChange, onDismiss });
+    act(() => onValueChange({}, new Date(2027, 0, 6, 7, 30)));
+    expect(onChange.mock.calls).toEqual([["07:30", 2]]);
 });
 
 test("a form field shows its error and keeps what was typed", async () => {
