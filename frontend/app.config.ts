@@ -12,8 +12,19 @@ const inter = Object.entries({ 400: "Regular", 600: "SemiBold", 700: "Bold" }).m
     weight: Number(weight),
 }));
 
+/** Xcode and Gradle bundle through `export:embed`. Plain `expo export` also makes the web build, which needs none. */
+function isPhoneRelease(): boolean {
+    const commands = ["export:embed", "run:ios", "run:android"];
+    return process.env.NODE_ENV === "production" && process.argv.some((word) => commands.includes(word));
+}
+
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     const apiUrl = process.env.EXPO_PUBLIC_API_URL || undefined;
+    // Phones refuse plain HTTP in a release, so either fault would look like being offline for ever.
+    if (isPhoneRelease() && !apiUrl?.startsWith("https://"))
+        throw new Error(
+            "A release build needs EXPO_PUBLIC_API_URL, starting with https://. Set it in frontend/.env.",
+        );
     const ifPresent = (file: string) => (existsSync(path.join(projectRoot, file)) ? file : undefined);
     const firebaseIos = ifPresent("./GoogleService-Info.plist");
     const firebaseAndroid = ifPresent("./google-services.json");
@@ -47,6 +58,10 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
                 monochromeImage: "./assets/adaptive_icon.png",
                 backgroundColor: palette.light.primary,
             },
+            // Her data comes back from the server. A backup would only restore stale reminders and tasks.
+            allowBackup: false,
+            // The template asks to draw over other apps, which only development tools do.
+            blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
             // Health Connect's plugin declares none of these.
             permissions: [
                 "android.permission.health.READ_STEPS",
@@ -112,6 +127,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
                     microphonePermission: false,
                 },
             ],
+            "./plugins/no_push",
             ["expo-notifications", { icon: "./assets/notification_icon.png", color: palette.light.primary }],
             ["expo-secure-store", { faceIDPermission: false }],
             "expo-background-task",
@@ -122,6 +138,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
             "expo-web-browser",
             "@react-native-community/datetimepicker",
             ...firebase,
+            ...(firebaseIos ? ["./plugins/crashlytics_symbols"] : []),
         ],
     };
 }
