@@ -1,5 +1,6 @@
 import { buildApp } from "../app";
 import { loadStarterContent } from "../domains/content/starter";
+import { deleteUnattachedPhotos } from "../domains/media/unattached";
 import { deleteExpiredSignIns } from "../domains/sign_in/expired";
 import { environment, readSettings } from "../settings/environment";
 import { productionContext } from "./context";
@@ -14,7 +15,8 @@ async function start(): Promise<void> {
     const app = await buildApp(context);
     app.addHook("onClose", () => context.db.close());
 
-    const keepHouse = () => deleteExpiredSignIns(context.db, context.now());
+    const keepHouse = () =>
+        Promise.all([deleteExpiredSignIns(context.db, context.now()), deleteUnattachedPhotos(context)]);
     setInterval(() => keepHouse().catch((err) => app.log.error({ err }, "housekeeping")), HOUSEKEEPING_MS);
 
     async function stop(): Promise<void> {

@@ -32,6 +32,9 @@ async function readFileField(request: FastifyRequest, purpose: Upload["purpose"]
         }
     } catch (error) {
         if (error instanceof Refusal) throw error;
+    } finally {
+        // What is left unread would stall the sender, and the next call on this connection.
+        request.raw.unpipe().resume();
     }
     throw new Refusal(400, "invalid", "Send one file as the multipart field named file.");
 }

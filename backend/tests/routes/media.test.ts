@@ -2,9 +2,13 @@ import { MAX_JPEG_BYTES, MAX_MP4_BYTES } from "@fitness/core/limits";
 import { DAY_MS } from "@fitness/core/time/dates";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { Agent, request } from "node:http";
 import sharp from "sharp";
 import { afterEach, expect, test, vi } from "vitest";
 import { mediaKeyFor } from "../../domains/media/keys";
+import { deleteUnattachedPhotos } from "../../domains/media/unattached";
 import { MAX_PHOTOS } from "../../domains/media/uploads";
 import { media } from "../../models/media";
 import { testServer } from "../support/server";
@@ -165,4 +169,42 @@ test("a member can keep 2,000 photos", async () => {
     expect((await her.call("POST /media", formWith(jpeg))).status).toBe(200);
     expect((await her.call("POST /media", formWith(jpeg))).status).toBe(422);
     expect(await photosOf(her)).toBe(MAX_PHOTOS);
+});
+
+test("a photo that is on no timeline after a day is removed, and can be uploaded again", async () => {
+    const [her, staff] = [await member(), await editor()];
+    const key = { "idempotency-key": randomUUID() };
+    const upload = async (who, query = "", headers = {}) =>
+        (await who.ok(`POST /media${query}`, formWith(jpeg), headers)).mediaId;
+    const ids = [await upload(her, "", key), await upload(her), await upload(staff, "?purpose=content")];
+    await her.ok("POST /photos", { id: randomUUID(), date: "2020-01-01", pose: "front", mediaId: ids[1] });
+    const filesAfter = async (days: number) => {
+        await server.setClock(new Date(Date.now() + days * DAY_MS).toISOString());
+        await deleteUnattachedPhotos(server.context);
+        return ids.map((id) => existsSync(server.context.media.pathOf(id)));
+    };
+    expect(await filesAfter(0.9)).toEqual([true, true, true]);
+    expect(await filesAfter(1.1)).toEqual([false, true, true]);
+    expect(await photosOf(her)).toBe(1);
+    expect((await her.call(`GET /media/${await upload(her, "", key)}`)).status).toBe(200);
+});
+
+test.each([
+    ["too large", "file", 413],
+    ["under another name", "photo", 400],
+])("after a file that is %s, its connection serves the next call", async (_, field, status) => {
+    if (!server.app.server.listening) await server.app.listen({ host: "127.0.0.1", port: 0 });
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    const { token } = await member();
+    async function send(method: string, path: string, form?: Response) {
+        const headers = { authorization: `Bearer ${token}`, ...Object.fromEntries(form?.headers ?? []) };
+        const call = request(server.app.listeningOrigin + path, { method, agent, headers });
+        call.end(form && Buffer.from(await form.arrayBuffer()));
+        // Some clients read the answer only once they have sent everything.
+        const [[response]] = await Promise.all([once(call, "response"), once(call, "finish")]);
+        return response.resume().statusCode;
+    }
+    const form = new Response(formWith(Buffer.alloc(2 * MAX_JPEG_BYTES), field));
+    expect([await send("POST", "/media", form), await send("GET", "/me")]).toEqual([status, 200]);
+    agent.destroy();
 });
