@@ -64,7 +64,7 @@ function privacy(operator: Operator): LegalPage {
             [
                 "Who sees it",
                 "If you join the leaderboard, other members see your nickname, rank and points, and nothing else. Your photos are shown only to you. We remove their location and camera data.",
-                "Our hosting and e-mail providers process data for us. If the app crashes, a technical report with no e-mail address, photo or health data goes to Google's Firebase Crashlytics.",
+                "Our hosting and e-mail providers process data for us. If the app crashes or fails to sync your changes, a technical report with no e-mail address, photo or health data goes to Google's Firebase Crashlytics.",
                 "We don't sell your data, and we don't use it for advertising.",
             ],
             [
