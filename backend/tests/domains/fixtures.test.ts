@@ -1,0 +1,51 @@
+import { LEVELS, PROGRAM_TYPES } from "@fitness/core/content_kinds";
+import { publishProblems } from "@fitness/core/editing/playable";
+import { expect, test } from "vitest";
+import { readFixtures, starterMediaPaths } from "../../domains/content/fixtures";
+import { FIXTURES_FOLDER } from "../../settings/paths";
+
+const SECONDS_PER_REP = 3.5;
+
+// Reading them parses every item with the contract's schema.
+const fixtures = readFixtures(FIXTURES_FOLDER);
+const exercises = Object.fromEntries(fixtures.exercises.map((exercise) => [exercise.id, exercise]));
+
+function secondsOf({ exerciseId, sets, reps, seconds, restSeconds }) {
+    const work = (seconds ?? reps * SECONDS_PER_REP) * (exercises[exerciseId].sided ? 2 : 1);
+    return (sets ?? 1) * (work + restSeconds);
+}
+
+test("there is one program for each type and level", () => {
+    expect(fixtures.programs.map(({ type, level }) => `${type} ${level}`).sort()).toEqual(
+        PROGRAM_TYPES.flatMap((type) => LEVELS.map((level) => `${type} ${level}`)).sort(),
+    );
+});
+
+test.each(fixtures.programs)(
+    "$title could be published, and its durations agree with its items",
+    ({ workouts }) => {
+        expect(publishProblems(workouts, exercises)).toEqual([]);
+        for (const { title, durationMin, items } of workouts) {
+            const seconds = items.reduce((sum, item) => sum + secondsOf(item), 0);
+            expect(durationMin, title).toBe(Math.round(seconds / 60));
+        }
+    },
+);
+
+test("every clip and picture that the content names exists", () => {
+    const files = starterMediaPaths(FIXTURES_FOLDER);
+    const missing = Object.values(fixtures)
+        .flat()
+        .flatMap((item) =>
+            Object.entries(item)
+                .filter(([field, url]) => field.endsWith("Url") && url && !files.has(url.split("/").at(-1)))
+                .map(([field]) => `${field} of ${item.title ?? item.name}`),
+        );
+    expect(missing).toEqual([]);
+});
+
+test("badges pay from the 7-day streak, the tenth workout and 100 points up", () => {
+    const paysFrom = { streak: 7, workouts: 10, points: 100, weighIns: Infinity };
+    for (const { title, metric, threshold, rewardPoints } of fixtures.achievementDefs)
+        expect(rewardPoints > 0, title).toBe(threshold >= paysFrom[metric]);
+});
