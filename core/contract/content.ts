@@ -6,10 +6,11 @@ import { decimal, id, text, whole } from "./fields";
 const title = text(120);
 const published = z.boolean().default(false);
 
-/** `/media/<mediaId>` on this backend, or an https address elsewhere. */
-const mediaUrl = text(2_000)
-    .regex(/^(\/media\/[\da-f-]{36}|https:\/\/\S+)$/, "must be an uploaded file or an https address")
+/** `/media/<mediaId>` on this backend, or an https address elsewhere. Blank means none. */
+const mediaUrl = text(2_000, 0)
+    .regex(/^(|\/media\/[\da-f-]{36}|https:\/\/\S+)$/, "must be an uploaded file or an https address")
     .nullable()
+    .overwrite((url) => url || null)
     .default(null);
 
 export const exercise = z.object({
@@ -61,7 +62,7 @@ export const program = z.object({
 });
 
 export const programDetail = program.extend({
-    workouts: z.array(workout.extend({ items: z.array(workoutItem.extend({ exercise })) })),
+    workouts: z.array(workout.extend({ items: z.array(workoutItem.extend({ workoutId: id, exercise })) })),
 });
 
 const grams = decimal({ min: 0, max: 1_000 }, "g");

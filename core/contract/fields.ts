@@ -13,8 +13,13 @@ export const plainDate = z.iso
     .date({ error: "must be a date such as 2027-01-31", abort: true })
     .refine(inKnownYears, YEARS_MESSAGE) as unknown as z.ZodType<PlainDate, PlainDate>;
 
-export const instant = z.iso
-    .datetime({ offset: true, error: "must be a time such as 2027-01-31T18:30:00Z", abort: true })
+const TIME_MESSAGE = "must be a time such as 2027-01-31T18:30:00Z";
+
+export const instant = z
+    .string(TIME_MESSAGE)
+    // ISO 8601 lets the seconds be left out.
+    .overwrite((time) => time.replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00"))
+    .check(z.iso.datetime({ offset: true, error: TIME_MESSAGE, abort: true }))
     .refine(inKnownYears, { error: YEARS_MESSAGE, abort: true })
     .overwrite((time) => (Number.isNaN(Date.parse(time)) ? time : instantOf(time))) as unknown as z.ZodType<
     Instant,
@@ -68,6 +73,11 @@ export function whole(range: Range, unit = "") {
 
 export function itemsOf<Item extends z.ZodType>(item: Item) {
     return z.object({ items: z.array(item) });
+}
+
+/** One of her rows, as a reply gives it. */
+export function owned<Shape extends z.ZodRawShape>(row: z.ZodObject<Shape>) {
+    return row.extend({ userId: id });
 }
 
 export const byId = z.object({ id });

@@ -35,6 +35,9 @@ export const user = settings.extend({
     createdAt: instant,
 });
 
+/** `authId` is the subject of her tokens. Sign-in is this backend's own, so it equals `id`. */
+export const profile = user.extend({ authId: z.string() });
+
 export const totals = z.object({
     points: z.int(),
     workouts: z.int(),

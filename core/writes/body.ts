@@ -3,6 +3,7 @@ import { derivedId } from "../ids";
 import { grantAchievements, pointsSlice } from "../ledger/points";
 import { deleteForGood, deletionSlice, wasCreated } from "../member/deletions";
 import type { Draft } from "../member/draft";
+import { ownedIfThere } from "../member/replies";
 import type { Slice } from "../member/slice";
 import { found, Refusal } from "../refusal";
 import type { PlainDate } from "../time/dates";
@@ -55,7 +56,7 @@ export const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
         if (!draft.claim(`body:${date}`, context)) return;
         putBodyEntry(draft, context, date, { ...figures, note: note || null });
     },
-    reply: ({ tables }, { date }) => tables.bodyEntries[date] ?? null,
+    reply: ({ user, tables }, { date }) => ownedIfThere(user.id, tables.bodyEntries[date]),
 };
 
 export const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
@@ -77,7 +78,7 @@ export const addPhoto: WriteRule<"POST /photos"> = {
         assertNotAhead(photo.date, today);
         draft.put("photos", photo);
     },
-    reply: ({ tables }, { id }) => tables.photos[id] ?? null,
+    reply: ({ user, tables }, { id }) => ownedIfThere(user.id, tables.photos[id]),
 };
 
 export const deletePhoto: WriteRule<"DELETE /photos/:id"> = {

@@ -3,6 +3,7 @@ import type { Effort, PerformedSet, WorkoutLog } from "../contract/training";
 import { backdateGoal, blankDay, judgeDay, judgeWeek } from "../ledger/goal_days";
 import { grantAchievements, pay, pointsSlice } from "../ledger/points";
 import type { Draft } from "../member/draft";
+import { ownedBy } from "../member/replies";
 import { found } from "../refusal";
 import { judgeLog, sessionFor } from "../rules/completion";
 import { withWorkout } from "../rules/records";
@@ -111,5 +112,5 @@ export const logWorkout: WriteRule<"POST /logs"> = {
         if (counts || amount > 0) grantAchievements(draft, context, date, startedAt);
     },
 
-    reply: ({ tables }, input) => found(tables.logs[input.id], "workout log"),
+    reply: ({ user, tables }, input) => ownedBy(user.id, found(tables.logs[input.id], "workout log")),
 };

@@ -10,7 +10,10 @@ const collectionSlice = (id: string, subject: string): Slice => ({
     stamps: [{ where: { subject: [subject] } }],
 });
 
-const reply = ({ tables }: MemberData, { id }: { id: string }) => tables.collections[id] ?? null;
+function reply({ user, tables }: MemberData, { id }: { id: string }) {
+    const collection = tables.collections[id];
+    return collection ? { ...collection, ownerId: user.id } : null;
+}
 
 export const setFavourite: WriteRule<"PUT /favourites/:recipeId"> = {
     slice: ({ recipeId }) => ({

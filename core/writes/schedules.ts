@@ -2,6 +2,7 @@ import type { ScheduledSession } from "../contract/training";
 import { derivedId } from "../ids";
 import { MAX_UPCOMING_SESSIONS } from "../limits";
 import type { Draft } from "../member/draft";
+import { ownedBy } from "../member/replies";
 import type { Slice } from "../member/slice";
 import type { MemberData } from "../member/tables";
 import { found, Refusal } from "../refusal";
@@ -28,8 +29,10 @@ const scheduleSlice = ({ id }: { id: string }): Slice => ({
     sessions: [{ where: { scheduleId: [id] } }],
 });
 
-function sessionsReply(sessions: ScheduledSession[], today: PlainDate) {
-    return { sessions: sessions.map((session) => sessionOn(session, today)).sort(inDateOrder) };
+function sessionsReply({ user }: MemberData, sessions: ScheduledSession[], today: PlainDate) {
+    return {
+        sessions: sessions.map((session) => ownedBy(user.id, sessionOn(session, today))).sort(inDateOrder),
+    };
 }
 
 const sessionsOf = ({ tables }: MemberData, scheduleId: string) =>
@@ -125,7 +128,7 @@ export const scheduleProgram: WriteRule<"POST /schedules"> = {
             });
     },
 
-    reply: (data, { id }, today) => sessionsReply(sessionsOf(data, id), today),
+    reply: (data, { id }, today) => sessionsReply(data, sessionsOf(data, id), today),
 };
 
 export const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
@@ -149,7 +152,7 @@ export const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
         }
     },
 
-    reply: (data, { id }, today) => sessionsReply(remainingSessions(sessionsOf(data, id), id), today),
+    reply: (data, { id }, today) => sessionsReply(data, remainingSessions(sessionsOf(data, id), id), today),
 };
 
 export const endSchedule: WriteRule<"POST /schedules/:id/end"> = {

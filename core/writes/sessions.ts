@@ -1,5 +1,6 @@
 import type { ScheduledSession } from "../contract/training";
 import type { Draft } from "../member/draft";
+import { ownedIfThere } from "../member/replies";
 import type { Slice } from "../member/slice";
 import type { MemberData } from "../member/tables";
 import { found, Refusal } from "../refusal";
@@ -10,9 +11,9 @@ import type { WriteRule } from "./write_rule";
 
 const slice = ({ id }: { id: string }): Slice => ({ sessions: [{ where: { id: [id] } }] });
 
-function reply({ tables }: MemberData, { id }: { id: string }, today: PlainDate) {
+function reply({ user, tables }: MemberData, { id }: { id: string }, today: PlainDate) {
     const session = tables.sessions[id];
-    return session ? sessionOn(session, today) : null;
+    return ownedIfThere(user.id, session && sessionOn(session, today));
 }
 
 function unfinishedSession(draft: Draft, id: string): ScheduledSession {

@@ -2,6 +2,7 @@ import type { Settings } from "../contract/user";
 import { judgeDay, judgeWeek } from "../ledger/goal_days";
 import { grantAchievements, pointsSlice } from "../ledger/points";
 import type { Draft } from "../member/draft";
+import { profileReply } from "../member/replies";
 import { dayRunsFrom } from "../member/slice";
 import { Refusal } from "../refusal";
 import { freshGoalHistory, JUDGED_GOALS, withGoalChange } from "../rules/goals";
@@ -98,5 +99,5 @@ export const changeSettings: WriteRule<"PATCH /me"> = {
         changeGoals(draft, settings, context);
     },
 
-    reply: ({ user }) => user,
+    reply: ({ user }) => profileReply(user),
 };

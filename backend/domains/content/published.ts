@@ -40,7 +40,7 @@ export function programDetailOf(
             ...workout,
             items: workout.items.flatMap((item) => {
                 const exercise = content.exercises.get(item.exerciseId);
-                return exercise ? [{ ...item, exercise }] : [];
+                return exercise ? [{ ...item, workoutId: workout.id, exercise }] : [];
             }),
         }));
     return { ...program, workouts };

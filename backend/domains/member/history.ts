@@ -1,4 +1,5 @@
 import type { Reply } from "@fitness/core/contract/endpoints";
+import { ownedBy, profileReply } from "@fitness/core/member/replies";
 import { ALL } from "@fitness/core/member/slice";
 import { tablesOf } from "@fitness/core/member/tables";
 import { inDateOrder, sessionOn } from "@fitness/core/rules/scheduling";
@@ -13,10 +14,12 @@ import { readMember } from "./read";
 type DateRange = { from: PlainDate; to: PlainDate };
 
 const within = ({ from, to }: DateRange) => [{ where: { date: { from, to } } }];
+const hers = <Row extends object>(userId: string, rows: Row[] = []) =>
+    rows.map((row) => ownedBy(userId, row));
 const byDate = byTime((row: { date: PlainDate }) => row.date);
 
 export async function profileOf({ db }: Context, userId: string): Promise<Reply<"GET /me">> {
-    return (await readMember(db, userId, {}, { head: true })).head.user;
+    return profileReply((await readMember(db, userId, {}, { head: true })).head.user);
 }
 
 export async function summaryOf(context: Context, userId: string): Promise<Reply<"GET /me/summary">> {
@@ -40,12 +43,12 @@ export async function calendarOf(
 ): Promise<Reply<"GET /calendar">> {
     const slice = { sessions: within(range), logs: within(range), days: within(range) };
     const { rows, timezone } = await readMember(context.db, userId, slice, { timezone: true });
-    const { sessions = [], logs = [], days = [] } = rows;
+    const { sessions = [], logs, days } = rows;
     const today = localDate(context.now(), timezone);
     return {
-        sessions: sessions.map((session) => sessionOn(session, today)).sort(inDateOrder),
-        logs: logs.sort(byTime((log) => log.date + log.startedAt)),
-        days: days.sort(byDate),
+        sessions: sessions.map((session) => ownedBy(userId, sessionOn(session, today))).sort(inDateOrder),
+        logs: hers(userId, logs).sort(byTime((log) => log.date + log.startedAt)),
+        days: hers(userId, days).sort(byDate),
     };
 }
 
@@ -56,13 +59,15 @@ export async function pointsOf(
 ): Promise<Reply<"GET /points">> {
     const { rows } = await readMember(db, userId, { pointsEvents: within(range) }, { timezone: true });
     return {
-        items: (rows.pointsEvents ?? []).sort(byTime((event) => event.date + event.createdAt)).reverse(),
+        items: hers(userId, rows.pointsEvents)
+            .sort(byTime((event) => event.date + event.createdAt))
+            .reverse(),
     };
 }
 
 export async function bodyEntriesOf({ db }: Context, userId: string): Promise<Reply<"GET /body-entries">> {
     const { rows } = await readMember(db, userId, { bodyEntries: ALL }, { timezone: true });
-    return { items: (rows.bodyEntries ?? []).sort(byDate) };
+    return { items: hers(userId, rows.bodyEntries).sort(byDate) };
 }
 
 /** The workouts that her open sessions play, whether or not they are still published. */

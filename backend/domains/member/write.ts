@@ -61,11 +61,12 @@ export async function performWrite<R extends WriteRoute>(
         const before = { user, totals, goalHistory, entitlement, tables: tablesOf(rows) };
         const replyFrom = (data: MemberData) => rule.reply(data, input, localDate(now, data.user.timezone));
 
-        if (applied[0]?.route === route) return replyFrom(before);
+        const idUsed = rule.isRepeat?.(before.tables, input);
+        if (applied[0]?.route === route && idUsed !== false) return replyFrom(before);
         if (applied[0])
             throw new Refusal(422, "key_reused", "That Idempotency-Key was used for another change.");
         // A repeated id changes nothing, but its key is still stored: a phone waits to see that.
-        if (!rule.isRepeat?.(before.tables, input)) {
+        if (!idUsed) {
             await assertAccess(tx, before, write, now);
             const discardFile = (mediaId: string) => void discardedFiles.push(mediaId);
             await REFERENCE_STEPS[route]?.(input, { tx, content, before, discardFile });

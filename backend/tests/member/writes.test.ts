@@ -19,7 +19,7 @@ const points = async (member = her) => (await member.ok("GET /me/summary")).poin
 
 describe("logging", () => {
     test("a done workout shows in the calendar, the summary and the points history", async () => {
-        const log = await her.ok("POST /logs", logOf(sessions[0], "2027-01-06T12:00:00+01:00"));
+        const log = await her.ok("POST /logs", logOf(sessions[0], "2027-01-06T12:00+01:00"));
         expect(log).toMatchObject({
             date: "2027-01-06",
             startedAt: "2027-01-06T11:00:00.000Z",
@@ -70,6 +70,18 @@ describe("logging", () => {
     });
 });
 
+test("replies name the owner of each row", async () => {
+    const { userId } = her;
+    const entry = await her.ok("PUT /body-entries/2027-01-06", { weightKg: 62.5 });
+    const log = await her.ok("POST /logs", logOf(sessions[0], NOW));
+    const moved = await her.ok(`PATCH /sessions/${sessions[1].id}`, { date: "2027-01-09" });
+    const listed = [await her.ok(JANUARY), await her.ok("GET /body-entries")].flatMap(Object.values).flat();
+    for (const row of [entry, log, moved, ...sessions, ...listed]) expect(row.userId).toBe(userId);
+    expect(await her.ok("GET /me")).toMatchObject({ id: userId, authId: userId });
+    const [workout] = (await her.ok(`GET /programs/${moved.programId}`)).workouts;
+    expect(workout.items[0].workoutId).toBe(workout.id);
+});
+
 describe("keys and ids", () => {
     const move = (date, headers) => her.call(`PATCH /sessions/${sessions[0].id}`, { date }, headers);
 
@@ -82,6 +94,13 @@ describe("keys and ids", () => {
         expect((await her.call("POST /logs", logOf(sessions[0], NOW), key)).body.error.code).toBe(
             "key_reused",
         );
+    });
+
+    test("a key that is used again for another log says so", async () => {
+        const key = { "idempotency-key": randomUUID() };
+        await her.ok("POST /logs", logOf(sessions[0], NOW), key);
+        const { status, body } = await her.call("POST /logs", logOf(sessions[1], NOW), key);
+        expect([status, body.error.code, await points()]).toEqual([422, "key_reused", 15]);
     });
 
     test("a repeated id succeeds without access, and does not bring back what she deleted", async () => {

@@ -57,6 +57,7 @@ test("a plain recipe is saved under the path's id, and members see it only while
     expect(await hers()).toBeUndefined();
     await editor.ok(`PUT /admin/recipes/${id}`, { ...SOUP, id: randomUUID(), published: true });
     expect(await hers()).toMatchObject(SOUP);
+    expect((await editor.ok(`PUT /admin/recipes/${id}`, { ...SOUP, imageUrl: " " })).imageUrl).toBeNull();
     await editor.ok(`PUT /admin/recipes/${id}`, SOUP);
     expect(await hers()).toBeUndefined();
 });

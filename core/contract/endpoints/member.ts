@@ -6,10 +6,10 @@ import { bodyEntry } from "../body";
 import { achievementDef } from "../content";
 import type { EndpointGroup } from "../endpoint";
 import { entitlement } from "../entitlement";
-import { id, itemsOf, plainDate } from "../fields";
+import { id, itemsOf, owned, plainDate } from "../fields";
 import { memberHead, memberRows, removal } from "../member";
 import { scheduledSession, workoutLog } from "../training";
-import { user } from "../user";
+import { profile } from "../user";
 
 const dateRange = z
     .object({ from: plainDate, to: plainDate })
@@ -20,9 +20,9 @@ const dateRange = z
     });
 
 const calendar = z.object({
-    sessions: z.array(scheduledSession),
-    logs: z.array(workoutLog),
-    days: z.array(activityDay),
+    sessions: z.array(owned(scheduledSession)),
+    logs: z.array(owned(workoutLog)),
+    days: z.array(owned(activityDay)),
 });
 
 const syncReply = z.object({
@@ -47,7 +47,7 @@ export type Calendar = z.infer<typeof calendar>;
 export type SyncReply = z.infer<typeof syncReply>;
 
 export const memberEndpoints = {
-    "GET /me": { summary: "Her profile", access: "member", reply: user },
+    "GET /me": { summary: "Her profile", access: "member", reply: profile },
     "GET /me/summary": {
         summary: "Today, her points, streaks and entitlement",
         access: "member",
@@ -68,12 +68,12 @@ export const memberEndpoints = {
         summary: "Points events by her local date, newest first",
         access: "member",
         query: dateRange,
-        reply: itemsOf(pointsEvent),
+        reply: itemsOf(owned(pointsEvent)),
     },
     "GET /body-entries": {
         summary: "Body entries in date order",
         access: "member",
-        reply: itemsOf(bodyEntry),
+        reply: itemsOf(owned(bodyEntry)),
     },
     "POST /sync": {
         summary: "What changed since a revision; changes nothing",

@@ -3,10 +3,22 @@ import { ITEMS_PER_WORKOUT, MAX_DAYS_PER_UPLOAD, SETS_PER_ITEM } from "../../lim
 import { activitySource } from "../activity";
 import { bodyEntry, bodyMetrics, progressPhoto, weightKg } from "../body";
 import type { EndpointGroup } from "../endpoint";
-import { byId, decimal, id, instant, nothing, plainDate, text, timezone, weekdays, whole } from "../fields";
+import {
+    byId,
+    decimal,
+    id,
+    instant,
+    nothing,
+    owned,
+    plainDate,
+    text,
+    timezone,
+    weekdays,
+    whole,
+} from "../fields";
 import { collection } from "../saved_recipes";
 import { performedSet, scheduledSession, workoutLog } from "../training";
-import { settings, user } from "../user";
+import { profile, settings } from "../user";
 
 /** The headers that any of these endpoints may carry. */
 export const writeHeaders = z.object({
@@ -17,7 +29,8 @@ export const writeHeaders = z.object({
 
 const access = "subscriberWhenMade";
 const trainingDays = weekdays.min(1, "must name at least one day");
-const sessionsReply = z.object({ sessions: z.array(scheduledSession) });
+const sessionsReply = z.object({ sessions: z.array(owned(scheduledSession)) });
+const collectionReply = collection.extend({ ownerId: id }).nullable();
 const byDate = z.object({ date: plainDate });
 
 const newLog = z
@@ -59,7 +72,7 @@ export const writeEndpoints = {
         summary: "Change her settings; the first call that sets a nickname is Onboarding",
         access: "member",
         body: settings.partial().extend({ startWeightKg: weightKg.nullish() }),
-        reply: user,
+        reply: profile,
     },
     "POST /schedules": {
         summary: "Schedule a program; 409 while it has planned sessions and `replace` is absent",
@@ -93,15 +106,15 @@ export const writeEndpoints = {
         body: z
             .object({ date: plainDate.optional(), status: z.literal("skipped").optional() })
             .refine(({ date, status }) => !date !== !status, 'Give either a date or the status "skipped"'),
-        reply: scheduledSession.nullable(),
+        reply: owned(scheduledSession).nullable(),
     },
     "POST /sessions/:id/undo": {
         summary: "Take back the last move or skip",
         access,
         params: byId,
-        reply: scheduledSession.nullable(),
+        reply: owned(scheduledSession).nullable(),
     },
-    "POST /logs": { summary: "Log a workout", access, body: newLog, reply: workoutLog },
+    "POST /logs": { summary: "Log a workout", access, body: newLog, reply: owned(workoutLog) },
     "PUT /activity": {
         summary: "Report days from the health store, or typed in",
         access,
@@ -124,7 +137,7 @@ export const writeEndpoints = {
         access,
         params: byDate,
         body: bodyMetrics.extend({ overwrite: z.boolean().optional() }),
-        reply: bodyEntry.nullable(),
+        reply: owned(bodyEntry).nullable(),
     },
     "DELETE /body-entries/:date": {
         summary: "Delete a body entry",
@@ -136,7 +149,7 @@ export const writeEndpoints = {
         summary: "Add an uploaded photo to her timeline",
         access,
         body: progressPhoto,
-        reply: progressPhoto.nullable(),
+        reply: owned(progressPhoto).nullable(),
     },
     "DELETE /photos/:id": { summary: "Delete a photo", access: "member", params: byId, reply: nothing },
     "PUT /favourites/:recipeId": {
@@ -150,14 +163,14 @@ export const writeEndpoints = {
         summary: "Create a collection",
         access,
         body: collection.pick({ id: true, title: true }),
-        reply: collection.nullable(),
+        reply: collectionReply,
     },
     "PATCH /collections/:id": {
         summary: "Rename a collection",
         access,
         params: byId,
         body: collection.pick({ title: true }),
-        reply: collection.nullable(),
+        reply: collectionReply,
     },
     "DELETE /collections/:id": { summary: "Delete a collection", access, params: byId, reply: nothing },
     "PUT /collections/:id/recipes/:recipeId": {
@@ -165,6 +178,6 @@ export const writeEndpoints = {
         access,
         params: z.object({ id, recipeId: id }),
         body: z.object({ saved: z.boolean() }),
-        reply: collection.nullable(),
+        reply: collectionReply,
     },
 } satisfies EndpointGroup;
