@@ -8,7 +8,7 @@ export type DateStyle = keyof typeof common.dateFormat;
 
 /** A plain date reads the same in every zone. */
 export function formatDate(date: PlainDate, style: DateStyle): string {
-    return moment.utc(date, "YYYY-MM-DD").format(i18n.t(`dateFormat.${style}`));
+    return moment.utc(Date.parse(date)).format(i18n.t(`dateFormat.${style}`));
 }
 
 export function weekdayName(weekday: Weekday, length: "short" | "long" = "long"): string {
