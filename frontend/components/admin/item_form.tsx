@@ -1,8 +1,7 @@
 import type { Edited } from "@fitness/core/contract/admin";
 import { nameOf } from "@fitness/core/editing/library";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { router } from "expo-router";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ask } from "@/components/general/ask";
@@ -13,13 +12,13 @@ import { Screen } from "@/components/general/screen";
 import { toast } from "@/components/general/toast";
 import { phone } from "@/state/current_account";
 import { messageOf } from "@/util/failure";
+import { useLeaveGuard } from "@/util/use_leave_guard";
 import type { FormValues } from "./field";
 import { Fields } from "./fields";
 import { formSchema, formValuesOf } from "./form_values";
 import { CountUploads } from "./media_input";
 import { PROGRAM_STEPS, ProgramSteps, type ProgramStep } from "./program_steps";
 import { SECTIONS, type SectionName } from "./sections";
-import { useLeaveGuard } from "./use_leave_guard";
 import { useStoredItem } from "./use_stored_item";
 
 /** The form of every kind of content. Without `item` it makes a new one. */
@@ -36,13 +35,8 @@ export function ItemForm({ name, item }: { name: SectionName; item?: Edited }) {
     const [step, setStep] = useState<ProgramStep>("details");
     const [uploads, setUploads] = useState(0);
     const [failure, setFailure] = useState<string>();
-    const [finished, setFinished] = useState(false);
     const list = `/profile/admin/${name}`;
-
-    useLeaveGuard((isDirty || uploads > 0) && !finished);
-    useEffect(() => {
-        if (finished) router.dismissTo(list);
-    }, [finished, list]);
+    const leave = useLeaveGuard(isDirty || uploads > 0, list);
 
     function attempt(action: () => Promise<void>) {
         setFailure(undefined);
@@ -51,7 +45,7 @@ export function ItemForm({ name, item }: { name: SectionName; item?: Edited }) {
 
     function finish(message: string) {
         toast(message);
-        setFinished(true);
+        leave();
     }
 
     const submit = form.handleSubmit(

@@ -10,7 +10,7 @@ import type { FormValues } from "./field";
 
 /** The server's copy of the item in a form, and the calls that change it. */
 export function useStoredItem(kind: Kind, id: string, opened: Edited | undefined) {
-    const { t } = useTranslation("admin");
+    const { t } = useTranslation(["admin", "common"]);
     const account = useAccount();
     const [stored, setStored] = useState(opened);
 
@@ -43,7 +43,7 @@ export function useStoredItem(kind: Kind, id: string, opened: Edited | undefined
                     { label: t("conflict.mine"), value: "mine" },
                     ...(theirs ? [{ label: t("conflict.theirs"), value: "theirs" }] : []),
                 ],
-                cancel: t("keepEditing"),
+                cancel: t("common:unsaved.keep"),
             });
             if (choice === "mine") return save(edit, theirs?.version ?? 0);
             if (!choice || !theirs) return "undecided";

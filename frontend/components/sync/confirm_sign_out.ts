@@ -2,16 +2,18 @@ import { ask } from "@/components/general/ask";
 import { i18n } from "@/locales/i18n";
 import type { Account } from "@/state/account";
 import { signOut } from "@/state/current_account";
+import { photoUploadsOf } from "@/state/photo_uploads";
 import { heldIn, waitingIn } from "./unsent";
 
 /** Signs her out, after a warning if the server lacks some of her work. Resolves to whether it did. */
 export async function confirmSignOut(account: Account): Promise<boolean> {
     const { queue } = account.member.getState();
-    const count = waitingIn(queue).length + heldIn(queue).length;
+    const photos = photoUploadsOf(account).store.getState().pending.length;
+    const count = waitingIn(queue).length + heldIn(queue).length + photos;
     const agreed =
         count === 0 ||
         (await ask({
-            title: i18n.t("sync:signOut.title", { count }),
+            title: i18n.t(count === photos ? "sync:signOut.photos" : "sync:signOut.title", { count }),
             message: i18n.t("sync:signOut.message"),
             choices: [{ label: i18n.t("sync:signOut.anyway"), value: true, variant: "danger" }],
             cancel: i18n.t("sync:signOut.stay"),

@@ -73,7 +73,7 @@ describe("Admin", () => {
             expect(callsTo(`PUT /admin/${SECTIONS[name].kind}/:id`)).toEqual([]);
             await act(async () => fireEvent.changeText(screen.getByLabelText(/^(Title|Name)$/), "Half done"));
             await press("Back");
-            await press("Discard changes");
+            await press("Discard");
             expect(screen.getByText("Admin")).toBeTruthy();
         },
     );

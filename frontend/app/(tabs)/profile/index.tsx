@@ -5,12 +5,13 @@ import { API_URL } from "@/api/address";
 import { useStanding } from "@/components/billing/use_standing";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Row } from "@/components/general/row";
+import { RowCard } from "@/components/general/row_card";
 import { Screen } from "@/components/general/screen";
+import { usePasskeyDomain } from "@/components/passkeys/use_passkey_domain";
 import { ExportRow } from "@/components/profile/export_row";
 import { Preferences } from "@/components/profile/preferences";
-import { RowCard } from "@/components/general/row_card";
-import { SignOutButton } from "@/components/profile/sign_out_button";
-import { useUser } from "@/state/hooks";
+import { confirmSignOut } from "@/components/sync/confirm_sign_out";
+import { useAccount, useUser } from "@/state/hooks";
 import { showFailure } from "@/util/failure";
 
 const LEGAL_PAGES = ["terms", "privacy"] as const;
@@ -19,8 +20,10 @@ const leadsTo = (path: string) => ({ iconColor: "primary", onPress: () => router
 
 export default function Profile() {
     const { t } = useTranslation(["profile", "common"]);
+    const account = useAccount();
     const user = useUser();
     const standing = useStanding();
+    const passkeysOn = usePasskeyDomain() !== null;
     return (
         <Screen title={t("common:tabs.profile")} subtitle={user.email}>
             <RowCard>
@@ -49,7 +52,7 @@ export default function Profile() {
             </RowCard>
             <Preferences />
             <RowCard>
-                <Row icon="key" label={t("passkeys")} {...leadsTo("/profile/passkeys")} />
+                {passkeysOn && <Row icon="key" label={t("passkeys")} {...leadsTo("/profile/passkeys")} />}
                 <Row icon="rotate" label={t("sync")} {...leadsTo("/sync")} />
                 <ExportRow />
                 <Row
@@ -59,7 +62,11 @@ export default function Profile() {
                     onPress={() => router.push("/profile/delete")}
                 />
             </RowCard>
-            <SignOutButton />
+            <Button
+                variant="outline"
+                label={t("signOut")}
+                onPress={() => confirmSignOut(account).catch(showFailure)}
+            />
             <ButtonRow>
                 {LEGAL_PAGES.map((page) => (
                     <Button
