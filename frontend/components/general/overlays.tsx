@@ -26,7 +26,7 @@ export function Overlays({ inSheet = false }: { inSheet?: boolean }) {
     if (!topmost) return null;
     return (
         <>
-            {toast && <ToastView toast={toast} />}
+            {toast && <ToastView toast={toast} inSheet={inSheet} />}
             {question && <AskDialog {...question} />}
         </>
     );

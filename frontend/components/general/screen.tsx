@@ -1,12 +1,14 @@
 import { router, type Href } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
-import { createContext, use, type ReactNode } from "react";
+import { NavigationContext } from "expo-router/react-navigation";
+import { createContext, use, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing, useTheme } from "@/styles/theme";
 import { IconButton } from "./icon_button";
 import { Text } from "./text";
+import { ToastFloor } from "./toast_floor";
 
 /** The banner of every screen below the provider that names none of its own. */
 export const ScreenBanner = createContext<ReactNode>(null);
@@ -14,7 +16,7 @@ export const ScreenBanner = createContext<ReactNode>(null);
 type HeaderProps = {
     title?: string;
     subtitle?: string;
-    /** `true` goes back, an address is where to go when there is no history, and a function takes over. */
+    /** `true` goes back, an address is where to go when no screen lies beneath, and a function takes over. */
     back?: boolean | Href | (() => void);
     right?: ReactNode;
 };
@@ -44,7 +46,9 @@ export function Screen({
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const sharedBanner = use(ScreenBanner);
-    const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+    const tabBarHeight = use(BottomTabBarHeightContext);
+    const aboveTabBar = tabBarHeight !== undefined;
+    const [footerHeight, setFooterHeight] = useState(0);
     const end = { paddingBottom: spacing.lg + (aboveTabBar ? 0 : insets.bottom) };
     const page = [styles.column, styles.page, !footer && end];
     const content = (
@@ -79,18 +83,28 @@ export function Screen({
             ) : (
                 <View style={[page, styles.fill, aboveTabBar && styles.flush]}>{content}</View>
             )}
-            {footer ? <View style={[styles.column, styles.footer, end]}>{footer}</View> : null}
+            {footer ? (
+                <View
+                    style={[styles.column, styles.footer, end]}
+                    onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                >
+                    {footer}
+                </View>
+            ) : null}
+            {aboveTabBar && <ToastFloor height={tabBarHeight + (footer ? footerHeight : 0)} />}
         </KeyboardAvoidingView>
     );
 }
 
 function Header({ title, subtitle, back, right }: HeaderProps) {
     const { t } = useTranslation();
+    const stack = use(NavigationContext);
     if (!title && !back && !right) return null;
 
     function goBack() {
         if (typeof back === "function") back();
-        else if (router.canGoBack()) router.back();
+        // The router could also go back to another tab, which would leave this one stuck on a linked screen.
+        else if (stack?.getState().index) router.back();
         else router.replace(typeof back === "boolean" || !back ? "/" : back);
     }
 

@@ -3,7 +3,8 @@ import type { Action } from "./button";
 
 export type Toast = { message: string; tone?: "info" | "danger"; action?: Action };
 
-export const useToast = create<{ current?: Toast }>(() => ({}));
+/** `floor` is how far above the window's foot a toast rests. Without one it shows at the top. */
+export const useToast = create<{ current?: Toast; floor?: { height: number } }>(() => ({}));
 
 /** Shows a passing message in place of the last one. */
 export function toast(message: string, options?: Omit<Toast, "message">): void {

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View, type Animated } from "react-native";
 import FlashMessage from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, sizes, spacing, useTheme } from "@/styles/theme";
@@ -12,9 +12,14 @@ const ACT_MS = 8000;
 
 const clear = () => useToast.setState({ current: undefined });
 
-export function ToastView({ toast }: { toast: Toast }) {
+const fade = (opacity: Animated.Value) => ({ opacity });
+
+export function ToastView({ toast, inSheet }: { toast: Toast; inSheet: boolean }) {
     const flash = useRef<FlashMessage>(null);
     const still = useReducedMotion();
+    const { top } = useSafeAreaInsets();
+    const floor = useToast((state) => state.floor);
+    const low = floor !== undefined && !inSheet && !Keyboard.isVisible();
 
     // The timer is ours, as the library's would outlive a toast that moves out of a closing sheet.
     useEffect(() => {
@@ -27,12 +32,12 @@ export function ToastView({ toast }: { toast: Toast }) {
     return (
         <FlashMessage
             ref={flash}
-            position="top"
+            position={low ? { bottom: floor.height + spacing.sm } : { top: top + spacing.sm }}
+            transitionConfig={fade}
             accessible={false}
             canRegisterAsDefault={false}
             autoHide={false}
             animated={!still}
-            onPress={clear}
             MessageComponent={ToastBody}
         />
     );
@@ -41,7 +46,6 @@ export function ToastView({ toast }: { toast: Toast }) {
 function ToastBody() {
     const toast = useToast((state) => state.current);
     const { colors } = useTheme();
-    const { top } = useSafeAreaInsets();
     if (!toast) return null;
     const { message, tone, action } = toast;
 
@@ -51,7 +55,7 @@ function ToastBody() {
     }
 
     return (
-        <View style={[styles.place, { marginTop: top + spacing.sm }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={clear} style={styles.place}>
             <View style={{ borderRadius: radius.card, boxShadow: `0 4px 14px ${colors.shadow}` }}>
                 <Banner
                     message={message}
@@ -59,7 +63,7 @@ function ToastBody() {
                     action={action && { label: action.label, onPress: act }}
                 />
             </View>
-        </View>
+        </Pressable>
     );
 }
 

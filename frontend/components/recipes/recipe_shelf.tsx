@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/general/screen";
 import { useRecipeLookup } from "./collections";
-import { backInExplore } from "./go_back";
 import { NotLoaded } from "./not_loaded";
 import { PublishedList } from "./published_list";
 import { RecipeCard } from "./recipe_card";
@@ -23,7 +22,7 @@ export function RecipeShelf({ title, recipeIds, empty, right, actionFor }: Props
     const recipes = recipesOf?.(recipeIds);
     const subtitle = recipes?.length ? t("count", { count: recipes.length }) : undefined;
     return (
-        <Screen title={title} subtitle={subtitle} back={backInExplore} right={right} scroll={false}>
+        <Screen title={title} subtitle={subtitle} back="/explore" right={right} scroll={false}>
             <PublishedList
                 data={recipes}
                 renderItem={({ item }) => <RecipeCard recipe={item} action={actionFor?.(item)} />}

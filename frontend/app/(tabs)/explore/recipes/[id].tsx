@@ -2,7 +2,6 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/general/screen";
 import { AddToCollection } from "@/components/recipes/add_to_collection";
-import { backInExplore } from "@/components/recipes/go_back";
 import { Heart } from "@/components/recipes/heart";
 import { NotAvailable } from "@/components/recipes/not_available";
 import { usePublished } from "@/components/recipes/published";
@@ -24,7 +23,7 @@ export default function RecipeScreen() {
         servings: recipe.servings,
     });
     return (
-        <Screen title={recipe.title} subtitle={about} back={backInExplore} right={<Heart recipe={recipe} />}>
+        <Screen title={recipe.title} subtitle={about} back="/explore" right={<Heart recipe={recipe} />}>
             {recipe.imageUrl ? <RecipePicture url={recipe.imageUrl} style={{ aspectRatio: 4 / 3 }} /> : null}
             <AddToCollection recipeId={recipe.id} />
             <RecipeDetails recipe={recipe} />
