@@ -1,5 +1,6 @@
 import { agendaOn } from "@fitness/core/calendar/agenda";
 import { runToCelebrate } from "@fitness/core/calendar/program_runs";
+import { isSameWorkout } from "@fitness/core/player/play";
 import { addDays } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
 import { useProgramRuns } from "@/components/calendar/use_program_runs";
@@ -22,11 +23,14 @@ export function TrainingToday() {
     const openCalendar = useOpenCalendar();
     const runs = useProgramRuns();
     const { due, next, trainedTitles } = agendaOn(useRows("sessions"), useRows("logs"), today);
-    const underWay = usePlayerState(({ play }) => play?.sessionId);
+    const play = usePlayerState((state) => state.play);
     if (due.length > 0) {
         // The one under way has a card of its own, to resume it.
         return due.map(
-            (session) => session.id !== underWay && <SessionCard key={session.id} session={session} />,
+            (session) =>
+                !(play && isSameWorkout(play, session.workoutId, session.id)) && (
+                    <SessionCard key={session.id} session={session} />
+                ),
         );
     }
 
