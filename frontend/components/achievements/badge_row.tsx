@@ -29,7 +29,7 @@ export function BadgeRow({ badge, iconUrl, locked, children }: Props) {
                     {uri && (
                         <Image
                             source={{ uri, cacheKey: iconUrl ?? undefined }}
-                            alt=""
+                            accessibilityLabel=""
                             style={StyleSheet.absoluteFill}
                         />
                     )}

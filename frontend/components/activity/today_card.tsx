@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/general/card";
 import { ProgressBar } from "@/components/general/progress_bar";
-import { Ring } from "@/components/general/ring";
 import { Text } from "@/components/general/text";
 import { useTable, useToday, useUser } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
+import { StepsRing } from "./steps_ring";
 import { useFigures, type FigureLook } from "./use_figures";
 
 export function TodayCard() {
@@ -18,14 +18,7 @@ export function TodayCard() {
     return (
         <Card>
             <View style={styles.figures}>
-                <Ring size={132} progress={steps / goal} label={t("today.ring", { steps, goal })}>
-                    <Text variant="figure" role="none">
-                        {figures.steps.format(steps)}
-                    </Text>
-                    <Text variant="small" center maxFontSizeMultiplier={1.3}>
-                        {t("today.ofSteps", { goal })}
-                    </Text>
-                </Ring>
+                <StepsRing steps={steps} goal={goal} label={t("today.ring", { steps, goal })} />
                 <View style={styles.bars}>
                     <GoalBar figure={figures.distanceM} value={day?.distanceM} />
                     <GoalBar figure={figures.activeKcal} value={day?.activeKcal} />

@@ -50,7 +50,12 @@ export function MediaInput({ field, path }: { field: MediaField; path: string })
                     {field.type === "clip" ? (
                         <Clip key={address} address={address} />
                     ) : (
-                        <Image source={address} alt={words.label} contentFit="contain" style={styles.media} />
+                        <Image
+                            source={address}
+                            accessibilityLabel={words.label}
+                            contentFit="contain"
+                            style={styles.media}
+                        />
                     )}
                 </View>
             )}

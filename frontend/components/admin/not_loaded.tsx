@@ -1,18 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/components/general/empty_state";
-import { Loading } from "@/components/general/loading";
-import { messageOf } from "@/util/failure";
+import { LoadState } from "@/components/general/load_state";
 
 export function NotLoaded({ error, refresh }: { error?: unknown; refresh: () => void }) {
-    const { t } = useTranslation(["admin", "common"]);
-    if (!error) return <Loading />;
-    const action = { label: t("common:retry"), onPress: refresh };
-    return (
-        <EmptyState
-            icon="plug-circle-xmark"
-            title={t("notLoaded")}
-            message={messageOf(error)}
-            action={action}
-        />
-    );
+    const { t } = useTranslation("admin");
+    return <LoadState failedTitle={t("notLoaded")} error={error} onRetry={refresh} />;
 }

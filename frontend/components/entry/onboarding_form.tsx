@@ -8,7 +8,7 @@ import { z } from "zod";
 import { UnreachableError } from "@/api/errors";
 import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
-import { Card } from "@/components/general/card";
+import { RowCard } from "@/components/general/row_card";
 import { FormTextField } from "@/components/general/form_text_field";
 import { LeaderboardSwitch, UnitsSelect } from "@/components/profile/preference_rows";
 import {
@@ -66,7 +66,7 @@ export function OnboardingForm() {
     return (
         <FormProvider {...form}>
             <NameFields />
-            <Card>
+            <RowCard>
                 <Controller
                     control={control}
                     name="leaderboardOptIn"
@@ -75,7 +75,7 @@ export function OnboardingForm() {
                     )}
                 />
                 <UnitsSelect value={unitSystem} onChange={setUnitSystem} />
-            </Card>
+            </RowCard>
             <HeightField system={unitSystem} />
             <FormTextField
                 control={control}

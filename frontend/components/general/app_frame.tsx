@@ -38,7 +38,7 @@ export function AppFrame({ ready = true, children }: Props) {
         <PaperProvider theme={themes.paper} settings={paperSettings}>
             <ThemeProvider value={themes.navigation}>
                 <StatusBar style="auto" />
-                <View style={{ flex: 1, backgroundColor: theme.colors.ground }}>
+                <View role="main" style={{ flex: 1, backgroundColor: theme.colors.ground }}>
                     {children}
                     <Overlays />
                 </View>

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { radius, spacing, useTheme } from "@/styles/theme";
-import { useReducedMotion } from "@/util/use_reduced_motion";
 import type { OpenQuestion } from "./ask";
 import { Button } from "./button";
 import { Text } from "./text";
@@ -9,14 +8,14 @@ import { Text } from "./text";
 export function AskDialog({ title, message, choices, cancel, settle }: OpenQuestion) {
     const { t } = useTranslation();
     const { colors } = useTheme();
-    const still = useReducedMotion();
     const dismiss = () => settle();
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            animationType={still ? "none" : "fade"}
+            // Also under reduced motion: a browser gives it a role and the focus only when a begun fade ends.
+            animationType="fade"
             aria-label={title}
             onRequestClose={dismiss}
         >

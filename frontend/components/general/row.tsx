@@ -64,7 +64,7 @@ export function Rows({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: 7 },
+    row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: 7 },
     words: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
     label: { flexGrow: 1, flexShrink: 1 },
     value: { flexShrink: 1, marginLeft: "auto", textAlign: "right" },

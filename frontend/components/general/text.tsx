@@ -19,7 +19,7 @@ const HEADING_LEVEL: Partial<Record<TextVariant, number>> = {
 // Large type grows less, so that one word still fits a narrow phone.
 const MAX_GROWTH: Partial<Record<TextVariant, number>> = {
     display: 1.15,
-    title: 1.25,
+    title: 1.15,
     heading: 1.5,
     figure: 1.5,
 };

@@ -2,8 +2,8 @@ import { agendaOn } from "@fitness/core/calendar/agenda";
 import { goalVerdict } from "@fitness/core/calendar/day";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StepsRing } from "@/components/activity/steps_ring";
 import { Card } from "@/components/general/card";
-import { Ring } from "@/components/general/ring";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
@@ -12,8 +12,6 @@ import { radius, spacing } from "@/styles/theme";
 import { formatNumber } from "@/util/format";
 import { openProgress } from "./links";
 import { useStreak } from "./use_streak";
-
-const RING_GROWTH = 1.15;
 
 export function StepsCard() {
     const { t } = useTranslation(["home", "common"]);
@@ -39,14 +37,7 @@ export function StepsCard() {
     return (
         <Card style={styles.card}>
             <Touchable aria-label={label} onPress={() => openProgress("activity")} style={styles.ring}>
-                <Ring progress={steps / goal} label={label} size={120}>
-                    <Text variant="figure" role="none" maxFontSizeMultiplier={RING_GROWTH}>
-                        {formatNumber(steps)}
-                    </Text>
-                    <Text variant="small" center maxFontSizeMultiplier={RING_GROWTH}>
-                        {t("steps.of", { goal })}
-                    </Text>
-                </Ring>
+                <StepsRing steps={steps} goal={goal} label={label} />
             </Touchable>
             <View style={{ flexGrow: 1, flexBasis: 150 * fontScale }}>
                 <Rows>

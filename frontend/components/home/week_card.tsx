@@ -10,7 +10,7 @@ import { useStreak } from "./use_streak";
 
 /** The week of her weekly goal: Monday to Sunday, whichever day the calendar starts on. */
 export function WeekCard() {
-    const { t } = useTranslation("home");
+    const { t } = useTranslation(["home", "activity"]);
     const today = useToday();
     const monday = startOfWeek(today);
     const days = useTable("days");
@@ -24,7 +24,12 @@ export function WeekCard() {
                     label={t("week.workouts")}
                     value={t("week.of", { value: workoutsInWeek((date) => days[date], monday), goal })}
                 />
-                {weeks > 0 && <Row label={t("week.streak")} value={weeks} />}
+                {weeks > 0 && (
+                    <Row
+                        label={t("activity:streak.weekly")}
+                        value={t("activity:streak.weeks", { count: weeks })}
+                    />
+                )}
                 <Row
                     label={t("week.calories")}
                     value={t("week.of", { value: days[today]?.activeKcal ?? 0, goal: activeCalGoal })}

@@ -17,12 +17,16 @@ export function RankRow({ rank, nickname, points, hers, testID }: Props) {
         <View
             accessible
             role="group"
-            aria-label={t("row", { rank, nickname: name, points: t("common:points", { count: points }) })}
+            aria-label={t(points > 0 ? "row" : "unranked", {
+                rank,
+                nickname: name,
+                points: t("common:points", { count: points }),
+            })}
             testID={testID}
             style={styles.row}
         >
             <Text variant="strong" color={hers ? "primary" : "muted"} style={styles.rank}>
-                {formatNumber(rank)}
+                {points > 0 ? formatNumber(rank) : "–"}
             </Text>
             <View style={styles.name}>
                 <Text color={color} bold={hers} style={styles.shrinking}>

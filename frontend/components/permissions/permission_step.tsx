@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
-import { Card } from "@/components/general/card";
 import type { IconName } from "@/components/general/icon";
-import { Row, Rows } from "@/components/general/row";
+import { Row } from "@/components/general/row";
+import { RowCard } from "@/components/general/row_card";
 import { Screen } from "@/components/general/screen";
 import { Text } from "@/components/general/text";
 import { showFailure } from "@/util/failure";
@@ -46,13 +46,11 @@ export function PermissionStep({ title, subtitle, reasons, otherwise, action, re
                 </>
             }
         >
-            <Card>
-                <Rows>
-                    {reasons.map((reason) => (
-                        <Row key={reason.icon} iconColor="primary" {...reason} />
-                    ))}
-                </Rows>
-            </Card>
+            <RowCard>
+                {reasons.map((reason) => (
+                    <Row key={reason.icon} iconColor="primary" {...reason} />
+                ))}
+            </RowCard>
             <Text variant="caption">{otherwise}</Text>
         </Screen>
     );

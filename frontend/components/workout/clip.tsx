@@ -42,7 +42,12 @@ export function Clip({ exercise, shown, paused, mirrored, offline }: Props) {
                 style={[StyleSheet.absoluteFill, shown && mirrored && styles.mirrored]}
             >
                 {!ready && poster && (
-                    <Image source={poster} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+                    <Image
+                        source={poster}
+                        accessibilityLabel=""
+                        contentFit="contain"
+                        style={StyleSheet.absoluteFill}
+                    />
                 )}
                 {uri && (
                     <Loop key={attempt} uri={uri} playing={shown && ready && !paused} onStatus={setStatus} />

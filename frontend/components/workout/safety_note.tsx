@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
-import { Card } from "@/components/general/card";
-import { Row, Rows } from "@/components/general/row";
+import { Row } from "@/components/general/row";
+import { RowCard } from "@/components/general/row_card";
 import { Screen } from "@/components/general/screen";
 import { usePlayer } from "@/state/workout_under_way";
 
@@ -10,12 +10,10 @@ export function SafetyNote() {
     const player = usePlayer();
     return (
         <Screen title={t("safety.title")} back banner={null}>
-            <Card>
-                <Rows>
-                    <Row icon="hand" iconColor="primary" label={t("safety.pain")} />
-                    <Row icon="stethoscope" iconColor="primary" label={t("safety.clinician")} />
-                </Rows>
-            </Card>
+            <RowCard>
+                <Row icon="hand" iconColor="primary" label={t("safety.pain")} />
+                <Row icon="stethoscope" iconColor="primary" label={t("safety.clinician")} />
+            </RowCard>
             <Button label={t("safety.accept")} onPress={() => player.prefer({ readSafetyNote: true })} />
         </Screen>
     );

@@ -16,7 +16,10 @@ import { fakeHealthConnect, fakeHealthKit, fakeSteps, hour } from "./native_repl
 
 const TODAY = "2027-01-06";
 const STORE = Platform.select({ ios: "Apple Health", android: "Health Connect" });
-const press = async (label) => fireEvent.press(await screen.findByRole("button", { name: label }));
+async function press(label) {
+    const button = await screen.findByRole("button", { name: label });
+    await act(async () => void fireEvent.press(button));
+}
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const stateOf = (account) => account.member.getState();
 const train = (account) =>

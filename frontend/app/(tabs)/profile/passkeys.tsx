@@ -1,38 +1,29 @@
 import { useTranslation } from "react-i18next";
-import { Card } from "@/components/general/card";
 import { EmptyState } from "@/components/general/empty_state";
-import { Loading } from "@/components/general/loading";
-import { Rows } from "@/components/general/row";
+import { LoadState } from "@/components/general/load_state";
+import { RowCard } from "@/components/general/row_card";
 import { Screen } from "@/components/general/screen";
 import { AddPasskey } from "@/components/passkeys/add_passkey";
 import { PasskeyRow } from "@/components/passkeys/passkey_row";
 import { useFetched } from "@/state/use_fetched";
-import { messageOf } from "@/util/failure";
 
 export default function Passkeys() {
-    const { t } = useTranslation(["passkeys", "common"]);
+    const { t } = useTranslation("passkeys");
     const { value, error, refresh } = useFetched("GET /auth/passkeys", {});
 
     function content() {
-        if (error) {
-            const action = { label: t("common:retry"), onPress: refresh };
-            return (
-                <EmptyState icon="key" title={t("notLoaded")} message={messageOf(error)} action={action} />
-            );
-        }
-        if (!value) return <Loading />;
+        if (error || !value)
+            return <LoadState failedTitle={t("notLoaded")} error={error} onRetry={refresh} />;
         return (
             <>
                 {value.items.length === 0 ? (
                     <EmptyState icon="key" title={t("empty")} message={t("emptyMessage")} />
                 ) : (
-                    <Card>
-                        <Rows>
-                            {value.items.map((passkey) => (
-                                <PasskeyRow key={passkey.id} passkey={passkey} onRemoved={refresh} />
-                            ))}
-                        </Rows>
-                    </Card>
+                    <RowCard>
+                        {value.items.map((passkey) => (
+                            <PasskeyRow key={passkey.id} passkey={passkey} onRemoved={refresh} />
+                        ))}
+                    </RowCard>
                 )}
                 <AddPasskey onAdded={refresh} />
             </>

@@ -1,18 +1,16 @@
 import { LEADERBOARD_PERIODS, type LeaderboardPeriod } from "@fitness/core/rules/leaderboard";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/components/general/empty_state";
 import { IconButton } from "@/components/general/icon_button";
-import { Loading } from "@/components/general/loading";
+import { LoadState } from "@/components/general/load_state";
 import { Screen } from "@/components/general/screen";
 import { Segments } from "@/components/general/segments";
 import { Board } from "@/components/leaderboard/board";
 import { OwnRank } from "@/components/leaderboard/own_rank";
 import { useLeaderboard } from "@/components/leaderboard/use_leaderboard";
-import { messageOf } from "@/util/failure";
 
 export default function LeaderboardScreen() {
-    const { t } = useTranslation(["leaderboard", "common"]);
+    const { t } = useTranslation("leaderboard");
     const [period, setPeriod] = useState<LeaderboardPeriod>("weekly");
     const { value: board, error, refreshing, onRefresh } = useLeaderboard(period);
     return (
@@ -39,15 +37,8 @@ export default function LeaderboardScreen() {
             />
             {board ? (
                 <Board {...board} />
-            ) : error ? (
-                <EmptyState
-                    icon="cloud"
-                    title={t("notLoaded")}
-                    message={messageOf(error)}
-                    action={{ label: t("common:retry"), onPress: onRefresh }}
-                />
             ) : (
-                <Loading />
+                <LoadState failedTitle={t("notLoaded")} error={error} onRetry={onRefresh} />
             )}
         </Screen>
     );

@@ -1,9 +1,9 @@
 import { earlier, later, shiftMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
 import { PointsMonth } from "@/components/activity/points_month";
 import { PointsRules } from "@/components/activity/points_rules";
 import { Screen } from "@/components/general/screen";
+import { ScreenList } from "@/components/general/screen_list";
 import { useMember, useRows, useToday } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 
@@ -28,23 +28,18 @@ export default function Points() {
             subtitle={t("points.subtitle")}
             scroll={false}
         >
-            <FlatList
+            <ScreenList
                 data={monthsBack(dates.reduce(later, today), dates.reduce(earlier, firstDay))}
                 keyExtractor={(month) => month}
                 renderItem={({ item }) => <PointsMonth month={item} />}
                 ListHeaderComponent={PointsRules}
+                ListHeaderComponentStyle={null}
                 initialNumToRender={2}
                 maxToRenderPerBatch={2}
-                windowSize={5}
-                style={styles.list}
-                contentContainerStyle={styles.content}
+                contentContainerStyle={{ gap: spacing.md, paddingBottom: spacing.lg }}
+                // With no control in it, a keyboard could not scroll it otherwise.
+                tabIndex={0}
             />
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    // Out to the screen's edges, so that the cards' shadows are not cut off.
-    list: { marginHorizontal: -spacing.lg },
-    content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-});
