@@ -35,10 +35,7 @@ test("she adds a passkey, signs in with it and removes it, and an IP address off
     await phone.tap("Sign in with a passkey");
     await phone.sees("No passkey was used. Try again, or sign in with a code.");
     await phone.screenshot("welcome with passkeys");
-    await phone.type("E-mail", her.email);
-    await phone.tap("Send code");
-    await phone.type("Code", "123456");
-    await phone.tap("Sign in");
+    await phone.signIn(her.email);
     await openPasskeys();
     await phone.tap("Add a passkey");
     await phone.sees("Added 6 Jan 2027");

@@ -5,14 +5,6 @@ import { browserApp } from "./support/app";
 
 const app = browserApp();
 
-async function signIn(phone, email: string) {
-    await phone.type("E-mail", email);
-    await phone.tap("Send code");
-    await phone.type("Code", "123456");
-    await phone.tap("Sign in");
-    await phone.control("Train", "tab").waitFor();
-}
-
 /** Opens the app and lets it fill its cache, then takes the network away. */
 async function openThenGoOffline(her, path) {
     const phone = await app.open(her, path);
@@ -75,13 +67,15 @@ test("signed out with a queue: nothing reaches the next account, and all of it r
         if (/\/(logs|body-entries\/.*)$/.test(request.url())) sent.push(request.postDataJSON());
     });
     await phone.goOnline();
-    await signIn(phone, other.email);
+    await phone.signIn(other.email);
+    await phone.control("Train", "tab").waitFor();
     await phone.tab("Profile");
     await phone.tap("Sign out");
     await phone.sees("Welcome");
     expect(sent).toEqual([]);
 
-    await signIn(phone, her.email);
+    await phone.signIn(her.email);
+    await phone.control("Train", "tab").waitFor();
     await phone.synced();
     expect(sent).toMatchObject([{ id: logs[0].id }, { id: logs[1].id }, { weightKg: 62.5 }]);
     const holdings = async (member) => [

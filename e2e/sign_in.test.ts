@@ -3,13 +3,6 @@ import { browserApp } from "./support/app";
 
 const app = browserApp();
 
-async function signIn(phone, email: string) {
-    await phone.type("E-mail", email);
-    await phone.tap("Send code");
-    await phone.type("Code", "123456");
-    await phone.tap("Sign in");
-}
-
 test("a newcomer signs in and is onboarded, with her typing understood", async () => {
     await app.member({ nickname: "Taken" });
     const phone = await app.open(null, "/", { timezoneId: "America/New_York" });
@@ -17,7 +10,7 @@ test("a newcomer signs in and is onboarded, with her typing understood", async (
     await phone.tap("Send code");
     await phone.sees("Enter an address such as name@example.com.");
     await phone.screenshot("welcome");
-    await signIn(phone, " New@Example.com ");
+    await phone.signIn(" New@Example.com ");
 
     await phone.type("Name", "Ana");
     await phone.type("Nickname", "taken");
@@ -59,6 +52,6 @@ test("an unreachable server shows a banner over the cached app, and only a refus
     await app.call("POST /auth/sign-out", { refreshToken });
     await phone.goOnline();
     await phone.sees("Welcome");
-    await signIn(phone, her.email);
+    await phone.signIn(her.email);
     await phone.control("Train", "tab").waitFor();
 });

@@ -38,6 +38,13 @@ function phoneOf(page: Page, url: string) {
         type: (label: string | RegExp, value: string) => field(label).fill(value),
         sees: (wanted: string | RegExp) => text(wanted).waitFor(),
         seesNo: (wanted: string | RegExp) => text(wanted).waitFor({ state: "hidden" }),
+        /** From Welcome. */
+        async signIn(email: string) {
+            await field("E-mail").fill(email);
+            await control("Send code").tap();
+            await field("Code").fill(STAND_IN_CODE);
+            await control("Sign in").tap();
+        },
         /** The API and media are out of reach but the app itself still loads, as on a phone. */
         goOffline: () => page.context().route(isApi, (route) => route.abort("internetdisconnected")),
         async goOnline() {
