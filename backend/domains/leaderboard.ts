@@ -13,7 +13,7 @@ import type { Database } from "../database/database";
 // mark says, plus the moves past that mark since it was laid, plus the scores between it and hers.
 // That sum is exact however old the marks are. Laying them again only keeps its last two parts short.
 
-export const MARK_EVERY = 250;
+const MARK_EVERY = 250;
 export const MAX_MOVES = 2_000;
 const MARKING_LOCK = 7_114_002;
 

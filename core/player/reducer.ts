@@ -13,7 +13,7 @@ import {
     type PlayItem,
 } from "./play";
 
-export const COUNTDOWN_SECONDS = 5;
+const COUNTDOWN_SECONDS = 5;
 export const EXTRA_REST_SECONDS = 15;
 /** A tap this soon after a step was meant for the step before: a double tap, or a timer that beat her to it. */
 export const SETTLE_MS = 500;

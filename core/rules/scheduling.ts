@@ -29,7 +29,7 @@ export function layOut<Entry>(
     });
 }
 
-export function programWorkouts(workouts: Iterable<Workout>, programId: string): Workout[] {
+function programWorkouts(workouts: Iterable<Workout>, programId: string): Workout[] {
     return [...workouts]
         .filter((workout) => workout.programId === programId && workout.published)
         .sort((a, b) => a.order - b.order);

@@ -1,7 +1,7 @@
 import { Refusal } from "@fitness/core/refusal";
 import sharp from "sharp";
 
-export const MAX_MEGAPIXELS = 70;
+const MAX_MEGAPIXELS = 70;
 const LONGEST_SIDE = 2_048;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const MP4_BRAND = /^(iso\w|mp4[12]|avc1|M4V |MSNV|XAVC|dash)$/;

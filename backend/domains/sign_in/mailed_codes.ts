@@ -8,7 +8,7 @@ import type { Queries } from "../../database/database";
 import { signInCodes } from "../../models/sign_in_codes";
 import { signature } from "../signatures";
 
-export const CODE_LIMITS = { minutes: 10, tries: 5, perHour: 5, perDay: 15 };
+const CODE_LIMITS = { minutes: 10, tries: 5, perHour: 5, perDay: 15 };
 const HOUR_MS = 3_600_000;
 
 export const wrongCode = () =>

@@ -11,7 +11,7 @@ export const STANDING: Pose = { hip: [1, 89], arms: HANGING, legs: foot(0) };
 
 /** From the front: a foot that points at the viewer, turned out a little. */
 export const facingFoot: typeof foot = (x, options) => foot(x, { turn: 70, flare: 65, ...options });
-export const FRONT_HANGING = free(171, 176);
+const FRONT_HANGING = free(171, 176);
 
 export const AT_HEART = touch(3, -17, { z: 17, flare: 150, end: -6 });
 export const FACING: Pose = { hip: [0, 89], arms: FRONT_HANGING, legs: facingFoot(10) };
