@@ -29,11 +29,17 @@ export function fileTooLarge(purpose: Upload["purpose"]): Refusal {
     return new Refusal(413, "too_large", `A picture can be up to ${MAX_JPEG_BYTES / 2 ** 20} MB${video}.`);
 }
 
+const keyedId = ({ userId, purpose, idempotencyKey }: Upload) =>
+    idempotencyKey ? derivedId("upload", userId, purpose, idempotencyKey) : undefined;
+
 /** Content needs an editor. A photo is judged like any queued write. */
-export async function admitUpload(context: Context, { userId, purpose, madeAt }: Upload): Promise<void> {
+export async function admitUpload(context: Context, upload: Upload): Promise<void> {
+    const { userId, purpose, madeAt } = upload;
     if (purpose === "content") return void (await admit(context, userId, "editor"));
     const { status } = await currentEntitlement(context, userId, await standingOf(context.db, userId));
     if (opensApp(status)) return;
+    const repeated = keyedId(upload);
+    if (repeated && (await context.db.$count(media, eq(media.id, repeated)))) return;
     const now = context.now();
     if (!madeAt || madeAt >= now || !(await hadAccessAt(context.db, userId, madeAt))) throw noAccess();
 }
@@ -51,9 +57,9 @@ async function prepare(sent: Buffer, purpose: Upload["purpose"]) {
 
 /** Stores the file and gives its media id. */
 export async function saveUpload(context: Context, upload: Upload, sent: Buffer): Promise<string> {
-    const { userId, purpose, idempotencyKey } = upload;
+    const { userId, purpose } = upload;
     const { contentType, bytes } = await prepare(sent, purpose);
-    const id = idempotencyKey ? derivedId("upload", userId, purpose, idempotencyKey) : randomUUID();
+    const id = keyedId(upload) ?? randomUUID();
     const ownerId = purpose === "photo" ? userId : null;
 
     await context.db.transaction(async (tx) => {

@@ -74,6 +74,16 @@ test("a photo needs access now or when it was made, and content needs an editor"
     expect((await (await member()).call("POST /media?purpose=content", formWith(jpeg))).status).toBe(403);
 });
 
+test("an upload that succeeded can be repeated after a lapse", async () => {
+    const [her, key] = [await member(), { "idempotency-key": randomUUID() }];
+    const first = await her.ok("POST /media", formWith(jpeg), key);
+    await her.setEntitlement("expired");
+    expect(await her.ok("POST /media", formWith(jpeg), key)).toEqual(first);
+    expect((await her.call("POST /media", formWith(jpeg), { "idempotency-key": randomUUID() })).status).toBe(
+        402,
+    );
+});
+
 test("a repeated upload stores one file, and one member's key never names another's", async () => {
     const [her, other] = [await member(), await member()];
     const headers = { "idempotency-key": randomUUID() };
