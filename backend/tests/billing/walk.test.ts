@@ -1,5 +1,6 @@
 import { endpoints } from "@fitness/core/contract/endpoints";
 import { entitlementStatus } from "@fitness/core/contract/entitlement";
+import { randomUUID } from "node:crypto";
 import { subscribe } from "node:diagnostics_channel";
 import { expect, test } from "vitest";
 import { testServer } from "../support/server";
@@ -92,7 +93,9 @@ const server = testServer();
 
 async function refusalAt(caller, name: string) {
     const line = name.replace(":date", DATE).replace(/:\w+/g, ID);
-    const { status } = await caller.call(line, /^(GET|DELETE)/.test(name) ? undefined : BODY);
+    // A repeated id would succeed without access.
+    const body = /^(GET|DELETE)/.test(name) ? undefined : { ...BODY, id: randomUUID() };
+    const { status } = await caller.call(line, body);
     expect(status, name).toBeLessThan(500);
     return [401, 402, 403].includes(status) ? status : "let in";
 }
