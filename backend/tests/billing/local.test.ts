@@ -16,7 +16,11 @@ test("the local trial lasts seven days and is given once, also after a lapse and
 
     await server.setClock(midnight("2027-01-31"));
     expect((await her.call("GET /programs")).status).toBe(402);
-    expect((await present(her, trial)).body).toMatchObject({ status: "expired", trialUsed: true });
+    expect((await present(her, trial)).body).toMatchObject({
+        userId: her.userId,
+        status: "expired",
+        trialUsed: true,
+    });
     expect(refusal(await present(her, `premium_yearly trial ${randomUUID()}`))).toBe("422 trial_used");
     expect(refusal(await present(her, "anything else"))).toBe("422 receipt_invalid");
     await present(her, `premium_monthly paid ${randomUUID()}`);

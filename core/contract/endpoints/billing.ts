@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { EndpointGroup } from "../endpoint";
 import { entitlement, storeName } from "../entitlement";
-import { nothing, text } from "../fields";
+import { nothing, owned, text } from "../fields";
 
 const MAX_SIGNED_CHARACTERS = 100_000;
 
@@ -10,7 +10,7 @@ export const billingEndpoints = {
         summary: "Present a purchase: Apple's signed transaction or Google's purchase token",
         access: "member",
         body: z.object({ store: storeName, receipt: text(MAX_SIGNED_CHARACTERS) }),
-        reply: entitlement,
+        reply: owned(entitlement),
     },
     "POST /stores/apple/notifications": {
         summary: "App Store Server Notifications, version 2; needs Apple's signature",
