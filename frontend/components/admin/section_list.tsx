@@ -17,7 +17,11 @@ export function SectionList({ name }: { name: SectionName }) {
     const open = (id: string) => router.push(`/profile/admin/${name}/${id}`);
 
     function detailOf(item: Edited): string | undefined {
-        if ("programId" in item) return programs?.find(({ id }) => id === item.programId)?.title;
+        if ("programId" in item) {
+            // A program repeats its workouts' titles from week to week.
+            const program = programs?.find(({ id }) => id === item.programId);
+            return program && t("detail.place", { program: program.title, day: item.order + 1 });
+        }
         if ("level" in item) return `${t(`option.${item.type}`)} · ${t(`option.${item.level}`)}`;
         if ("dishType" in item) return t(`option.${item.dishType}`);
         if ("topic" in item) return t(`option.${item.topic}`);
