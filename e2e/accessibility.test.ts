@@ -6,10 +6,16 @@ import { settled, tour } from "./support/tour";
 
 const app = browserApp();
 
-async function violationsOn({ page }): Promise<string[]> {
+/** The themes differ only in colour, so the dark pass runs only the rules of colour. */
+const PASSES = { dark: { runOnly: ["color-contrast", "link-in-text-block"] }, light: {} };
+
+async function violationsOn({ page }, options: axe.RunOptions): Promise<string[]> {
     // Evaluated, as the page's policy allows no inline script.
     if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-    const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"] }));
+    const { violations } = await page.evaluate(
+        (chosen) => window.axe.run({ ...chosen, resultTypes: ["violations"] }),
+        options,
+    );
     return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
@@ -18,10 +24,12 @@ test("axe finds nothing on any screen, light or dark", async () => {
     const found = [];
     await tour(app, { reducedMotion: "reduce" }, async (phone, name) => {
         visited.push(name);
-        for (const colorScheme of ["dark", "light"]) {
+        for (const [colorScheme, options] of Object.entries(PASSES)) {
             await phone.page.emulateMedia({ colorScheme });
             await settled(phone);
-            found.push(...(await violationsOn(phone)).map((line) => `${name}, ${colorScheme}, ${line}`));
+            found.push(
+                ...(await violationsOn(phone, options)).map((line) => `${name}, ${colorScheme}, ${line}`),
+            );
         }
     });
     expect(visited).toEqual(expect.arrayContaining(ROUTES));

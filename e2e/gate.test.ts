@@ -1,6 +1,6 @@
-import { readdirSync } from "node:fs";
 import { expect, test } from "vitest";
 import { browserApp } from "./support/app";
+import { ROUTES } from "./support/screens";
 
 const app = browserApp();
 
@@ -85,10 +85,7 @@ async function heardOf({ page }, status: string) {
 }
 
 test("the walk knows every screen", () => {
-    const screens = readdirSync(new URL("../frontend/app", import.meta.url), { recursive: true })
-        .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
-        .map((file) => `/${file}`.replace(/\/\(\w+\)/g, "").replace(/(\/index)?\.tsx$/, "") || "/");
-    expect(screens.sort()).toEqual(Object.values(SCREENS).flat().sort());
+    expect(ROUTES).toEqual(Object.values(SCREENS).flat().sort());
 });
 
 test.each(Object.keys(SCREENS))(

@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import { logOf, scheduleFrom } from "../../backend/tests/support/training";
 
 /** Schedules Strong Start on Monday, Wednesday and Friday, and gives its sessions. */
@@ -87,6 +88,8 @@ export async function calendarOf({ page }) {
         async swipe(from: string, distance: number) {
             await press(from);
             await slideTo({ x: at.x + distance, y: at.y }, 4);
+            // The finger rests first. After a fling, Chromium takes the next tap only as a stop.
+            await setTimeout(150);
             await send("touchEnd");
         },
     };
