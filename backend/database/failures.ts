@@ -10,7 +10,6 @@ export function failureCode(error: unknown): string {
 }
 
 export const isUniqueViolation = (error: unknown) => failureCode(error) === "23505";
-export const isMissingReference = (error: unknown) => failureCode(error) === "23503";
 export const isDiskFull = (error: unknown) => ["53100", "ENOSPC", "EDQUOT"].includes(failureCode(error));
 
 // Lost connections, a server that is starting, stopping, read-only or overloaded, and a lost race.

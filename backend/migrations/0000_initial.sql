@@ -548,7 +548,7 @@ CREATE INDEX "week_runs_user_id_revision_index" ON "week_runs" USING btree ("use
 CREATE INDEX "week_runs_user_id_last_index" ON "week_runs" USING btree ("user_id","last");--> statement-breakpoint
 CREATE INDEX "workout_logs_user_id_revision_index" ON "workout_logs" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "workout_logs_user_id_date_index" ON "workout_logs" USING btree ("user_id","date");--> statement-breakpoint
--- Drizzle cannot declare triggers, so `npm run db:generate` appends database/leaderboard.sql to the migration.
+-- Drizzle cannot declare triggers, so these are written here. To change one, use `npm run db:generate -- --custom`.
 -- As triggers they also see what no code of ours does, such as the cascade when an account is deleted.
 create sequence score_arrivals;
 --> statement-breakpoint

@@ -3,7 +3,7 @@ import { boolean, index, integer, numeric, pgTable, text } from "drizzle-orm/pg-
 import { instant } from "../database/columns";
 import { keyedBy, memberColumns } from "./member_columns";
 
-/** `sortKey` and `listed` are set by the triggers in database/leaderboard.sql. */
+/** `sortKey` and `listed` are set by the triggers at the end of the first migration. */
 export const scores = pgTable(
     "scores",
     {

@@ -1,4 +1,5 @@
 import type { MemberData } from "../member/tables";
+import { TRIAL_REMINDER_DAYS } from "../plans";
 import { itemAt, type Play } from "../player/play";
 import { reducePlay, timerEnd } from "../player/reducer";
 import { DAY_MS, type PlainDate } from "../time/dates";
@@ -9,7 +10,7 @@ import { inDateOrder, isUpcoming } from "./scheduling";
 
 /** iOS keeps 64, and does not say which it drops. */
 export const MAX_NOTIFICATIONS = 60;
-const TRIAL_NOTICE_MS = 2 * DAY_MS;
+const TRIAL_NOTICE_MS = TRIAL_REMINDER_DAYS * DAY_MS;
 
 export type PlannedNotification = { at: Instant } & (
     | { kind: "session"; titles: string[] }

@@ -23,12 +23,10 @@ const hashOf = ({ settings }: Context, purpose: Purpose, challenge: string) =>
 export async function issueChallenge(context: Context, purpose: Purpose) {
     const challenge = randomBytes(32).toString("base64url");
     await context.db.delete(passkeyChallenges).where(lt(passkeyChallenges.expiresAt, instantOf(Date.now())));
-    await context.db
-        .insert(passkeyChallenges)
-        .values({
-            hash: hashOf(context, purpose, challenge),
-            expiresAt: instantOf(Date.now() + LIFETIME_MS),
-        });
+    await context.db.insert(passkeyChallenges).values({
+        hash: hashOf(context, purpose, challenge),
+        expiresAt: instantOf(Date.now() + LIFETIME_MS),
+    });
     return { challenge, timeout: LIFETIME_MS };
 }
 
