@@ -169,7 +169,8 @@ test("a month's totals count a repeat and a partial workout as minutes only", ()
 
 test("today's agenda keeps a session due until it is done, and then names the next", () => {
     const her = member();
-    const [first, second, third] = her.schedule();
+    her.schedule();
+    const [first, second, third] = her.sessions;
     const agenda = () => agendaOn(her.rows("sessions"), her.rows("logs"), her.today);
     her.train({ session: first, completedItems: 3 });
     expect(agenda()).toEqual({ due: [first], next: second, trainedTitles: [] });
