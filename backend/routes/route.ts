@@ -13,6 +13,11 @@ export interface Call<Given> {
 
 type Handler<Given, Result> = (call: Call<Given>) => Result | Promise<Result>;
 
+/** A reply that is JSON already. Tests still check it against the contract. */
+export class JsonText {
+    constructor(readonly text: string) {}
+}
+
 const serialised = new WeakMap<object, Buffer>();
 
 /** Marks a reply that never changes and is sent often, so that it is serialised only once. */
@@ -25,7 +30,7 @@ export function preSerialised<Result extends object>(result: Result): Result {
 export function route<R extends Route>(
     app: FastifyInstance,
     name: R,
-    handler: Handler<Input<R>, Reply<R>>,
+    handler: Handler<Input<R>, Reply<R> | JsonText>,
 ): void {
     serve(app, name, endpoints[name], handler);
 }
@@ -54,6 +59,7 @@ export function serve<Given>(
             const result = await handler({ input, userId: request.userId, request, reply });
             if (!endpoint.reply) return result;
             void reply.type("application/json; charset=utf-8").header("cache-control", "no-store");
+            if (result instanceof JsonText) return result.text;
             return serialised.get(result as object) ?? JSON.stringify(result);
         },
     });

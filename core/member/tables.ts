@@ -46,13 +46,14 @@ export const EMPTY_TABLES = Object.fromEntries(TABLE_NAMES.map((name) => [name, 
 
 /** Removals go first, since a key can be removed and then used again. Untouched tables keep their identity. */
 export function withChanges(tables: Tables, { rows, removals }: Changes): Tables {
-    const copies: Partial<Record<TableName, Record<string, Row<TableName>>>> = {};
-    const copyOf = (name: TableName) => (copies[name] ??= { ...tables[name] });
+    const next: Record<TableName, Record<string, Row<TableName>>> = { ...tables };
+    const copyOf = (name: TableName) =>
+        next[name] === tables[name] ? (next[name] = { ...tables[name] }) : next[name];
     for (const { table, key } of removals) delete copyOf(table)[key];
     for (const name of TABLE_NAMES) {
         for (const row of rows[name] ?? []) copyOf(name)[keyOf(name, row)] = row;
     }
-    return { ...tables, ...copies } as Tables;
+    return next as Tables;
 }
 
 export function tablesOf(rows: Partial<MemberRows>): Tables {

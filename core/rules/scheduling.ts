@@ -67,7 +67,7 @@ export function remainingSessions(
 }
 
 export function inDateOrder(a: ScheduledSession, b: ScheduledSession): number {
-    return daysBetween(b.date, a.date) || a.position - b.position;
+    return a.date === b.date ? a.position - b.position : a.date < b.date ? -1 : 1;
 }
 
 export function assertPlannable(date: PlainDate, today: PlainDate): void {

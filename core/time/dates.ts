@@ -7,8 +7,12 @@ export type Weekday = 1 | 2 | 3 | 4 | 5 | 6 | 7;
 export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 export const DAY_MS = 86_400_000;
 
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+
+/** Spelled by hand, since every rule calls it often and `toISOString` is several times slower. */
 export function utcDateOf(epochMs: number): PlainDate {
-    return new Date(epochMs).toISOString().slice(0, 10) as PlainDate;
+    const date = new Date(epochMs);
+    return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}` as PlainDate;
 }
 
 export function addDays(date: PlainDate, days: number): PlainDate {

@@ -2,7 +2,6 @@ import type { Reply } from "@fitness/core/contract/endpoints";
 import { ownedBy, profileReply } from "@fitness/core/member/replies";
 import { ALL } from "@fitness/core/member/slice";
 import { tablesOf } from "@fitness/core/member/tables";
-import { inDateOrder, sessionOn } from "@fitness/core/rules/scheduling";
 import { streakOn, streakSlice } from "@fitness/core/rules/streak";
 import { addDays, byTime, type PlainDate } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
@@ -33,22 +32,6 @@ export async function summaryOf(context: Context, userId: string): Promise<Reply
         points: head.totals.points,
         streak: streakOn({ ...head, tables: tablesOf(rows) }, today),
         entitlement: await currentEntitlement(context, userId, head.entitlement),
-    };
-}
-
-export async function calendarOf(
-    context: Context,
-    userId: string,
-    range: DateRange,
-): Promise<Reply<"GET /calendar">> {
-    const slice = { sessions: within(range), logs: within(range), days: within(range) };
-    const { rows, timezone } = await readMember(context.db, userId, slice, { timezone: true });
-    const { sessions = [], logs, days } = rows;
-    const today = localDate(context.now(), timezone);
-    return {
-        sessions: sessions.map((session) => ownedBy(userId, sessionOn(session, today))).sort(inDateOrder),
-        logs: hers(userId, logs).sort(byTime((log) => log.date + log.startedAt)),
-        days: hers(userId, days).sort(byDate),
     };
 }
 
