@@ -4,6 +4,7 @@ COPY package.json package-lock.json .npmrc ./
 COPY core/package.json core/
 COPY backend/package.json backend/
 COPY frontend/package.json frontend/
+COPY tools/package.json tools/
 
 FROM manifests AS build
 RUN npm ci --ignore-scripts --include-workspace-root --workspace core --workspace backend

@@ -2,10 +2,11 @@ import { builtinModules } from "node:module";
 import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
 import typescript from "typescript-eslint";
+import { importZones } from "./scripts/lib/import_order.mjs";
 
 const workspace = (name) => ({
     regex: `^(@fitness/|(\\.\\./)+)${name}(/|$)${name === "frontend" ? "|^@/" : ""}`,
-    message: "Imports run one way: frontend → core ← backend.",
+    message: "Imports run one way: frontend → core ← backend ← tools.",
 });
 const standIn = {
     regex: "(^|/)stand_in(/|$)",
@@ -73,18 +74,23 @@ export default defineConfig(
     {
         files: ["core/**/*.ts"],
         ignores: ["core/tests/**"],
-        rules: forbid(workspace("frontend"), workspace("backend"), impure),
+        rules: forbid(workspace("frontend"), workspace("backend"), workspace("tools"), impure),
     },
-    { files: ["backend/**/*.ts"], rules: forbid(workspace("frontend")) },
+    { files: ["backend/**/*.ts"], rules: forbid(workspace("frontend"), workspace("tools")) },
     {
         files: ["backend/**/*.ts"],
         ignores: ["backend/{stand_in,tests,bench}/**"],
-        rules: forbid(workspace("frontend"), standIn),
+        rules: forbid(workspace("frontend"), workspace("tools"), standIn),
     },
     {
         files: ["frontend/**/*.{ts,tsx}"],
         ignores: ["frontend/tests/**"],
-        rules: forbid(workspace("backend")),
+        rules: forbid(workspace("backend"), workspace("tools")),
+    },
+    {
+        files: ["{core,backend,frontend}/**/*.{ts,tsx}"],
+        settings: { "import/resolver": { typescript: { project: "frontend/tsconfig.json" } } },
+        rules: { "import/no-restricted-paths": ["error", { zones: importZones }] },
     },
     {
         files: ["frontend/**/*.{ts,tsx}"],

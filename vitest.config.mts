@@ -22,6 +22,10 @@ export default defineConfig({
             },
             {
                 extends: true,
+                test: { name: "tools", include: ["tools/tests/**/*.test.ts"], testTimeout: 60_000 },
+            },
+            {
+                extends: true,
                 test: { name: "frontend", include: ["frontend/tests/**/*.test.ts"], testTimeout: 30_000 },
             },
             {

@@ -1,6 +1,6 @@
 import type { Access, Endpoint } from "@fitness/core/contract/endpoint";
 import fastify, { LogController, type FastifyInstance } from "fastify";
-import type { Context } from "./context";
+import type { Context } from "./domains/context";
 import { answerError, nothingHere } from "./middleware/errors";
 import { registerGate } from "./middleware/gate";
 import { registerInput } from "./middleware/input";

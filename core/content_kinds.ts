@@ -6,3 +6,6 @@ export const DIFFICULTIES = ["easy", "medium", "hard"] as const;
 export const TOPICS = ["training", "technique", "nutrition", "recovery", "health"] as const;
 export const METRICS = ["workouts", "streak", "points", "weighIns"] as const;
 export const POSES = ["front", "side", "back"] as const;
+export const LEADERBOARD_PERIODS = ["weekly", "all"] as const;
+
+export type LeaderboardPeriod = (typeof LEADERBOARD_PERIODS)[number];

@@ -11,7 +11,7 @@ export const instant = customType<{ data: Instant; driverData: string }>({
 export const plainDate = (name: string) => date(name).$type<PlainDate>();
 
 /** Drizzle's updates move `modifiedAt`. A raw statement sets it itself. */
-export const stamps = () => ({
+export const timestamps = () => ({
     createdAt: instant("created_at")
         .notNull()
         .default(sql`now()`),
@@ -26,5 +26,5 @@ export const contentColumns = () => ({
     published: boolean("published").notNull(),
     /** Rises with each save, so that two editors cannot overwrite each other unawares. */
     version: integer("version").notNull().default(1),
-    ...stamps(),
+    ...timestamps(),
 });

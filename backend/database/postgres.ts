@@ -1,11 +1,11 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
+import { DEFAULT_POOL_SIZE } from "../settings/database";
 import { MIGRATIONS_FOLDER } from "../settings/paths";
 import { COLUMN_PARSERS, type Database, type Queries, type Statement } from "./database";
 
 const MIGRATION_LOCK = 7_114_001;
-export const DEFAULT_POOL_SIZE = 10;
 
 const types: pg.CustomTypesConfig = {
     getTypeParser: (oid: number) => COLUMN_PARSERS[oid] ?? pg.types.getTypeParser(oid),

@@ -1,7 +1,7 @@
 import type { Entitlement } from "@fitness/core/contract/entitlement";
 import type { User } from "@fitness/core/contract/user";
 import { Refusal } from "@fitness/core/refusal";
-import { hasAccess } from "@fitness/core/rules/access";
+import { hasAccess } from "@fitness/core/access/entitlement";
 import { earlier } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
 import { and, eq, gt, gte, isNull, or, sql } from "drizzle-orm";
@@ -14,10 +14,10 @@ export const signedOut = () => new Refusal(401, "signed_out", "Please sign in ag
 export const noAccess = () => new Refusal(402, "no_access", "This needs a subscription or a free trial.");
 
 /** What the gate reads. The content's version comes along, which saves content routes a query. */
-export type Standing = Entitlement & { role: User["role"]; contentVersion: number };
+export type MemberAccess = Entitlement & { role: User["role"]; contentVersion: number };
 
-const STANDING = {
-    name: "standing",
+const MEMBER_ACCESS = {
+    name: "member_access",
     text: `select role, status, expires_at as "expiresAt", trial_used as "trialUsed", will_renew as "willRenew",
                   updated_at as "updatedAt", (select version from content_version) as "contentVersion"
            from users join entitlements on user_id = id where id = $1`,
@@ -29,10 +29,10 @@ const HAD_ACCESS = {
            where user_id = $1 and starts_at <= $2 and (ends_at is null or ends_at > $2) limit 1`,
 };
 
-export async function standingOf(db: Queries, userId: string): Promise<Standing> {
-    const [standing] = await db.run<Standing>(STANDING, [userId]);
-    if (!standing) throw signedOut();
-    return standing;
+export async function readAccess(db: Queries, userId: string): Promise<MemberAccess> {
+    const [memberAccess] = await db.run<MemberAccess>(MEMBER_ACCESS, [userId]);
+    if (!memberAccess) throw signedOut();
+    return memberAccess;
 }
 
 export async function hadAccessAt(db: Queries, userId: string, instant: Instant): Promise<boolean> {

@@ -1,5 +1,5 @@
 import type { User } from "@fitness/core/contract/user";
-import { newMember } from "@fitness/core/member/new_member";
+import { newMember } from "@fitness/core/profile/new_member";
 import type { Instant } from "@fitness/core/time/instants";
 import { eq, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";

@@ -1,12 +1,12 @@
+import type { LeaderboardPeriod } from "@fitness/core/content_kinds";
 import type { Leaderboard } from "@fitness/core/contract/endpoints/leaderboard";
 import {
     ALL_TIME,
     LEADERBOARD_ROWS,
     leaderboardWeek,
     leaderboardWeekEnd,
-    type LeaderboardPeriod,
-} from "@fitness/core/rules/leaderboard";
-import type { Context } from "../context";
+} from "@fitness/core/points/leaderboard";
+import type { Context } from "./context";
 import type { Database } from "../database/database";
 
 // Counting everyone ahead of her costs more the more members there are. So her rank is what the nearest

@@ -1,5 +1,5 @@
 import { createHmac } from "node:crypto";
-import type { Settings } from "../context";
+import type { Settings } from "./context";
 
 /** A keyed hash. `purpose` keeps one made for one use from passing as another. */
 export function signature({ secret }: Settings, purpose: string, value = ""): string {

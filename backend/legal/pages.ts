@@ -1,4 +1,4 @@
-import type { Operator } from "../context";
+import type { Operator } from "../domains/context";
 
 export interface LegalPage {
     title: string;

@@ -13,8 +13,8 @@ export function registerGate(app: FastifyInstance): void {
         request.userId = bearerOf(request);
         // These load her row anyway, and judge her there.
         if (access === "member" || access === "subscriberWhenMade") return done();
-        admit(app.context, request.userId, access).then((standing) => {
-            request.contentVersion = standing.contentVersion;
+        admit(app.context, request.userId, access).then((memberAccess) => {
+            request.contentVersion = memberAccess.contentVersion;
             done();
         }, done);
     });

@@ -1,7 +1,7 @@
 import rateLimit from "@fastify/rate-limit";
 import { Refusal } from "@fitness/core/refusal";
 import type { FastifyInstance } from "fastify";
-import type { Settings } from "../context";
+import type { Settings } from "../domains/context";
 
 /** Counts by network address, in each process apart. The limits on codes are in the database. */
 export async function registerRateLimits(

@@ -1,5 +1,5 @@
 import { pgTable, primaryKey } from "drizzle-orm/pg-core";
-import { instant, stamps } from "../database/columns";
+import { instant, timestamps } from "../database/columns";
 import { owner } from "./users";
 
 /** When she had access: from `startsAt` up to, but not including, `endsAt`. */
@@ -10,7 +10,7 @@ export const accessPeriods = pgTable(
         startsAt: instant("starts_at").notNull(),
         /** Null while no end is known. */
         endsAt: instant("ends_at"),
-        ...stamps(),
+        ...timestamps(),
     },
     (table) => [primaryKey({ columns: [table.userId, table.startsAt] })],
 );

@@ -1,4 +1,4 @@
-import type { Row } from "@fitness/core/member/tables";
+import type { Row } from "@fitness/core/sync/tables";
 import { boolean, integer, pgTable, text } from "drizzle-orm/pg-core";
 import { instant, plainDate } from "../database/columns";
 import { memberColumns, syncedBy } from "./member_columns";

@@ -1,10 +1,10 @@
 import { pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { stamps } from "../database/columns";
+import { timestamps } from "../database/columns";
 import { owner } from "./users";
 
 /** The idempotency keys of writes that succeeded. */
 export const appliedWrites = pgTable(
     "applied_writes",
-    { userId: owner(), id: uuid("id").notNull(), route: text("route").notNull(), ...stamps() },
+    { userId: owner(), id: uuid("id").notNull(), route: text("route").notNull(), ...timestamps() },
     (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );

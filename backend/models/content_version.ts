@@ -1,5 +1,5 @@
 import { boolean, integer, pgSequence, pgTable } from "drizzle-orm/pg-core";
-import { stamps } from "../database/columns";
+import { timestamps } from "../database/columns";
 
 /** A sequence never repeats the number of an edit that was rolled back, so no cache can mistake the two. */
 export const contentVersions = pgSequence("content_versions");
@@ -8,5 +8,5 @@ export const contentVersions = pgSequence("content_versions");
 export const contentVersion = pgTable("content_version", {
     id: boolean("id").primaryKey().default(true),
     version: integer("version").notNull(),
-    ...stamps(),
+    ...timestamps(),
 });

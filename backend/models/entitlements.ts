@@ -1,6 +1,6 @@
 import type { EntitlementStatus } from "@fitness/core/contract/entitlement";
 import { boolean, pgTable, text } from "drizzle-orm/pg-core";
-import { instant, stamps } from "../database/columns";
+import { instant, timestamps } from "../database/columns";
 import { owner } from "./users";
 
 /** Every member has one row. Read `status` against the clock, with `entitlementAt`. */
@@ -11,5 +11,5 @@ export const entitlements = pgTable("entitlements", {
     trialUsed: boolean("trial_used").notNull(),
     willRenew: boolean("will_renew").notNull(),
     updatedAt: instant("updated_at"),
-    ...stamps(),
+    ...timestamps(),
 });

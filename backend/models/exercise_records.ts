@@ -1,4 +1,4 @@
-import type { Row } from "@fitness/core/member/tables";
+import type { Row } from "@fitness/core/sync/tables";
 import { jsonb, pgTable, uuid } from "drizzle-orm/pg-core";
 import { memberColumns, syncedBy } from "./member_columns";
 

@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { stamps } from "../database/columns";
+import { timestamps } from "../database/columns";
 import { users } from "./users";
 
 /** An uploaded file. Its bytes are in the media store, under its id. */
@@ -11,7 +11,7 @@ export const media = pgTable(
         userId: uuid("user_id").references(() => users.id, { onDelete: "cascade" }),
         contentType: text("content_type").$type<"image/jpeg" | "video/mp4">().notNull(),
         bytes: integer("bytes").notNull(),
-        ...stamps(),
+        ...timestamps(),
     },
     (table) => [index().on(table.userId)],
 );

@@ -1,12 +1,12 @@
 import { index, integer, primaryKey, type ExtraConfigColumn } from "drizzle-orm/pg-core";
-import { stamps } from "../database/columns";
+import { timestamps } from "../database/columns";
 import { owner } from "./users";
 
 export const memberColumns = () => ({
     userId: owner(),
     /** Her revision when the row last changed. */
     revision: integer("revision").notNull(),
-    ...stamps(),
+    ...timestamps(),
 });
 
 type Owned = { userId: ExtraConfigColumn; revision: ExtraConfigColumn };

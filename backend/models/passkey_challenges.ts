@@ -1,5 +1,5 @@
 import { index, pgTable, text } from "drizzle-orm/pg-core";
-import { instant, stamps } from "../database/columns";
+import { instant, timestamps } from "../database/columns";
 
 /** Challenges that await an answer. They are stored so that any process can take one, and only once. */
 export const passkeyChallenges = pgTable(
@@ -8,7 +8,7 @@ export const passkeyChallenges = pgTable(
         /** A keyed hash of the challenge and what it was issued for. */
         hash: text("hash").primaryKey(),
         expiresAt: instant("expires_at").notNull(),
-        ...stamps(),
+        ...timestamps(),
     },
     (table) => [index().on(table.expiresAt)],
 );

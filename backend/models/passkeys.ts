@@ -1,5 +1,5 @@
 import { bigint, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { instant, stamps } from "../database/columns";
+import { instant, timestamps } from "../database/columns";
 import { owner } from "./users";
 
 export const passkeys = pgTable(
@@ -13,7 +13,7 @@ export const passkeys = pgTable(
         publicKey: text("public_key").notNull(),
         counter: bigint("counter", { mode: "number" }).notNull(),
         lastUsedAt: instant("last_used_at"),
-        ...stamps(),
+        ...timestamps(),
     },
     (table) => [index().on(table.userId)],
 );

@@ -1,6 +1,6 @@
-import type { Library } from "@fitness/core/editing/library";
+import type { Library } from "@fitness/core/content/editing/library";
 import { pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { stamps } from "../database/columns";
+import { timestamps } from "../database/columns";
 import { workouts } from "./workouts";
 
 /** Workouts that members have been offered. The reference keeps them from ever being deleted. */
@@ -9,5 +9,5 @@ export const releasedWorkouts = pgTable("released_workouts", {
         .primaryKey()
         .references(() => workouts.id),
     state: text("state").$type<Library["released"][string]>().notNull(),
-    ...stamps(),
+    ...timestamps(),
 });

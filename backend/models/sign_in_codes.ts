@@ -1,6 +1,6 @@
 import type { Instant } from "@fitness/core/time/instants";
 import { index, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
-import { instant, stamps } from "../database/columns";
+import { instant, timestamps } from "../database/columns";
 
 /** The latest one-time code of an address, which need not have an account. */
 export const signInCodes = pgTable(
@@ -12,7 +12,7 @@ export const signInCodes = pgTable(
         tries: integer("tries").notNull().default(0),
         /** When codes were sent in the last day. */
         sentAt: jsonb("sent_at").$type<Instant[]>().notNull(),
-        ...stamps(),
+        ...timestamps(),
     },
     (table) => [index().on(table.expiresAt)],
 );

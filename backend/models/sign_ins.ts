@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { instant, stamps } from "../database/columns";
+import { instant, timestamps } from "../database/columns";
 import { owner } from "./users";
 
 /** One phone's sign-in, with the hash of its refresh token. */
@@ -12,7 +12,7 @@ export const signIns = pgTable(
         /** Still accepted until its successor is used, since the reply that held that may have been lost. */
         previousHash: text("previous_hash").unique(),
         expiresAt: instant("expires_at").notNull(),
-        ...stamps(),
+        ...timestamps(),
     },
     (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );

@@ -1,5 +1,5 @@
 import { pgTable, uuid } from "drizzle-orm/pg-core";
-import { stamps } from "../database/columns";
+import { timestamps } from "../database/columns";
 
 /** Starter content that has been loaded once, and now belongs to the editors. */
-export const starterItems = pgTable("starter_items", { id: uuid("id").primaryKey(), ...stamps() });
+export const starterItems = pgTable("starter_items", { id: uuid("id").primaryKey(), ...timestamps() });

@@ -1,7 +1,7 @@
 import type { StoreName } from "@fitness/core/contract/entitlement";
-import type { Renewal, Term } from "@fitness/core/rules/subscriptions";
+import type { Renewal, Term } from "@fitness/core/access/subscriptions";
 import { boolean, index, jsonb, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
-import { instant, stamps } from "../database/columns";
+import { instant, timestamps } from "../database/columns";
 import { owner } from "./users";
 
 /** A store's subscription belongs to one account. Her entitlement is worked out from these. */
@@ -17,7 +17,7 @@ export const subscriptions = pgTable(
         renewal: jsonb("renewal").$type<Renewal>(),
         /** When we last asked the store about an overdue renewal. */
         askedAt: instant("asked_at"),
-        ...stamps(),
+        ...timestamps(),
     },
     (table) => [primaryKey({ columns: [table.store, table.id] }), index().on(table.userId)],
 );

@@ -1,6 +1,6 @@
 import type { GoalHistory, User } from "@fitness/core/contract/user";
 import { boolean, doublePrecision, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { plainDate, stamps } from "../database/columns";
+import { plainDate, timestamps } from "../database/columns";
 
 export const users = pgTable("users", {
     id: uuid("id").primaryKey(),
@@ -27,7 +27,7 @@ export const users = pgTable("users", {
     goalHistory: jsonb("goal_history").$type<GoalHistory>().notNull(),
     /** Rises with every change to her data. A phone asks for what changed since the one it has. */
     revision: integer("revision").notNull().default(0),
-    ...stamps(),
+    ...timestamps(),
 });
 
 /** The `user_id` of a table about a member. Its rows go when her account does. */

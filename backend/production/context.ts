@@ -1,7 +1,7 @@
 import { instantOf } from "@fitness/core/time/instants";
 import { access, constants, mkdir } from "node:fs/promises";
 import { resolve } from "node:path";
-import type { Context } from "../context";
+import type { Context } from "../domains/context";
 import { openPostgres } from "../database/postgres";
 import { contentCache } from "../domains/content/cache";
 import { mailedCodes } from "../domains/sign_in/mailed_codes";

@@ -1,6 +1,6 @@
 import { email } from "@fitness/core/contract/fields";
 import { eq } from "drizzle-orm";
-import type { Context } from "../context";
+import type { Context } from "../domains/context";
 import { setRole } from "../domains/accounts";
 import { deleteMember } from "../domains/own_data/deletion";
 import { users } from "../models/users";

@@ -1,7 +1,7 @@
 import type { Edit, Kind } from "@fitness/core/contract/admin";
 import { adminEndpoints } from "@fitness/core/contract/endpoints/admin";
 import { writeHeaders } from "@fitness/core/contract/endpoints/writes";
-import { KINDS } from "@fitness/core/editing/library";
+import { KINDS } from "@fitness/core/content/editing/library";
 import type { FastifyInstance } from "fastify";
 import { listItems, removeItem, saveItem, type EditRequest } from "../domains/admin/editing";
 import { parseInput } from "../middleware/input";

@@ -1,4 +1,4 @@
-import { ownedBy } from "@fitness/core/member/replies";
+import { ownedBy } from "@fitness/core/sync/replies";
 import type { FastifyInstance } from "fastify";
 import { receiveNotification, verifyPurchase } from "../domains/billing/purchases";
 import { route } from "./route";

@@ -1,8 +1,8 @@
 import { writeHeaders } from "@fitness/core/contract/endpoints/writes";
-import { WRITE_RULES } from "@fitness/core/writes/apply_write";
-import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import { WRITE_RULES } from "@fitness/core/apply_write";
+import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import type { FastifyInstance } from "fastify";
-import { askingStoreFirst } from "../domains/billing/renewals";
+import { retryAfterAskingStore } from "../domains/billing/renewals";
 import { calendarJson } from "../domains/member/calendar";
 import { bodyEntriesOf, pointsOf, profileOf, summaryOf } from "../domains/member/history";
 import { syncMember } from "../domains/member/sync";
@@ -15,7 +15,7 @@ function writeRoute<R extends WriteRoute>(app: FastifyInstance, name: R): void {
         const headers = parseInput(writeHeaders, request.headers);
         const { "idempotency-key": key, "x-made-at": madeAt, "x-time-zone": timezone } = headers;
         const write = { route: name, input, key, madeAt, timezone };
-        return askingStoreFirst(app.context, userId, () => performWrite(app.context, userId, write));
+        return retryAfterAskingStore(app.context, userId, () => performWrite(app.context, userId, write));
     });
 }
 

@@ -1,7 +1,7 @@
 import { email } from "@fitness/core/contract/fields";
 import { isIP } from "node:net";
 import { z } from "zod";
-import { DEFAULT_POOL_SIZE } from "../database/postgres";
+import { DEFAULT_POOL_SIZE } from "./database";
 import { passkeySettings } from "./passkeys";
 import { storeSettings } from "./stores";
 

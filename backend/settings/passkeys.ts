@@ -1,5 +1,12 @@
 import { z } from "zod";
-import type { RelyingParty } from "../domains/passkeys/relying_party";
+
+export interface RelyingParty {
+    domain: string;
+    /** The team id and the bundle id, with a dot between. */
+    iosAppId?: string;
+    /** Fingerprints are the SHA-256 of each signing certificate, as upper-case hex with colons. */
+    android?: { packageName: string; fingerprints: string[] };
+}
 
 const matching = (pattern: RegExp, wanted: string) =>
     z.string().regex(pattern, `must be ${wanted}`).optional();

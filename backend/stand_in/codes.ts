@@ -1,4 +1,4 @@
-import type { SignInCodes } from "../context";
+import type { SignInCodes } from "../domains/context";
 import { accountFor, setRole } from "../domains/accounts";
 import { wrongCode } from "../domains/sign_in/mailed_codes";
 

@@ -1,10 +1,10 @@
-import { planOfProduct, TRIAL_DAYS } from "@fitness/core/plans";
+import { planOfProduct, TRIAL_DAYS } from "@fitness/core/access/plans";
 import { Refusal } from "@fitness/core/refusal";
-import { stoppedAt } from "@fitness/core/rules/subscriptions";
+import { stoppedAt } from "@fitness/core/access/subscriptions";
 import { DAY_MS } from "@fitness/core/time/dates";
 import { addMs, instantOf, type Instant } from "@fitness/core/time/instants";
 import type { Database, Queries } from "../database/database";
-import { standingOf } from "../domains/access";
+import { readAccess } from "../domains/access";
 import { findSubscription, subscriptionsOf, withKey } from "../domains/billing/record";
 import { subscriptions } from "../models/subscriptions";
 import { notGenuine, notOurs, type Store } from "../services/stores/store";
@@ -34,7 +34,7 @@ export function localStore(db: Database): Store {
             if (known) return { subscription: known.subscription };
 
             const trial = kind === "trial";
-            if (trial && (await standingOf(db, userId)).trialUsed) {
+            if (trial && (await readAccess(db, userId)).trialUsed) {
                 throw new Refusal(422, "trial_used", "This account has already had its free trial.");
             }
             const endsAt = trial ? addMs(now, TRIAL_DAYS * DAY_MS) : addMonths(now, plan.months);

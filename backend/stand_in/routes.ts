@@ -1,11 +1,11 @@
 import { standInEndpoints, type StandInInput } from "@fitness/core/contract/endpoints/stand_in";
 import type { Entitlement, EntitlementStatus } from "@fitness/core/contract/entitlement";
-import { TRIAL_DAYS } from "@fitness/core/plans";
-import { entitlementAt } from "@fitness/core/rules/access";
+import { TRIAL_DAYS } from "@fitness/core/access/plans";
+import { entitlementAt } from "@fitness/core/access/entitlement";
 import { DAY_MS } from "@fitness/core/time/dates";
 import { addMs, type Instant } from "@fitness/core/time/instants";
 import type { FastifyInstance } from "fastify";
-import { saveEntitlement, standingOf } from "../domains/access";
+import { saveEntitlement, readAccess } from "../domains/access";
 import { serve, type Call } from "../routes/route";
 import { endLocalPurchases } from "./local_store";
 
@@ -33,7 +33,7 @@ export function standInRoutes(app: FastifyInstance, stopClock: (at: Instant | nu
             const entitlement: Entitlement = {
                 status,
                 expiresAt: expiresAt ?? defaultExpiry(status, now),
-                trialUsed: (await standingOf(tx, userId)).trialUsed || status === "trial",
+                trialUsed: (await readAccess(tx, userId)).trialUsed || status === "trial",
                 willRenew,
                 updatedAt: now,
             };

@@ -2,7 +2,7 @@ import { instantOf, type Instant } from "@fitness/core/time/instants";
 import type { FastifyInstance } from "fastify";
 import { resolve } from "node:path";
 import { buildApp } from "../app";
-import type { Context, Settings } from "../context";
+import type { Context, Settings } from "../domains/context";
 import { contentCache } from "../domains/content/cache";
 import { loadStarterContent } from "../domains/content/starter";
 import { folderMediaStore } from "../services/media_store";

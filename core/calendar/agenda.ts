@@ -1,6 +1,6 @@
 import type { ScheduledSession, WorkoutLog } from "../contract/training";
-import { isDone } from "../rules/completion";
-import { inDateOrder, isUpcoming } from "../rules/scheduling";
+import { isDone } from "../training/completion";
+import { inDateOrder, isUpcoming } from "../schedule/sessions";
 import type { PlainDate } from "../time/dates";
 
 /** What Home says of her training today. */

@@ -2,8 +2,8 @@ import type { ActivityDay, PointsEvent } from "../contract/activity";
 import type { Calendar } from "../contract/endpoints/member";
 import type { ScheduledSession, SessionStatus, WorkoutLog } from "../contract/training";
 import type { GoalHistory } from "../contract/user";
-import { stepGoalOn } from "../rules/goals";
-import { inDateOrder, sessionOn } from "../rules/scheduling";
+import { stepGoalOn } from "../points/goals";
+import { inDateOrder, sessionOn } from "../schedule/sessions";
 import { byTime, type PlainDate } from "../time/dates";
 
 export interface CalendarDay {

@@ -29,7 +29,7 @@ export const memberRows = z.object({
     favourites: z.array(favourite),
     collections: z.array(collection),
     /** When the write that last changed each thing was made. */
-    stamps: z.array(z.object({ subject: z.string(), madeAt: instant })),
+    lastChanges: z.array(z.object({ subject: z.string(), madeAt: instant })),
 });
 
 export const removal = z.object({ table: memberRows.keyof(), key: z.string() });

@@ -1,23 +1,23 @@
 import type { PointsEvent, UserAchievement } from "../contract/activity";
 import type { Input } from "../contract/endpoints";
 import type { Effort, WorkoutLog } from "../contract/training";
-import type { MemberData } from "../member/tables";
-import { isDone } from "../rules/completion";
-import { beats } from "../rules/records";
-import { streakOn } from "../rules/streak";
+import type { MemberData } from "../sync/tables";
+import { isDone } from "../training/completion";
+import { beats } from "../training/records";
+import { streakOn } from "../points/streak";
 import { msBetween, type Instant } from "../time/instants";
 import { localDate } from "../time/zones";
-import { countsOf, type Play } from "./play";
+import { countsOf, type ActiveWorkout } from "./active_workout";
 
 const REASONS: readonly PointsEvent["reason"][] = ["workout", "goal", "achievement"];
 
-function trainedSeconds({ activeMs, startedAt, lastSetAt }: Play): number {
+function trainedSeconds({ activeMs, startedAt, lastSetAt }: ActiveWorkout): number {
     return Math.round(Math.min(activeMs, msBetween(startedAt, lastSetAt)) / 1000);
 }
 
 /** A workout ends with its last set, however much later it is saved. */
-export function logOf(play: Play): Input<"POST /logs"> {
-    const { logId, workoutId, sessionId, startedAt, lastSetAt, timezone, items } = play;
+export function logOf(active: ActiveWorkout): Input<"POST /logs"> {
+    const { logId, workoutId, sessionId, startedAt, lastSetAt, timezone, items } = active;
     return {
         id: logId,
         workoutId,
@@ -25,8 +25,8 @@ export function logOf(play: Play): Input<"POST /logs"> {
         startedAt,
         endedAt: lastSetAt,
         timezone,
-        ...countsOf(play),
-        activeSeconds: trainedSeconds(play),
+        ...countsOf(active),
+        activeSeconds: trainedSeconds(active),
         sets: items.flatMap(({ exercise, efforts, setsDone }) =>
             efforts.slice(0, setsDone).map((effort) => ({ exerciseId: exercise.id, ...effort })),
         ),
@@ -53,18 +53,23 @@ function added<Row>(before: Readonly<Record<string, Row>>, after: Readonly<Recor
 }
 
 /** What the log changed, read from her data just before and just after it was written. */
-export function celebrationOf(play: Play, before: MemberData, after: MemberData, now: Instant): Celebration {
+export function celebrationOf(
+    active: ActiveWorkout,
+    before: MemberData,
+    after: MemberData,
+    now: Instant,
+): Celebration {
     const today = localDate(now, after.user.timezone);
-    const counts = countsOf(play);
+    const counts = countsOf(active);
     const events = added(before.tables.pointsEvents, after.tables.pointsEvents);
-    const exercises = new Map(play.items.map(({ exercise }) => [exercise.id, exercise.name]));
+    const exercises = new Map(active.items.map(({ exercise }) => [exercise.id, exercise.name]));
     return {
-        logId: play.logId,
+        logId: active.logId,
         savedAt: now,
-        title: play.title,
+        title: active.title,
         ...counts,
-        activeSeconds: trainedSeconds(play),
-        outcome: after.tables.logs[play.logId]?.outcome ?? (isDone(counts) ? "unjudged" : "partial"),
+        activeSeconds: trainedSeconds(active),
+        outcome: after.tables.logs[active.logId]?.outcome ?? (isDone(counts) ? "unjudged" : "partial"),
         points: REASONS.map((reason) => ({
             reason,
             amount: events.reduce((sum, event) => sum + (event.reason === reason ? event.amount : 0), 0),

@@ -1,16 +1,16 @@
 import type { Exercise, Workout, WorkoutItem } from "../contract/content";
-import type { MemberData } from "../member/tables";
+import type { MemberData } from "../sync/tables";
 import { found } from "../refusal";
 import type { Instant } from "../time/instants";
-import type { Play, PlayItem } from "./play";
+import type { ActiveWorkout, ActiveItem } from "./active_workout";
 import { approachSet } from "./reducer";
 
-export interface PlayContent {
+export interface PlayerContent {
     workouts: ReadonlyMap<string, Workout>;
     exercises: ReadonlyMap<string, Exercise>;
 }
 
-export function isPlayable(workout: Workout | undefined, { exercises }: PlayContent): workout is Workout {
+export function isPlayable(workout: Workout | undefined, { exercises }: PlayerContent): workout is Workout {
     return Boolean(workout?.items.length && workout.items.every((item) => exercises.has(item.exerciseId)));
 }
 
@@ -25,12 +25,12 @@ function targetsOf(items: readonly WorkoutItem[], exerciseId: string): (number |
 
 const orLast = <Value>(values: readonly Value[], index: number) => values[index] ?? values.at(-1);
 
-function playItem(
+function activeItem(
     item: WorkoutItem,
     before: WorkoutItem[],
     data: MemberData,
-    content: PlayContent,
-): PlayItem {
+    content: PlayerContent,
+): ActiveItem {
     const { exerciseId, reps, seconds, restSeconds, block } = item;
     const exercise = found(content.exercises.get(exerciseId), "exercise");
     const sets = item.sets ?? 1;
@@ -55,12 +55,12 @@ function playItem(
     return { exercise, sets, reps, seconds, restSeconds, block, lastTime, efforts, setsDone: 0 };
 }
 
-export function startPlay(
+export function beginWorkout(
     { logId, workout, sessionId }: { logId: string; workout: Workout; sessionId: string | null },
     data: MemberData,
-    content: PlayContent,
+    content: PlayerContent,
     now: Instant,
-): Play {
+): ActiveWorkout {
     return approachSet({
         logId,
         workoutId: workout.id,
@@ -69,7 +69,9 @@ export function startPlay(
         title: workout.title,
         timezone: data.user.timezone,
         startedAt: now,
-        items: inOrder(workout).map((item, index, all) => playItem(item, all.slice(0, index), data, content)),
+        items: inOrder(workout).map((item, index, all) =>
+            activeItem(item, all.slice(0, index), data, content),
+        ),
         position: 0,
         set: 0,
         side: "left",

@@ -1,5 +1,5 @@
-import { tablesOf } from "@fitness/core/member/tables";
-import { isReached } from "@fitness/core/rules/achievements";
+import { tablesOf } from "@fitness/core/sync/tables";
+import { isReached } from "@fitness/core/points/achievements";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { testServer } from "../../backend/tests/support/server";
 import { chanceOf } from "./chance";

@@ -1,5 +1,5 @@
 import type { Input } from "@fitness/core/contract/endpoints";
-import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import type { Call } from "@/api/transport";
 import { createMemberStore, type PhoneFacts } from "./member_store";
 import { waitingAgain, type QueuedWrite } from "./queue";

@@ -1,8 +1,8 @@
 import type { Entitlement } from "@fitness/core/contract/entitlement";
 import type { User } from "@fitness/core/contract/user";
-import type { MemberData, Row, Table, TableName } from "@fitness/core/member/tables";
+import type { MemberData, Row, Table, TableName } from "@fitness/core/sync/tables";
 import { found } from "@fitness/core/refusal";
-import { lastKnownEntitlementAt, opensApp } from "@fitness/core/rules/access";
+import { lastKnownEntitlementAt, opensApp } from "@fitness/core/access/entitlement";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
 import { createContext, use, useMemo } from "react";

@@ -1,12 +1,12 @@
 import type { Catalogue } from "@fitness/core/contract/content";
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { SyncReply } from "@fitness/core/contract/endpoints/member";
-import type { MemberData } from "@fitness/core/member/tables";
+import type { MemberData } from "@fitness/core/sync/tables";
 import { found } from "@fitness/core/refusal";
-import { opensApp } from "@fitness/core/rules/access";
+import { opensApp } from "@fitness/core/access/entitlement";
 import { later } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
-import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { createStore } from "zustand/vanilla";
 import { bySequence, QUEUE_PREFIX, queueKey, waitingAgain, type QueuedWrite } from "./queue";
 import { bringsNothing, isWhole, nextSnapshot, type Snapshot } from "./snapshot";

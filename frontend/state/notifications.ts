@@ -1,4 +1,4 @@
-import { planNotifications, type PlannedNotification } from "@fitness/core/rules/notifications";
+import { planNotifications, type PlannedNotification } from "@fitness/core/reminders/notifications";
 import { AppState } from "react-native";
 import { i18n } from "@/locales/i18n";
 import { notifier } from "@/services/notifier";
@@ -46,7 +46,7 @@ function wantedNow() {
     const { account } = useCurrentAccount.getState();
     const data = account?.member.getState().data;
     if (!account || !data) return [];
-    return planNotifications(data, playerOf(account).store.getState().play, now()).map((planned) => ({
+    return planNotifications(data, playerOf(account).store.getState().active, now()).map((planned) => ({
         time: planned.at,
         // The id holds all that it says, so a notification that is already right is left alone.
         text: { id: JSON.stringify(planned), ...wordsOf(planned) },

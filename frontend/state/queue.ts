@@ -1,4 +1,4 @@
-import type { Write } from "@fitness/core/writes/apply_write";
+import type { Write } from "@fitness/core/apply_write";
 import type { ApiError } from "@/api/errors";
 
 export interface QueuedWrite extends Write {

@@ -1,8 +1,8 @@
 import type { AchievementDef } from "@fitness/core/contract/content";
 import type { SyncReply } from "@fitness/core/contract/endpoints/member";
 import type { MemberHead, MemberRows } from "@fitness/core/contract/member";
-import { phoneSlice, selectRows } from "@fitness/core/member/slice";
-import { tablesOf, withChanges } from "@fitness/core/member/tables";
+import { phoneSlice, selectRows } from "@fitness/core/sync/slice";
+import { tablesOf, withChanges } from "@fitness/core/sync/tables";
 import { later, type PlainDate } from "@fitness/core/time/dates";
 
 /** The member's data as the server last gave it. */

@@ -1,5 +1,5 @@
 import { MAX_WRITE_IDS_PER_SYNC } from "@fitness/core/limits";
-import { opensApp } from "@fitness/core/rules/access";
+import { opensApp } from "@fitness/core/access/entitlement";
 import { createStore } from "zustand/vanilla";
 import { isRefused, SignedOutError, UnreachableError } from "@/api/errors";
 import type { Call } from "@/api/transport";

@@ -1,8 +1,8 @@
 import type { AchievementDef, Catalogue, Exercise } from "@fitness/core/contract/content";
-import { tablesOf, type MemberData } from "@fitness/core/member/tables";
+import { tablesOf, type MemberData } from "@fitness/core/sync/tables";
 import { Refusal } from "@fitness/core/refusal";
-import { applyWrite, contextOf, type Write } from "@fitness/core/writes/apply_write";
-import type { WriteContent } from "@fitness/core/writes/write_rule";
+import { applyWrite, contextOf, type Write } from "@fitness/core/apply_write";
+import type { WriteContent } from "@fitness/core/sync/write_rule";
 import { isUnderWay, type QueuedWrite } from "./queue";
 import type { Snapshot } from "./snapshot";
 

@@ -26,6 +26,6 @@ export function usePlayerState<Value>(select: (state: PlayerState) => Value): Va
  */
 export function useWorkoutUnderWay(): boolean {
     return usePlayerState(
-        ({ loaded, play, celebration }) => !loaded || play !== null || celebration !== null,
+        ({ loaded, active, celebration }) => !loaded || active !== null || celebration !== null,
     );
 }

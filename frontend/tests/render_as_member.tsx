@@ -1,6 +1,6 @@
 import { derivedId } from "@fitness/core/ids";
-import { newMember } from "@fitness/core/member/new_member";
-import { horizonOn } from "@fitness/core/member/slice";
+import { newMember } from "@fitness/core/profile/new_member";
+import { horizonOn } from "@fitness/core/sync/slice";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderRouter } from "expo-router/testing-library";
 import { randomUUID } from "node:crypto";

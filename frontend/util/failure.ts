@@ -1,6 +1,5 @@
 import { Refusal } from "@fitness/core/refusal";
 import { ApiError, UnreachableError } from "@/api/errors";
-import { toast } from "@/components/general/toast";
 import { i18n } from "@/locales/i18n";
 
 export function messageOf(error: unknown): string {
@@ -11,8 +10,4 @@ export function messageOf(error: unknown): string {
 /** The code of a refusal, whether a rule on the phone or the server gave it. */
 export function codeOf(error: unknown): string | undefined {
     return error instanceof Refusal || error instanceof ApiError ? error.code : undefined;
-}
-
-export function showFailure(error: unknown): void {
-    toast(messageOf(error), { tone: "danger" });
 }

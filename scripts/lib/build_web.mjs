@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { expoEnvironment } from "./expo.mjs";
 import { ROOT, run } from "./run.mjs";
 
 const STAMP = join(ROOT, "frontend/dist/.sources");
@@ -28,6 +29,6 @@ export function buildWebIfStale() {
     const sources = fingerprint();
     if (existsSync(STAMP) && readFileSync(STAMP, "utf8") === sources) return;
     console.log("Building the web app.");
-    run("npm", ["run", "build:web"], { env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } });
+    run("npm", ["run", "build:web"], { env: expoEnvironment() });
     writeFileSync(STAMP, sources);
 }

@@ -1,8 +1,9 @@
 import { run } from "./run.mjs";
 
+export const expoEnvironment = () => ({ ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" });
+
 export function expo(project, args, options = {}) {
-    const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
-    run("npx", ["expo", ...args], { cwd: project, env, ...options });
+    run("npx", ["expo", ...args], { cwd: project, env: expoEnvironment(), ...options });
 }
 
 export function exportForPhones(project, output, options = {}) {

@@ -1,10 +1,10 @@
 import type { Edit, Edited, Kind } from "@fitness/core/contract/admin";
-import { daysOf, nameOf, type Library } from "@fitness/core/editing/library";
-import { withRemoved } from "@fitness/core/editing/remove";
-import { withSaved } from "@fitness/core/editing/save";
+import { daysOf, nameOf, type Library } from "@fitness/core/content/editing/library";
+import { withRemoved } from "@fitness/core/content/editing/remove";
+import { withSaved } from "@fitness/core/content/editing/save";
 import { found, Refusal } from "@fitness/core/refusal";
 import { and, eq } from "drizzle-orm";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { appliedWrites } from "../../models/applied_writes";
 import { bumpContentVersion } from "../content/version";

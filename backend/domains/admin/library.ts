@@ -1,5 +1,5 @@
 import type { Kind } from "@fitness/core/contract/admin";
-import { KINDS, type Library } from "@fitness/core/editing/library";
+import { KINDS, type Library } from "@fitness/core/content/editing/library";
 import { inArray, sql } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 import type { Queries } from "../../database/database";

@@ -3,7 +3,7 @@ import { id as uuid } from "@fitness/core/contract/fields";
 import { Refusal } from "@fitness/core/refusal";
 import { eq, sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { collections } from "../../models/collections";
 import { exerciseRecords } from "../../models/exercise_records";

@@ -1,9 +1,9 @@
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { Entitlement, StoreName } from "@fitness/core/contract/entitlement";
 import { found, Refusal } from "@fitness/core/refusal";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import type { Notification } from "../../services/stores/store";
-import { standingOf } from "../access";
+import { readAccess } from "../access";
 import { recordReport } from "./record";
 import { currentEntitlement, logStoreFailure } from "./renewals";
 
@@ -19,7 +19,7 @@ export async function verifyPurchase(
     await recordReport(context, report, userId);
     // Her phone confirms it too, once it has this reply.
     await report.confirm?.().catch(logStoreFailure);
-    const { role, contentVersion, ...stored } = await standingOf(context.db, userId);
+    const { role, contentVersion, ...stored } = await readAccess(context.db, userId);
     return currentEntitlement(context, userId, stored);
 }
 

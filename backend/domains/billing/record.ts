@@ -7,17 +7,17 @@ import {
     merged,
     type Grant,
     type Subscription,
-} from "@fitness/core/rules/subscriptions";
+} from "@fitness/core/access/subscriptions";
 import { earlier } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
 import { and, eq, inArray, sql } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { subscriptions } from "../../models/subscriptions";
 import { users } from "../../models/users";
 import type { Report } from "../../services/stores/store";
-import { saveEntitlement, signedOut, standingOf } from "../access";
+import { saveEntitlement, signedOut, readAccess } from "../access";
 
 type Key = Pick<Subscription, "store" | "id">;
 
@@ -50,7 +50,7 @@ export async function lockAccounts(tx: Queries, ids: string[]): Promise<string[]
 }
 
 async function refreshEntitlement(tx: Queries, userId: string, now: Instant): Promise<void> {
-    const previous = await standingOf(tx, userId);
+    const previous = await readAccess(tx, userId);
     const hers = await subscriptionsOf(tx, userId);
     const ended = earlier(previous.expiresAt ?? now, now);
     const grant: Grant = bestGrant(hers) ?? {

@@ -1,13 +1,13 @@
 import type { Entitlement } from "@fitness/core/contract/entitlement";
 import { Refusal } from "@fitness/core/refusal";
-import { entitlementAt, isOverdue, opensApp, RENEWAL_LEEWAY_MS } from "@fitness/core/rules/access";
-import { grantOf, notReplaced, type Subscription } from "@fitness/core/rules/subscriptions";
+import { entitlementAt, isOverdue, opensApp, RENEWAL_LEEWAY_MS } from "@fitness/core/access/entitlement";
+import { grantOf, notReplaced, type Subscription } from "@fitness/core/access/subscriptions";
 import { addMs } from "@fitness/core/time/instants";
 import { and, isNull, lte, or } from "drizzle-orm";
-import type { Context } from "../../context";
-import { describeError } from "../../middleware/logs";
+import type { Context } from "../context";
+import { describeError } from "../../services/describe_error";
 import { subscriptions } from "../../models/subscriptions";
-import { addAccessPeriod, standingOf } from "../access";
+import { addAccessPeriod, readAccess } from "../access";
 import { lockAccounts, recordReport, subscriptionsOf, withKey } from "./record";
 
 const ASK_EVERY_MS = 5 * 60_000;
@@ -39,7 +39,7 @@ async function settle(context: Context, userId: string): Promise<Entitlement> {
 
     return context.db.transaction(async (tx) => {
         await lockAccounts(tx, [userId]);
-        const { role, contentVersion, ...entitlement } = await standingOf(tx, userId);
+        const { role, contentVersion, ...entitlement } = await readAccess(tx, userId);
         const [now, dueAt] = [context.now(), entitlement.expiresAt];
         if (!dueAt || renewing.length === 0 || !isOverdue(entitlement, now))
             return entitlementAt(entitlement, now);
@@ -67,7 +67,7 @@ export async function currentEntitlement(
 }
 
 /** Runs work that judges her access in a transaction, and again if the store then says that she has it. */
-export async function askingStoreFirst<Result>(
+export async function retryAfterAskingStore<Result>(
     context: Context,
     userId: string,
     work: () => Promise<Result>,
@@ -76,7 +76,7 @@ export async function askingStoreFirst<Result>(
         return await work();
     } catch (error) {
         if (!(error instanceof Refusal && error.status === 402)) throw error;
-        const stored = await standingOf(context.db, userId);
+        const stored = await readAccess(context.db, userId);
         const { status } = await currentEntitlement(context, userId, stored);
         // A renewal that has itself run out may still cover the moment at which she made the write.
         if (opensApp(status) || isOverdue(stored, context.now())) return work();

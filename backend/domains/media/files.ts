@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import { media } from "../../models/media";
 import { FIXTURES_FOLDER } from "../../settings/paths";
 import { starterMediaPaths } from "../content/fixtures";

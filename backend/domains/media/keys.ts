@@ -1,6 +1,6 @@
 import { DAY_MS } from "@fitness/core/time/dates";
 import { timingSafeEqual } from "node:crypto";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import { signature } from "../signatures";
 
 const thisWeek = () => Math.floor(Date.now() / (7 * DAY_MS));

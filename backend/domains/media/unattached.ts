@@ -1,7 +1,7 @@
 import { DAY_MS } from "@fitness/core/time/dates";
 import { addMs } from "@fitness/core/time/instants";
 import { and, eq, lt, notExists } from "drizzle-orm";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import { media } from "../../models/media";
 import { progressPhotos } from "../../models/progress_photos";
 import { users } from "../../models/users";

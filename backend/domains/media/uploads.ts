@@ -1,14 +1,14 @@
 import { derivedId } from "@fitness/core/ids";
 import { MAX_JPEG_BYTES, MAX_MP4_BYTES } from "@fitness/core/limits";
 import { Refusal } from "@fitness/core/refusal";
-import { opensApp } from "@fitness/core/rules/access";
+import { opensApp } from "@fitness/core/access/entitlement";
 import type { Instant } from "@fitness/core/time/instants";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import { media } from "../../models/media";
 import { users } from "../../models/users";
-import { hadAccessAt, noAccess, signedOut, standingOf } from "../access";
+import { hadAccessAt, noAccess, signedOut, readAccess } from "../access";
 import { admit } from "../admission";
 import { currentEntitlement } from "../billing/renewals";
 import { cleanJpeg, isJpeg, isMp4 } from "./formats";
@@ -36,7 +36,7 @@ const keyedId = ({ userId, purpose, idempotencyKey }: Upload) =>
 export async function admitUpload(context: Context, upload: Upload): Promise<void> {
     const { userId, purpose, madeAt } = upload;
     if (purpose === "content") return void (await admit(context, userId, "editor"));
-    const { status } = await currentEntitlement(context, userId, await standingOf(context.db, userId));
+    const { status } = await currentEntitlement(context, userId, await readAccess(context.db, userId));
     if (opensApp(status)) return;
     const repeated = keyedId(upload);
     if (repeated && (await context.db.$count(media, eq(media.id, repeated)))) return;

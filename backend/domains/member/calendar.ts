@@ -1,8 +1,8 @@
 import type { ScheduledSession } from "@fitness/core/contract/training";
-import { inDateOrder, sessionOn } from "@fitness/core/rules/scheduling";
+import { inDateOrder, sessionOn } from "@fitness/core/schedule/sessions";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import type { Shape } from "../../database/shape";
 import { signedOut } from "../access";
 import { ROW_SHAPES } from "./shapes";

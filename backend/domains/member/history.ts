@@ -1,11 +1,11 @@
 import type { Reply } from "@fitness/core/contract/endpoints";
-import { ownedBy, profileReply } from "@fitness/core/member/replies";
-import { ALL } from "@fitness/core/member/slice";
-import { tablesOf } from "@fitness/core/member/tables";
-import { streakOn, streakSlice } from "@fitness/core/rules/streak";
+import { ownedBy, profileReply } from "@fitness/core/sync/replies";
+import { ALL } from "@fitness/core/sync/slice";
+import { tablesOf } from "@fitness/core/sync/tables";
+import { streakOn, streakSlice } from "@fitness/core/points/streak";
 import { addDays, byTime, type PlainDate } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { currentEntitlement } from "../billing/renewals";
 import { readMember } from "./read";

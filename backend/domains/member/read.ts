@@ -1,6 +1,6 @@
 import type { MemberHead, MemberRows, Removal } from "@fitness/core/contract/member";
-import { isList, type Selector, type Slice } from "@fitness/core/member/slice";
-import type { TableName } from "@fitness/core/member/tables";
+import { isList, type Selector, type Slice } from "@fitness/core/sync/slice";
+import type { TableName } from "@fitness/core/sync/tables";
 import type { Queries } from "../../database/database";
 import { statementFor } from "../../database/shape";
 import { signedOut } from "../access";

@@ -1,14 +1,14 @@
 import type { Input } from "@fitness/core/contract/endpoints";
-import type { MemberData } from "@fitness/core/member/tables";
+import type { MemberData } from "@fitness/core/sync/tables";
 import { found, Refusal } from "@fitness/core/refusal";
-import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { and, eq } from "drizzle-orm";
 import type { Queries } from "../../database/database";
 import { media } from "../../models/media";
 import { progressPhotos } from "../../models/progress_photos";
 import type { ContentSnapshot } from "../content/snapshot";
 
-export interface Surroundings {
+export interface ReferenceContext {
     tx: Queries;
     content: ContentSnapshot;
     before: MemberData;
@@ -16,9 +16,9 @@ export interface Surroundings {
     discardFile(mediaId: string): void;
 }
 
-type Step<R extends WriteRoute> = (input: Input<R>, surroundings: Surroundings) => Promise<void> | void;
+type Step<R extends WriteRoute> = (input: Input<R>, context: ReferenceContext) => Promise<void> | void;
 
-function assertOwnCollection({ id }: { id: string }, { content }: Surroundings): void {
+function assertOwnCollection({ id }: { id: string }, { content }: ReferenceContext): void {
     if (content.collections.has(id)) {
         throw new Refusal(403, "editorial_collection", "Our own collections can't be changed.");
     }
@@ -26,7 +26,7 @@ function assertOwnCollection({ id }: { id: string }, { content }: Surroundings):
 
 function assertRecipe(
     { recipeId, saved }: { recipeId: string; saved: boolean },
-    { content }: Surroundings,
+    { content }: ReferenceContext,
 ): void {
     if (saved) found(content.recipes.get(recipeId), "recipe");
 }
@@ -37,9 +37,9 @@ export const REFERENCE_STEPS: { [R in WriteRoute]?: Step<R> } = {
     "POST /collections": assertOwnCollection,
     "PATCH /collections/:id": assertOwnCollection,
     "DELETE /collections/:id": assertOwnCollection,
-    "PUT /collections/:id/recipes/:recipeId"(input, surroundings) {
-        assertOwnCollection(input, surroundings);
-        assertRecipe(input, surroundings);
+    "PUT /collections/:id/recipes/:recipeId"(input, context) {
+        assertOwnCollection(input, context);
+        assertRecipe(input, context);
     },
 
     async "POST /photos"({ mediaId }, { tx, before: { user } }) {

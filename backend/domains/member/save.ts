@@ -1,7 +1,7 @@
 import type { MemberHead } from "@fitness/core/contract/member";
-import { KEY_FIELDS, TABLE_NAMES, type Changes, type TableName } from "@fitness/core/member/tables";
+import { KEY_FIELDS, TABLE_NAMES, type Changes, type TableName } from "@fitness/core/sync/tables";
 import { Refusal } from "@fitness/core/refusal";
-import { nicknameKey } from "@fitness/core/rules/leaderboard";
+import { nicknameKey } from "@fitness/core/points/leaderboard";
 import type { Queries } from "../../database/database";
 import { isUniqueViolation } from "../../database/failures";
 import { statementFor } from "../../database/shape";

@@ -1,5 +1,5 @@
 import { memberHead, memberRows } from "@fitness/core/contract/member";
-import { TABLE_NAMES, type Row, type TableName } from "@fitness/core/member/tables";
+import { TABLE_NAMES, type Row, type TableName } from "@fitness/core/sync/tables";
 import { shapeOf, type Shape } from "../../database/shape";
 import { activityDays } from "../../models/activity_days";
 import { bodyEntries } from "../../models/body_entries";
@@ -19,7 +19,7 @@ import { userAchievements } from "../../models/user_achievements";
 import { users } from "../../models/users";
 import { weekRuns } from "../../models/week_runs";
 import { workoutLogs } from "../../models/workout_logs";
-import { writeStamps } from "../../models/write_stamps";
+import { lastChanges } from "../../models/last_changes";
 
 /** Where each of core's tables is stored. */
 export const MODELS = {
@@ -39,7 +39,7 @@ export const MODELS = {
     photos: progressPhotos,
     favourites,
     collections,
-    stamps: writeStamps,
+    lastChanges,
 } satisfies { [Name in TableName]: { $inferSelect: Row<Name> } };
 
 export const ROW_SHAPES = Object.fromEntries(

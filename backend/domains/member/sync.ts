@@ -1,8 +1,8 @@
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { SyncReply } from "@fitness/core/contract/endpoints/member";
-import { ALL, horizonOn, phoneSlice, type Slice } from "@fitness/core/member/slice";
+import { ALL, horizonOn, phoneSlice, type Slice } from "@fitness/core/sync/slice";
 import { localDate } from "@fitness/core/time/zones";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import { currentEntitlement } from "../billing/renewals";
 import { mediaKeyFor } from "../media/keys";
 import { readMember } from "./read";

@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import { media } from "../../models/media";
 import { signInCodes } from "../../models/sign_in_codes";
 import { users } from "../../models/users";

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { Readable } from "node:stream";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { signedOut } from "../access";
 

@@ -3,7 +3,7 @@ import { instantOf } from "@fitness/core/time/instants";
 import { and, eq, gt, lt } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
 import { z } from "zod";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import { passkeyChallenges } from "../../models/passkey_challenges";
 import { signature } from "../signatures";
 import { isOwnOrigin, relyingPartyOf } from "./relying_party";

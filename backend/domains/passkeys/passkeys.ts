@@ -3,7 +3,7 @@ import type { Assertion, Passkey, Registration } from "@fitness/core/contract/en
 import { found, Refusal } from "@fitness/core/refusal";
 import { verifyAuthenticationResponse, verifyRegistrationResponse } from "@simplewebauthn/server";
 import { and, eq, sql } from "drizzle-orm";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import { passkeys } from "../../models/passkeys";
 import { users } from "../../models/users";
 import { signedOut } from "../access";

@@ -1,12 +1,5 @@
 import { Refusal } from "@fitness/core/refusal";
-
-export interface RelyingParty {
-    domain: string;
-    /** The team id and the bundle id, with a dot between. */
-    iosAppId?: string;
-    /** Fingerprints are the SHA-256 of each signing certificate, as upper-case hex with colons. */
-    android?: { packageName: string; fingerprints: string[] };
-}
+import type { RelyingParty } from "../../settings/passkeys";
 
 export function relyingPartyOf({ passkeys }: { passkeys?: RelyingParty }): RelyingParty {
     if (!passkeys) throw new Refusal(404, "passkeys_off", "Passkeys aren't available. Use a code instead.");

@@ -3,7 +3,7 @@ import { DAY_MS } from "@fitness/core/time/dates";
 import { addMs, msBetween, type Instant } from "@fitness/core/time/instants";
 import { and, eq, gt, sql } from "drizzle-orm";
 import { randomInt } from "node:crypto";
-import type { Context, SignInCodes } from "../../context";
+import type { Context, SignInCodes } from "../context";
 import type { Queries } from "../../database/database";
 import { signInCodes } from "../../models/sign_in_codes";
 import { signature } from "../signatures";

@@ -2,7 +2,7 @@ import { DAY_MS } from "@fitness/core/time/dates";
 import { instantOf } from "@fitness/core/time/instants";
 import { and, eq, gt, or } from "drizzle-orm";
 import { createHash, randomBytes } from "node:crypto";
-import type { Context } from "../../context";
+import type { Context } from "../context";
 import { signIns } from "../../models/sign_ins";
 import { signedOut } from "../access";
 import { signature } from "../signatures";

@@ -10,8 +10,8 @@ import {
     type AppStoreServerAPIClient,
     type LastTransactionsItem,
 } from "@apple/app-store-server-library";
-import { planOfProduct } from "@fitness/core/plans";
-import { merged, type Subscription } from "@fitness/core/rules/subscriptions";
+import { planOfProduct } from "@fitness/core/access/plans";
+import { merged, type Subscription } from "@fitness/core/access/subscriptions";
 import { instantOf } from "@fitness/core/time/instants";
 import { inTime, notFromStore, notGenuine, notOurs, storeUnreachable, type Store } from "./store";
 

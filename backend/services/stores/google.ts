@@ -1,6 +1,6 @@
-import { planOfProduct } from "@fitness/core/plans";
+import { planOfProduct } from "@fitness/core/access/plans";
 import { Refusal } from "@fitness/core/refusal";
-import { stoppedAt } from "@fitness/core/rules/subscriptions";
+import { stoppedAt } from "@fitness/core/access/subscriptions";
 import { instantOf, type Instant } from "@fitness/core/time/instants";
 import type { androidpublisher_v3 } from "@googleapis/androidpublisher";
 import type { OAuth2Client } from "google-auth-library";

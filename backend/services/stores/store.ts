@@ -1,6 +1,6 @@
 import type { StoreName } from "@fitness/core/contract/entitlement";
 import { Refusal } from "@fitness/core/refusal";
-import type { Subscription } from "@fitness/core/rules/subscriptions";
+import type { Subscription } from "@fitness/core/access/subscriptions";
 import type { Instant } from "@fitness/core/time/instants";
 
 const STORE_TIMEOUT_MS = 5_000;

@@ -5,7 +5,7 @@ import { afterAll, beforeEach, describe, expect, test, vi } from "vitest";
 import { hadAccessAt } from "../../domains/access";
 import { users } from "../../models/users";
 import { certificateChain, localApple, transaction } from "../support/apple";
-import { midnight, refusal, standing } from "../support/billing";
+import { midnight, refusal, entitlementText } from "../support/billing";
 import { testServer } from "../support/server";
 import { onboarded, scheduleFrom } from "../support/training";
 
@@ -78,7 +78,7 @@ describe("a receipt", () => {
             expect(refusal(await present(her, payload, sign))).toBe(expected);
         const local = { store: "local", receipt: "premium_yearly paid 1" };
         expect(refusal(await her.call("POST /entitlements/verify", local))).toBe("422 store_unknown");
-        expect(await standing(her)).toBe("none");
+        expect(await entitlementText(her)).toBe("none");
     });
 
     test("belongs to one account, until that account is deleted", async () => {
@@ -87,7 +87,7 @@ describe("a receipt", () => {
         expect(refusal(await present(other, march))).toBe("409 receipt_other_account");
         const neverPresented = { ...march, originalTransactionId: randomUUID() };
         expect(refusal(await present(other, neverPresented))).toBe("409 receipt_other_account");
-        expect(await standing(other)).toBe("none");
+        expect(await entitlementText(other)).toBe("none");
 
         await server.context.db.delete(users).where(eq(users.id, her.userId));
         expect((await present(her, march)).status).toBe(401);
@@ -122,7 +122,7 @@ describe("a receipt", () => {
             april: transaction(id, "2027-04-08", "2027-05-08"),
         };
         for (const name of order.split(" ")) await present(her, terms[name]);
-        expect(await standing(her)).toBe("active 2027-05-08 renews");
+        expect(await entitlementText(her)).toBe("active 2027-05-08 renews");
     });
 
     test("from Sandbox works, as App Review needs", async () => {
@@ -130,7 +130,7 @@ describe("a receipt", () => {
         await notify(march, "2027-03-09");
         apple.answers(april, "2027-04-08");
         await on("2027-04-09");
-        expect(await standing(her)).toBe("active 2027-05-08 renews");
+        expect(await entitlementText(her)).toBe("active 2027-05-08 renews");
     });
 });
 
@@ -138,7 +138,7 @@ describe("notifications", () => {
     test("Cancelled renewal: active until 8 April, then locked with her history readable", async () => {
         const { her, march } = await subscriber();
         await notify(march, "2027-03-20", OFF);
-        expect(await standing(her)).toBe("active 2027-04-08");
+        expect(await entitlementText(her)).toBe("active 2027-04-08");
         apple.state.asked = 0;
         await on("2027-04-08");
         expect((await her.call("GET /programs")).status).toBe(402);
@@ -163,7 +163,7 @@ describe("notifications", () => {
         ];
         for (const [paid, date, renewal, expected] of story) {
             await notify(paid, date, renewal);
-            expect(await standing(her), date).toBe(expected);
+            expect(await entitlementText(her), date).toBe(expected);
         }
         const had = (date) => hadAccessAt(server.context.db, her.userId, midnight(date));
         expect([await had("2027-04-23"), await had("2027-04-25")]).toEqual([true, false]);
@@ -175,7 +175,7 @@ describe("notifications", () => {
         const newAccount = await server.signIn();
         await notify(term("2027-06-01", "2027-07-01", { appAccountToken: newAccount.userId }), "2027-06-01");
         await notify(march, "2027-06-02", { status: 2, ...OFF });
-        expect([await standing(her), await standing(newAccount)]).toEqual([
+        expect([await entitlementText(her), await entitlementText(newAccount)]).toEqual([
             "expired 2027-04-08",
             "active 2027-07-01 renews",
         ]);
@@ -187,7 +187,7 @@ describe("notifications", () => {
         expect(refusal(await server.call(NOTIFY, forged))).toBe("401 not_from_store");
         const otherApp = apple.notification({ ...april, bundleId: "com.example.other" }, "2027-04-08");
         expect(refusal(await server.call(NOTIFY, otherApp))).toBe("422 receipt_other_app");
-        expect(await standing(her)).toBe("active 2027-04-08 renews");
+        expect(await entitlementText(her)).toBe("active 2027-04-08 renews");
 
         const data = { bundleId: april.bundleId, environment: "Sandbox" };
         await server.ok(NOTIFY, { signedPayload: apple.sign({ notificationType: "TEST", data }) });
@@ -285,7 +285,7 @@ describe("when a renewal's notification never comes", () => {
         expect(await doors["a read"](her)).toBe(false);
         expect(await doors["a write"](her)).toBe(false);
         await on("2027-04-10");
-        expect([await standing(her), apple.state.asked]).toEqual(["expired 2027-04-08", 2]);
+        expect([await entitlementText(her), apple.state.asked]).toEqual(["expired 2027-04-08", 2]);
     });
 
     test("a write made in a renewed month is accepted after that month has ended too", async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeEach, expect, test, vi } from "vitest";
 import { hadAccessAt } from "../../domains/access";
-import { midnight, refusal, standing } from "../support/billing";
+import { midnight, refusal, entitlementText } from "../support/billing";
 import { localGoogle, playPurchase, rsaKeys } from "../support/google";
 import { testServer } from "../support/server";
 
@@ -68,7 +68,7 @@ test("a token that is unknown, unpaid, too old or someone else's grants nothing 
         [sold(403), "503 store_unavailable"],
     ];
     for (const [token, expected] of attempts) expect(refusal(await present(her, token))).toBe(expected);
-    expect([await standing(her), google.acknowledged]).toEqual(["none", []]);
+    expect([await entitlementText(her), google.acknowledged]).toEqual(["none", []]);
 });
 
 test("notifications carry her through renewal, grace, hold, pause, cancellation and a refund", async () => {
@@ -86,7 +86,7 @@ test("notifications carry her through renewal, grace, hold, pause, cancellation 
         await on(date);
         google.purchases.set(token, purchase(state, until, boughtBy(her)));
         expect((await notify(token)).status).toBe(200);
-        expect(await standing(her), date).toBe(expected);
+        expect(await entitlementText(her), date).toBe(expected);
     }
     const days = ["2027-05-14", "2027-05-17", "2027-06-01", "2027-07-01"];
     expect(await Promise.all(days.map((day) => had(her, day)))).toEqual([true, false, true, false]);
@@ -98,7 +98,7 @@ test("notifications carry her through renewal, grace, hold, pause, cancellation 
         google.push({ voidedPurchaseNotification: { purchaseToken: token } }),
         google.pushHeaders(),
     );
-    expect(await standing(her)).toBe("expired 2027-08-01");
+    expect(await entitlementText(her)).toBe("expired 2027-08-01");
 });
 
 test("a repeated notification changes nothing, so her phone has nothing to fetch", async () => {
@@ -117,12 +117,12 @@ test("a change of plan retires the old purchase, whichever is heard of last", as
     );
     await present(her, yearly);
     await notify(sold(purchase("PENDING", "2027-04-20", { linkedPurchaseToken: yearly })));
-    expect(await standing(her)).toBe("active 2028-03-08 renews");
+    expect(await entitlementText(her)).toBe("active 2028-03-08 renews");
 
     await on("2027-03-20");
     await notify(sold(purchase("ACTIVE", "2027-04-20", { linkedPurchaseToken: yearly })));
     await notify(yearly);
-    expect(await standing(her)).toBe("active 2027-04-20 renews");
+    expect(await entitlementText(her)).toBe("active 2027-04-20 renews");
 });
 
 test("a deferred change of plan keeps the old plan's end, and still renews", async () => {
@@ -140,7 +140,7 @@ test("a deferred change of plan keeps the old plan's end, and still renews", asy
         purchase("ACTIVE", "2027-04-08", { lineItems, linkedPurchaseToken: token, ...UNACKNOWLEDGED }),
     );
     await notify(next);
-    expect([await standing(her), google.acknowledged]).toEqual(["active 2027-04-08 renews", [next]]);
+    expect([await entitlementText(her), google.acknowledged]).toEqual(["active 2027-04-08 renews", [next]]);
 });
 
 test("a resubscription in the Play Store finds her account, and stays hers once acknowledged", async () => {
@@ -158,12 +158,15 @@ test("a resubscription in the Play Store finds her account, and stays hers once 
         }),
     );
     await notify(again);
-    expect([await standing(her), google.acknowledged]).toEqual(["active 2027-06-01 renews", [again]]);
+    expect([await entitlementText(her), google.acknowledged]).toEqual(["active 2027-06-01 renews", [again]]);
 
     await on("2027-06-01");
     google.purchases.set(again, purchase("ACTIVE", "2027-07-01", { startTime }));
     await notify(again);
-    expect([await standing(her), await had(her, "2027-04-20")]).toEqual(["active 2027-07-01 renews", false]);
+    expect([await entitlementText(her), await had(her, "2027-04-20")]).toEqual([
+        "active 2027-07-01 renews",
+        false,
+    ]);
 });
 
 test("a push needs Google's signature, our audience and our sender", async () => {
@@ -190,7 +193,7 @@ test("a push needs Google's signature, our audience and our sender", async () =>
         about("made-up"),
     ];
     for (const push of notOurs) await server.ok(NOTIFY, push, google.pushHeaders());
-    expect(await standing(her)).toBe("active 2027-04-08 renews");
+    expect(await entitlementText(her)).toBe("active 2027-04-08 renews");
 });
 
 test("while Google is down a push is left to be sent again, and she keeps her access", async () => {
@@ -204,12 +207,15 @@ test("while Google is down a push is left to be sent again, and she keeps her ac
     expect((await her.call("GET /programs")).status).toBe(402);
     google.purchases.set(token, purchase("ACTIVE", "2027-05-08"));
     await on("2027-04-21");
-    expect([await standing(her), await had(her, "2027-04-15")]).toEqual(["active 2027-05-08 renews", true]);
+    expect([await entitlementText(her), await had(her, "2027-04-15")]).toEqual([
+        "active 2027-05-08 renews",
+        true,
+    ]);
 });
 
 test("a token that Google has forgotten has ended", async () => {
     const { her, token } = await subscriber();
     google.purchases.set(token, 410);
     await on("2027-09-01");
-    expect(await standing(her)).toBe("expired 2027-04-08");
+    expect(await entitlementText(her)).toBe("expired 2027-04-08");
 });

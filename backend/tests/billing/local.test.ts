@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { midnight, refusal, standing } from "../support/billing";
+import { midnight, refusal, entitlementText } from "../support/billing";
 import { testServer } from "../support/server";
 
 const server = testServer();
@@ -12,7 +12,7 @@ test("the local trial lasts seven days and is given once, also after a lapse and
     const her = await server.signIn();
     const trial = `premium_yearly trial ${randomUUID()}`;
     await present(her, trial);
-    expect(await standing(her)).toBe("trial 2027-01-31 renews");
+    expect(await entitlementText(her)).toBe("trial 2027-01-31 renews");
 
     await server.setClock(midnight("2027-01-31"));
     expect((await her.call("GET /programs")).status).toBe(402);
@@ -24,7 +24,7 @@ test("the local trial lasts seven days and is given once, also after a lapse and
     expect(refusal(await present(her, `premium_yearly trial ${randomUUID()}`))).toBe("422 trial_used");
     expect(refusal(await present(her, "anything else"))).toBe("422 receipt_invalid");
     await present(her, `premium_monthly paid ${randomUUID()}`);
-    expect(await standing(her)).toBe("active 2027-02-28 renews");
+    expect(await entitlementText(her)).toBe("active 2027-02-28 renews");
 });
 
 test("a status set by hand takes the place of what she bought", async () => {
@@ -35,5 +35,5 @@ test("a status set by hand takes the place of what she bought", async () => {
     await her.setEntitlement("expired");
     expect((await present(her, yearly)).body.status).toBe("expired");
     await present(her, `premium_monthly paid ${randomUUID()}`);
-    expect(await standing(her)).toBe("active 2027-02-01 renews");
+    expect(await entitlementText(her)).toBe("active 2027-02-01 renews");
 });

@@ -1,5 +1,5 @@
 import { LEVELS, PROGRAM_TYPES } from "@fitness/core/content_kinds";
-import { publishProblems } from "@fitness/core/editing/playable";
+import { publishProblems } from "@fitness/core/content/editing/playable";
 import { expect, test } from "vitest";
 import { readFixtures, starterMediaPaths } from "../../domains/content/fixtures";
 import { FIXTURES_FOLDER } from "../../settings/paths";

@@ -1,4 +1,4 @@
-import { KINDS } from "@fitness/core/editing/library";
+import { KINDS } from "@fitness/core/content/editing/library";
 import { derivedId } from "@fitness/core/ids";
 import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";

@@ -60,7 +60,7 @@ export async function localApple() {
     const state = { down: false, asked: 0 };
 
     /** How a subscription stands at a time, as notifications and the API both give it. */
-    function standing(term, at: string, { status = 1, ...renewal } = {}) {
+    function signedStatus(term, at: string, { status = 1, ...renewal } = {}) {
         const { originalTransactionId, environment } = term;
         const signedDate = Date.parse(at);
         return {
@@ -108,11 +108,14 @@ export async function localApple() {
         sign: chain.sign,
         /** What the API answers from now on. */
         answers: (term, at: string, renewal = {}) =>
-            statuses.set(`${term.environment} ${term.originalTransactionId}`, standing(term, at, renewal)),
+            statuses.set(
+                `${term.environment} ${term.originalTransactionId}`,
+                signedStatus(term, at, renewal),
+            ),
         notification(term, at: string, renewal = {}, sign = chain.sign) {
             const { bundleId, environment } = term;
             const appAppleId = environment === "Production" ? APP_ID : undefined;
-            const data = { bundleId, environment, appAppleId, ...standing(term, at, renewal) };
+            const data = { bundleId, environment, appAppleId, ...signedStatus(term, at, renewal) };
             return {
                 signedPayload: sign({
                     notificationUUID: randomUUID(),

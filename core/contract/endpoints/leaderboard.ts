@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { LEADERBOARD_PERIODS } from "../../rules/leaderboard";
+import { LEADERBOARD_PERIODS } from "../../content_kinds";
 import type { EndpointGroup } from "../endpoint";
 import { instant } from "../fields";
 

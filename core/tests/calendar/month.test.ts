@@ -10,7 +10,7 @@ import {
     pointsByReason,
 } from "../../calendar/day";
 import { linkedDate, monthSlots, monthTotals, weeksUsed } from "../../calendar/month";
-import { previewOf } from "../../calendar/preview";
+import { previewOf } from "../../schedule/preview";
 import { datesBetween, shiftMonth, WEEKDAYS } from "../../time/dates";
 import { member } from "../support/member";
 

@@ -5,10 +5,10 @@ import { contentWith, member } from "../support/member";
 import { counted, playing, workoutOf } from "../support/player";
 
 function finish(her, player, sets = Infinity) {
-    for (let set = 0; set < sets && player.play.phase !== "review"; set++) player.tap();
+    for (let set = 0; set < sets && player.active.phase !== "review"; set++) player.tap();
     const before = her.data;
-    her.at(player.now).write("POST /logs", logOf(player.play));
-    return celebrationOf(player.play, before, her.data, player.now);
+    her.at(player.now).write("POST /logs", logOf(player.active));
+    return celebrationOf(player.active, before, her.data, player.now);
 }
 
 test("Celebration lists the points line by line, the streak and the new badges", () => {
@@ -54,7 +54,7 @@ test("a workout from 23:50 to 00:20 is one log on the day it began, in the zone 
 });
 
 test("a session id that is not hers is left out of the log", () => {
-    expect(logOf(playing(counted(1), { sessionId: "constructor" }).play).sessionId).toBeNull();
+    expect(logOf(playing(counted(1), { sessionId: "constructor" }).active).sessionId).toBeNull();
 });
 
 test("a workout cannot be played without items, or without one of its exercises", () => {
@@ -64,7 +64,7 @@ test("a workout cannot be played without items, or without one of its exercises"
 });
 
 const row = (reps) => ({ name: "row", weighted: true, reps });
-const effortsOf = (player) => player.play.items.flatMap((item) => item.efforts);
+const effortsOf = (player) => player.active.items.flatMap((item) => item.efforts);
 
 function afterTwoRounds() {
     const her = member();

@@ -1,12 +1,12 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { logOf } from "../../player/finish";
-import { countsOf, isIdle, itemAt, timeLeftMs } from "../../player/play";
-import { reducePlay } from "../../player/reducer";
+import { countsOf, isIdle, itemAt, timeLeftMs } from "../../player/active_workout";
+import { reduceWorkout } from "../../player/reducer";
 import { msBetween } from "../../time/instants";
 import { counted, playing } from "../support/player";
 
-const secondsLeft = ({ play, now }) => timeLeftMs(play, now) / 1000;
+const secondsLeft = ({ active, now }) => timeLeftMs(active, now) / 1000;
 
 describe("a locked phone, ten seconds into a 60 s rest", () => {
     const resting = () =>
@@ -20,7 +20,7 @@ describe("a locked phone, ten seconds into a 60 s rest", () => {
 
     test("ends the rest after ten minutes, and completes nothing for her", () => {
         const player = resting().wait(600).send("tick").watch(120);
-        expect(player.play).toMatchObject({ phase: "ready", position: 1, activeMs: 61_000 });
+        expect(player.active).toMatchObject({ phase: "ready", position: 1, activeMs: 61_000 });
         expect(player.setsDone).toEqual([1, 0, 0]);
     });
 
@@ -39,7 +39,7 @@ describe("a locked phone, ten seconds into a 60 s rest", () => {
     test("carries on from where it was if the clock is set back", () => {
         const player = resting().tap("extend_rest").wait(-3600).send("tick").watch(4);
         expect(secondsLeft(player)).toBe(60);
-        expect(player.tap().play.phase).toBe("countdown");
+        expect(player.tap().active.phase).toBe("countdown");
     });
 });
 
@@ -49,7 +49,7 @@ describe("timed sets", () => {
     test("run through sides, sets and rests with no touch", () => {
         const player = playing(holds);
         const steps = [5, 20, 5, 20, 10, 20, 5, 20, 10, 30].map((seconds) => {
-            const { phase, side, set, position } = player.play;
+            const { phase, side, set, position } = player.active;
             player.watch(seconds);
             return `${position}.${set} ${side} ${phase}`;
         });
@@ -58,8 +58,8 @@ describe("timed sets", () => {
             ...["0.1 left rest", "0.1 left work", "0.1 right countdown", "0.1 right work"],
             ...["1.0 left rest", "1.0 left work"],
         ]);
-        expect(player.play.phase).toBe("review");
-        expect(logOf(player.play)).toMatchObject({ completedItems: 2, activeSeconds: 145 });
+        expect(player.active.phase).toBe("review");
+        expect(logOf(player.active)).toMatchObject({ completedItems: 2, activeSeconds: 145 });
     });
 
     test("finish behind a locked screen, but only the one that was running", () => {
@@ -67,23 +67,23 @@ describe("timed sets", () => {
             .watch(10)
             .wait(900)
             .send("tick");
-        expect(player.play).toMatchObject({ phase: "ready", set: 1 });
+        expect(player.active).toMatchObject({ phase: "ready", set: 1 });
         expect(player.setsDone).toEqual([1]);
     });
 
     test("are offered again after a kill, or paused if time is left", () => {
         const late = playing(holds).watch(10).wait(900).send("restore").send("tick");
-        expect(late.play).toMatchObject({ phase: "ready", set: 0, side: "left" });
+        expect(late.active).toMatchObject({ phase: "ready", set: 0, side: "left" });
         const soon = playing(holds).watch(10).wait(5).send("restore").watch(60);
-        expect([soon.play.paused, secondsLeft(soon)]).toEqual([true, 10]);
+        expect([soon.active.paused, secondsLeft(soon)]).toEqual([true, 10]);
     });
 });
 
 test("a kill after seven of ten resumes at the eighth", () => {
     const player = playing(counted(10));
     for (let item = 0; item < 7; item++) player.tap();
-    expect(player.wait(600).send("restore").play.position).toBe(7);
-    expect(countsOf(player.tap().play)).toEqual({ completedItems: 8, totalItems: 10 });
+    expect(player.wait(600).send("restore").active.position).toBe(7);
+    expect(countsOf(player.tap().active)).toEqual({ completedItems: 8, totalItems: 10 });
 });
 
 test.each([0, 60])("a double tap completes one set and keeps a rest of %i s", (restSeconds) => {
@@ -92,13 +92,13 @@ test.each([0, 60])("a double tap completes one set and keeps a rest of %i s", (r
         .wait(0.3)
         .send("advance");
     expect(player.setsDone).toEqual([1]);
-    expect(player.play.phase).toBe(restSeconds ? "rest" : "work");
+    expect(player.active.phase).toBe(restSeconds ? "rest" : "work");
 });
 
 test("a counted set on both sides takes one tap", () => {
     const player = playing([{ reps: 6, sets: 2, sided: true }]).tap("swap_side");
-    expect(player.play.side).toBe("right");
-    expect(player.tap().play).toMatchObject({ set: 1, side: "left" });
+    expect(player.active.side).toBe("right");
+    expect(player.tap().active).toMatchObject({ set: 1, side: "left" });
 });
 
 test("a skipped exercise is not complete until she returns to it, and going back loses nothing", () => {
@@ -107,11 +107,11 @@ test("a skipped exercise is not complete until she returns to it, and going back
         .tap("skip")
         .tap()
         .tap("back");
-    expect([player.play.position, player.setsDone]).toEqual([1, [1, 1, 0]]);
+    expect([player.active.position, player.setsDone]).toEqual([1, [1, 1, 0]]);
     player.tap().tap();
-    expect([player.play.phase, countsOf(player.play).completedItems]).toEqual(["review", 2]);
-    expect(player.tap("choose", { position: 0 }).play.set).toBe(1);
-    expect([player.tap().play.phase, player.setsDone]).toEqual(["review", [2, 1, 1]]);
+    expect([player.active.phase, countsOf(player.active).completedItems]).toEqual(["review", 2]);
+    expect(player.tap("choose", { position: 0 }).active.set).toBe(1);
+    expect([player.tap().active.phase, player.setsDone]).toEqual(["review", [2, 1, 1]]);
 });
 
 test("a change holds for later sets, and a weight for later rounds, but never for sets done", () => {
@@ -123,7 +123,7 @@ test("a change holds for later sets, and a weight for later rounds, but never fo
         .tap()
         .tap()
         .tap();
-    expect(logOf(player.play).sets.map(({ reps, weightKg }) => [reps, weightKg])).toEqual([
+    expect(logOf(player.active).sets.map(({ reps, weightKg }) => [reps, weightKg])).toEqual([
         [10, null],
         [9, 6],
         [9, 6],
@@ -137,10 +137,10 @@ test("after six idle hours it takes no action, and keeps its real start and end"
         .wait(39)
         .tap()
         .wait(6 * 3600 - 1);
-    expect(isIdle(player.play, player.now)).toBe(false);
+    expect(isIdle(player.active, player.now)).toBe(false);
     player.tap("pause").tap();
-    expect(isIdle(player.play, player.now)).toBe(true);
-    expect(logOf(player.play)).toMatchObject({
+    expect(isIdle(player.active, player.now)).toBe(true);
+    expect(logOf(player.active)).toMatchObject({
         startedAt: "2027-03-01T09:00:00.000Z",
         endedAt: "2027-03-01T09:00:40.000Z",
         activeSeconds: 40,
@@ -150,13 +150,13 @@ test("after six idle hours it takes no action, and keeps its real start and end"
 
 test("training time leaves out pauses, and all but five minutes of an hour away", () => {
     const player = playing(counted(3)).wait(20).send("pause").wait(600).send("resume").wait(9).tap();
-    expect(logOf(player.play).activeSeconds).toBe(30);
-    expect(logOf(player.wait(3600).tap().play).activeSeconds).toBe(330);
+    expect(logOf(player.active).activeSeconds).toBe(30);
+    expect(logOf(player.wait(3600).tap().active).activeSeconds).toBe(330);
 });
 
 test("a tick that ends nothing returns the same state", () => {
-    const { play, now } = playing([{ seconds: 30 }]).wait(2);
-    expect(reducePlay(play, { type: "tick" }, now)).toBe(play);
+    const { active, now } = playing([{ seconds: 30 }]).wait(2);
+    expect(reduceWorkout(active, { type: "tick" }, now)).toBe(active);
 });
 
 test("no order of actions miscounts, or leaves a state that she cannot finish", () => {
@@ -184,17 +184,19 @@ test("no order of actions miscounts, or leaves a state that she cannot finish", 
         const player = playing(items);
         const planned = items.map(({ sets }) => sets ?? 1);
         for (const { after, type, ...rest } of events) {
-            const [before, doneBefore] = [player.play, player.setsDone];
-            const { play, setsDone } = player.wait(after).send(type, rest);
+            const [before, doneBefore] = [player.active, player.setsDone];
+            const { active, setsDone } = player.wait(after).send(type, rest);
             const gained = setsDone.map((count, position) => count - doneBefore[position]);
             // Only the set that was on the screen can be done, and only by her tap or its own timer.
             const couldFinish = !before.paused && (before.timer ? type !== "restore" : type === "advance");
             expect(Math.min(...gained)).toBeGreaterThanOrEqual(0);
             if (!couldFinish) expect(sum(gained)).toBe(0);
             expect(sum(gained)).toBeLessThanOrEqual(1);
-            expect(play.set).toBeLessThanOrEqual(Math.min(itemAt(play).setsDone, itemAt(play).sets - 1));
+            expect(active.set).toBeLessThanOrEqual(
+                Math.min(itemAt(active).setsDone, itemAt(active).sets - 1),
+            );
 
-            const log = logOf(play);
+            const log = logOf(active);
             expect(log.completedItems).toBe(setsDone.filter((count, at) => count === planned[at]).length);
             expect(log.sets).toHaveLength(sum(setsDone));
             expect(log.activeSeconds).toBeGreaterThanOrEqual(0);
@@ -203,8 +205,8 @@ test("no order of actions miscounts, or leaves a state that she cannot finish", 
             );
         }
         player.tap("choose", { position: 0 });
-        for (let taps = 0; taps < 200 && player.play.phase !== "review"; taps++) player.tap();
-        expect([player.play.phase, player.setsDone]).toEqual(["review", planned]);
+        for (let taps = 0; taps < 200 && player.active.phase !== "review"; taps++) player.tap();
+        expect([player.active.phase, player.setsDone]).toEqual(["review", planned]);
     };
     fc.assert(
         fc.property(

@@ -1,13 +1,13 @@
 import { expect } from "vitest";
 import { derivedId } from "../../ids";
-import { newMember } from "../../member/new_member";
-import { selectRows } from "../../member/slice";
-import { EMPTY_TABLES, tablesOf, withChanges } from "../../member/tables";
-import { sessionOn, inDateOrder } from "../../rules/scheduling";
-import { streakOn } from "../../rules/streak";
+import { newMember } from "../../profile/new_member";
+import { selectRows } from "../../sync/slice";
+import { EMPTY_TABLES, tablesOf, withChanges } from "../../sync/tables";
+import { sessionOn, inDateOrder } from "../../schedule/sessions";
+import { streakOn } from "../../points/streak";
 import { instantOf } from "../../time/instants";
 import { localDate } from "../../time/zones";
-import { applyWrite, contextOf, WRITE_RULES } from "../../writes/apply_write";
+import { applyWrite, contextOf, WRITE_RULES } from "../../apply_write";
 
 /** One program, "program", with workouts "workout-0", "workout-1"… worth 10 points each. */
 export function contentWith({ weeks = 4, sessionsPerWeek = 3, workouts = 3, badges = [] } = {}) {

@@ -1,5 +1,5 @@
-import { reducePlay } from "../../player/reducer";
-import { startPlay } from "../../player/start";
+import { reduceWorkout } from "../../player/reducer";
+import { beginWorkout } from "../../player/start";
 import { addMs, instantOf } from "../../time/instants";
 import { member } from "./member";
 
@@ -32,14 +32,18 @@ export function playing(
     };
     const player = {
         now: instantOf(at),
-        play: startPlay({ logId: `log ${at}`, workout, sessionId }, her.data, content, instantOf(at)),
+        active: beginWorkout({ logId: `log ${at}`, workout, sessionId }, her.data, content, instantOf(at)),
         wait(seconds) {
             player.now = addMs(player.now, seconds * 1000);
             return player;
         },
         send(type, rest = {}) {
             // Through JSON, as after a kill.
-            player.play = reducePlay(JSON.parse(JSON.stringify(player.play)), { type, ...rest }, player.now);
+            player.active = reduceWorkout(
+                JSON.parse(JSON.stringify(player.active)),
+                { type, ...rest },
+                player.now,
+            );
             return player;
         },
         tap: (type = "advance", rest = {}) => player.wait(1).send(type, rest),
@@ -48,7 +52,7 @@ export function playing(
             return player;
         },
         get setsDone() {
-            return player.play.items.map((item) => item.setsDone);
+            return player.active.items.map((item) => item.setsDone);
         },
     };
     return player;

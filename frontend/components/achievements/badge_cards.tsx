@@ -1,5 +1,5 @@
 import type { UserAchievement } from "@fitness/core/contract/activity";
-import type { AchievementProgress } from "@fitness/core/rules/achievement_progress";
+import type { AchievementProgress } from "@fitness/core/points/achievement_progress";
 import { byTime } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

@@ -1,5 +1,5 @@
 import type { PointsEvent } from "@fitness/core/contract/activity";
-import { stepGoalOn } from "@fitness/core/rules/goals";
+import { stepGoalOn } from "@fitness/core/points/goals";
 import { byTime, endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

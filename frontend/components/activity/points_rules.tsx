@@ -1,5 +1,5 @@
-import { DAY_GOAL_POINTS } from "@fitness/core/ledger/goal_days";
-import { MAX_PAID_WORKOUTS_A_DAY } from "@fitness/core/rules/completion";
+import { DAY_GOAL_POINTS } from "@fitness/core/points/goal_days";
+import { MAX_PAID_WORKOUTS_A_DAY } from "@fitness/core/training/completion";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
+import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
 import { healthStore, healthSyncOf } from "@/services/health";
 import { useAccount, useTable, useToday } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
-import { showFailure } from "@/util/failure";
 import { StepsForm } from "./steps_form";
 
 /** Where her steps come from: a way to connect the health store, and manual entry where it gives nothing. */

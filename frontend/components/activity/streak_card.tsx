@@ -1,6 +1,6 @@
-import { workoutsInWeek } from "@fitness/core/ledger/goal_days";
-import { workoutGoalInWeek } from "@fitness/core/rules/goals";
-import { streakOn } from "@fitness/core/rules/streak";
+import { workoutsInWeek } from "@fitness/core/points/goal_days";
+import { workoutGoalInWeek } from "@fitness/core/points/goals";
+import { streakOn } from "@fitness/core/points/streak";
 import { startOfWeek } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/general/card";

@@ -1,4 +1,4 @@
-import { distanceGoalM, stepGoalOn } from "@fitness/core/rules/goals";
+import { distanceGoalM, stepGoalOn } from "@fitness/core/points/goals";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { unitOf } from "@fitness/core/units";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
 import type { Edited } from "@fitness/core/contract/admin";
-import { nameOf } from "@fitness/core/editing/library";
+import { nameOf } from "@fitness/core/content/editing/library";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
@@ -12,7 +12,7 @@ import { Screen } from "@/components/general/screen";
 import { toast } from "@/components/general/toast";
 import { phone } from "@/state/current_account";
 import { messageOf } from "@/util/failure";
-import { useLeaveGuard } from "@/util/use_leave_guard";
+import { useLeaveGuard } from "@/components/general/use_leave_guard";
 import type { FormValues } from "./field";
 import { Fields } from "./fields";
 import { formSchema, formValuesOf } from "./form_values";

@@ -1,5 +1,5 @@
 import type { Edited } from "@fitness/core/contract/admin";
-import { nameOf } from "@fitness/core/editing/library";
+import { nameOf } from "@fitness/core/content/editing/library";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";

@@ -1,4 +1,4 @@
-import { nameOf } from "@fitness/core/editing/library";
+import { nameOf } from "@fitness/core/content/editing/library";
 import { Fragment, use, useState, type ReactNode } from "react";
 import { get, useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
 import type { Edit, Edited } from "@fitness/core/contract/admin";
-import { daysOnSaving, publishProblems } from "@fitness/core/editing/playable";
+import { daysOnSaving, publishProblems } from "@fitness/core/content/editing/playable";
 import { use } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

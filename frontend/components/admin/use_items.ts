@@ -1,5 +1,5 @@
 import type { Edited, Kind } from "@fitness/core/contract/admin";
-import { nameOf } from "@fitness/core/editing/library";
+import { nameOf } from "@fitness/core/content/editing/library";
 import { createContext, use } from "react";
 import { useFetched } from "@/state/use_fetched";
 

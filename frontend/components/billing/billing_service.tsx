@@ -1,4 +1,4 @@
-import { isOverdue } from "@fitness/core/rules/access";
+import { isOverdue } from "@fitness/core/access/entitlement";
 import { useEffect } from "react";
 import { billing } from "@/services/billing";
 import { useClock } from "@/state/clock";

@@ -1,4 +1,4 @@
-import { TRIAL_DAYS, TRIAL_REMINDER_DAYS } from "@fitness/core/plans";
+import { TRIAL_DAYS, TRIAL_REMINDER_DAYS } from "@fitness/core/access/plans";
 import { DAY_MS } from "@fitness/core/time/dates";
 import { addMs } from "@fitness/core/time/instants";
 import { localDate } from "@fitness/core/time/zones";

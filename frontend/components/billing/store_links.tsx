@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { API_URL } from "@/api/address";
 import { Button, ButtonRow, type Action } from "@/components/general/button";
+import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
 import { billing } from "@/services/billing";
-import { showFailure } from "@/util/failure";
 import { openManage } from "./open_manage";
 import type { StoreAction } from "./use_store_action";
 

@@ -16,7 +16,7 @@ import { spacing } from "@/styles/theme";
 import { messageOf } from "@/util/failure";
 import { formatDate } from "@/util/format";
 import { quantityField, quantityText, textField } from "@/util/typed_fields";
-import { useLeaveGuard } from "@/util/use_leave_guard";
+import { useLeaveGuard } from "@/components/general/use_leave_guard";
 import { describeFigures } from "./entry_row";
 import { PastDateField, pastDateProblem } from "./past_date_field";
 

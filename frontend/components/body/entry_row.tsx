@@ -6,11 +6,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ask } from "@/components/general/ask";
 import { IconButton } from "@/components/general/icon_button";
+import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
 import { i18n } from "@/locales/i18n";
 import { useAccount, useHasAccess, useUser } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
-import { showFailure } from "@/util/failure";
 import { formatDate, formatQuantity } from "@/util/format";
 
 /** Such as "62.5 kg · Waist 70 cm". */

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
 import { useHasAccess, useToday } from "@/state/hooks";
-import { moveSession } from "./actions";
+import { moveSession } from "@/components/schedule/actions";
 import { DayCard } from "./day_card";
 import { Legend } from "./legend";
 import { MonthGrid } from "./month_grid";
@@ -12,9 +12,9 @@ import { MonthHeader } from "./month_header";
 import { MonthSummary } from "./month_summary";
 import { MoveSheet } from "./move_sheet";
 import { ProgramButtons } from "./program_buttons";
-import { ShiftSheet } from "./shift_sheet";
+import { ShiftSheet } from "@/components/schedule/shift_sheet";
 import { useMonth } from "./use_month";
-import { useProgramRuns } from "./use_program_runs";
+import { useProgramRuns } from "@/components/schedule/use_program_runs";
 
 /** Without a `date` it follows today. `shift` names the schedule whose "Shift the rest" is open. */
 export type CalendarPlace = { date?: PlainDate; shift?: string };

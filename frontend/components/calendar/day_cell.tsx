@@ -9,7 +9,7 @@ import { i18n } from "@/locales/i18n";
 import { useTheme } from "@/styles/theme";
 import { formatDate } from "@/util/format";
 import { CELL_HEIGHT } from "./grid_geometry";
-import { MarkBadge } from "./mark_badge";
+import { MarkBadge } from "@/components/schedule/mark_badge";
 
 const MOST_BADGES = 2;
 const MOST_GROWTH = 1.3;

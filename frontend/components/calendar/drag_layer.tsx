@@ -5,7 +5,7 @@ import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import { CELL_HEIGHT, cornerOf, EDGE_WIDTH, NO_SLOT } from "./grid_geometry";
-import { MarkBadge } from "./mark_badge";
+import { MarkBadge } from "@/components/schedule/mark_badge";
 import type { GridMotion } from "./use_grid_gestures";
 
 const BADGE = 40;

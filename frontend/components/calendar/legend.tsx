@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { spacing } from "@/styles/theme";
-import { MarkBadge } from "./mark_badge";
+import { MarkBadge } from "@/components/schedule/mark_badge";
 
 const ALWAYS: readonly Mark[] = ["planned", "done", "missed"];
 

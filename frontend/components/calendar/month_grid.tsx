@@ -1,6 +1,6 @@
 import { liftableSession } from "@fitness/core/calendar/day";
 import { weeksUsed } from "@fitness/core/calendar/month";
-import { plannableDays } from "@fitness/core/calendar/preview";
+import { plannableDays } from "@fitness/core/schedule/preview";
 import { WEEKDAYS, type Weekday } from "@fitness/core/time/dates";
 import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";

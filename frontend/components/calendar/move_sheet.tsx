@@ -1,4 +1,4 @@
-import { sessionsTaking } from "@fitness/core/calendar/preview";
+import { sessionsTaking } from "@fitness/core/schedule/preview";
 import type { ScheduledSession } from "@fitness/core/contract/training";
 import { addDays, datesBetween, later, type PlainDate } from "@fitness/core/time/dates";
 import { useState } from "react";
@@ -10,8 +10,8 @@ import { Sheet } from "@/components/general/sheet";
 import { Text } from "@/components/general/text";
 import { useRows, useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
-import { plannableField } from "./plannable";
-import { useLingering } from "./use_lingering";
+import { plannableField } from "@/components/schedule/plannable";
+import { useLingering } from "@/components/schedule/use_lingering";
 
 type Props = {
     /** Open while it has one. */

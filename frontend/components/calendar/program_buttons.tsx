@@ -1,4 +1,4 @@
-import type { ProgramRun } from "@fitness/core/calendar/program_runs";
+import type { ProgramRun } from "@fitness/core/schedule/program_runs";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
 import { Text } from "@/components/general/text";

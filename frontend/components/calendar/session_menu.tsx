@@ -6,7 +6,7 @@ import { startWorkout } from "@/components/programs/links";
 import { useToday } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 import { formatDate } from "@/util/format";
-import { skipSession, undoChange } from "./actions";
+import { skipSession, undoChange } from "@/components/schedule/actions";
 
 export interface SessionMoves {
     onDoToday(session: ScheduledSession): void;

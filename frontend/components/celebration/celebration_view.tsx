@@ -1,5 +1,5 @@
 import type { Celebration } from "@fitness/core/player/finish";
-import { itemsNeeded, MAX_PAID_WORKOUTS_A_DAY } from "@fitness/core/rules/completion";
+import { itemsNeeded, MAX_PAID_WORKOUTS_A_DAY } from "@fitness/core/training/completion";
 import * as Haptics from "expo-haptics";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-import { inDateOrder, isUpcoming } from "@fitness/core/rules/scheduling";
+import { inDateOrder, isUpcoming } from "@fitness/core/schedule/sessions";
 import { daysBetween } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/general/text";

@@ -1,4 +1,4 @@
-import { opensApp } from "@fitness/core/rules/access";
+import { opensApp } from "@fitness/core/access/entitlement";
 import { router } from "expo-router";
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";

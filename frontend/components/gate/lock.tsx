@@ -1,4 +1,4 @@
-import { opensApp } from "@fitness/core/rules/access";
+import { opensApp } from "@fitness/core/access/entitlement";
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,7 +32,7 @@ export function Lock() {
     const { t } = useTranslation("billing");
     const { top } = useSafeAreaInsets();
     const isNew = useMember((data) => data.entitlement.status === "none");
-    const resumable = usePlayerState(({ play }) => play !== null);
+    const resumable = usePlayerState(({ active }) => active !== null);
     if (useCheckingRenewal()) {
         return (
             <Screen>

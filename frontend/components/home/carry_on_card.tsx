@@ -1,5 +1,5 @@
-import { earliestRestart, type ProgramRun } from "@fitness/core/calendar/program_runs";
-import { layOut } from "@fitness/core/rules/scheduling";
+import { earliestRestart, type ProgramRun } from "@fitness/core/schedule/program_runs";
+import { layOut } from "@fitness/core/schedule/sessions";
 import { useTranslation } from "react-i18next";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Card } from "@/components/general/card";

@@ -1,5 +1,5 @@
-import type { ProgramRun } from "@fitness/core/calendar/program_runs";
-import { programAfter } from "@fitness/core/rules/programs";
+import type { ProgramRun } from "@fitness/core/schedule/program_runs";
+import { programAfter } from "@fitness/core/content/programs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/general/button";

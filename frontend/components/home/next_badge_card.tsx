@@ -1,4 +1,4 @@
-import { nextAchievement } from "@fitness/core/rules/achievement_progress";
+import { nextAchievement } from "@fitness/core/points/achievement_progress";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/general/card";
 import { ProgressBar } from "@/components/general/progress_bar";

@@ -1,5 +1,5 @@
-import { needsCarryingOn, runToCelebrate } from "@fitness/core/calendar/program_runs";
-import { useProgramRuns } from "@/components/calendar/use_program_runs";
+import { needsCarryingOn, runToCelebrate } from "@fitness/core/schedule/program_runs";
+import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { useAccount, useToday } from "@/state/hooks";
 import { CarryOnCard } from "./carry_on_card";
 import { FinishedCard } from "./finished_card";

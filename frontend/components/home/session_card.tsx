@@ -1,4 +1,4 @@
-import { weekOf } from "@fitness/core/calendar/program_runs";
+import { weekOf } from "@fitness/core/schedule/program_runs";
 import type { ScheduledSession } from "@fitness/core/contract/training";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";

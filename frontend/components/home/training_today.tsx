@@ -1,9 +1,9 @@
 import { agendaOn } from "@fitness/core/calendar/agenda";
-import { runToCelebrate } from "@fitness/core/calendar/program_runs";
-import { isSameWorkout } from "@fitness/core/player/play";
+import { runToCelebrate } from "@fitness/core/schedule/program_runs";
+import { isSameWorkout } from "@fitness/core/player/active_workout";
 import { addDays } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
-import { useProgramRuns } from "@/components/calendar/use_program_runs";
+import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";
@@ -23,12 +23,12 @@ export function TrainingToday() {
     const openCalendar = useOpenCalendar();
     const runs = useProgramRuns();
     const { due, next, trainedTitles } = agendaOn(useRows("sessions"), useRows("logs"), today);
-    const play = usePlayerState((state) => state.play);
+    const active = usePlayerState((state) => state.active);
     if (due.length > 0) {
         // The one under way has a card of its own, to resume it.
         return due.map(
             (session) =>
-                !(play && isSameWorkout(play, session.workoutId, session.id)) && (
+                !(active && isSameWorkout(active, session.workoutId, session.id)) && (
                     <SessionCard key={session.id} session={session} />
                 ),
         );

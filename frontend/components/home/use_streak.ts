@@ -1,4 +1,4 @@
-import { streakOn, type Streak } from "@fitness/core/rules/streak";
+import { streakOn, type Streak } from "@fitness/core/points/streak";
 import { useShallow } from "zustand/react/shallow";
 import { useMember, useToday } from "@/state/hooks";
 

@@ -1,5 +1,5 @@
-import { workoutsInWeek } from "@fitness/core/ledger/goal_days";
-import { workoutGoalInWeek } from "@fitness/core/rules/goals";
+import { workoutsInWeek } from "@fitness/core/points/goal_days";
+import { workoutGoalInWeek } from "@fitness/core/points/goals";
 import { startOfWeek } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/general/card";

@@ -5,10 +5,10 @@ import { ask } from "@/components/general/ask";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Icon } from "@/components/general/icon";
+import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
 import { useAccount, useUser } from "@/state/hooks";
 import { spacing, useTheme } from "@/styles/theme";
-import { showFailure } from "@/util/failure";
 import { RankRow } from "./rank_row";
 
 /** Her own row, which stays in view under the board. */

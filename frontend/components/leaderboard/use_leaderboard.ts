@@ -1,4 +1,4 @@
-import type { LeaderboardPeriod } from "@fitness/core/rules/leaderboard";
+import type { LeaderboardPeriod } from "@fitness/core/content_kinds";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";

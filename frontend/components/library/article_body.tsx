@@ -1,8 +1,8 @@
 import RenderHTML, { defaultSystemFonts, type MixedStyleRecord } from "@native-html/render";
 import { useMemo } from "react";
 import { Linking, useWindowDimensions } from "react-native";
+import { showFailure } from "@/components/general/show_failure";
 import { fontFamily, spacing, typeScale, useTheme, type Colors } from "@/styles/theme";
-import { showFailure } from "@/util/failure";
 import { articleHtml } from "./article_html";
 
 // A list of families in one string is no name that the renderer would match.

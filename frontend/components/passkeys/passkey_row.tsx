@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { ask } from "@/components/general/ask";
 import { IconButton } from "@/components/general/icon_button";
 import { Row } from "@/components/general/row";
+import { showFailure } from "@/components/general/show_failure";
 import { useAccount, useUser } from "@/state/hooks";
-import { showFailure } from "@/util/failure";
 import { formatDate } from "@/util/format";
 
 export function PasskeyRow({ passkey, onRemoved }: { passkey: Passkey; onRemoved: () => void }) {

@@ -5,8 +5,8 @@ import type { IconName } from "@/components/general/icon";
 import { Row } from "@/components/general/row";
 import { RowCard } from "@/components/general/row_card";
 import { Screen } from "@/components/general/screen";
+import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
-import { showFailure } from "@/util/failure";
 
 type Props = {
     title: string;

@@ -5,11 +5,11 @@ import { useStore } from "zustand";
 import { ask } from "@/components/general/ask";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Card } from "@/components/general/card";
+import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
 import { useAccount } from "@/state/hooks";
 import { photoUploadsOf, type PendingPhoto } from "@/state/photo_uploads";
 import { spacing } from "@/styles/theme";
-import { showFailure } from "@/util/failure";
 import { PhotoFrame, photoName } from "./photo_frame";
 
 export function PendingPhotoCard({ photo }: { photo: PendingPhoto }) {

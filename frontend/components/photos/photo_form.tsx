@@ -6,11 +6,11 @@ import { PastDateField, pastDateProblem } from "@/components/body/past_date_fiel
 import { Button } from "@/components/general/button";
 import { ChipGroup } from "@/components/general/chip_group";
 import { Screen } from "@/components/general/screen";
+import { showFailure } from "@/components/general/show_failure";
 import { privateFiles } from "@/services/private_files";
 import { useAccount, useToday, useUser } from "@/state/hooks";
 import { photoUploadsOf } from "@/state/photo_uploads";
-import { showFailure } from "@/util/failure";
-import { useLeaveGuard } from "@/util/use_leave_guard";
+import { useLeaveGuard } from "@/components/general/use_leave_guard";
 import { PhotoSource } from "./photo_source";
 
 export function PhotoForm() {

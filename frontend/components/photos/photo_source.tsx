@@ -7,7 +7,7 @@ import { Banner } from "@/components/general/banner";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Icon } from "@/components/general/icon";
 import { cropPhoto } from "@/services/photo_crop";
-import { settingsAction } from "@/util/settings_action";
+import { settingsAction } from "@/components/general/settings_action";
 import { PhotoFrame } from "./photo_frame";
 
 type Props = { uri?: string; onChange: (croppedUri: string) => void };

@@ -6,10 +6,11 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { UnreachableError } from "@/api/errors";
 import { Button } from "@/components/general/button";
+import { showFailure } from "@/components/general/show_failure";
 import { useAccount, useUser } from "@/state/hooks";
-import { messageOf, showFailure } from "@/util/failure";
+import { messageOf } from "@/util/failure";
 import { quantityText } from "@/util/typed_fields";
-import { useLeaveGuard } from "@/util/use_leave_guard";
+import { useLeaveGuard } from "@/components/general/use_leave_guard";
 import { changedSettings } from "./changed_settings";
 import { detailRules, HeightField, NameFields } from "./profile_fields";
 

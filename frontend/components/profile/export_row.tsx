@@ -4,6 +4,7 @@ import { ActivityIndicator } from "react-native";
 import { UnreachableError } from "@/api/errors";
 import { ask } from "@/components/general/ask";
 import { Row } from "@/components/general/row";
+import { showFailure } from "@/components/general/show_failure";
 import { i18n } from "@/locales/i18n";
 import { privateFiles } from "@/services/private_files";
 import type { Account } from "@/state/account";
@@ -11,7 +12,6 @@ import { download } from "@/state/downloads";
 import { useAccount } from "@/state/hooks";
 import { photoUploadsOf } from "@/state/photo_uploads";
 import { useTheme } from "@/styles/theme";
-import { showFailure } from "@/util/failure";
 
 const FILE_NAME = "womens-fitness-data.json";
 

@@ -1,6 +1,6 @@
 import { ACTIVE_CAL_GOAL, WEEKLY_WORKOUT_GOAL } from "@fitness/core/limits";
 import { found } from "@fitness/core/refusal";
-import { stepGoalOn } from "@fitness/core/rules/goals";
+import { stepGoalOn } from "@fitness/core/points/goals";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
@@ -8,11 +8,11 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Button } from "@/components/general/button";
 import { FormTextField } from "@/components/general/form_text_field";
+import { showFailure } from "@/components/general/show_failure";
 import { toast } from "@/components/general/toast";
 import { useAccount, useToday, useUser } from "@/state/hooks";
-import { showFailure } from "@/util/failure";
 import { countField } from "@/util/typed_fields";
-import { useLeaveGuard } from "@/util/use_leave_guard";
+import { useLeaveGuard } from "@/components/general/use_leave_guard";
 import { changedSettings } from "./changed_settings";
 import { StepGoalField, trainingRules, WeekdaysField } from "./profile_fields";
 

@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/general/banner";
 import { TimeField } from "@/components/general/date_field";
+import { showFailure } from "@/components/general/show_failure";
 import { SwitchRow } from "@/components/general/switch_row";
 import { notifier } from "@/services/notifier";
 import { useAccount, useUser } from "@/state/hooks";
-import { showFailure } from "@/util/failure";
-import { settingsAction } from "@/util/settings_action";
+import { settingsAction } from "@/components/general/settings_action";
 import { LeaderboardSwitch, UnitsSelect } from "./preference_rows";
 import { RowCard } from "@/components/general/row_card";
 

@@ -1,5 +1,5 @@
 import type { Exercise, Program, Workout, WorkoutItem } from "@fitness/core/contract/content";
-import { equipmentFor } from "@fitness/core/rules/programs";
+import { equipmentFor } from "@fitness/core/content/programs";
 import { i18n } from "@/locales/i18n";
 
 /** Joins the facts that are there into one line. */

@@ -1,4 +1,4 @@
-import type { ProgramRun } from "@fitness/core/calendar/program_runs";
+import type { ProgramRun } from "@fitness/core/schedule/program_runs";
 import type { Program } from "@fitness/core/contract/content";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

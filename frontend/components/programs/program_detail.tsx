@@ -1,10 +1,10 @@
-import { runsOfProgram } from "@fitness/core/calendar/program_runs";
+import { runsOfProgram } from "@fitness/core/schedule/program_runs";
 import type { Program } from "@fitness/core/contract/content";
-import { minutesRange } from "@fitness/core/rules/programs";
-import { workoutSequence } from "@fitness/core/rules/scheduling";
+import { minutesRange } from "@fitness/core/content/programs";
+import { workoutSequence } from "@fitness/core/schedule/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useProgramRuns } from "@/components/calendar/use_program_runs";
+import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";

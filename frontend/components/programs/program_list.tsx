@@ -1,9 +1,9 @@
-import { runsOfProgram } from "@fitness/core/calendar/program_runs";
+import { runsOfProgram } from "@fitness/core/schedule/program_runs";
 import { LEVELS, PROGRAM_TYPES } from "@fitness/core/content_kinds";
-import { listPrograms, type ProgramFilter } from "@fitness/core/rules/programs";
+import { listPrograms, type ProgramFilter } from "@fitness/core/content/programs";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useProgramRuns } from "@/components/calendar/use_program_runs";
+import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { ChipGroup } from "@/components/general/chip_group";
 import { EmptyState } from "@/components/general/empty_state";
 import { useAccount, useContent } from "@/state/hooks";

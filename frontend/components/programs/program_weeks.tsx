@@ -1,8 +1,8 @@
-import type { ProgramRun } from "@fitness/core/calendar/program_runs";
+import type { ProgramRun } from "@fitness/core/schedule/program_runs";
 import type { Program, Workout } from "@fitness/core/contract/content";
-import { sessionStatus } from "@fitness/core/rules/scheduling";
+import { sessionStatus } from "@fitness/core/schedule/sessions";
 import { useTranslation } from "react-i18next";
-import { MarkBadge } from "@/components/calendar/mark_badge";
+import { MarkBadge } from "@/components/schedule/mark_badge";
 import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";
 import { useRows, useToday } from "@/state/hooks";

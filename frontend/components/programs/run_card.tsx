@@ -1,8 +1,8 @@
-import type { ProgramRun } from "@fitness/core/calendar/program_runs";
+import type { ProgramRun } from "@fitness/core/schedule/program_runs";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { endProgram } from "@/components/calendar/actions";
-import { ShiftSheet } from "@/components/calendar/shift_sheet";
+import { endProgram } from "@/components/schedule/actions";
+import { ShiftSheet } from "@/components/schedule/shift_sheet";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { ProgressBar } from "@/components/general/progress_bar";

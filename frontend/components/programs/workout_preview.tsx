@@ -1,8 +1,8 @@
-import { sessionToFill } from "@fitness/core/calendar/program_runs";
+import { sessionToFill } from "@fitness/core/schedule/program_runs";
 import type { Workout } from "@fitness/core/contract/content";
-import { blocksOf } from "@fitness/core/rules/programs";
+import { blocksOf } from "@fitness/core/content/programs";
 import { useTranslation } from "react-i18next";
-import { useProgramRuns } from "@/components/calendar/use_program_runs";
+import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Rows } from "@/components/general/row";

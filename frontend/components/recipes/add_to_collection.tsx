@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
 import { Rows } from "@/components/general/row";
 import { Sheet } from "@/components/general/sheet";
+import { showFailure } from "@/components/general/show_failure";
 import { SwitchRow } from "@/components/general/switch_row";
 import { useAccount } from "@/state/hooks";
-import { showFailure } from "@/util/failure";
 import { createCollection, keepInCollection, useOwnCollections } from "./collections";
 import { NameForm, useNameForm } from "./name_form";
 

@@ -1,5 +1,5 @@
 import { DIFFICULTIES } from "@fitness/core/content_kinds";
-import { KCAL_FILTER, TIME_FILTER, type RecipeFilters } from "@fitness/core/rules/recipe_search";
+import { KCAL_FILTER, TIME_FILTER, type RecipeFilters } from "@fitness/core/recipes/search";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/general/card";
 import { ChipGroup } from "@/components/general/chip_group";

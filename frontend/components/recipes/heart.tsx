@@ -2,10 +2,10 @@ import type { Recipe } from "@fitness/core/contract/content";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Path, Svg } from "react-native-svg";
+import { showFailure } from "@/components/general/show_failure";
 import { Touchable } from "@/components/general/touchable";
 import { useAccount, useMember } from "@/state/hooks";
 import { radius, useTheme } from "@/styles/theme";
-import { showFailure } from "@/util/failure";
 
 // Drawn here because the icon font has no outlines, and on and off must differ by more than colour.
 const SHAPE = "M12 20.5 4.4 12.9a5 5 0 0 1 7.1-7.1l.5.5.5-.5a5 5 0 0 1 7.1 7.1Z";

@@ -1,6 +1,6 @@
 import { DISH_TYPES } from "@fitness/core/content_kinds";
 import type { Recipe } from "@fitness/core/contract/content";
-import { recipeSearch, type RecipeFilters } from "@fitness/core/rules/recipe_search";
+import { recipeSearch, type RecipeFilters } from "@fitness/core/recipes/search";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

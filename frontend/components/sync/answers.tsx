@@ -7,10 +7,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Button, ButtonRow } from "@/components/general/button";
 import { FormTextField } from "@/components/general/form_text_field";
+import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
 import { useAccount, useTable, useUser } from "@/state/hooks";
 import type { QueuedWrite } from "@/state/queue";
-import { showFailure } from "@/util/failure";
 import { textField } from "@/util/typed_fields";
 import { describeFigures } from "./describe_write";
 

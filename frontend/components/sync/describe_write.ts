@@ -1,10 +1,10 @@
 import type { BodyMetrics } from "@fitness/core/contract/body";
 import type { Input } from "@fitness/core/contract/endpoints";
-import type { MemberData } from "@fitness/core/member/tables";
+import type { MemberData } from "@fitness/core/sync/tables";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { unitOf, type UnitSystem } from "@fitness/core/units";
-import type { Write } from "@fitness/core/writes/apply_write";
-import type { WriteRoute } from "@fitness/core/writes/write_rule";
+import type { Write } from "@fitness/core/apply_write";
+import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import moment from "moment";
 import { i18n } from "@/locales/i18n";
 import type { Content } from "@/state/view";

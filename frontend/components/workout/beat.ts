@@ -1,4 +1,4 @@
-import { timeLeftMs, type Play } from "@fitness/core/player/play";
+import { timeLeftMs, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { create } from "zustand";
@@ -11,8 +11,8 @@ const BEAT_MS = 100;
 /** The time, for the few parts that show it. They select whole seconds, so they draw once a second. */
 export const useBeat = create(() => ({ now: now() }));
 
-export function useSecondsLeft(play: Play): number {
-    return useBeat((beat) => Math.ceil(timeLeftMs(play, beat.now) / 1000));
+export function useSecondsLeft(active: ActiveWorkout): number {
+    return useBeat((beat) => Math.ceil(timeLeftMs(active, beat.now) / 1000));
 }
 
 /** Lets timers end while she can see the player, and pauses the workout when she leaves it. */

@@ -1,4 +1,4 @@
-import { effortOf, itemAt, type Play } from "@fitness/core/player/play";
+import { effortOf, itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import * as Haptics from "expo-haptics";
 import * as Speech from "expo-speech";
 import { useEffect, useEffectEvent } from "react";
@@ -9,24 +9,24 @@ import { doseText } from "./words";
 const COUNT_FROM = 3;
 const t = i18n.getFixedT(null, "workout");
 
-function announcement(play: Play): string | undefined {
-    const item = itemAt(play);
+function announcement(active: ActiveWorkout): string | undefined {
+    const item = itemAt(active);
     const { name, sided } = item.exercise;
-    switch (play.phase) {
+    switch (active.phase) {
         case "ready":
             return undefined;
         case "countdown":
-            return play.side === "right" ? t("speech.switchSides") : t("speech.getReady", { name });
+            return active.side === "right" ? t("speech.switchSides") : t("speech.getReady", { name });
         case "work":
             if (item.seconds !== null)
-                return t(sided && play.side === "left" ? "speech.goLeft" : "speech.go");
+                return t(sided && active.side === "left" ? "speech.goLeft" : "speech.go");
             return t("speech.counted", {
                 name,
-                dose: doseText({ ...item, reps: effortOf(item, play.set).reps }),
+                dose: doseText({ ...item, reps: effortOf(item, active.set).reps }),
             });
         case "rest":
-            return play.set > 0
-                ? t("speech.restBetweenSets", { set: play.set + 1, sets: item.sets })
+            return active.set > 0
+                ? t("speech.restBetweenSets", { set: active.set + 1, sets: item.sets })
                 : t("speech.rest", { name });
         case "review":
             return t("speech.review");
@@ -39,12 +39,12 @@ function say(words: string): void {
 }
 
 /** The voice and the haptics, which let her leave the phone on the floor. Muting unmounts it. */
-export function Coach({ play }: { play: Play }) {
-    const secondsLeft = useSecondsLeft(play);
-    const step = `${play.position} ${play.set} ${play.phase}`;
+export function Coach({ active }: { active: ActiveWorkout }) {
+    const secondsLeft = useSecondsLeft(active);
+    const step = `${active.position} ${active.set} ${active.phase}`;
 
     const announce = useEffectEvent(() => {
-        const words = play.paused ? undefined : announcement(play);
+        const words = active.paused ? undefined : announcement(active);
         if (!words) return;
         void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
         say(words);
@@ -54,7 +54,7 @@ export function Coach({ play }: { play: Play }) {
         return () => void Speech.stop();
     }, [step]);
 
-    const count = play.timer && !play.paused && secondsLeft <= COUNT_FROM ? secondsLeft : 0;
+    const count = active.timer && !active.paused && secondsLeft <= COUNT_FROM ? secondsLeft : 0;
     useEffect(() => {
         if (count === 0) return;
         void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);

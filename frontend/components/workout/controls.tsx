@@ -1,5 +1,5 @@
-import { countsOf, hasProgress, itemAt, type Play } from "@fitness/core/player/play";
-import { isDone } from "@fitness/core/rules/completion";
+import { countsOf, hasProgress, itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import { isDone } from "@fitness/core/training/completion";
 import { useTranslation } from "react-i18next";
 import { ask } from "@/components/general/ask";
 import { Button, ButtonRow } from "@/components/general/button";
@@ -7,29 +7,29 @@ import { usePlayer } from "@/state/workout_under_way";
 import { leavePlayer } from "./leave";
 import { Settling } from "./settling";
 import { useEnding } from "./use_ending";
-import { standingText } from "./words";
+import { completionText } from "./words";
 
-function mainAction(play: Play) {
-    const { exercise, seconds } = itemAt(play);
-    if (play.paused) return "resume";
-    if (play.phase === "ready") return "start";
-    if (play.phase === "countdown") return "startNow";
-    if (play.phase === "rest") return "skipRest";
-    return exercise.sided && seconds !== null && play.side === "left" ? "switchSides" : "setDone";
+function mainAction(active: ActiveWorkout) {
+    const { exercise, seconds } = itemAt(active);
+    if (active.paused) return "resume";
+    if (active.phase === "ready") return "start";
+    if (active.phase === "countdown") return "startNow";
+    if (active.phase === "rest") return "skipRest";
+    return exercise.sided && seconds !== null && active.side === "left" ? "switchSides" : "setDone";
 }
 
-export function Controls({ play }: { play: Play }) {
+export function Controls({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const { dispatch } = usePlayer();
-    const ending = useEnding(play);
+    const ending = useEnding(active);
 
     async function end() {
         dispatch({ type: "pause" });
-        const counts = countsOf(play);
+        const counts = countsOf(active);
         const answer = await ask({
             title: t("end.title"),
-            message: hasProgress(play)
-                ? `${t("doneCount", counts)}. ${standingText(play)}`
+            message: hasProgress(active)
+                ? `${t("doneCount", counts)}. ${completionText(active)}`
                 : t("end.nothing"),
             choices: [
                 { label: ending.label, value: "end", variant: isDone(counts) ? "primary" : "outline" },
@@ -39,20 +39,20 @@ export function Controls({ play }: { play: Play }) {
         });
         if (answer === "end") ending.onPress();
         else if (answer === "later") leavePlayer();
-        else if (!play.paused) dispatch({ type: "resume" });
+        else if (!active.paused) dispatch({ type: "resume" });
     }
 
     return (
-        <Settling play={play}>
+        <Settling active={active}>
             <Button
-                label={t(`player.main.${mainAction(play)}`)}
+                label={t(`player.main.${mainAction(active)}`)}
                 onPress={() => dispatch({ type: "advance" })}
             />
             <ButtonRow>
                 <Button
                     variant="outline"
-                    label={t(play.paused ? "player.paused" : "player.pause")}
-                    disabled={play.paused}
+                    label={t(active.paused ? "player.paused" : "player.pause")}
+                    disabled={active.paused}
                     onPress={() => dispatch({ type: "pause" })}
                 />
                 <Button

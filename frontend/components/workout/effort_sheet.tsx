@@ -1,6 +1,6 @@
 import type { Effort } from "@fitness/core/contract/training";
 import { SET_REPS, SET_WEIGHT_KG, type Range } from "@fitness/core/limits";
-import { effortOf, type PlayItem } from "@fitness/core/player/play";
+import { effortOf, type ActiveItem } from "@fitness/core/player/active_workout";
 import { parseDecimal } from "@fitness/core/typed_numbers";
 import { fromStored, rangeIn } from "@fitness/core/units";
 import { useState } from "react";
@@ -20,7 +20,7 @@ import { useWeightUnit } from "./words";
 type Props = {
     open: boolean;
     onClose: () => void;
-    item: PlayItem;
+    item: ActiveItem;
     set: number;
     onSave: (effort: Effort) => void;
 };

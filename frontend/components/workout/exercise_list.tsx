@@ -1,16 +1,16 @@
-import { isComplete, type Play, type PlayItem } from "@fitness/core/player/play";
+import { isComplete, type ActiveWorkout, type ActiveItem } from "@fitness/core/player/active_workout";
 import { useTranslation } from "react-i18next";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
 import { doseText, setsText, useWeightUnit } from "./words";
 
-type Props = { play: Play; onChoose: (position: number) => void };
+type Props = { active: ActiveWorkout; onChoose: (position: number) => void };
 
-export function ExerciseList({ play, onChoose }: Props) {
+export function ExerciseList({ active, onChoose }: Props) {
     const { t } = useTranslation("workout");
     const unit = useWeightUnit();
 
-    function detailOf(item: PlayItem): string {
+    function detailOf(item: ActiveItem): string {
         const planned = [item.sets > 1 && item.sets, doseText(item)].filter(Boolean).join(" × ");
         const logged = item.setsDone > 0 && (item.seconds === null || item.exercise.weighted);
         const sets = logged ? setsText(item.efforts.slice(0, item.setsDone), unit) : planned;
@@ -19,8 +19,8 @@ export function ExerciseList({ play, onChoose }: Props) {
 
     return (
         <Rows>
-            {play.items.map((item, position) => {
-                const now = position === play.position && play.phase !== "review";
+            {active.items.map((item, position) => {
+                const now = position === active.position && active.phase !== "review";
                 const done = isComplete(item);
                 const some =
                     item.setsDone > 0 ? t("list.some", { done: item.setsDone, sets: item.sets }) : undefined;

@@ -1,22 +1,22 @@
-import { hasProgress, type Play } from "@fitness/core/player/play";
+import { hasProgress, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { isPlayable } from "@fitness/core/player/start";
 import { useTranslation } from "react-i18next";
 import { ask } from "@/components/general/ask";
 import { Button } from "@/components/general/button";
+import { showFailure } from "@/components/general/show_failure";
 import { useContent, useHasAccess } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
-import { showFailure } from "@/util/failure";
 
-type Props = { play: Play; onSaved?: () => void; onRestarted?: () => void };
+type Props = { active: ActiveWorkout; onSaved?: () => void; onRestarted?: () => void };
 
 /** What she can do with a workout that was left for hours. */
-export function IdleChoices({ play, onSaved, onRestarted }: Props) {
+export function IdleChoices({ active, onSaved, onRestarted }: Props) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
     const content = useContent();
     const hasAccess = useHasAccess();
-    const workout = content.workouts.get(play.workoutId);
-    const worthSaving = hasProgress(play);
+    const workout = content.workouts.get(active.workoutId);
+    const worthSaving = hasProgress(active);
 
     const save = () => player.finish().then((saved) => saved && onSaved?.(), showFailure);
 
@@ -29,7 +29,7 @@ export function IdleChoices({ play, onSaved, onRestarted }: Props) {
                 choices: [{ label: t("idle.restart"), value: true, variant: "danger" }],
             }));
         if (!sure || !workout) return;
-        player.start(workout, play.sessionId);
+        player.start(workout, active.sessionId);
         onRestarted?.();
     }
 

@@ -1,4 +1,4 @@
-import { itemAt, nextPosition, type Play } from "@fitness/core/player/play";
+import { itemAt, nextPosition, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useKeepAwake } from "expo-keep-awake";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,21 +20,21 @@ import { StepWords } from "./step_words";
 import { Tiles } from "./tiles";
 import { useShortScreen } from "./use_short_screen";
 
-export function Player({ play }: { play: Play }) {
+export function Player({ active }: { active: ActiveWorkout }) {
     const muted = usePlayerState((state) => state.preferences.muted);
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
     useRunningPlayer();
     return (
         <>
-            {play.phase === "review" ? <Review play={play} /> : <Step play={play} />}
-            {!muted && <Coach play={play} />}
+            {active.phase === "review" ? <Review active={active} /> : <Step active={active} />}
+            {!muted && <Coach active={active} />}
         </>
     );
 }
 
 type SheetName = "list" | "details" | "effort";
 
-function Step({ play }: { play: Play }) {
+function Step({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
     const unsaved = usePlayerState((state) => state.unsaved);
@@ -43,17 +43,17 @@ function Step({ play }: { play: Play }) {
     // A sheet stays on the set that it was opened for, while timers run on beneath it.
     const [about, setAbout] = useState({ position: 0, set: 0, visit: 0 });
     const close = () => setOpen(undefined);
-    const next = nextPosition(play);
-    const { exercise } = itemAt(play, about.position);
+    const next = nextPosition(active);
+    const { exercise } = itemAt(active, about.position);
 
     function show(sheet: SheetName) {
-        setAbout({ position: play.position, set: play.set, visit: about.visit + 1 });
+        setAbout({ position: active.position, set: active.set, visit: about.visit + 1 });
         setOpen(sheet);
     }
 
     function choose(position: number) {
         close();
-        if (position !== play.position) player.dispatch({ type: "choose", position });
+        if (position !== active.position) player.dispatch({ type: "choose", position });
     }
 
     return (
@@ -61,26 +61,26 @@ function Step({ play }: { play: Play }) {
             banner={unsaved ? <Banner tone="danger" message={t("player.unsaved")} /> : null}
             footer={
                 <>
-                    <Controls play={play} />
+                    <Controls active={active} />
                     {!short && (
                         <Text variant="caption" center>
                             {next === undefined
                                 ? t("player.last")
-                                : t(play.phase === "rest" ? "player.then" : "player.next", {
-                                      name: itemAt(play, next).exercise.name,
+                                : t(active.phase === "rest" ? "player.then" : "player.next", {
+                                      name: itemAt(active, next).exercise.name,
                                   })}
                         </Text>
                     )}
                 </>
             }
         >
-            <PlayerHeader play={play} onList={() => show("list")} />
-            <Stage play={play} onDetails={() => show("details")} />
-            <StepWords play={play} />
-            <Tiles play={play} onChange={() => show("effort")} />
+            <PlayerHeader active={active} onList={() => show("list")} />
+            <Stage active={active} onDetails={() => show("details")} />
+            <StepWords active={active} />
+            <Tiles active={active} onChange={() => show("effort")} />
 
             <Sheet open={open === "list"} onClose={close} title={t("list.title")}>
-                <ExerciseList play={play} onChoose={choose} />
+                <ExerciseList active={active} onChoose={choose} />
             </Sheet>
             <Sheet open={open === "details"} onClose={close} title={exercise.name}>
                 <ExerciseDetails exercise={exercise} />
@@ -89,7 +89,7 @@ function Step({ play }: { play: Play }) {
                 key={about.visit}
                 open={open === "effort"}
                 onClose={close}
-                item={itemAt(play, about.position)}
+                item={itemAt(active, about.position)}
                 set={about.set}
                 onSave={(effort) =>
                     player.dispatch({ type: "adjust", position: about.position, set: about.set, effort })

@@ -1,4 +1,4 @@
-import { activeMsAt, isComplete, type Play } from "@fitness/core/player/play";
+import { activeMsAt, isComplete, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/general/icon_button";
@@ -8,18 +8,18 @@ import { radius, spacing, useTheme } from "@/styles/theme";
 import { useBeat } from "./beat";
 import { clockText } from "./words";
 
-export function PlayerHeader({ play, onList }: { play: Play; onList: () => void }) {
+export function PlayerHeader({ active, onList }: { active: ActiveWorkout; onList: () => void }) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
     const player = usePlayer();
     const muted = usePlayerState((state) => state.preferences.muted);
-    const time = clockText(useBeat(({ now }) => Math.floor(activeMsAt(play, now) / 1000)));
-    const total = play.items.length;
+    const time = clockText(useBeat(({ now }) => Math.floor(activeMsAt(active, now) / 1000)));
+    const total = active.items.length;
     return (
         <View style={styles.header}>
             <View style={styles.line}>
                 <Text variant="strong" style={styles.fill}>
-                    {t("player.position", { position: play.position + 1, total })}
+                    {t("player.position", { position: active.position + 1, total })}
                 </Text>
                 <Text color="muted" aria-label={t("player.elapsed", { time })} style={styles.time}>
                     {time}
@@ -34,9 +34,9 @@ export function PlayerHeader({ play, onList }: { play: Play; onList: () => void 
                 </View>
             </View>
             <View aria-hidden style={[styles.line, { gap: Math.min(spacing.xs, 60 / total) }]}>
-                {play.items.map((item, position) => {
+                {active.items.map((item, position) => {
                     const color =
-                        position === play.position ? "button" : isComplete(item) ? "primary" : "hairline";
+                        position === active.position ? "button" : isComplete(item) ? "primary" : "hairline";
                     return (
                         <View key={position} style={[styles.segment, { backgroundColor: colors[color] }]} />
                     );

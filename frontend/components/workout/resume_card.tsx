@@ -1,4 +1,4 @@
-import { isIdle } from "@fitness/core/player/play";
+import { isIdle } from "@fitness/core/player/active_workout";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
@@ -11,9 +11,9 @@ import { UnderWayCard } from "./under_way_card";
 export function ResumeCard() {
     const { t } = useTranslation("workout");
     const player = usePlayer();
-    const play = usePlayerState((state) => state.play);
-    const idle = useClock(({ now }) => play !== null && isIdle(play, now));
-    if (!play) return null;
+    const active = usePlayerState((state) => state.active);
+    const idle = useClock(({ now }) => active !== null && isIdle(active, now));
+    if (!active) return null;
 
     function resume() {
         player.dispatch({ type: "resume" });
@@ -21,10 +21,10 @@ export function ResumeCard() {
     }
 
     return (
-        <UnderWayCard play={play} idle={idle}>
+        <UnderWayCard active={active} idle={idle}>
             {idle ? (
                 <IdleChoices
-                    play={play}
+                    active={active}
                     onSaved={() => router.navigate("/celebration")}
                     onRestarted={() => router.navigate("/workout")}
                 />

@@ -1,4 +1,4 @@
-import { countsOf, hasProgress, type Play } from "@fitness/core/player/play";
+import { countsOf, hasProgress, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
@@ -8,28 +8,28 @@ import { usePlayer } from "@/state/workout_under_way";
 import { ExerciseList } from "./exercise_list";
 import { Settling } from "./settling";
 import { useEnding } from "./use_ending";
-import { standingText } from "./words";
+import { completionText } from "./words";
 
-export function Review({ play }: { play: Play }) {
+export function Review({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const { dispatch } = usePlayer();
-    const ending = useEnding(play);
+    const ending = useEnding(active);
     return (
         <Screen
             title={t("review.title")}
-            subtitle={`${play.title} · ${t("doneCount", countsOf(play))}`}
+            subtitle={`${active.title} · ${t("doneCount", countsOf(active))}`}
             banner={null}
             footer={
-                <Settling play={play}>
+                <Settling active={active}>
                     <Button {...ending} />
                 </Settling>
             }
         >
-            <Text>{hasProgress(play) ? standingText(play) : t("end.nothing")}</Text>
-            <Settling play={play}>
+            <Text>{hasProgress(active) ? completionText(active) : t("end.nothing")}</Text>
+            <Settling active={active}>
                 <Card>
                     <ExerciseList
-                        play={play}
+                        active={active}
                         onChoose={(position) => dispatch({ type: "choose", position })}
                     />
                 </Card>

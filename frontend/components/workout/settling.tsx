@@ -1,4 +1,4 @@
-import type { Play } from "@fitness/core/player/play";
+import type { ActiveWorkout } from "@fitness/core/player/active_workout";
 import { isSettling } from "@fitness/core/player/reducer";
 import { later } from "@fitness/core/time/dates";
 import type { ReactNode } from "react";
@@ -7,8 +7,8 @@ import { spacing } from "@/styles/theme";
 import { useBeat } from "./beat";
 
 /** Buttons that have just changed under her finger take no touch, so a double tap cannot reach the next step. */
-export function Settling({ play, children }: { play: Play; children: ReactNode }) {
-    const settling = useBeat(({ now }) => isSettling(play, later(now, play.asOf)));
+export function Settling({ active, children }: { active: ActiveWorkout; children: ReactNode }) {
+    const settling = useBeat(({ now }) => isSettling(active, later(now, active.asOf)));
     return (
         <View pointerEvents={settling ? "none" : "auto"} style={styles.buttons}>
             {children}

@@ -1,4 +1,4 @@
-import { itemAt, type Play } from "@fitness/core/player/play";
+import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/general/icon";
@@ -8,18 +8,18 @@ import { usePlayer } from "@/state/workout_under_way";
 import { radius, sizes, spacing, useTheme } from "@/styles/theme";
 
 /** A timer changes sides by itself. In a counted set she can turn the clip round. */
-export function SideLabel({ play }: { play: Play }) {
+export function SideLabel({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
     const player = usePlayer();
-    const side = t(`player.${play.side}`);
+    const side = t(`player.${active.side}`);
     const look = [styles.label, { backgroundColor: colors.tint }];
     const words = (
         <Text variant="strong" color="onTint">
             {side}
         </Text>
     );
-    if (itemAt(play).seconds !== null) return <View style={look}>{words}</View>;
+    if (itemAt(active).seconds !== null) return <View style={look}>{words}</View>;
     return (
         <Touchable
             aria-label={t("player.showOtherSide", { side })}

@@ -1,4 +1,4 @@
-import { itemAt, nextPosition, type Play } from "@fitness/core/player/play";
+import { itemAt, nextPosition, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useNetworkState } from "expo-network";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,16 +10,16 @@ import { radius, spacing, useTheme } from "@/styles/theme";
 import { Clip } from "./clip";
 
 /** The clip, with the next one loading unseen, and the controls that lie over it. */
-export function Stage({ play, onDetails }: { play: Play; onDetails: () => void }) {
+export function Stage({ active, onDetails }: { active: ActiveWorkout; onDetails: () => void }) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
     const player = usePlayer();
     const unreachable = useStore(useAccount().network, (network) => network.connection === "unreachable");
     const offline = useNetworkState().isConnected === false || unreachable;
-    const { exercise } = itemAt(play);
-    const upcoming = itemAt(play, nextPosition(play)).exercise;
+    const { exercise } = itemAt(active);
+    const upcoming = itemAt(active, nextPosition(active)).exercise;
     const disc = [styles.disc, { backgroundColor: colors.card }];
-    const atStart = play.position === 0 && play.set === 0;
+    const atStart = active.position === 0 && active.set === 0;
 
     return (
         <View style={[styles.stage, { backgroundColor: colors.clip }]}>
@@ -28,8 +28,8 @@ export function Stage({ play, onDetails }: { play: Play; onDetails: () => void }
                     key={each.id}
                     exercise={each}
                     shown={each === exercise}
-                    paused={play.paused}
-                    mirrored={play.side === "right"}
+                    paused={active.paused}
+                    mirrored={active.side === "right"}
                     offline={offline}
                 />
             ))}

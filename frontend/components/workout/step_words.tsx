@@ -1,4 +1,4 @@
-import { effortOf, itemAt, type Play } from "@fitness/core/player/play";
+import { effortOf, itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/general/text";
@@ -6,19 +6,19 @@ import { spacing, typeScale } from "@/styles/theme";
 import { SideLabel } from "./side_label";
 import { cueLines, doseText, effortText, useWeightUnit } from "./words";
 
-export function StepWords({ play }: { play: Play }) {
+export function StepWords({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const unit = useWeightUnit();
-    const item = itemAt(play);
+    const item = itemAt(active);
     const { name, cues, sided } = item.exercise;
-    const resting = play.phase === "rest";
-    const last = item.lastTime[play.set];
+    const resting = active.phase === "rest";
+    const last = item.lastTime[active.set];
     const lastTime = last && effortText(last, unit);
     const offTarget =
-        item.reps !== null && item.seconds === null && effortOf(item, play.set).reps !== item.reps;
+        item.reps !== null && item.seconds === null && effortOf(item, active.set).reps !== item.reps;
     const facts = [
         item.block,
-        item.sets > 1 && t("player.set", { set: play.set + 1, sets: item.sets }),
+        item.sets > 1 && t("player.set", { set: active.set + 1, sets: item.sets }),
         !resting && item.seconds !== null && doseText(item),
         !resting && offTarget && t("player.aim", { reps: item.reps }),
         lastTime && t("player.lastTime", { effort: lastTime }),
@@ -29,7 +29,7 @@ export function StepWords({ play }: { play: Play }) {
                 <Text variant="heading" style={styles.name}>
                     {resting ? t("player.rest") : name}
                 </Text>
-                {sided && !resting && <SideLabel play={play} />}
+                {sided && !resting && <SideLabel active={active} />}
             </View>
             <View style={styles.cue}>
                 {resting && <Text bold>{t("player.upNext", { name })}</Text>}

@@ -1,4 +1,4 @@
-import { effortOf, itemAt, type Play } from "@fitness/core/player/play";
+import { effortOf, itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { EXTRA_REST_SECONDS } from "@fitness/core/player/reducer";
 import { fromStored } from "@fitness/core/units";
 import { useTranslation } from "react-i18next";
@@ -13,14 +13,14 @@ import { useShortScreen } from "./use_short_screen";
 import { clockText, useWeightUnit } from "./words";
 
 /** The figures that she reads from the floor: the timer, or reps and weight. */
-export function Tiles({ play, onChange }: { play: Play; onChange: () => void }) {
+export function Tiles({ active, onChange }: { active: ActiveWorkout; onChange: () => void }) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
     const unit = useWeightUnit();
     const short = useShortScreen();
-    const item = itemAt(play);
-    const { reps, weightKg } = effortOf(item, play.set);
-    const resting = play.phase === "rest";
+    const item = itemAt(active);
+    const { reps, weightKg } = effortOf(item, active.set);
+    const resting = active.phase === "rest";
     const timed = resting || item.seconds !== null;
 
     const effortTile = (figure: number | null, caption: string) => (
@@ -35,7 +35,7 @@ export function Tiles({ play, onChange }: { play: Play; onChange: () => void }) 
     return (
         <View style={[styles.tiles, { minHeight: short ? 0 : 92 }]}>
             {timed ? (
-                <Timer play={play} />
+                <Timer active={active} />
             ) : (
                 effortTile(reps, t(item.exercise.sided ? "tile.repsEachSide" : "tile.reps"))
             )}
@@ -54,13 +54,13 @@ export function Tiles({ play, onChange }: { play: Play; onChange: () => void }) 
     );
 }
 
-function Timer({ play }: { play: Play }) {
+function Timer({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
-    const secondsLeft = useSecondsLeft(play);
-    const { phase, timer, paused, side } = play;
+    const secondsLeft = useSecondsLeft(active);
+    const { phase, timer, paused, side } = active;
     if (phase === "review") return null;
-    const seconds = timer ? secondsLeft : (itemAt(play).seconds ?? 0);
+    const seconds = timer ? secondsLeft : (itemAt(active).seconds ?? 0);
     const share = timer ? (secondsLeft * 1000) / timer.totalMs : 1;
     const caption = paused ? "paused" : phase === "countdown" && side === "right" ? "switch" : phase;
     const ground = phase === "work" ? colors.tint : colors.fill;

@@ -1,6 +1,6 @@
 import type { Effort } from "@fitness/core/contract/training";
-import { countsOf, type Play, type PlayItem } from "@fitness/core/player/play";
-import { itemsNeeded } from "@fitness/core/rules/completion";
+import { countsOf, type ActiveWorkout, type ActiveItem } from "@fitness/core/player/active_workout";
+import { itemsNeeded } from "@fitness/core/training/completion";
 import { unitOf, type Unit } from "@fitness/core/units";
 import { i18n } from "@/locales/i18n";
 import { useMember } from "@/state/hooks";
@@ -36,17 +36,17 @@ export function setsText(efforts: readonly Effort[], unit: Unit): string {
 }
 
 /** What one set asks for, such as "10 reps each side". */
-export function doseText({ exercise, seconds, reps }: PlayItem): string {
+export function doseText({ exercise, seconds, reps }: ActiveItem): string {
     if (seconds === null && reps === null) return "";
     const dose = seconds === null ? t("effort.reps", { count: reps ?? 0 }) : t("effort.seconds", { seconds });
     return exercise.sided ? t("effort.eachSide", { dose }) : dose;
 }
 
-export function standingText(play: Play): string {
-    const { completedItems, totalItems } = countsOf(play);
+export function completionText(active: ActiveWorkout): string {
+    const { completedItems, totalItems } = countsOf(active);
     const count = itemsNeeded(totalItems) - completedItems;
-    if (count > 0) return `${t("standing.short", { count })} ${t("standing.partial")}`;
-    return t(completedItems === totalItems ? "standing.all" : "standing.counts");
+    if (count > 0) return `${t("completion.short", { count })} ${t("completion.partial")}`;
+    return t(completedItems === totalItems ? "completion.all" : "completion.counts");
 }
 
 export function cueLines(cues: string): string[] {

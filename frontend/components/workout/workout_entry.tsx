@@ -1,4 +1,4 @@
-import { hasProgress, isIdle, isSameWorkout } from "@fitness/core/player/play";
+import { hasProgress, isIdle, isSameWorkout } from "@fitness/core/player/active_workout";
 import { isPlayable } from "@fitness/core/player/start";
 import { Redirect, router, useFocusEffect, useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
@@ -21,39 +21,40 @@ type Props = { workoutId: string | undefined; sessionId: string | null };
 export function WorkoutEntry({ workoutId, sessionId }: Props) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
-    const { loaded, play, celebration, preferences } = usePlayerState((state) => state);
+    const { loaded, active, celebration, preferences } = usePlayerState((state) => state);
     const content = useContent();
     const hasAccess = useHasAccess();
     const focused = useIsFocused();
-    const idle = useClock(({ now }) => play !== null && isIdle(play, now));
+    const idle = useClock(({ now }) => active !== null && isIdle(active, now));
 
     const named = workoutId ? content.workouts.get(workoutId) : undefined;
     const wanted = hasAccess && isPlayable(named, content) ? named : undefined;
-    const wantsAnother = wanted && play && !isSameWorkout(play, wanted.id, sessionId);
+    const wantsAnother = wanted && active && !isSameWorkout(active, wanted.id, sessionId);
 
     // A screen plays one workout. When that is over, its address must not start it again.
     const [hasPlayed, setHasPlayed] = useState(false);
-    if (play && !wantsAnother && !hasPlayed) setHasPlayed(true);
+    if (active && !wantsAnother && !hasPlayed) setHasPlayed(true);
 
-    const inTheWay = play && wantsAnother && hasProgress(play);
-    const starting = loaded && !hasPlayed && !inTheWay && (!play || wantsAnother) ? wanted : undefined;
+    const inTheWay = active && wantsAnother && hasProgress(active);
+    const starting = loaded && !hasPlayed && !inTheWay && (!active || wantsAnother) ? wanted : undefined;
     useEffect(() => {
         if (starting && focused && preferences.readSafetyNote) player.start(starting, sessionId);
     }, [starting, focused, preferences.readSafetyNote, player, sessionId]);
 
     if (!loaded) return null;
     if (starting) return preferences.readSafetyNote ? null : <SafetyNote />;
-    if (inTheWay && wanted && !hasPlayed) return <AnotherWorkout play={play} idle={idle} wanted={wanted} />;
-    if (play && idle) {
+    if (inTheWay && wanted && !hasPlayed)
+        return <AnotherWorkout active={active} idle={idle} wanted={wanted} />;
+    if (active && idle) {
         return (
             <Screen title={t("idle.title")} back>
-                <UnderWayCard play={play} idle>
-                    <IdleChoices play={play} />
+                <UnderWayCard active={active} idle>
+                    <IdleChoices active={active} />
                 </UnderWayCard>
             </Screen>
         );
     }
-    if (play) return focused ? <Player play={play} /> : null;
+    if (active) return focused ? <Player active={active} /> : null;
     if (hasPlayed) return celebration ? <Redirect href="/celebration" /> : <Leave />;
 
     const why = !hasAccess ? "locked" : workoutId ? "missing" : "nothing";

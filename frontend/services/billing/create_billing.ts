@@ -1,5 +1,10 @@
 import type { Entitlement } from "@fitness/core/contract/entitlement";
-import { lastKnownEntitlementAt, NO_ENTITLEMENT, offersTrial, opensApp } from "@fitness/core/rules/access";
+import {
+    lastKnownEntitlementAt,
+    NO_ENTITLEMENT,
+    offersTrial,
+    opensApp,
+} from "@fitness/core/access/entitlement";
 import { isRefused } from "@/api/errors";
 import type { Account } from "@/state/account";
 import { now } from "@/state/clock";

@@ -1,6 +1,6 @@
 import type { Route } from "@fitness/core/contract/endpoints";
 import type { Entitlement } from "@fitness/core/contract/entitlement";
-import { PLANS } from "@fitness/core/plans";
+import { PLANS } from "@fitness/core/access/plans";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
 import { create } from "zustand";

@@ -1,4 +1,4 @@
-import { planOfProduct, PLANS, TRIAL_DAYS } from "@fitness/core/plans";
+import { planOfProduct, PLANS, TRIAL_DAYS } from "@fitness/core/access/plans";
 import Constants from "expo-constants";
 import {
     deepLinkToSubscriptions,

@@ -1,5 +1,5 @@
 import type { Entitlement, StoreName } from "@fitness/core/contract/entitlement";
-import type { PlanId, PlanTerms } from "@fitness/core/plans";
+import type { PlanId, PlanTerms } from "@fitness/core/access/plans";
 
 export type Plan = PlanTerms & {
     /** As the store writes it, in her currency. */

@@ -1,4 +1,4 @@
-import type { HealthDay } from "@fitness/core/rules/health_upload";
+import type { HealthDay } from "@fitness/core/steps/health_upload";
 import type { PlainDate } from "@fitness/core/time/dates";
 
 /** Whole days as the phone's zone cuts them, both ends included. */

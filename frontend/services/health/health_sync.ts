@@ -1,13 +1,13 @@
 import type { Input } from "@fitness/core/contract/endpoints";
 import { HEALTH_STEPS } from "@fitness/core/limits";
-import { lastKnownEntitlementAt, opensApp } from "@fitness/core/rules/access";
+import { lastKnownEntitlementAt, opensApp } from "@fitness/core/access/entitlement";
 import {
     daysToReport,
     hasSameFigures,
     type Device,
     type HealthDay,
     type HealthReport,
-} from "@fitness/core/rules/health_upload";
+} from "@fitness/core/steps/health_upload";
 import { addDays } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
 import { createStore } from "zustand/vanilla";

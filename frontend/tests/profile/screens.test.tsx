@@ -1,6 +1,6 @@
 import { mockCall, NOW, renderAsMember } from "../render_as_member";
 import { addDays } from "@fitness/core/time/dates";
-import { NO_METRICS } from "@fitness/core/writes/body";
+import { NO_METRICS } from "@fitness/core/body/writes";
 import { File, Paths } from "expo-file-system";
 import { requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";

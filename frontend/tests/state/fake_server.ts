@@ -1,6 +1,6 @@
-import { newMember } from "@fitness/core/member/new_member";
-import { EMPTY_TABLES, TABLE_NAMES } from "@fitness/core/member/tables";
-import { applyWrite, contextOf } from "@fitness/core/writes/apply_write";
+import { newMember } from "@fitness/core/profile/new_member";
+import { EMPTY_TABLES, TABLE_NAMES } from "@fitness/core/sync/tables";
+import { applyWrite, contextOf } from "@fitness/core/apply_write";
 import { randomUUID } from "node:crypto";
 import { openAccount } from "@/state/account";
 import { contentOf } from "@/state/view";

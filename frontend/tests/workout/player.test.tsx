@@ -21,7 +21,7 @@ async function press(name) {
     fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
     await act(async () => {});
 }
-const playOf = (account) => playerOf(account).store.getState().play;
+const playOf = (account) => playerOf(account).store.getState().active;
 const logsOf = (account) => Object.values(account.member.getState().data.tables.logs);
 
 async function turn(state) {
@@ -160,21 +160,21 @@ describe("the player", () => {
     test("the workout stays until its log is stored, and a kill just after that does not bring it back", async () => {
         const account = await resting();
         const player = playerOf(account);
-        const play = playOf(account);
+        const active = playOf(account);
         const full = new Error("The disk is full");
         await pass(1000);
         AsyncStorage.setItem.mockRejectedValueOnce(full).mockRejectedValueOnce(full);
         await act(() => expect(player.finish()).rejects.toBe(full));
-        expect(playOf(account)).toEqual(play);
+        expect(playOf(account)).toEqual(active);
 
         await act(async () =>
             expect(await Promise.all([player.finish(), player.finish()])).toEqual([true, false]),
         );
         expect(logsOf(account)).toHaveLength(1);
-        await account.storage.work.write("workout", play);
+        await account.storage.work.write("workout", active);
         const relaunched = createPlayerStore(account, phone);
         await relaunched.loaded;
-        expect(relaunched.store.getState().play).toBeNull();
+        expect(relaunched.store.getState().active).toBeNull();
     });
 });
 

@@ -1,4 +1,4 @@
-import type { RecipeFilters } from "@fitness/core/rules/recipe_search";
+import type { RecipeFilters } from "@fitness/core/recipes/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/general/icon_button";

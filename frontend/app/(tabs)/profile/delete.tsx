@@ -5,6 +5,7 @@ import { ask } from "@/components/general/ask";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Screen } from "@/components/general/screen";
+import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
 import { toast } from "@/components/general/toast";
 import { ExportRow } from "@/components/profile/export_row";
@@ -12,7 +13,6 @@ import { RowCard } from "@/components/general/row_card";
 import { signOut } from "@/state/current_account";
 import { useAccount } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
-import { showFailure } from "@/util/failure";
 
 export default function DeleteAccount() {
     const { t } = useTranslation("profile");

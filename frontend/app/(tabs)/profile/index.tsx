@@ -2,17 +2,17 @@ import { router } from "expo-router";
 import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 import { API_URL } from "@/api/address";
-import { useStanding } from "@/components/billing/use_standing";
+import { useSubscriptionText } from "@/components/billing/use_subscription_text";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Row } from "@/components/general/row";
 import { RowCard } from "@/components/general/row_card";
 import { Screen } from "@/components/general/screen";
+import { showFailure } from "@/components/general/show_failure";
 import { usePasskeyDomain } from "@/components/passkeys/use_passkey_domain";
 import { ExportRow } from "@/components/profile/export_row";
 import { Preferences } from "@/components/profile/preferences";
 import { confirmSignOut } from "@/components/sync/confirm_sign_out";
 import { useAccount, useUser } from "@/state/hooks";
-import { showFailure } from "@/util/failure";
 
 const LEGAL_PAGES = ["terms", "privacy"] as const;
 
@@ -22,7 +22,7 @@ export default function Profile() {
     const { t } = useTranslation(["profile", "common"]);
     const account = useAccount();
     const user = useUser();
-    const standing = useStanding();
+    const subscription = useSubscriptionText();
     const passkeysOn = usePasskeyDomain() !== null;
     return (
         <Screen title={t("common:tabs.profile")} subtitle={user.email}>
@@ -42,8 +42,8 @@ export default function Profile() {
                 <Row
                     icon="credit-card"
                     label={t("subscription")}
-                    value={standing.status}
-                    detail={standing.detail}
+                    value={subscription.status}
+                    detail={subscription.detail}
                     {...leadsTo("/profile/subscription")}
                 />
                 {user.role === "editor" && (

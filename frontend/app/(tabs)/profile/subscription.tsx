@@ -1,9 +1,9 @@
 import type { Entitlement } from "@fitness/core/contract/entitlement";
-import { opensApp } from "@fitness/core/rules/access";
+import { opensApp } from "@fitness/core/access/entitlement";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StoreLinks } from "@/components/billing/store_links";
-import { useStanding } from "@/components/billing/use_standing";
+import { useSubscriptionText } from "@/components/billing/use_subscription_text";
 import { useStoreAction } from "@/components/billing/use_store_action";
 import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
@@ -22,7 +22,7 @@ function outlookOf({ status, willRenew }: Entitlement) {
 export default function SubscriptionScreen() {
     const { t } = useTranslation("billing");
     const outlook = outlookOf(useEntitlement());
-    const { status, detail } = useStanding();
+    const { status, detail } = useSubscriptionText();
     const action = useStoreAction();
     return (
         <Screen back="/profile" title={t("subscription.title")}>

@@ -1,5 +1,5 @@
-import { lockedAchievements } from "@fitness/core/rules/achievement_progress";
-import { streakOn } from "@fitness/core/rules/streak";
+import { lockedAchievements } from "@fitness/core/points/achievement_progress";
+import { streakOn } from "@fitness/core/points/streak";
 import { useTranslation } from "react-i18next";
 import { EarnedBadges, LockedBadges } from "@/components/achievements/badge_cards";
 import { EmptyState } from "@/components/general/empty_state";

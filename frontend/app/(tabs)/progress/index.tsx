@@ -1,4 +1,4 @@
-import { streakOn } from "@fitness/core/rules/streak";
+import { streakOn } from "@fitness/core/points/streak";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { BodySummary } from "@/components/body/body_summary";

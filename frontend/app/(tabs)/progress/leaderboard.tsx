@@ -1,4 +1,4 @@
-import { LEADERBOARD_PERIODS, type LeaderboardPeriod } from "@fitness/core/rules/leaderboard";
+import { LEADERBOARD_PERIODS, type LeaderboardPeriod } from "@fitness/core/content_kinds";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/general/icon_button";

@@ -4,9 +4,9 @@ import { ask } from "@/components/general/ask";
 import { Button } from "@/components/general/button";
 import { EmptyState } from "@/components/general/empty_state";
 import { Screen } from "@/components/general/screen";
+import { showFailure } from "@/components/general/show_failure";
 import { PrivatePhoto } from "@/components/photos/photo_frame";
 import { useAccount, useRows } from "@/state/hooks";
-import { showFailure } from "@/util/failure";
 import { formatDate } from "@/util/format";
 
 export default function Photo() {

@@ -1,0 +1,13 @@
+import { pgTable, text } from "drizzle-orm/pg-core";
+import { instant } from "../database/columns";
+import { keyedBy, memberColumns } from "./member_columns";
+
+export const lastChanges = pgTable(
+    "write_stamps",
+    {
+        ...memberColumns(),
+        subject: text("subject").notNull(),
+        madeAt: instant("made_at").notNull(),
+    },
+    (table) => [keyedBy(table, table.subject)],
+);

@@ -1,0 +1,1 @@
+export const DEFAULT_POOL_SIZE = 10;

@@ -1,0 +1,34 @@
+import type { Kind } from "../../contract/admin";
+import { found, Refusal } from "../../refusal";
+import { nameOf, withoutItems, withReleases, workoutsOf, workoutsWith, type Library } from "./library";
+
+const RELEASED = "members may have it on their calendars or in their history";
+
+/** Why an item must stay, if it must. */
+function useOf(library: Library, kind: Kind, id: string): string | undefined {
+    const partOf = (holder?: { title: string }) => holder && `it is part of ${holder.title}`;
+    switch (kind) {
+        case "programs":
+            return workoutsOf(library, id).some((day) => library.released[day.id]) ? RELEASED : undefined;
+        case "workouts":
+            return library.released[id] && RELEASED;
+        case "exercises":
+            return partOf(workoutsWith(library, id)[0]);
+        case "recipes":
+            return partOf(Object.values(library.collections).find(({ recipeIds }) => recipeIds.includes(id)));
+        default:
+            return undefined;
+    }
+}
+
+/** The library without this item. `heldByMembers` says that a member has saved, earned or trained it. */
+export function withRemoved(library: Library, kind: Kind, id: string, heldByMembers: boolean): Library {
+    const item = found(library[kind][id], "item");
+    const use = useOf(withReleases(library), kind, id) ?? (heldByMembers && "members are using it");
+    if (use) {
+        const advice = item.published ? " You can unpublish it instead." : "";
+        throw new Refusal(422, "in_use", `${nameOf(item)} can't be deleted: ${use}.${advice}`);
+    }
+    const days = kind === "programs" ? workoutsOf(library, id).map((day) => day.id) : [];
+    return withoutItems(withoutItems(library, kind, [id]), "workouts", days);
+}

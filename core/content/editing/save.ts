@@ -1,0 +1,127 @@
+import type { Edit, Kind } from "../../contract/admin";
+import type { Workout } from "../../contract/content";
+import { Refusal } from "../../refusal";
+import {
+    daysOf,
+    isOffered,
+    withItems,
+    withoutItems,
+    withReleases,
+    workoutsOf,
+    workoutsWith,
+    type Library,
+} from "./library";
+import { daysOnSaving, playProblems, publishProblems } from "./playable";
+
+const PROBLEMS_NAMED = 3;
+
+function assertExists(item: unknown, noun: string): void {
+    if (!item) throw new Refusal(422, "missing_reference", `It names ${noun} that no longer exists.`);
+}
+
+function assertNone(problems: string[], lead: string): void {
+    if (problems.length === 0) return;
+    throw new Refusal(422, "unplayable", [lead, ...problems.slice(0, PROBLEMS_NAMED)].join(" "));
+}
+
+function assertPlays(library: Library, programId: string): void {
+    const { exercises, programs, released } = library;
+    const [program, workouts] = [programs[programId], workoutsOf(library, programId)];
+    if (program?.published) {
+        const offered = workouts.filter((workout) => workout.published);
+        assertNone(publishProblems(offered, exercises), `${program.title} can't be published like this.`);
+    }
+    const scheduled = workouts.filter(({ id }) => released[id]);
+    assertNone(playProblems(scheduled, exercises), `Members may still have ${program?.title} planned.`);
+}
+
+function workoutFrom(library: Library, edit: Edit<"workouts">, order: number): Workout {
+    if ((library.workouts[edit.id] ?? edit).programId !== edit.programId) {
+        throw new Refusal(422, "other_program", "A workout can't move to another program.");
+    }
+    for (const { exerciseId } of edit.items) assertExists(library.exercises[exerciseId], "an exercise");
+    const items = edit.items
+        .map((item, place) => ({ ...item, order: item.order ?? place }))
+        .sort((a, b) => a.order - b.order)
+        .map((item, place) => ({ ...item, order: place }));
+    return { ...edit, order, items };
+}
+
+/** Gives the program exactly these workouts, and publishes the exercises that members newly get from them. */
+function withDays(before: Library, library: Library, programId: string, days: Workout[]): Library {
+    const kept = new Set(days.map(({ id }) => id));
+    const dropped = daysOf(library, programId).filter(({ id }) => !kept.has(id));
+    const retired = dropped.filter(({ id }) => library.released[id]);
+    const released = { ...library.released };
+    for (const { id } of days) if (released[id]) released[id] = "listed";
+    for (const { id } of retired) released[id] = "retired";
+
+    const hidden = retired.map((workout) => ({ ...workout, published: false }));
+    const cleared = withoutItems(
+        { ...library, released },
+        "workouts",
+        dropped.map(({ id }) => id),
+    );
+    const after = withItems(cleared, "workouts", [...days, ...hidden]);
+    assertPlays(after, programId);
+
+    const exerciseIds = (source: Library) =>
+        workoutsOf(source, programId)
+            .filter((workout) => isOffered(source, workout))
+            .flatMap(({ items }) => items.map((item) => item.exerciseId));
+    const known = new Set(exerciseIds(before));
+    const fresh = exerciseIds(after).flatMap((id) => (known.has(id) ? [] : (after.exercises[id] ?? [])));
+    return withItems(
+        after,
+        "exercises",
+        fresh.map((exercise) => ({ ...exercise, published: true })),
+    );
+}
+
+const SAVE: { [K in Kind]: (library: Library, edit: Edit<K>) => Library } = {
+    programs(library, { workouts, ...program }) {
+        const { id: programId, published } = program;
+        const days =
+            workouts?.map((day, order) => workoutFrom(library, { ...day, programId }, order)) ??
+            daysOf(library, programId);
+        const wasPublished = library.programs[programId]?.published ?? false;
+        const after = withItems(library, "programs", [program]);
+        return withDays(library, after, programId, daysOnSaving(days, { wasPublished, published }));
+    },
+
+    workouts(library, edit) {
+        assertExists(library.programs[edit.programId], "a program");
+        const others = daysOf(library, edit.programId).filter(({ id }) => id !== edit.id);
+        const order = edit.order ?? library.workouts[edit.id]?.order ?? (others.at(-1)?.order ?? -1) + 1;
+        return withDays(library, library, edit.programId, [...others, workoutFrom(library, edit, order)]);
+    },
+
+    exercises(library, exercise) {
+        const after = withItems(library, "exercises", [exercise]);
+        const programIds = new Set(workoutsWith(after, exercise.id).map((workout) => workout.programId));
+        for (const programId of programIds) assertPlays(after, programId);
+        return after;
+    },
+
+    recipes: (library, recipe) => withItems(library, "recipes", [recipe]),
+
+    collections(library, collection) {
+        const recipeIds = [...new Set(collection.recipeIds)];
+        for (const id of recipeIds) assertExists(library.recipes[id], "a recipe");
+        return withItems(library, "collections", [{ ...collection, recipeIds }]);
+    },
+
+    articles(library, article) {
+        if (article.published && !article.body && !article.videoUrl) {
+            throw new Refusal(422, "empty_article", "It needs text or a video before it can be published.");
+        }
+        return withItems(library, "articles", [article]);
+    },
+
+    achievements: (library, achievement) => withItems(library, "achievements", [achievement]),
+};
+
+/** The library once an editor has saved this item. Throws a Refusal when a publishing rule says no. */
+export function withSaved<K extends Kind>(library: Library, kind: K, edit: Edit<K>): Library {
+    return withReleases(SAVE[kind](withReleases(library), edit));
+}

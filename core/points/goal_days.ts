@@ -1,0 +1,75 @@
+import type { ActivityDay } from "../contract/activity";
+import type { Draft } from "../sync/draft";
+import { stepGoalOn, workoutGoalInWeek } from "./goals";
+import { leaderboardWeek } from "./leaderboard";
+import { addDays, datesBetween, earlier, type PlainDate } from "../time/dates";
+import type { Instant } from "../time/instants";
+import { endOfDay } from "../time/zones";
+import type { WriteContext } from "../sync/write_rule";
+import { pay } from "./ledger";
+import { setInRuns } from "./runs";
+
+export const DAY_GOAL_POINTS = 5;
+
+export function blankDay(date: PlainDate): ActivityDay {
+    return {
+        date,
+        steps: 0,
+        distanceM: 0,
+        activeKcal: 0,
+        source: null,
+        syncedAt: null,
+        workouts: 0,
+        goalMet: false,
+        goalMetAt: null,
+    };
+}
+
+const goalEvent = (date: PlainDate, amount: number, createdAt: Instant) =>
+    ({ reason: "goal", amount, refId: date, title: null, date, createdAt }) as const;
+
+/**
+ * Brings a day's goal, its points and the streak in line with the day's facts, as known at `moment`.
+ * A caller that can take a day below its goal must have loaded `dayRunsFrom`.
+ */
+export function judgeDay(draft: Draft, context: WriteContext, day: ActivityDay, moment: Instant): void {
+    const { user, goalHistory } = draft.head;
+    const { date } = day;
+    const met = date >= user.firstDay && (day.workouts > 0 || day.steps >= stepGoalOn(goalHistory, date));
+    if (met === day.goalMet) return;
+
+    // Points that are taken back count in the week where they were given.
+    const createdAt = day.goalMetAt ?? earlier(moment, endOfDay(date, context.timezone));
+    draft.put("days", { ...day, goalMet: met, goalMetAt: met ? createdAt : null });
+    pay(draft, context, goalEvent(date, met ? DAY_GOAL_POINTS : -DAY_GOAL_POINTS, createdAt));
+
+    setInRuns(draft, "dayRuns", date, met);
+    const lengths = draft.rows("dayRuns").map((run) => run.length);
+    draft.setTotal("longestStreak", Math.max(met ? draft.head.totals.longestStreak : 0, ...lengths));
+}
+
+/** Late data shows that a goal was met by `moment`. If that is in an earlier leaderboard week, its points move there. */
+export function backdateGoal(draft: Draft, context: WriteContext, date: PlainDate, moment: Instant): void {
+    const day = draft.get("days", date);
+    if (!day?.goalMetAt || moment >= day.goalMetAt) return;
+    const goalMetAt = earlier(moment, endOfDay(date, context.timezone));
+    if (leaderboardWeek(goalMetAt) === leaderboardWeek(day.goalMetAt)) return;
+    draft.put("days", { ...day, goalMetAt });
+    pay(draft, context, goalEvent(date, -DAY_GOAL_POINTS, day.goalMetAt));
+    pay(draft, context, goalEvent(date, DAY_GOAL_POINTS, goalMetAt));
+}
+
+export function workoutsInWeek(
+    dayOn: (date: PlainDate) => ActivityDay | undefined,
+    monday: PlainDate,
+): number {
+    return datesBetween(monday, addDays(monday, 6)).reduce(
+        (sum, date) => sum + (dayOn(date)?.workouts ?? 0),
+        0,
+    );
+}
+
+export function judgeWeek(draft: Draft, monday: PlainDate): void {
+    const done = workoutsInWeek((date) => draft.get("days", date), monday);
+    setInRuns(draft, "weekRuns", monday, done >= workoutGoalInWeek(draft.head.goalHistory, monday));
+}

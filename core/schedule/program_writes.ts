@@ -1,0 +1,163 @@
+import type { ScheduledSession } from "../contract/training";
+import { derivedId } from "../ids";
+import { MAX_UPCOMING_SESSIONS } from "../limits";
+import type { Draft } from "../sync/draft";
+import { ownedBy } from "../sync/replies";
+import type { Slice } from "../sync/slice";
+import type { MemberData } from "../sync/tables";
+import { found, Refusal } from "../refusal";
+import {
+    assertPlannable,
+    inDateOrder,
+    isUpcoming,
+    layOut,
+    remainingSessions,
+    sessionOn,
+    workoutSequence,
+} from "./sessions";
+import { isNewerThanWrite } from "../sync/write_order";
+import { later, type PlainDate } from "../time/dates";
+import { instantOf } from "../time/instants";
+import { localDate } from "../time/zones";
+import { noReply, type WriteContext, type WriteRule } from "../sync/write_rule";
+
+/** Laying a session out is no change to it, so a move from a phone whose clock is behind still counts. */
+const NEVER_CHANGED = instantOf(0);
+
+const scheduleSlice = ({ id }: { id: string }): Slice => ({
+    schedules: [{ where: { id: [id] } }],
+    sessions: [{ where: { scheduleId: [id] } }],
+});
+
+function sessionsReply({ user }: MemberData, sessions: ScheduledSession[], today: PlainDate) {
+    return {
+        sessions: sessions.map((session) => ownedBy(user.id, sessionOn(session, today))).sort(inDateOrder),
+    };
+}
+
+const sessionsOf = ({ tables }: MemberData, scheduleId: string) =>
+    Object.values(tables.sessions).filter((session) => session.scheduleId === scheduleId);
+
+/** Done, missed and skipped sessions stay as her history, and so do those that she moved afterwards. */
+function end(draft: Draft, scheduleId: string, context: WriteContext): void {
+    const schedule = found(draft.get("schedules", scheduleId), "schedule");
+    const sessions = draft.rows("sessions").filter((session) => session.scheduleId === scheduleId);
+    const changedSince = (session: ScheduledSession) => isNewerThanWrite(session.changedAt, context);
+    const upcoming = sessions.filter(
+        (session) => isUpcoming(session, context.today) && !changedSince(session),
+    );
+    // She has shifted all that was left since, so the program goes on.
+    if (upcoming.length === 0 && sessions.some(changedSince)) return;
+    for (const session of upcoming) draft.remove("sessions", session.id);
+    draft.put("schedules", {
+        ...schedule,
+        totalSessions: schedule.totalSessions - upcoming.length,
+        endedAt: later(schedule.endedAt ?? context.madeAt, context.madeAt),
+    });
+}
+
+export const scheduleProgram: WriteRule<"POST /schedules"> = {
+    slice: ({ id, programId }, { today }) => ({
+        schedules: [{ where: { id: [id] } }, { where: { programId: [programId] } }],
+        sessions: [{ where: { scheduleId: [id] } }, { where: { date: { from: today } } }],
+        lastChanges: [{ where: { subject: [`replace:${programId}`] } }],
+    }),
+
+    isRepeat: (tables, { id }) => id in tables.schedules,
+
+    apply(draft, { id, programId, startDate, weekdays, replace }, context) {
+        const { today, madeAt, content } = context;
+        const listed = content.programs.get(programId);
+        const program = found(listed?.published ? listed : undefined, "program");
+        assertPlannable(startDate, today);
+        const workouts = workoutSequence(program, content.workouts.values());
+        if (workouts.length === 0) throw new Refusal(422, "no_workouts", "This program has no workouts yet.");
+
+        const upcoming = () => draft.rows("sessions").filter((session) => isUpcoming(session, today));
+        const clashing = upcoming().filter((session) => session.programId === programId);
+        if (clashing.length > 0 && replace === undefined) {
+            const message = `${program.title} is already on your calendar. Replace its planned sessions, or keep both?`;
+            throw new Refusal(409, "already_scheduled", message);
+        }
+        if (replace) {
+            draft.claimIfLatest(`replace:${programId}`, context);
+            for (const old of new Set(clashing.map((session) => session.scheduleId))) {
+                if (!isNewerThanWrite(draft.get("schedules", old)?.createdAt, context))
+                    end(draft, old, context);
+            }
+        }
+        if (upcoming().length + workouts.length > MAX_UPCOMING_SESSIONS) {
+            throw new Refusal(422, "calendar_full", "Your calendar is full. End a program to make room.");
+        }
+
+        const { sessionsPerWeek } = program;
+        draft.put("schedules", {
+            id,
+            programId,
+            programTitle: program.title,
+            startDate,
+            weekdays,
+            sessionsPerWeek,
+            totalSessions: workouts.length,
+            createdAt: madeAt,
+            endedAt: null,
+        });
+        layOut(workouts, { startDate, weekdays, sessionsPerWeek }).forEach(
+            ({ entry: workout, date }, position) =>
+                draft.put("sessions", {
+                    id: derivedId(id, position),
+                    scheduleId: id,
+                    programId,
+                    workoutId: workout.id,
+                    title: workout.title,
+                    position,
+                    date,
+                    status: "planned",
+                    completedAt: null,
+                    changedAt: NEVER_CHANGED,
+                    previous: null,
+                }),
+        );
+
+        // A Replace that was made later and got here first takes this schedule's place too.
+        const replacedAt = draft.get("lastChanges", `replace:${programId}`)?.madeAt;
+        if (replace && replacedAt && isNewerThanWrite(replacedAt, context))
+            end(draft, id, {
+                ...context,
+                madeAt: replacedAt,
+                today: localDate(replacedAt, context.timezone),
+            });
+    },
+
+    reply: (data, { id }, today) => sessionsReply(data, sessionsOf(data, id), today),
+};
+
+export const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
+    slice: (input) => ({
+        ...scheduleSlice(input),
+        lastChanges: [{ where: { subject: [`weekdays:${input.id}`] } }],
+    }),
+
+    apply(draft, { id, startDate, weekdays: chosen }, context) {
+        const { today, madeAt } = context;
+        const schedule = found(draft.get("schedules", id), "schedule");
+        assertPlannable(startDate, today);
+        if (isNewerThanWrite(schedule.endedAt, context)) return;
+        const weekdays = chosen ?? schedule.weekdays;
+        if (draft.claimIfLatest(`weekdays:${id}`, context))
+            draft.put("schedules", { ...schedule, weekdays, endedAt: null });
+        const remaining = remainingSessions(draft.rows("sessions"), id);
+        for (const { entry: session, date } of layOut(remaining, { ...schedule, startDate, weekdays })) {
+            if (isNewerThanWrite(session.changedAt, context)) continue;
+            draft.put("sessions", { ...session, date, changedAt: madeAt, previous: null });
+        }
+    },
+
+    reply: (data, { id }, today) => sessionsReply(data, remainingSessions(sessionsOf(data, id), id), today),
+};
+
+export const endSchedule: WriteRule<"POST /schedules/:id/end"> = {
+    slice: scheduleSlice,
+    apply: (draft, { id }, context) => end(draft, id, context),
+    reply: noReply,
+};

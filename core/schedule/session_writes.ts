@@ -1,0 +1,54 @@
+import type { ScheduledSession } from "../contract/training";
+import type { Draft } from "../sync/draft";
+import { ownedIfThere } from "../sync/replies";
+import type { Slice } from "../sync/slice";
+import type { MemberData } from "../sync/tables";
+import { found, Refusal } from "../refusal";
+import { assertPlannable, sessionOn } from "./sessions";
+import { isNewerThanWrite } from "../sync/write_order";
+import type { PlainDate } from "../time/dates";
+import type { WriteRule } from "../sync/write_rule";
+
+const slice = ({ id }: { id: string }): Slice => ({ sessions: [{ where: { id: [id] } }] });
+
+function reply({ user, tables }: MemberData, { id }: { id: string }, today: PlainDate) {
+    const session = tables.sessions[id];
+    return ownedIfThere(user.id, session && sessionOn(session, today));
+}
+
+function unfinishedSession(draft: Draft, id: string): ScheduledSession {
+    const session = found(draft.get("sessions", id), "session");
+    if (session.status === "done") {
+        throw new Refusal(422, "session_done", `${session.title} is already done, so it stays where it is.`);
+    }
+    return session;
+}
+
+export const changeSession: WriteRule<"PATCH /sessions/:id"> = {
+    slice,
+    apply(draft, { id, date }, context) {
+        const { today, madeAt } = context;
+        const session = unfinishedSession(draft, id);
+        if (date) assertPlannable(date, today);
+        if (isNewerThanWrite(session.changedAt, context)) return;
+        draft.put("sessions", {
+            ...session,
+            date: date ?? session.date,
+            status: date ? "planned" : "skipped",
+            changedAt: madeAt,
+            previous: { date: session.date, status: session.status },
+        });
+    },
+    reply,
+};
+
+/** A write of its own, because a move back to a past date would be refused. */
+export const undoSessionChange: WriteRule<"POST /sessions/:id/undo"> = {
+    slice,
+    apply(draft, { id }, context) {
+        const session = unfinishedSession(draft, id);
+        if (!session.previous || isNewerThanWrite(session.changedAt, context)) return;
+        draft.put("sessions", { ...session, ...session.previous, changedAt: context.madeAt, previous: null });
+    },
+    reply,
+};

@@ -1,0 +1,66 @@
+import type { Input } from "../contract/endpoints";
+import { backdateGoal, blankDay, judgeDay } from "../points/goal_days";
+import { grantAchievements, pointsSlice } from "../points/ledger";
+import { dayRunsFrom } from "../sync/slice";
+import { stepGoalOn } from "../points/goals";
+import { assertManualEntry, isUsableHealthDay, originOf, countedFigures, withReading } from "./readings";
+import { earlier, type PlainDate } from "../time/dates";
+import { noReply, type WriteRule } from "../sync/write_rule";
+
+/** A health day that cannot be right is left out, and the rest of its sync goes in. */
+function usableDays({ days }: Input<"PUT /activity">, today: PlainDate) {
+    return days.filter((day) => day.source === "manual" || isUsableHealthDay(day, today));
+}
+
+export const reportActivity: WriteRule<"PUT /activity"> = {
+    slice(input, { today }) {
+        const dates = usableDays(input, today).map((day) => day.date);
+        const first = dates.reduce(earlier, today);
+        const reported = [{ where: { date: dates } }];
+        return { ...pointsSlice(first), days: reported, readings: reported, dayRuns: dayRunsFrom(first) };
+    },
+
+    apply(draft, input, context) {
+        const { today, madeAt } = context;
+        const days = usableDays(input, today);
+        const totalsBefore = draft.head.totals;
+        for (const { date, steps, distanceM, activeKcal, source } of days) {
+            if (source === "manual") assertManualEntry({ date, steps }, today);
+            const reading = {
+                origin: originOf(source, input.deviceId ?? "", input.timezone ?? context.timezone),
+                source,
+                steps,
+                distanceM: Math.round(distanceM ?? 0),
+                activeKcal: Math.round(activeKcal ?? 0),
+                madeAt,
+            };
+            const readings = withReading(draft.get("readings", date)?.readings ?? [], reading, context);
+            draft.put("readings", { date, readings: [...readings] });
+            draft.put("days", {
+                ...(draft.get("days", date) ?? blankDay(date)),
+                ...countedFigures(readings),
+            });
+        }
+        // Days are judged once all readings are in, so a date reported twice pays at most once.
+        for (const { date, steps, source } of days) {
+            const day = draft.get("days", date) ?? blankDay(date);
+            judgeDay(draft, context, day, madeAt);
+            if (source === day.source && steps >= stepGoalOn(draft.head.goalHistory, date))
+                backdateGoal(draft, context, date, madeAt);
+        }
+        if (draft.head.totals !== totalsBefore) grantAchievements(draft, context, today, madeAt);
+    },
+
+    reply: noReply,
+};
+
+export const announceAchievements: WriteRule<"POST /achievements/announced"> = {
+    slice: ({ achievementIds }) => ({ achievements: [{ where: { achievementId: achievementIds } }] }),
+    apply(draft, { achievementIds }) {
+        for (const id of achievementIds) {
+            const earned = draft.get("achievements", id);
+            if (earned) draft.put("achievements", { ...earned, announced: true });
+        }
+    },
+    reply: noReply,
+};

@@ -1,0 +1,51 @@
+import { earliestRestart, type ProgramRun } from "@fitness/core/schedule/program_runs";
+import type { PlainDate } from "@fitness/core/time/dates";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/general/button";
+import { toast } from "@/components/general/toast";
+import { useAccount, useRows, useToday } from "@/state/hooks";
+import { formatDate } from "@/util/format";
+import { endProgram } from "./actions";
+import { PlanSheet } from "./plan_sheet";
+import { useLingering } from "./use_lingering";
+
+/** Open while it has a run. After a shift, `onClose` gets the day that the program carries on from. */
+type Props = { run: ProgramRun | undefined; onClose: (firstDate?: PlainDate) => void };
+
+export function ShiftSheet({ run, onClose }: Props) {
+    const { t } = useTranslation("calendar");
+    const account = useAccount();
+    const sessions = useRows("sessions");
+    const today = useToday();
+    const shown = useLingering(run);
+    if (!shown) return null;
+
+    const { schedule, remaining } = shown;
+    const title = schedule.programTitle;
+    const moving = new Set(remaining.map((session) => session.id));
+    return (
+        <PlanSheet
+            open={run !== undefined}
+            onClose={() => onClose()}
+            title={t("shift.title")}
+            message={t("shift.message", { title })}
+            saveLabel={t("shift.save", { count: remaining.length })}
+            entries={remaining}
+            sessionsPerWeek={schedule.sessionsPerWeek}
+            others={sessions.filter((session) => !moving.has(session.id))}
+            defaults={{ startDate: earliestRestart(shown, today), weekdays: schedule.weekdays }}
+            onSave={async (plan, firstDate) => {
+                await account.write("POST /schedules/:id/shift", { id: schedule.id, ...plan });
+                onClose(firstDate);
+                toast(t("shift.saved", { title, date: formatDate(firstDate, "short") }));
+            }}
+            extraAction={
+                <Button
+                    variant="text"
+                    label={t("end.action")}
+                    onPress={async () => (await endProgram(schedule)) && onClose()}
+                />
+            }
+        />
+    );
+}
