@@ -1,2 +1,2 @@
-import "@/services/health/background_task";
+import "./state/background_task";
 import "expo-router/entry";

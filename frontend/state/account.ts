@@ -1,6 +1,7 @@
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import type { Call } from "@/api/transport";
+import type { withParts } from "./account_parts";
 import { createMemberStore, type PhoneFacts } from "./member_store";
 import { waitingAgain, type QueuedWrite } from "./queue";
 import { createAccountStorage, type KeyValueStore } from "./storage";
@@ -12,9 +13,11 @@ export interface Phone extends PhoneFacts {
     onSyncFailure: FailureListener;
 }
 
-export type Account = ReturnType<typeof openAccount>;
+export type BaseAccount = ReturnType<typeof openAccount>;
+/** All that a signed-in member's app works with. */
+export type Account = ReturnType<typeof withParts>;
 
-/** All that a signed-in member's app works with. It knows nothing of React, so tests can run many at once. */
+/** Her data, her queue and sync. It needs neither React nor a native module, so tests can run many at once. */
 export function openAccount(userId: string, call: Call, phone: Phone) {
     const storage = createAccountStorage(phone.keyValueStore, userId);
     const member = createMemberStore(storage, phone);

@@ -11,6 +11,7 @@ import { vault } from "@/auth/vault";
 import { privateFiles } from "@/services/private_files";
 import { crashReports } from "@/services/crash_reports";
 import { openAccount, type Account, type Phone } from "./account";
+import { withParts } from "./account_parts";
 import { now } from "./clock";
 
 export const phone: Phone = {
@@ -41,7 +42,7 @@ session.store.subscribe(({ userId }) => {
     account?.close();
     if (account) dropCache(account).catch(console.warn);
     useCurrentAccount.setState({
-        account: userId ? openAccount(userId, session.callsFor(userId), phone) : null,
+        account: userId ? withParts(openAccount(userId, session.callsFor(userId), phone), phone) : null,
     });
 });
 

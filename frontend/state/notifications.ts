@@ -7,7 +7,6 @@ import { formatDate } from "@/util/format";
 import type { Account } from "./account";
 import { now } from "./clock";
 import { useCurrentAccount } from "./current_account";
-import { playerOf } from "./workout_under_way";
 
 /** Changes come in bursts, and planning must not hold up the tap that caused them. */
 const GATHER_MS = 250;
@@ -46,7 +45,7 @@ function wantedNow() {
     const { account } = useCurrentAccount.getState();
     const data = account?.member.getState().data;
     if (!account || !data) return [];
-    return planNotifications(data, playerOf(account).store.getState().active, now()).map((planned) => ({
+    return planNotifications(data, account.player.store.getState().active, now()).map((planned) => ({
         time: planned.at,
         // The id holds all that it says, so a notification that is already right is left alone.
         text: { id: JSON.stringify(planned), ...wordsOf(planned) },
@@ -56,7 +55,7 @@ function wantedNow() {
 async function reconcile(): Promise<void> {
     const { account } = useCurrentAccount.getState();
     // Until the workout under way has been read, its timers would look unwanted.
-    if (account) await playerOf(account).loaded;
+    if (account) await account.player.loaded;
     const held = await notifier.scheduledIds();
     const wanted = wantedNow();
     const stale = held.filter((id) => !wanted.some(({ text }) => text.id === id));
@@ -94,7 +93,7 @@ export function keepNotificationsPlanned(account: Account): () => void {
     const rebuildSoon = () => void (timer ??= setTimeout(rebuild, GATHER_MS));
 
     rebuildSoon();
-    const stops = [account.member.subscribe(rebuildSoon), playerOf(account).store.subscribe(rebuildSoon)];
+    const stops = [account.member.subscribe(rebuildSoon), account.player.store.subscribe(rebuildSoon)];
     // Timers stop on the way out, and the permission may have changed on the way back.
     const appState = AppState.addEventListener("change", rebuild);
     return () => {

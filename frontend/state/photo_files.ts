@@ -1,8 +1,7 @@
 import { privateFiles } from "@/services/private_files";
+import { photoFileName } from "@/services/private_files/photo_file_name";
 import type { Account } from "./account";
 import { download } from "./downloads";
-
-export const photoFileName = (id: string) => `${id}.jpg`;
 
 const loading = new Map<string, Promise<string>>();
 

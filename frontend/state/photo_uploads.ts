@@ -5,9 +5,8 @@ import type { Instant } from "@fitness/core/time/instants";
 import { createStore } from "zustand/vanilla";
 import { isRefused, UnreachableError } from "@/api/errors";
 import { privateFiles } from "@/services/private_files";
-import type { Account } from "./account";
-import { phone, useCurrentAccount } from "./current_account";
-import { photoFileName } from "./photo_files";
+import { photoFileName } from "@/services/private_files/photo_file_name";
+import type { BaseAccount, Phone } from "./account";
 
 const PREFIX = "photo:";
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -20,7 +19,8 @@ export interface PendingPhoto extends Omit<ProgressPhoto, "mediaId"> {
     problem?: { code: string; message: string };
 }
 
-function createPhotoUploads(account: Account) {
+/** Asks `isSignedIn` because nothing may be put back on the phone once she has signed out or deleted her account. */
+export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedIn: () => boolean) {
     const store = createStore(() => ({ pending: [] as PendingPhoto[], sendingId: null as string | null }));
     const { work } = account.storage;
     const files = privateFiles.folder(account.userId, "work");
@@ -29,8 +29,6 @@ function createPhotoUploads(account: Account) {
         store.setState({ pending: pending.sort(byTime((photo) => photo.madeAt)) });
     const nextDue = () => store.getState().pending.find((photo) => !photo.problem);
     const fileOf = async (id: string) => found(await files.find(photoFileName(id)), "photo");
-    // Nothing may be put back on the phone once she has signed out or deleted her account.
-    const isSignedIn = () => useCurrentAccount.getState().account === account;
     // Photos that cannot be read now stay stored for the next launch, and must not stop her adding more.
     const loaded = work.readAll<PendingPhoto>(PREFIX).then(show, console.warn);
     let running: Promise<void> | undefined;
@@ -110,12 +108,4 @@ function createPhotoUploads(account: Account) {
     }
 
     return { store, loaded, nextDue, fileOf, add, send, retry, discard };
-}
-
-const uploads = new WeakMap<Account, ReturnType<typeof createPhotoUploads>>();
-
-export function photoUploadsOf(account: Account) {
-    const hers = uploads.get(account) ?? createPhotoUploads(account);
-    uploads.set(account, hers);
-    return hers;
 }

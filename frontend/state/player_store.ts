@@ -6,7 +6,7 @@ import { beginWorkout } from "@fitness/core/player/start";
 import { found } from "@fitness/core/refusal";
 import { msBetween } from "@fitness/core/time/instants";
 import { createStore } from "zustand/vanilla";
-import type { Account } from "./account";
+import type { BaseAccount } from "./account";
 import type { PhoneFacts } from "./member_store";
 
 const ACTIVE_WORKOUT = "workout";
@@ -33,7 +33,7 @@ export interface PlayerState {
 export type PlayerStore = ReturnType<typeof createPlayerStore>;
 
 /** One account's workout under way, kept on the phone from its start until its log is in the queue. */
-export function createPlayerStore(account: Account, phone: PhoneFacts) {
+export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
     const { work, cache } = account.storage;
     const memberData = () => found(account.member.getState().data, "account");
     const store = createStore<PlayerState>(() => ({

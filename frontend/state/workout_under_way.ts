@@ -1,19 +1,9 @@
 import { useStore } from "zustand";
-import type { Account } from "./account";
-import { phone } from "./current_account";
 import { useAccount } from "./hooks";
-import { createPlayerStore, type PlayerState, type PlayerStore } from "./player_store";
-
-const players = new WeakMap<Account, PlayerStore>();
-
-export function playerOf(account: Account): PlayerStore {
-    const player = players.get(account) ?? createPlayerStore(account, phone);
-    players.set(account, player);
-    return player;
-}
+import type { PlayerState, PlayerStore } from "./player_store";
 
 export function usePlayer(): PlayerStore {
-    return playerOf(useAccount());
+    return useAccount().player;
 }
 
 export function usePlayerState<Value>(select: (state: PlayerState) => Value): Value {

@@ -1,6 +1,5 @@
 import { useEffect } from "react";
-import { healthSyncOf } from "@/services/health";
-import { scheduleBackgroundSync } from "@/services/health/background_task";
+import { scheduleBackgroundSync } from "@/state/background_task";
 import { useAccount, useHasAccess, useToday } from "@/state/hooks";
 import { onForeground } from "@/util/foreground";
 
@@ -9,7 +8,7 @@ export function HealthService() {
     const account = useAccount();
     const hasAccess = useHasAccess();
     const today = useToday();
-    useEffect(() => onForeground(() => void healthSyncOf(account).sync()), [account, hasAccess, today]);
+    useEffect(() => onForeground(() => void account.healthSync.sync()), [account, hasAccess, today]);
     useEffect(() => void scheduleBackgroundSync().catch(console.warn), []);
     return null;
 }

@@ -7,7 +7,7 @@ import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
-import { healthStore, healthSyncOf } from "@/services/health";
+import { healthStore } from "@/services/health";
 import { useAccount, useTable, useToday } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 import { StepsForm } from "./steps_form";
@@ -16,7 +16,7 @@ import { StepsForm } from "./steps_form";
 export function SourceCard() {
     const { t } = useTranslation("activity");
     const account = useAccount();
-    const health = healthSyncOf(account);
+    const health = account.healthSync;
     const status = useStore(health.store, (state) => state.status);
     const today = useToday();
     const days = useTable("days");

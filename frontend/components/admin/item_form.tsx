@@ -4,7 +4,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Banner } from "@/components/general/banner";
 import { Button, ButtonRow } from "@/components/general/button";
 import { IconButton } from "@/components/general/icon_button";

@@ -3,7 +3,7 @@ import { Fragment, use, useState, type ReactNode } from "react";
 import { get, useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Field as Labelled } from "@/components/general/field";
 import { Icon } from "@/components/general/icon";

@@ -2,7 +2,7 @@ import type { Edited, Kind } from "@fitness/core/contract/admin";
 import type { Input } from "@fitness/core/contract/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { useAccount } from "@/state/hooks";
 import { fetchedEntry } from "@/state/use_fetched";
 import { codeOf, messageOf } from "@/util/failure";

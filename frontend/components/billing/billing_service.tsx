@@ -1,6 +1,6 @@
 import { isOverdue } from "@fitness/core/access/entitlement";
 import { useEffect } from "react";
-import { billing } from "@/services/billing";
+import { billing } from "@/state/billing";
 import { useClock } from "@/state/clock";
 import { useMember } from "@/state/hooks";
 

@@ -11,7 +11,7 @@ import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
 import { i18n } from "@/locales/i18n";
-import { billing } from "@/services/billing";
+import { billing } from "@/state/billing";
 import type { Plan } from "@/services/billing/types";
 import { useClock } from "@/state/clock";
 import { useMember } from "@/state/hooks";

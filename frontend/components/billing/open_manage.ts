@@ -1,4 +1,4 @@
 import { showFailure } from "@/components/general/show_failure";
-import { billing } from "@/services/billing";
+import { billing } from "@/state/billing";
 
 export const openManage = () => void billing.openManage().catch(showFailure);

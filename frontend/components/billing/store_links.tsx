@@ -6,7 +6,7 @@ import { API_URL } from "@/api/address";
 import { Button, ButtonRow, type Action } from "@/components/general/button";
 import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
-import { billing } from "@/services/billing";
+import { billing } from "@/state/billing";
 import { openManage } from "./open_manage";
 import type { StoreAction } from "./use_store_action";
 

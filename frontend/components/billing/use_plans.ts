@@ -1,6 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
-import { billing } from "@/services/billing";
+import { billing } from "@/state/billing";
 import type { Plan } from "@/services/billing/types";
 
 /** Undefined until the server has had its say on her status, so that a subscriber is never shown prices. */

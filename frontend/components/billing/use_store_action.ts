@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { PurchaseOutcome, RestoreOutcome } from "@/services/billing/types";
+import type { PurchaseOutcome, RestoreOutcome } from "@/state/billing/types";
 import { messageOf } from "@/util/failure";
 
 type Name = "purchase" | "restore";

@@ -6,7 +6,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
 import { FormTextField } from "@/components/general/form_text_field";

@@ -4,7 +4,7 @@ import type { UnitSystem } from "@fitness/core/units";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { IconButton } from "@/components/general/icon_button";
 import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";

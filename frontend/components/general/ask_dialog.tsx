@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { radius, spacing, useTheme } from "@/styles/theme";
-import type { OpenQuestion } from "./ask";
+import type { OpenQuestion } from "@/util/ask";
 import { Button } from "./button";
 import { Text } from "./text";
 

@@ -7,12 +7,12 @@ import {
     type StyleProp,
     type ViewStyle,
 } from "react-native";
+import type { ButtonVariant } from "@/styles/button_variant";
 import { radius, sizes, spacing, useTheme, type ColorName } from "@/styles/theme";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-export type ButtonVariant = "primary" | "outline" | "text" | "danger";
 export type Action = { label: string; onPress: () => void };
 
 type Props = Action & {

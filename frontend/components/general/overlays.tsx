@@ -1,6 +1,6 @@
 import { useEffect, useId } from "react";
 import { create } from "zustand";
-import { useQuestions } from "./ask";
+import { useQuestions } from "@/util/ask";
 import { AskDialog } from "./ask_dialog";
 import { useToast } from "./toast";
 import { ToastView } from "./toast_view";

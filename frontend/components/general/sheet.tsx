@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useQuestions } from "./ask";
+import { useQuestions } from "@/util/ask";
 import { SheetPanel, type SheetProps } from "./sheet_panel";
 
 /** A bottom sheet over the whole app. Its children and its libraries are loaded only while it shows. */

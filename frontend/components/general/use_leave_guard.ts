@@ -3,7 +3,7 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { ask } from "./ask";
+import { ask } from "@/util/ask";
 
 /** Asks before a screen with unsaved changes is left in any way. It returns the way out after a save. */
 export function useLeaveGuard(unsaved: boolean, parent: Href): () => void {

@@ -1,6 +1,5 @@
 import { useEffect } from "react";
 import { useAccount, useEntitlement, useToday } from "@/state/hooks";
-import { saveNotes } from "./notes";
 
 /** Notes a lapse, which a renewed entitlement no longer shows, so that Home can offer to carry on after it. */
 export function LapseWatch() {
@@ -8,7 +7,7 @@ export function LapseWatch() {
     const today = useToday();
     const lapsed = useEntitlement().status === "expired";
     useEffect(() => {
-        if (lapsed) void saveNotes(account, { lapsedOn: today });
+        if (lapsed) void account.homeNotes.save({ lapsedOn: today });
     }, [account, lapsed, today]);
     return null;
 }

@@ -1,7 +1,7 @@
 import type { Leaderboard } from "@fitness/core/contract/endpoints/leaderboard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Icon } from "@/components/general/icon";

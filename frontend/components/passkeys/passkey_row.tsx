@@ -2,7 +2,7 @@ import type { Passkey } from "@fitness/core/contract/endpoints/passkeys";
 import type { Instant } from "@fitness/core/time/instants";
 import { localDate } from "@fitness/core/time/zones";
 import { useTranslation } from "react-i18next";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { IconButton } from "@/components/general/icon_button";
 import { Row } from "@/components/general/row";
 import { showFailure } from "@/components/general/show_failure";

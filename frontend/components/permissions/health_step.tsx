@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { healthStore, healthSyncOf } from "@/services/health";
+import { healthStore } from "@/services/health";
 import { useAccount } from "@/state/hooks";
 import { PermissionStep } from "./permission_step";
 
@@ -18,7 +18,7 @@ export function HealthStep({ onDone }: { onDone: () => void }) {
             ]}
             otherwise={t("permissions.health.otherwise")}
             action={t("source.connect", { store })}
-            request={healthSyncOf(account).connect}
+            request={account.healthSync.connect}
             onDone={onDone}
         />
     );

@@ -2,19 +2,19 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
 import { useAccount } from "@/state/hooks";
-import { photoUploadsOf, type PendingPhoto } from "@/state/photo_uploads";
+import type { PendingPhoto } from "@/state/photo_uploads";
 import { spacing } from "@/styles/theme";
 import { PhotoFrame, photoName } from "./photo_frame";
 
 export function PendingPhotoCard({ photo }: { photo: PendingPhoto }) {
     const { t } = useTranslation(["body", "common"]);
-    const uploads = photoUploadsOf(useAccount());
+    const uploads = useAccount().photoUploads;
     const sending = useStore(uploads.store, ({ sendingId }) => sendingId === photo.id);
     const [uri, setUri] = useState<string>();
     // A missing file is reported by the upload.

@@ -9,13 +9,12 @@ import { Screen } from "@/components/general/screen";
 import { showFailure } from "@/components/general/show_failure";
 import { privateFiles } from "@/services/private_files";
 import { useAccount, useToday, useUser } from "@/state/hooks";
-import { photoUploadsOf } from "@/state/photo_uploads";
 import { useLeaveGuard } from "@/components/general/use_leave_guard";
 import { PhotoSource } from "./photo_source";
 
 export function PhotoForm() {
     const { t } = useTranslation("body");
-    const uploads = photoUploadsOf(useAccount());
+    const uploads = useAccount().photoUploads;
     const { timezone } = useUser();
     const today = useToday();
     const [uri, setUri] = useState<string>();

@@ -2,7 +2,6 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useAccount, useHasAccess } from "@/state/hooks";
 import { dropDeletedPhotos } from "@/state/photo_files";
-import { photoUploadsOf } from "@/state/photo_uploads";
 import { onForeground } from "@/util/foreground";
 
 const RETRY_MS = 60_000;
@@ -10,7 +9,7 @@ const RETRY_MS = 60_000;
 /** Keeps trying her waiting photos, on whatever screen she is. */
 export function PhotoService() {
     const account = useAccount();
-    const uploads = photoUploadsOf(account);
+    const uploads = account.photoUploads;
     const hasAccess = useHasAccess();
     const waiting = useStore(uploads.store, () => uploads.nextDue() !== undefined);
     const reachable = useStore(account.network, ({ connection }) => connection !== "unreachable");

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { UnreachableError } from "@/api/errors";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Row } from "@/components/general/row";
 import { showFailure } from "@/components/general/show_failure";
 import { i18n } from "@/locales/i18n";
@@ -10,14 +10,13 @@ import { privateFiles } from "@/services/private_files";
 import type { Account } from "@/state/account";
 import { download } from "@/state/downloads";
 import { useAccount } from "@/state/hooks";
-import { photoUploadsOf } from "@/state/photo_uploads";
 import { useTheme } from "@/styles/theme";
 
 const FILE_NAME = "womens-fitness-data.json";
 
 /** The file comes from the server, so all that the phone holds is sent first. */
 async function exportData(account: Account): Promise<void> {
-    const uploads = photoUploadsOf(account);
+    const uploads = account.photoUploads;
     await uploads.send();
     if (!(await account.sync())) throw new UnreachableError();
     const count = account.member.getState().queue.length + uploads.store.getState().pending.length;

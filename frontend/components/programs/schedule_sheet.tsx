@@ -2,7 +2,7 @@ import type { Program, Workout } from "@fitness/core/contract/content";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { PlanSheet, type Plan } from "@/components/schedule/plan_sheet";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { toast } from "@/components/general/toast";
 import { phone } from "@/state/current_account";
 import { useAccount, useRows, useToday, useUser } from "@/state/hooks";

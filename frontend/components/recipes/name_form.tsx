@@ -3,8 +3,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { Button, type ButtonVariant } from "@/components/general/button";
+import { Button } from "@/components/general/button";
 import { FormTextField } from "@/components/general/form_text_field";
+import type { ButtonVariant } from "@/styles/button_variant";
 import { messageOf } from "@/util/failure";
 import { textField } from "@/util/typed_fields";
 

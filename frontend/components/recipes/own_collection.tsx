@@ -2,7 +2,7 @@ import type { Collection } from "@fitness/core/contract/saved_recipes";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { EmptyState } from "@/components/general/empty_state";
 import { IconButton } from "@/components/general/icon_button";
 import { Sheet } from "@/components/general/sheet";

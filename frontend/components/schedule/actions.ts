@@ -2,7 +2,7 @@ import type { Input } from "@fitness/core/contract/endpoints";
 import type { Schedule, ScheduledSession } from "@fitness/core/contract/training";
 import type { PlainDate } from "@fitness/core/time/dates";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import type { Action } from "@/components/general/button";
 import { showFailure } from "@/components/general/show_failure";
 import { toast } from "@/components/general/toast";

@@ -1,14 +1,13 @@
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { i18n } from "@/locales/i18n";
 import type { Account } from "@/state/account";
 import { signOut } from "@/state/current_account";
-import { photoUploadsOf } from "@/state/photo_uploads";
 import { heldIn, waitingIn } from "./unsent";
 
 /** Signs her out, after a warning if the server lacks some of her work. Resolves to whether it did. */
 export async function confirmSignOut(account: Account): Promise<boolean> {
     const { queue } = account.member.getState();
-    const photos = photoUploadsOf(account).store.getState().pending.length;
+    const photos = account.photoUploads.store.getState().pending.length;
     const count = waitingIn(queue).length + heldIn(queue).length + photos;
     const agreed =
         count === 0 ||

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";

@@ -1,7 +1,7 @@
 import { countsOf, hasProgress, itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { isDone } from "@fitness/core/training/completion";
 import { useTranslation } from "react-i18next";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Button, ButtonRow } from "@/components/general/button";
 import { usePlayer } from "@/state/workout_under_way";
 import { leavePlayer } from "./leave";

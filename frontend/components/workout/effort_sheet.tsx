@@ -6,7 +6,7 @@ import { fromStored, rangeIn } from "@fitness/core/units";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Button } from "@/components/general/button";
 import { Field } from "@/components/general/field";
 import { IconButton } from "@/components/general/icon_button";

@@ -1,7 +1,7 @@
 import { hasProgress, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { isPlayable } from "@fitness/core/player/start";
 import { useTranslation } from "react-i18next";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Button } from "@/components/general/button";
 import { showFailure } from "@/components/general/show_failure";
 import { useContent, useHasAccess } from "@/state/hooks";

@@ -9,8 +9,8 @@ import { randomUUID } from "node:crypto";
 import { Linking, Platform } from "react-native";
 import { ApiError, UnreachableError } from "@/api/errors";
 import { confirmSignOut } from "@/components/sync/confirm_sign_out";
-import { healthStore, healthSyncOf } from "@/services/health";
-import "@/services/health/background_task";
+import { healthStore } from "@/services/health";
+import "@/state/background_task";
 import { phone } from "@/state/current_account";
 import { fakeHealthConnect, fakeHealthKit, fakeSteps, hour } from "./native_replies";
 
@@ -154,7 +154,7 @@ test("when the store gives nothing, Activity offers manual entry and the setting
 
 test("two phones, two zones: a background sync sends the phone's days and leaves her zone", async () => {
     fakeSteps({});
-    const account = await renderAsMember("/sync", { prepare: (her) => healthSyncOf(her).connect() });
+    const account = await renderAsMember("/sync", { prepare: (her) => her.healthSync.connect() });
     const { timezone } = stateOf(account).data.user;
     screen.unmount();
     jest.spyOn(phone, "timezone").mockReturnValue("Asia/Tokyo");

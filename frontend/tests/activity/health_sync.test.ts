@@ -3,7 +3,7 @@ import { addMs } from "@fitness/core/time/instants";
 import { randomUUID } from "node:crypto";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { ApiError, UnreachableError } from "@/api/errors";
-import { createHealthSync } from "@/services/health/health_sync";
+import { createHealthSync } from "@/state/health_sync";
 import { openAccount } from "@/state/account";
 import { memoryStore } from "../memory_store";
 import { fakeServer, NOW } from "../state/fake_server";

@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { openBrowserAsync } from "expo-web-browser";
 import { AppState, Platform } from "react-native";
 import { ApiError } from "@/api/errors";
-import { billing } from "@/services/billing";
+import { billing } from "@/state/billing";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 

@@ -10,7 +10,6 @@ import { ApiError, UnreachableError } from "@/api/errors";
 import { privateFiles } from "@/services/private_files";
 import { phone, signOut } from "@/state/current_account";
 import { download } from "@/state/downloads";
-import { photoUploadsOf } from "@/state/photo_uploads";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-image-picker", () => ({ requestMediaLibraryPermissionsAsync: jest.fn() }));
@@ -109,7 +108,7 @@ test("with the library denied she takes a photo, which is kept until she deletes
         false,
     ]);
 
-    const uploads = photoUploadsOf(account);
+    const uploads = account.photoUploads;
     const kept = new File(await uploads.fileOf(uploads.nextDue().id));
     await act(() => signOut());
     expect(kept.exists).toBe(true);
@@ -119,7 +118,7 @@ test("with the library denied she takes a photo, which is kept until she deletes
 
 test("an upload is repeated as of when it was taken, and a refusal holds up no other", async () => {
     const account = await renderAsMember("/progress/photos");
-    const uploads = photoUploadsOf(account);
+    const uploads = account.photoUploads;
     const details = { date: "2027-01-06", timezone: "UTC" };
     for (const pose of ["front", "side"])
         await act(() => uploads.add(mockPicture("cropped.jpg").uri, { ...details, pose }));

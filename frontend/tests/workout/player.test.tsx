@@ -8,7 +8,6 @@ import { useVideoPlayer } from "expo-video";
 import { AppState } from "react-native";
 import { phone, signOut } from "@/state/current_account";
 import { createPlayerStore } from "@/state/player_store";
-import { playerOf } from "@/state/workout_under_way";
 import { CATALOGUE, PROGRAM_ID, renderAsMember } from "../render_as_member";
 
 const [legs, back] = CATALOGUE.workouts;
@@ -21,7 +20,7 @@ async function press(name) {
     fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
     await act(async () => {});
 }
-const playOf = (account) => playerOf(account).store.getState().active;
+const playOf = (account) => account.player.store.getState().active;
 const logsOf = (account) => Object.values(account.member.getState().data.tables.logs);
 
 async function turn(state) {
@@ -40,7 +39,7 @@ async function away(ms) {
 function resting(path = "/workout", options = {}) {
     async function prepare(account) {
         await options.prepare?.(account);
-        const player = playerOf(account);
+        const player = account.player;
         await player.loaded;
         player.prefer({ readSafetyNote: true });
         player.start(legs, null);
@@ -159,7 +158,7 @@ describe("the player", () => {
 
     test("the workout stays until its log is stored, and a kill just after that does not bring it back", async () => {
         const account = await resting();
-        const player = playerOf(account);
+        const player = account.player;
         const active = playOf(account);
         const full = new Error("The disk is full");
         await pass(1000);

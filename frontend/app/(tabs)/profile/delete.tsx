@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { openManage } from "@/components/billing/open_manage";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Screen } from "@/components/general/screen";

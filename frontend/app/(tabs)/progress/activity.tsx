@@ -6,7 +6,6 @@ import { SourceCard } from "@/components/activity/source_card";
 import { StreakCard } from "@/components/activity/streak_card";
 import { TodayCard } from "@/components/activity/today_card";
 import { Screen } from "@/components/general/screen";
-import { healthSyncOf } from "@/services/health";
 import { SIMULATED } from "@/services/simulated";
 import { useAccount, useHasAccess, useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
@@ -21,7 +20,7 @@ export default function Activity() {
     async function refresh() {
         setRefreshing(true);
         void account.sync();
-        await healthSyncOf(account).sync();
+        await account.healthSync.sync();
         setRefreshing(false);
     }
 

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ask } from "@/components/general/ask";
+import { ask } from "@/util/ask";
 import { Button } from "@/components/general/button";
 import { EmptyState } from "@/components/general/empty_state";
 import { Screen } from "@/components/general/screen";

@@ -10,13 +10,12 @@ import { Screen } from "@/components/general/screen";
 import { PendingPhotoCard } from "@/components/photos/pending_photo_card";
 import { TimelineDay } from "@/components/photos/timeline_day";
 import { useAccount, useHasAccess, useRows } from "@/state/hooks";
-import { photoUploadsOf } from "@/state/photo_uploads";
 
 export default function Photos() {
     const { t } = useTranslation("body");
     const photos = useRows("photos");
     const days = useMemo(() => timelineOf(photos), [photos]);
-    const pending = useStore(photoUploadsOf(useAccount()).store, (uploads) => uploads.pending);
+    const pending = useStore(useAccount().photoUploads.store, (uploads) => uploads.pending);
     const add = useHasAccess()
         ? { label: t("photos.add"), onPress: () => router.push("/progress/photos/add") }
         : undefined;

@@ -1,5 +1,5 @@
 import { currentAccount } from "@/state/current_account";
 import { createBilling } from "./create_billing";
-import { storefront } from "./storefront";
+import { storefront } from "@/services/billing/storefront";
 
 export const billing = createBilling(storefront, currentAccount);

@@ -11,9 +11,9 @@ import {
 import { addDays } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
 import { createStore } from "zustand/vanilla";
-import type { Account, Phone } from "@/state/account";
-import { isUnderWay, type QueuedWrite } from "@/state/queue";
-import type { HealthStore } from "./health_store";
+import type { BaseAccount, Phone } from "./account";
+import { isUnderWay, type QueuedWrite } from "./queue";
+import type { HealthStore } from "@/services/health/health_store";
 
 /** How the last read went. "off" is before she has connected this account on this phone. */
 export type HealthStatus = "off" | "unavailable" | "denied" | "failed" | "empty" | "connected";
@@ -21,8 +21,6 @@ export type HealthStatus = "off" | "unavailable" | "denied" | "failed" | "empty"
 // The system's permission is the app's, so each account that uses the phone must say yes for itself.
 const CONNECTION = "health";
 type Connection = Pick<Device, "deviceId">;
-
-export type HealthSync = ReturnType<typeof createHealthSync>;
 
 /** The days that a queued write reports from this device in this zone. */
 function daysIn({ route, input }: QueuedWrite, device: Device) {
@@ -33,7 +31,7 @@ function daysIn({ route, input }: QueuedWrite, device: Device) {
 }
 
 /** Carries the health store's days into one account's queue. It knows nothing of React. */
-export function createHealthSync(account: Account, health: HealthStore, phone: Phone) {
+export function createHealthSync(account: BaseAccount, health: HealthStore, phone: Phone) {
     const store = createStore<{ status?: HealthStatus }>(() => ({}));
     const connection = () => account.storage.work.read<Connection>(CONNECTION);
     let lastTurn: Promise<unknown> = Promise.resolve();

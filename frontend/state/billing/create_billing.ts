@@ -9,7 +9,8 @@ import { isRefused } from "@/api/errors";
 import type { Account } from "@/state/account";
 import { now } from "@/state/clock";
 import { onForeground } from "@/util/foreground";
-import type { Billing, Plan, Storefront, StorePurchase } from "./types";
+import type { Plan, Storefront, StorePurchase } from "@/services/billing/types";
+import type { Billing } from "./types";
 
 const storedIn = (account: Account) => account.member.getState().data?.entitlement ?? NO_ENTITLEMENT;
 const entitlementOf = (account: Account) => lastKnownEntitlementAt(storedIn(account), now());

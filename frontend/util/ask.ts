@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { ButtonVariant } from "./button";
+import type { ButtonVariant } from "@/styles/button_variant";
 
 export type Question<Answer> = {
     title: string;

@@ -1,8 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
-import { session, useCurrentAccount } from "@/state/current_account";
-import { rebuildNotifications } from "@/state/notifications";
-import { healthSyncOf } from ".";
+import { session, useCurrentAccount } from "./current_account";
+import { rebuildNotifications } from "./notifications";
 
 const TASK = "sync";
 /** The system treats it as a lower bound. */
@@ -15,7 +14,7 @@ defineTask(TASK, async () => {
     // The keychain could not be read, so nobody knows yet who is signed in.
     if (account === undefined) return BackgroundTaskResult.Failed;
     if (!account) return BackgroundTaskResult.Success;
-    await healthSyncOf(account).sync();
+    await account.healthSync.sync();
     // Not `syncInForeground`: her zone follows only the phone that she has open.
     const level = await account.sync();
     // Another phone may have moved a session, and the reminders beyond those scheduled come due in turn.

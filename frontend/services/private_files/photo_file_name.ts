@@ -1,0 +1,1 @@
+export const photoFileName = (id: string) => `${id}.jpg`;

@@ -1,0 +1,22 @@
+import { healthStore } from "@/services/health";
+import type { BaseAccount, Phone } from "./account";
+import { createHealthSync } from "./health_sync";
+import { createHomeNotes } from "./home_notes";
+import { createPhotoUploads } from "./photo_uploads";
+import { createPlayerStore } from "./player_store";
+
+/** Adds the parts that the app's screens use. Each is made once, and goes when the account does. */
+export function withParts(account: BaseAccount, phone: Phone) {
+    let open = true;
+    return {
+        ...account,
+        player: createPlayerStore(account, phone),
+        photoUploads: createPhotoUploads(account, phone, () => open),
+        healthSync: createHealthSync(account, healthStore, phone),
+        homeNotes: createHomeNotes(account.storage),
+        close(): void {
+            open = false;
+            account.close();
+        },
+    };
+}

@@ -1,0 +1,1 @@
+export type ButtonVariant = "primary" | "outline" | "text" | "danger";
