@@ -1,13 +1,13 @@
 import type { BodyEntry, BodyMetrics } from "../contract/body";
 import { derivedId } from "../ids";
 import { grantAchievements, pointsSlice } from "../points/ledger";
-import { deleteForGood, deletionSlice, wasCreated } from "../sync/deletions";
+import { deleteForGood, deletableSlice, wasCreated } from "../sync/deletions";
 import type { Draft } from "../sync/draft";
 import { ownedIfThere } from "../sync/replies";
-import type { Slice } from "../sync/slice";
+import { joinSlices, type Slice } from "../sync/slice";
 import { found, Refusal } from "../refusal";
 import type { PlainDate } from "../time/dates";
-import { noReply, type WriteContext, type WriteRule } from "../sync/write_rule";
+import { noReply, type WriteContext, type WriteRule, type WriteRules } from "../sync/write_rule";
 
 export const NO_METRICS: BodyMetrics = {
     weightKg: null,
@@ -41,8 +41,8 @@ export function putBodyEntry(
     grantAchievements(draft, context, context.today, context.madeAt);
 }
 
-export const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
-    slice: ({ date }, { today }) => ({ ...pointsSlice(today), ...entrySlice(date) }),
+const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
+    slice: ({ date }, { today }) => joinSlices(pointsSlice(today), entrySlice(date)),
     apply(draft, { date, overwrite, note, ...figures }, context) {
         const taken = draft.get("bodyEntries", date) !== undefined;
         // After a flight west, an entry of hers can lie on a day that has not begun.
@@ -56,10 +56,10 @@ export const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
         if (!draft.claimIfLatest(`body:${date}`, context)) return;
         putBodyEntry(draft, context, date, { ...figures, note: note || null });
     },
-    reply: ({ user, tables }, { date }) => ownedIfThere(user.id, tables.bodyEntries[date]),
+    reply: (draft, { date }) => ownedIfThere(draft.head.user.id, draft.get("bodyEntries", date)),
 };
 
-export const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
+const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
     slice: ({ date }) => entrySlice(date),
     apply(draft, { date }, context) {
         if (!draft.claimIfLatest(`body:${date}`, context)) return;
@@ -69,21 +69,29 @@ export const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
     reply: noReply,
 };
 
-const photoSlice = ({ id }: { id: string }): Slice => ({ photos: [{ where: { id: [id] } }] });
+const photoSlice = ({ id }: { id: string }) => deletableSlice("photos", id);
 
-export const addPhoto: WriteRule<"POST /photos"> = {
-    slice: (photo) => ({ ...photoSlice(photo), ...deletionSlice("photos", photo.id) }),
-    isRepeat: (tables, { id }) => wasCreated(tables, "photos", id),
+const addPhoto: WriteRule<"POST /photos"> = {
+    slice: photoSlice,
+    isRepeat: (draft, { id }) => wasCreated(draft, "photos", id),
     apply(draft, photo, { today }) {
         assertNotAhead(photo.date, today);
         draft.put("photos", photo);
     },
-    reply: ({ user, tables }, { id }) => ownedIfThere(user.id, tables.photos[id]),
+    reply: (draft, { id }) => ownedIfThere(draft.head.user.id, draft.get("photos", id)),
 };
 
-export const deletePhoto: WriteRule<"DELETE /photos/:id"> = {
+const deletePhoto: WriteRule<"DELETE /photos/:id"> = {
     slice: photoSlice,
     apply: (draft, { id }, context) =>
         deleteForGood(draft, "photos", found(draft.get("photos", id), "photo").id, context),
     reply: noReply,
+    queue: { doneIfNotFound: true },
 };
+
+export const bodyWrites = {
+    "PUT /body-entries/:date": saveBodyEntry,
+    "DELETE /body-entries/:date": deleteBodyEntry,
+    "POST /photos": addPhoto,
+    "DELETE /photos/:id": deletePhoto,
+} satisfies Partial<WriteRules>;

@@ -1,4 +1,4 @@
-import type { ActivityDay, PointsEvent } from "../contract/activity";
+import type { ActivityDay } from "../contract/activity";
 import type { Calendar } from "../contract/endpoints/member";
 import type { ScheduledSession, SessionStatus, WorkoutLog } from "../contract/training";
 import type { GoalHistory } from "../contract/user";
@@ -111,14 +111,4 @@ export function goalVerdict(
         return activity?.source ? "short" : "noData";
     }
     return { reason: reason(), stepGoal, stepsLeft };
-}
-
-/** A day's points by what earned them. A goal that was paid and taken back leaves no line. */
-export function pointsByReason(events: readonly PointsEvent[]): Pick<PointsEvent, "reason" | "amount">[] {
-    return (["workout", "goal", "achievement"] as const)
-        .map((reason) => ({
-            reason,
-            amount: events.reduce((sum, event) => sum + (event.reason === reason ? event.amount : 0), 0),
-        }))
-        .filter(({ amount }) => amount !== 0);
 }

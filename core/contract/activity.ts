@@ -1,5 +1,7 @@
 import { z } from "zod";
-import { id, instant, plainDate } from "./fields";
+import { MAX_DAYS_PER_UPLOAD } from "../limits";
+import type { EndpointGroup } from "./endpoint";
+import { decimal, id, instant, nothing, plainDate, text, timezone } from "./fields";
 
 export const activitySource = z.enum(["health", "manual"]);
 
@@ -55,3 +57,31 @@ export type Reading = z.infer<typeof reading>;
 export type Run = z.infer<typeof run>;
 export type PointsEvent = z.infer<typeof pointsEvent>;
 export type UserAchievement = z.infer<typeof userAchievement>;
+
+const reportedDay = z.object({
+    date: plainDate,
+    steps: z.int("must be a whole number").min(0, "must not be negative"),
+    distanceM: decimal({ min: 0, max: 1e9 }).nullish(),
+    activeKcal: decimal({ min: 0, max: 1e9 }).nullish(),
+    source: activitySource,
+});
+
+export const activityWriteEndpoints = {
+    "PUT /activity": {
+        summary: "Report days from the health store, or typed in",
+        access: "subscriberWhenMade",
+        body: z.object({
+            deviceId: text(100).optional(),
+            /** The zone that the device cut its days in. */
+            timezone: timezone.optional(),
+            days: z.array(reportedDay).max(MAX_DAYS_PER_UPLOAD),
+        }),
+        reply: nothing,
+    },
+    "POST /achievements/announced": {
+        summary: "Note that she has been shown these achievements",
+        access: "member",
+        body: z.object({ achievementIds: z.array(id).max(500) }),
+        reply: nothing,
+    },
+} satisfies EndpointGroup;

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { SET_REPS, SET_WEIGHT_KG } from "../limits";
-import { decimal, id, instant, plainDate, weekdays, whole } from "./fields";
+import { ITEMS_PER_WORKOUT, SET_REPS, SET_WEIGHT_KG, SETS_PER_ITEM } from "../limits";
+import type { EndpointGroup } from "./endpoint";
+import { decimal, id, instant, owned, plainDate, timezone, weekdays, whole } from "./fields";
 
 /** One run through a program. Titles are copied, so that history outlives an edit of the content. */
 export const schedule = z.object({
@@ -78,3 +79,37 @@ export type WorkoutLog = z.infer<typeof workoutLog>;
 export type Effort = z.infer<typeof effort>;
 export type PerformedSet = z.infer<typeof performedSet>;
 export type ExerciseRecord = z.infer<typeof exerciseRecord>;
+
+const newLog = z
+    .object({
+        id,
+        workoutId: id,
+        sessionId: id.nullish(),
+        startedAt: instant,
+        endedAt: instant,
+        completedItems: whole({ min: 0, max: ITEMS_PER_WORKOUT.max }),
+        totalItems: whole(ITEMS_PER_WORKOUT),
+        timezone: timezone.optional(),
+        activeSeconds: whole({ min: 0, max: 10_000_000 }).optional(),
+        sets: z
+            .array(performedSet)
+            .max(ITEMS_PER_WORKOUT.max * SETS_PER_ITEM.max)
+            .optional(),
+    })
+    .refine((log) => log.completedItems <= log.totalItems, {
+        path: ["completedItems"],
+        error: "must not be more than totalItems",
+    })
+    .refine((log) => log.startedAt <= log.endedAt, {
+        path: ["endedAt"],
+        error: "must not be before startedAt",
+    });
+
+export const trainingWriteEndpoints = {
+    "POST /logs": {
+        summary: "Log a workout",
+        access: "subscriberWhenMade",
+        body: newLog,
+        reply: owned(workoutLog),
+    },
+} satisfies EndpointGroup;

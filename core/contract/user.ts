@@ -1,5 +1,7 @@
 import { z } from "zod";
 import { ACTIVE_CAL_GOAL, HEIGHT_CM, NICKNAME_LENGTH, STEP_GOAL, WEEKLY_WORKOUT_GOAL } from "../limits";
+import { weightKg } from "./body";
+import type { EndpointGroup } from "./endpoint";
 import { decimal, id, instant, plainDate, text, timeOfDay, timezone, weekdays, whole } from "./fields";
 
 export const nickname = text(NICKNAME_LENGTH.max, NICKNAME_LENGTH.min).refine(
@@ -58,3 +60,12 @@ export type User = z.infer<typeof user>;
 export type Totals = z.infer<typeof totals>;
 export type GoalChange = z.infer<typeof goalChange>;
 export type GoalHistory = z.infer<typeof goalHistory>;
+
+export const profileWriteEndpoints = {
+    "PATCH /me": {
+        summary: "Change her settings; the first call that sets a nickname is Onboarding",
+        access: "member",
+        body: settings.partial().extend({ startWeightKg: weightKg.nullish() }),
+        reply: profile,
+    },
+} satisfies EndpointGroup;

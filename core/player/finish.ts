@@ -4,12 +4,11 @@ import type { Effort, WorkoutLog } from "../contract/training";
 import type { MemberData } from "../sync/tables";
 import { isDone } from "../training/completion";
 import { beats } from "../training/records";
+import { pointsByReason } from "../points/by_reason";
 import { streakOn } from "../points/streak";
 import { msBetween, type Instant } from "../time/instants";
 import { localDate } from "../time/zones";
 import { countsOf, type ActiveWorkout } from "./active_workout";
-
-const REASONS: readonly PointsEvent["reason"][] = ["workout", "goal", "achievement"];
 
 function trainedSeconds({ activeMs, startedAt, lastSetAt }: ActiveWorkout): number {
     return Math.round(Math.min(activeMs, msBetween(startedAt, lastSetAt)) / 1000);
@@ -70,10 +69,7 @@ export function celebrationOf(
         ...counts,
         activeSeconds: trainedSeconds(active),
         outcome: after.tables.logs[active.logId]?.outcome ?? (isDone(counts) ? "unjudged" : "partial"),
-        points: REASONS.map((reason) => ({
-            reason,
-            amount: events.reduce((sum, event) => sum + (event.reason === reason ? event.amount : 0), 0),
-        })).filter(({ amount }) => amount > 0),
+        points: pointsByReason(events),
         streak: { before: streakOn(before, today).current, after: streakOn(after, today).current },
         badges: added(before.tables.achievements, after.tables.achievements),
         // A first time beats nothing, so it is not called a best.

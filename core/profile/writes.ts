@@ -1,16 +1,17 @@
+import { dayRunsFrom } from "../contract/tables";
 import type { Settings } from "../contract/user";
 import { judgeDay, judgeWeek } from "../points/goal_days";
 import { grantAchievements, pointsSlice } from "../points/ledger";
 import type { Draft } from "../sync/draft";
 import { profileReply } from "../sync/replies";
-import { dayRunsFrom } from "../sync/slice";
+import { joinSlices } from "../sync/slice";
 import { Refusal } from "../refusal";
 import { freshGoalHistory, JUDGED_GOALS, withGoalChange } from "../points/goals";
 import { streakSlice } from "../points/streak";
 import { earlier, later, startOfWeek } from "../time/dates";
 import { localDate } from "../time/zones";
 import { NO_METRICS, putBodyEntry } from "../body/writes";
-import type { WriteContext, WriteRule } from "../sync/write_rule";
+import type { WriteContext, WriteRule, WriteRules } from "../sync/write_rule";
 
 /** A change of zone moves the write into that zone. */
 function inNewZone(context: WriteContext, timezone = context.timezone): WriteContext {
@@ -66,17 +67,15 @@ function onboard(draft: Draft, startWeightKg: number | null | undefined, context
     }
 }
 
-export const changeSettings: WriteRule<"PATCH /me"> = {
+const changeSettings: WriteRule<"PATCH /me"> = {
     slice(input, context) {
         const { today } = inNewZone(context, input.timezone);
-        return {
-            ...pointsSlice(today),
-            ...streakSlice(today),
+        return joinSlices(pointsSlice(today), streakSlice(today), {
             dayRuns: dayRunsFrom(today),
             days: [{ where: { date: { from: startOfWeek(today) } } }],
             bodyEntries: [{ where: { date: [today] } }],
             lastChanges: [{ where: { subject: Object.keys(input).map((field) => `user:${field}`) } }],
-        };
+        });
     },
 
     apply(draft, { startWeightKg, ...settings }, madeIn) {
@@ -99,5 +98,10 @@ export const changeSettings: WriteRule<"PATCH /me"> = {
         changeGoals(draft, settings, context);
     },
 
-    reply: ({ user }) => profileReply(user),
+    reply: ({ head }) => profileReply(head.user),
+    queue: { isAutomatic: (input) => Object.keys(input).join() === "timezone" },
 };
+
+export const profileWrites = {
+    "PATCH /me": changeSettings,
+} satisfies Partial<WriteRules>;

@@ -1,21 +1,21 @@
 import { MAX_COLLECTIONS, MAX_RECIPES_PER_COLLECTION } from "../limits";
-import { deleteForGood, deletionSlice, wasCreated } from "../sync/deletions";
-import { ALL, type Slice } from "../sync/slice";
-import type { MemberData } from "../sync/tables";
+import { deleteForGood, deletableSlice, wasCreated } from "../sync/deletions";
+import { ALL, joinSlices, type Slice } from "../sync/slice";
+import type { DraftReader } from "../sync/draft";
 import { found, Refusal } from "../refusal";
-import { noReply, type WriteRule } from "../sync/write_rule";
+import { noReply, type WriteRule, type WriteRules } from "../sync/write_rule";
 
 const collectionSlice = (id: string, subject: string): Slice => ({
     collections: [{ where: { id: [id] } }],
     lastChanges: [{ where: { subject: [subject] } }],
 });
 
-function reply({ user, tables }: MemberData, { id }: { id: string }) {
-    const collection = tables.collections[id];
-    return collection ? { ...collection, ownerId: user.id } : null;
+function reply(draft: DraftReader, { id }: { id: string }) {
+    const collection = draft.get("collections", id);
+    return collection ? { ...collection, ownerId: draft.head.user.id } : null;
 }
 
-export const setFavourite: WriteRule<"PUT /favourites/:recipeId"> = {
+const setFavourite: WriteRule<"PUT /favourites/:recipeId"> = {
     slice: ({ recipeId }) => ({
         favourites: [{ where: { recipeId: [recipeId] } }],
         lastChanges: [{ where: { subject: [`favourite:${recipeId}`] } }],
@@ -29,9 +29,9 @@ export const setFavourite: WriteRule<"PUT /favourites/:recipeId"> = {
     reply: noReply,
 };
 
-export const createCollection: WriteRule<"POST /collections"> = {
-    slice: ({ id }) => ({ collections: ALL, ...deletionSlice("collections", id) }),
-    isRepeat: (tables, { id }) => wasCreated(tables, "collections", id),
+const createCollection: WriteRule<"POST /collections"> = {
+    slice: ({ id }) => joinSlices({ collections: ALL }, deletableSlice("collections", id)),
+    isRepeat: (draft, { id }) => wasCreated(draft, "collections", id),
     apply(draft, { id, title }, { madeAt }) {
         if (draft.rows("collections").length >= MAX_COLLECTIONS) {
             const message = `You can have up to ${MAX_COLLECTIONS} collections. Delete one to make room.`;
@@ -42,7 +42,7 @@ export const createCollection: WriteRule<"POST /collections"> = {
     reply,
 };
 
-export const renameCollection: WriteRule<"PATCH /collections/:id"> = {
+const renameCollection: WriteRule<"PATCH /collections/:id"> = {
     slice: ({ id }) => collectionSlice(id, `collection:${id}`),
     apply(draft, { id, title }, context) {
         const collection = found(draft.get("collections", id), "collection");
@@ -52,14 +52,15 @@ export const renameCollection: WriteRule<"PATCH /collections/:id"> = {
     reply,
 };
 
-export const deleteCollection: WriteRule<"DELETE /collections/:id"> = {
-    slice: ({ id }) => ({ collections: [{ where: { id: [id] } }] }),
+const deleteCollection: WriteRule<"DELETE /collections/:id"> = {
+    slice: ({ id }) => deletableSlice("collections", id),
     apply: (draft, { id }, context) =>
         deleteForGood(draft, "collections", found(draft.get("collections", id), "collection").id, context),
     reply: noReply,
+    queue: { doneIfNotFound: true },
 };
 
-export const setCollectionRecipe: WriteRule<"PUT /collections/:id/recipes/:recipeId"> = {
+const setCollectionRecipe: WriteRule<"PUT /collections/:id/recipes/:recipeId"> = {
     slice: ({ id, recipeId }) => collectionSlice(id, `collection:${id}:${recipeId}`),
     apply(draft, { id, recipeId, saved }, context) {
         const collection = found(draft.get("collections", id), "collection");
@@ -73,3 +74,11 @@ export const setCollectionRecipe: WriteRule<"PUT /collections/:id/recipes/:recip
     },
     reply,
 };
+
+export const recipeWrites = {
+    "PUT /favourites/:recipeId": setFavourite,
+    "POST /collections": createCollection,
+    "PATCH /collections/:id": renameCollection,
+    "DELETE /collections/:id": deleteCollection,
+    "PUT /collections/:id/recipes/:recipeId": setCollectionRecipe,
+} satisfies Partial<WriteRules>;

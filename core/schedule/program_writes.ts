@@ -1,10 +1,9 @@
 import type { ScheduledSession } from "../contract/training";
 import { derivedId } from "../ids";
 import { MAX_UPCOMING_SESSIONS } from "../limits";
-import type { Draft } from "../sync/draft";
+import type { Draft, DraftReader } from "../sync/draft";
 import { ownedBy } from "../sync/replies";
-import type { Slice } from "../sync/slice";
-import type { MemberData } from "../sync/tables";
+import { joinSlices, type Slice } from "../sync/slice";
 import { found, Refusal } from "../refusal";
 import {
     assertPlannable,
@@ -19,7 +18,7 @@ import { isNewerThanWrite } from "../sync/write_order";
 import { later, type PlainDate } from "../time/dates";
 import { instantOf } from "../time/instants";
 import { localDate } from "../time/zones";
-import { noReply, type WriteContext, type WriteRule } from "../sync/write_rule";
+import { noReply, type WriteContext, type WriteRule, type WriteRules } from "../sync/write_rule";
 
 /** Laying a session out is no change to it, so a move from a phone whose clock is behind still counts. */
 const NEVER_CHANGED = instantOf(0);
@@ -29,19 +28,19 @@ const scheduleSlice = ({ id }: { id: string }): Slice => ({
     sessions: [{ where: { scheduleId: [id] } }],
 });
 
-function sessionsReply({ user }: MemberData, sessions: ScheduledSession[], today: PlainDate) {
+function sessionsReply({ head: { user } }: DraftReader, sessions: ScheduledSession[], today: PlainDate) {
     return {
         sessions: sessions.map((session) => ownedBy(user.id, sessionOn(session, today))).sort(inDateOrder),
     };
 }
 
-const sessionsOf = ({ tables }: MemberData, scheduleId: string) =>
-    Object.values(tables.sessions).filter((session) => session.scheduleId === scheduleId);
+const sessionsOf = (draft: DraftReader, scheduleId: string) =>
+    draft.rows("sessions").filter((session) => session.scheduleId === scheduleId);
 
 /** Done, missed and skipped sessions stay as her history, and so do those that she moved afterwards. */
 function end(draft: Draft, scheduleId: string, context: WriteContext): void {
     const schedule = found(draft.get("schedules", scheduleId), "schedule");
-    const sessions = draft.rows("sessions").filter((session) => session.scheduleId === scheduleId);
+    const sessions = sessionsOf(draft, scheduleId);
     const changedSince = (session: ScheduledSession) => isNewerThanWrite(session.changedAt, context);
     const upcoming = sessions.filter(
         (session) => isUpcoming(session, context.today) && !changedSince(session),
@@ -56,14 +55,14 @@ function end(draft: Draft, scheduleId: string, context: WriteContext): void {
     });
 }
 
-export const scheduleProgram: WriteRule<"POST /schedules"> = {
+const scheduleProgram: WriteRule<"POST /schedules"> = {
     slice: ({ id, programId }, { today }) => ({
         schedules: [{ where: { id: [id] } }, { where: { programId: [programId] } }],
         sessions: [{ where: { scheduleId: [id] } }, { where: { date: { from: today } } }],
         lastChanges: [{ where: { subject: [`replace:${programId}`] } }],
     }),
 
-    isRepeat: (tables, { id }) => id in tables.schedules,
+    isRepeat: (draft, { id }) => Boolean(draft.get("schedules", id)),
 
     apply(draft, { id, programId, startDate, weekdays, replace }, context) {
         const { today, madeAt, content } = context;
@@ -129,14 +128,16 @@ export const scheduleProgram: WriteRule<"POST /schedules"> = {
             });
     },
 
-    reply: (data, { id }, today) => sessionsReply(data, sessionsOf(data, id), today),
+    reply: (draft, { id }, today) => sessionsReply(draft, sessionsOf(draft, id), today),
+    // Its start date was still ahead when she chose it.
+    queue: { answerKeepsTime: true },
 };
 
-export const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
-    slice: (input) => ({
-        ...scheduleSlice(input),
-        lastChanges: [{ where: { subject: [`weekdays:${input.id}`] } }],
-    }),
+const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
+    slice: (input) =>
+        joinSlices(scheduleSlice(input), {
+            lastChanges: [{ where: { subject: [`weekdays:${input.id}`] } }],
+        }),
 
     apply(draft, { id, startDate, weekdays: chosen }, context) {
         const { today, madeAt } = context;
@@ -153,11 +154,18 @@ export const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
         }
     },
 
-    reply: (data, { id }, today) => sessionsReply(data, remainingSessions(sessionsOf(data, id), id), today),
+    reply: (draft, { id }, today) =>
+        sessionsReply(draft, remainingSessions(draft.rows("sessions"), id), today),
 };
 
-export const endSchedule: WriteRule<"POST /schedules/:id/end"> = {
+const endSchedule: WriteRule<"POST /schedules/:id/end"> = {
     slice: scheduleSlice,
     apply: (draft, { id }, context) => end(draft, id, context),
     reply: noReply,
 };
+
+export const programWrites = {
+    "POST /schedules": scheduleProgram,
+    "POST /schedules/:id/shift": shiftSchedule,
+    "POST /schedules/:id/end": endSchedule,
+} satisfies Partial<WriteRules>;

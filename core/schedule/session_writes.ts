@@ -1,19 +1,18 @@
 import type { ScheduledSession } from "../contract/training";
-import type { Draft } from "../sync/draft";
+import type { Draft, DraftReader } from "../sync/draft";
 import { ownedIfThere } from "../sync/replies";
 import type { Slice } from "../sync/slice";
-import type { MemberData } from "../sync/tables";
 import { found, Refusal } from "../refusal";
 import { assertPlannable, sessionOn } from "./sessions";
 import { isNewerThanWrite } from "../sync/write_order";
 import type { PlainDate } from "../time/dates";
-import type { WriteRule } from "../sync/write_rule";
+import type { WriteRule, WriteRules } from "../sync/write_rule";
 
 const slice = ({ id }: { id: string }): Slice => ({ sessions: [{ where: { id: [id] } }] });
 
-function reply({ user, tables }: MemberData, { id }: { id: string }, today: PlainDate) {
-    const session = tables.sessions[id];
-    return ownedIfThere(user.id, session && sessionOn(session, today));
+function reply(draft: DraftReader, { id }: { id: string }, today: PlainDate) {
+    const session = draft.get("sessions", id);
+    return ownedIfThere(draft.head.user.id, session && sessionOn(session, today));
 }
 
 function unfinishedSession(draft: Draft, id: string): ScheduledSession {
@@ -24,7 +23,7 @@ function unfinishedSession(draft: Draft, id: string): ScheduledSession {
     return session;
 }
 
-export const changeSession: WriteRule<"PATCH /sessions/:id"> = {
+const changeSession: WriteRule<"PATCH /sessions/:id"> = {
     slice,
     apply(draft, { id, date }, context) {
         const { today, madeAt } = context;
@@ -43,7 +42,7 @@ export const changeSession: WriteRule<"PATCH /sessions/:id"> = {
 };
 
 /** A write of its own, because a move back to a past date would be refused. */
-export const undoSessionChange: WriteRule<"POST /sessions/:id/undo"> = {
+const undoSessionChange: WriteRule<"POST /sessions/:id/undo"> = {
     slice,
     apply(draft, { id }, context) {
         const session = unfinishedSession(draft, id);
@@ -52,3 +51,8 @@ export const undoSessionChange: WriteRule<"POST /sessions/:id/undo"> = {
     },
     reply,
 };
+
+export const sessionWrites = {
+    "PATCH /sessions/:id": changeSession,
+    "POST /sessions/:id/undo": undoSessionChange,
+} satisfies Partial<WriteRules>;

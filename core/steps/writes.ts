@@ -1,23 +1,28 @@
 import type { Input } from "../contract/endpoints";
+import { dayRunsFrom } from "../contract/tables";
 import { backdateGoal, blankDay, judgeDay } from "../points/goal_days";
 import { grantAchievements, pointsSlice } from "../points/ledger";
-import { dayRunsFrom } from "../sync/slice";
+import { joinSlices } from "../sync/slice";
 import { stepGoalOn } from "../points/goals";
 import { assertManualEntry, isUsableHealthDay, originOf, countedFigures, withReading } from "./readings";
 import { earlier, type PlainDate } from "../time/dates";
-import { noReply, type WriteRule } from "../sync/write_rule";
+import { noReply, type WriteRule, type WriteRules } from "../sync/write_rule";
 
 /** A health day that cannot be right is left out, and the rest of its sync goes in. */
 function usableDays({ days }: Input<"PUT /activity">, today: PlainDate) {
     return days.filter((day) => day.source === "manual" || isUsableHealthDay(day, today));
 }
 
-export const reportActivity: WriteRule<"PUT /activity"> = {
+const reportActivity: WriteRule<"PUT /activity"> = {
     slice(input, { today }) {
         const dates = usableDays(input, today).map((day) => day.date);
         const first = dates.reduce(earlier, today);
         const reported = [{ where: { date: dates } }];
-        return { ...pointsSlice(first), days: reported, readings: reported, dayRuns: dayRunsFrom(first) };
+        return joinSlices(pointsSlice(first), {
+            days: reported,
+            readings: reported,
+            dayRuns: dayRunsFrom(first),
+        });
     },
 
     apply(draft, input, context) {
@@ -54,13 +59,6 @@ export const reportActivity: WriteRule<"PUT /activity"> = {
     reply: noReply,
 };
 
-export const announceAchievements: WriteRule<"POST /achievements/announced"> = {
-    slice: ({ achievementIds }) => ({ achievements: [{ where: { achievementId: achievementIds } }] }),
-    apply(draft, { achievementIds }) {
-        for (const id of achievementIds) {
-            const earned = draft.get("achievements", id);
-            if (earned) draft.put("achievements", { ...earned, announced: true });
-        }
-    },
-    reply: noReply,
-};
+export const stepWrites = {
+    "PUT /activity": reportActivity,
+} satisfies Partial<WriteRules>;

@@ -1,7 +1,6 @@
 import type { WriteTimes } from "./write_order";
-import type { Draft } from "./draft";
+import type { Draft, DraftReader } from "./draft";
 import type { Slice } from "./slice";
-import type { Tables } from "./tables";
 
 // Rows that she names and can delete. A record of the deletion outlives each, so that a repeated create cannot bring it back.
 type Deletable = "collections" | "photos";
@@ -13,11 +12,14 @@ export function deleteForGood(draft: Draft, table: Deletable, id: string, write:
     draft.claimIfLatest(subjectOf(table, id), write);
 }
 
-/** The row that `wasCreated` needs. */
-export function deletionSlice(table: Deletable, id: string): Slice {
-    return { lastChanges: [{ where: { subject: [subjectOf(table, id)] } }] };
+/** What `wasCreated` and `deleteForGood` read. */
+export function deletableSlice(table: Deletable, id: string): Slice {
+    return {
+        [table]: [{ where: { id: [id] } }],
+        lastChanges: [{ where: { subject: [subjectOf(table, id)] } }],
+    };
 }
 
-export function wasCreated(tables: Tables, table: Deletable, id: string): boolean {
-    return id in tables[table] || subjectOf(table, id) in tables.lastChanges;
+export function wasCreated(draft: DraftReader, table: Deletable, id: string): boolean {
+    return Boolean(draft.get(table, id) ?? draft.get("lastChanges", subjectOf(table, id)));
 }

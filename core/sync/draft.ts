@@ -1,5 +1,6 @@
 import type { MemberHead } from "../contract/member";
 import type { Totals } from "../contract/user";
+import { selectFrom, selectsKey, type Slice } from "./slice";
 import { isNewerThanWrite, type WriteTimes } from "./write_order";
 import {
     keyOf,
@@ -11,29 +12,41 @@ import {
     type Tables,
 } from "./tables";
 
-/** A member's data while one write changes it. The original is never touched, so a refusal leaves no trace. */
+/** A draft as those parts of a rule see it that change nothing. */
+export type DraftReader = Pick<Draft, "head" | "get" | "rows">;
+
+/**
+ * A slice of a member's data while one write changes it. The original is never touched, so a refusal leaves no trace.
+ * The phone holds more than the slice and the server loads no more, so a read outside it throws on both.
+ */
 export class Draft {
     head: MemberHead;
     private readonly original: Tables;
+    private readonly selected = new Map<TableName, Map<string, Row<TableName>>>();
     /** Null marks a removed row. */
     private readonly touched = new Map<TableName, Map<string, Row<TableName> | null>>();
 
-    constructor({ tables, ...head }: MemberData) {
+    constructor(
+        { tables, ...head }: MemberData,
+        private readonly slice: Slice,
+    ) {
         this.head = head;
         this.original = tables;
     }
 
     get<Name extends TableName>(table: Name, key: string): Row<Name> | undefined {
-        const row = this.touched.get(table)?.get(key);
-        return row === undefined ? this.original[table][key] : (row ?? undefined);
+        const changed = this.touched.get(table)?.get(key);
+        if (changed !== undefined) return changed ?? undefined;
+        const row = this.rowsInSlice(table).get(key);
+        if (!row && !selectsKey(table, this.slice[table] ?? [], key))
+            throw new RangeError(`A rule read ${table} ${key}, which is outside its slice.`);
+        return row;
     }
 
+    /** The slice's rows of that table, as changed so far. */
     rows<Name extends TableName>(table: Name): Row<Name>[] {
-        const keys = new Set([
-            ...Object.keys(this.original[table]),
-            ...(this.touched.get(table)?.keys() ?? []),
-        ]);
-        return [...keys].map((key) => this.get(table, key)).filter((row) => row !== undefined);
+        const rows = new Map([...this.rowsInSlice(table), ...(this.touched.get(table) ?? [])]);
+        return [...rows.values()].filter((row) => row !== null);
     }
 
     put<Name extends TableName>(table: Name, row: Row<Name>): void {
@@ -41,7 +54,8 @@ export class Draft {
     }
 
     remove(table: TableName, key: string): void {
-        if (key in this.original[table]) this.touch(table).set(key, null);
+        if (!this.get(table, key)) return;
+        if (this.rowsInSlice(table).has(key)) this.touch(table).set(key, null);
         else this.touched.get(table)?.delete(key);
     }
 
@@ -72,6 +86,18 @@ export class Draft {
         }
         const changes = { rows, removals } as Changes;
         return { data: { ...this.head, tables: withChanges(this.original, changes) }, changes };
+    }
+
+    private rowsInSlice(table: TableName): Map<string, Row<TableName>> {
+        const known = this.selected.get(table);
+        if (known) return known;
+        const selectors = this.slice[table];
+        if (!selectors) throw new RangeError(`A rule read ${table}, which is outside its slice.`);
+        const rows = new Map(
+            selectFrom<TableName>(this.original[table], selectors).map((row) => [keyOf(table, row), row]),
+        );
+        this.selected.set(table, rows);
+        return rows;
     }
 
     private touch(table: TableName) {

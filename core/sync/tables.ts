@@ -1,4 +1,5 @@
 import type { MemberHead, MemberRows, Removal } from "../contract/member";
+import { MEMBER_TABLES } from "../contract/tables";
 
 export type TableName = keyof MemberRows;
 export type Row<Name extends TableName> = MemberRows[Name][number];
@@ -15,31 +16,14 @@ export interface Changes {
     removals: Removal[];
 }
 
-/** The field that names a row among one member's rows. */
-export const KEY_FIELDS = {
-    schedules: "id",
-    sessions: "id",
-    logs: "id",
-    logSets: "logId",
-    records: "exerciseId",
-    days: "date",
-    readings: "date",
-    dayRuns: "first",
-    weekRuns: "first",
-    pointsEvents: "id",
-    scores: "period",
-    achievements: "achievementId",
-    bodyEntries: "date",
-    photos: "id",
-    favourites: "recipeId",
-    collections: "id",
-    lastChanges: "subject",
-} as const satisfies { [Name in TableName]: keyof Row<Name> };
+export const TABLE_NAMES = Object.keys(MEMBER_TABLES) as TableName[];
 
-export const TABLE_NAMES = Object.keys(KEY_FIELDS) as TableName[];
+export const KEY_FIELDS = Object.fromEntries(
+    TABLE_NAMES.map((name) => [name, MEMBER_TABLES[name].key]),
+) as Record<TableName, string>;
 
 export function keyOf<Name extends TableName>(table: Name, row: Row<Name>): string {
-    return (row as Record<string, unknown>)[KEY_FIELDS[table]] as string;
+    return (row as Record<string, unknown>)[MEMBER_TABLES[table].key] as string;
 }
 
 export const EMPTY_TABLES = Object.fromEntries(TABLE_NAMES.map((name) => [name, {}])) as Tables;

@@ -1,9 +1,8 @@
 import type { AchievementDef, Program, Workout } from "../contract/content";
 import type { Input, Reply } from "../contract/endpoints";
 import type { writeEndpoints } from "../contract/endpoints/writes";
-import type { Draft } from "./draft";
+import type { Draft, DraftReader } from "./draft";
 import type { Slice } from "./slice";
-import type { MemberData, Tables } from "./tables";
 import type { WriteTimes } from "./write_order";
 import type { PlainDate } from "../time/dates";
 import type { Instant } from "../time/instants";
@@ -25,17 +24,32 @@ export interface WriteContext extends WriteTimes {
     content: WriteContent;
 }
 
+/** How the phone's queue treats a write, where that is not the usual way. */
+export interface QueueHandling<R extends WriteRoute> {
+    /** Queued even when the rule refuses it on the phone, because the server may know more. */
+    queuedIfRefused?: boolean;
+    /** Her answer to its question is judged from when she first made it. Other answers are new decisions. */
+    answerKeepsTime?: boolean;
+    /** A 404 means that what she wanted gone is gone, so there is nothing to tell her. */
+    doneIfNotFound?: boolean;
+    /** Whether the app made it by itself, so that it is not counted among her unsent changes. */
+    isAutomatic?(input: Input<R>): boolean;
+}
+
 export interface WriteRule<R extends WriteRoute> {
-    /** Every row that `apply` and `reply` may read. */
+    /** Every row that the rest of the rule may read. */
     slice(input: Input<R>, context: WriteContext): Slice;
     /** For a create: whether its id has been used, even by a row since deleted. If so, nothing is applied. */
-    isRepeat?(tables: Tables, input: Input<R>): boolean;
+    isRepeat?(draft: DraftReader, input: Input<R>): boolean;
     /** Changes the draft, or throws a Refusal. */
     apply(draft: Draft, input: Input<R>, context: WriteContext): void;
     /** Read from the data afterwards, so that a repeated write gets its answer too. */
-    reply(data: MemberData, input: Input<R>, today: PlainDate): Reply<R>;
+    reply(draft: DraftReader, input: Input<R>, today: PlainDate): Reply<R>;
     /** When she needed access, if not at `madeAt`. */
     accessMoment?(input: Input<R>): Instant;
+    queue?: QueueHandling<R>;
 }
+
+export type WriteRules = { [R in WriteRoute]: WriteRule<R> };
 
 export const noReply = () => ({});

@@ -4,6 +4,7 @@ import { backdateGoal, blankDay, judgeDay, judgeWeek } from "../points/goal_days
 import { grantAchievements, pay, pointsSlice } from "../points/ledger";
 import type { Draft } from "../sync/draft";
 import { ownedBy } from "../sync/replies";
+import { joinSlices } from "../sync/slice";
 import { found } from "../refusal";
 import { judgeLog, sessionFor } from "./completion";
 import { withWorkout } from "./records";
@@ -11,7 +12,7 @@ import { streakSlice } from "../points/streak";
 import { addDays, earlier, startOfWeek } from "../time/dates";
 import { msBetween } from "../time/instants";
 import { localDate } from "../time/zones";
-import type { WriteContext, WriteRule } from "../sync/write_rule";
+import type { WriteContext, WriteRule, WriteRules } from "../sync/write_rule";
 
 const MAX_ACTIVE_SECONDS = 86_400;
 
@@ -50,16 +51,14 @@ function countWorkout(draft: Draft, context: WriteContext, { date, endedAt }: Wo
     judgeWeek(draft, startOfWeek(date));
 }
 
-export const logWorkout: WriteRule<"POST /logs"> = {
+const logWorkout: WriteRule<"POST /logs"> = {
     accessMoment: (input) => input.startedAt,
 
     slice(input, context) {
         const { date } = timesOf(input, context);
         const monday = startOfWeek(date);
         const exerciseIds = [...new Set(input.sets?.map((set) => set.exerciseId))];
-        return {
-            ...pointsSlice(date),
-            ...streakSlice(date),
+        return joinSlices(pointsSlice(date), streakSlice(date), {
             logs: [{ where: { id: [input.id] } }, { where: { date: [date] } }],
             sessions: [
                 { where: { id: input.sessionId ? [input.sessionId] : [] } },
@@ -67,10 +66,10 @@ export const logWorkout: WriteRule<"POST /logs"> = {
             ],
             days: [{ where: { date: { from: monday, to: addDays(monday, 6) } } }],
             ...(exerciseIds.length > 0 && { records: [{ where: { exerciseId: exerciseIds } }] }),
-        };
+        });
     },
 
-    isRepeat: (tables, { id }) => id in tables.logs,
+    isRepeat: (draft, { id }) => Boolean(draft.get("logs", id)),
 
     apply(draft, input, context) {
         const { id, workoutId, completedItems, totalItems } = input;
@@ -112,5 +111,11 @@ export const logWorkout: WriteRule<"POST /logs"> = {
         if (counts || amount > 0) grantAchievements(draft, context, date, startedAt);
     },
 
-    reply: ({ user, tables }, input) => ownedBy(user.id, found(tables.logs[input.id], "workout log")),
+    reply: (draft, { id }) => ownedBy(draft.head.user.id, found(draft.get("logs", id), "workout log")),
+    // The catalogue on this phone may have lost the workout, and her work must not go with it.
+    queue: { queuedIfRefused: true },
 };
+
+export const logWrites = {
+    "POST /logs": logWorkout,
+} satisfies Partial<WriteRules>;

@@ -1,12 +1,13 @@
 import type { Endpoint } from "@fitness/core/contract/endpoint";
 import { endpoints, type Input, type Reply } from "@fitness/core/contract/endpoints";
+import { Draft } from "@fitness/core/sync/draft";
 import { tablesOf, type MemberData } from "@fitness/core/sync/tables";
 import { Refusal } from "@fitness/core/refusal";
 import { hasAccess } from "@fitness/core/access/entitlement";
 import { earlier } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
 import { localDate } from "@fitness/core/time/zones";
-import { applyWrite, contextOf, WRITE_RULES, type Write } from "@fitness/core/apply_write";
+import { applyToDraft, contextOf, WRITE_RULES, type Write } from "@fitness/core/apply_write";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { randomUUID } from "node:crypto";
 import type { Context } from "../context";
@@ -48,7 +49,7 @@ export async function performWrite<R extends WriteRoute>(
     const rule = WRITE_RULES[route];
     const discardedFiles: string[] = [];
 
-    const reply = await context.db.transaction(async (tx) => {
+    const answer = await context.db.transaction(async (tx) => {
         const head = await lockMember(tx, userId);
         // Read under the lock, so that writes with no time of their own are made in the order they apply.
         const now = context.now();
@@ -57,12 +58,14 @@ export async function performWrite<R extends WriteRoute>(
         const id = key ?? randomUUID();
         const write = { id, route, input, madeAt: madeAt ?? now, timezone: timezone ?? user.timezone };
         const judged = contextOf(write, now, content);
-        const { rows, applied } = await readMember(tx, userId, rule.slice(input, judged), { writeIds: [id] });
+        const slice = rule.slice(input, judged);
+        const { rows, applied } = await readMember(tx, userId, slice, { writeIds: [id] });
         const before = { user, totals, goalHistory, entitlement, tables: tablesOf(rows) };
-        const replyFrom = (data: MemberData) => rule.reply(data, input, localDate(now, data.user.timezone));
+        const draft = new Draft(before, slice);
+        const reply = () => rule.reply(draft, input, localDate(now, draft.head.user.timezone));
 
-        const idUsed = rule.isRepeat?.(before.tables, input);
-        if (applied[0]?.route === route && idUsed !== false) return replyFrom(before);
+        const idUsed = rule.isRepeat?.(draft, input);
+        if (applied[0]?.route === route && idUsed !== false) return reply();
         if (applied[0])
             throw new Refusal(422, "key_reused", "That Idempotency-Key was used for another change.");
         // A repeated id changes nothing, but its key is still stored: a phone waits to see that.
@@ -71,11 +74,12 @@ export async function performWrite<R extends WriteRoute>(
             const discardFile = (mediaId: string) => void discardedFiles.push(mediaId);
             await REFERENCE_STEPS[route]?.(input, { tx, content, before, discardFile });
         }
-        const { data, changes } = applyWrite(before, write, judged);
+        applyToDraft(draft, write, judged);
+        const { data, changes } = draft.finish();
         await saveMember(tx, head, data, changes, { key, route });
-        return replyFrom(data);
+        return reply();
     });
 
     await Promise.all(discardedFiles.map((id) => context.media.remove(id)));
-    return reply;
+    return answer;
 }

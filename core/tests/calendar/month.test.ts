@@ -1,15 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { agendaOn } from "../../calendar/agenda";
-import {
-    calendarDay,
-    goalVerdict,
-    groupByDate,
-    liftableSession,
-    marksOf,
-    pointsByReason,
-} from "../../calendar/day";
+import { calendarDay, goalVerdict, groupByDate, liftableSession, marksOf } from "../../calendar/day";
 import { linkedDate, monthSlots, monthTotals, weeksUsed } from "../../calendar/month";
+import { pointsByReason } from "../../points/by_reason";
 import { previewOf } from "../../schedule/preview";
 import { datesBetween, shiftMonth, WEEKDAYS } from "../../time/dates";
 import { member } from "../support/member";

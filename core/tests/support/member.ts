@@ -1,13 +1,14 @@
 import { expect } from "vitest";
 import { derivedId } from "../../ids";
 import { newMember } from "../../profile/new_member";
+import { Draft } from "../../sync/draft";
 import { selectRows } from "../../sync/slice";
 import { EMPTY_TABLES, tablesOf, withChanges } from "../../sync/tables";
 import { sessionOn, inDateOrder } from "../../schedule/sessions";
 import { streakOn } from "../../points/streak";
 import { instantOf } from "../../time/instants";
 import { localDate } from "../../time/zones";
-import { applyWrite, contextOf, WRITE_RULES } from "../../apply_write";
+import { applyToDraft, contextOf, WRITE_RULES } from "../../apply_write";
 
 /** One program, "program", with workouts "workout-0", "workout-1"… worth 10 points each. */
 export function contentWith({ weeks = 4, sessionsPerWeek = 3, workouts = 3, badges = [] } = {}) {
@@ -55,10 +56,15 @@ export function member({
             const write = { id: newId(), route, input, madeAt: instantOf(madeAt), timezone: zone };
             const context = contextOf(write, now, content);
             const rule = WRITE_RULES[route];
-            const slice = tablesOf(selectRows(her.data.tables, rule.slice(input, context)));
-            const { data, changes } = applyWrite({ ...her.data, tables: slice }, write, context);
+            const slice = rule.slice(input, context);
+            const draft = new Draft(
+                { ...her.data, tables: tablesOf(selectRows(her.data.tables, slice)) },
+                slice,
+            );
+            applyToDraft(draft, write, context);
+            const { data, changes } = draft.finish();
             her.data = { ...data, tables: withChanges(her.data.tables, changes) };
-            return rule.reply(data, input, her.today);
+            return rule.reply(draft, input, her.today);
         },
         schedule: (input = {}) =>
             her.write("POST /schedules", {

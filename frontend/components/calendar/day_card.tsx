@@ -3,9 +3,9 @@ import {
     goalVerdict,
     looseLogs,
     markOfLog,
-    pointsByReason,
     type CalendarDay,
 } from "@fitness/core/calendar/day";
+import { pointsByReason } from "@fitness/core/points/by_reason";
 import type { ActivityDay } from "@fitness/core/contract/activity";
 import type { WorkoutLog } from "@fitness/core/contract/training";
 import { unitOf, type UnitSystem } from "@fitness/core/units";

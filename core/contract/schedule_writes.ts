@@ -1,0 +1,50 @@
+import { z } from "zod";
+import type { EndpointGroup } from "./endpoint";
+import { byId, id, nothing, owned, plainDate, weekdays } from "./fields";
+import { scheduledSession } from "./training";
+
+const trainingDays = weekdays.min(1, "must name at least one day");
+const sessionsReply = z.object({ sessions: z.array(owned(scheduledSession)) });
+
+export const scheduleWriteEndpoints = {
+    "POST /schedules": {
+        summary: "Schedule a program; 409 while it has planned sessions and `replace` is absent",
+        access: "subscriberWhenMade",
+        body: z.object({
+            id,
+            programId: id,
+            startDate: plainDate,
+            weekdays: trainingDays,
+            replace: z.boolean().optional(),
+        }),
+        reply: sessionsReply,
+    },
+    "POST /schedules/:id/shift": {
+        summary: "Lay out the planned and missed sessions again from a new date",
+        access: "subscriberWhenMade",
+        params: byId,
+        body: z.object({ startDate: plainDate, weekdays: trainingDays.optional() }),
+        reply: sessionsReply,
+    },
+    "POST /schedules/:id/end": {
+        summary: "Remove the upcoming sessions and keep the history",
+        access: "subscriberWhenMade",
+        params: byId,
+        reply: nothing,
+    },
+    "PATCH /sessions/:id": {
+        summary: "Move or skip a session",
+        access: "subscriberWhenMade",
+        params: byId,
+        body: z
+            .object({ date: plainDate.optional(), status: z.literal("skipped").optional() })
+            .refine(({ date, status }) => !date !== !status, 'Give either a date or the status "skipped"'),
+        reply: owned(scheduledSession).nullable(),
+    },
+    "POST /sessions/:id/undo": {
+        summary: "Take back the last move or skip",
+        access: "subscriberWhenMade",
+        params: byId,
+        reply: owned(scheduledSession).nullable(),
+    },
+} satisfies EndpointGroup;

@@ -1,0 +1,75 @@
+import type { z } from "zod";
+import { addDays, type PlainDate } from "../time/dates";
+import { activityDay, dayReadings, pointsEvent, run, score, userAchievement } from "./activity";
+import { bodyEntry, progressPhoto } from "./body";
+import { lastChange } from "./last_change";
+import { collection, favourite } from "./saved_recipes";
+import type { Selector } from "./selector";
+import { exerciseRecord, logSets, schedule, scheduledSession, workoutLog } from "./training";
+
+interface TableDeclaration<Schema extends z.ZodObject, Field extends string> {
+    /** A function, so that the app can read these declarations without loading zod. */
+    row: () => Schema;
+    /** The field that names a row among one member's rows. */
+    key: NoInfer<Field>;
+    /** The rows that a phone keeps, given its horizon. Null for a table that only the server needs. */
+    onPhone: ((horizon: PlainDate) => readonly Selector<NoInfer<Field>>[]) | null;
+    /** Its name in her export. Null leaves it out. */
+    exportAs: string | null;
+}
+
+const table = <Schema extends z.ZodObject>(
+    declaration: TableDeclaration<Schema, keyof z.output<Schema> & string>,
+) => declaration;
+
+const everyRow = () => [{}];
+const recentRows = (horizon: PlainDate) => [{ where: { date: { from: horizon } } }];
+
+/** The runs that a change on `date` or later can join or split, and the longest before them. */
+export function dayRunsFrom(date: PlainDate): Selector<"last" | "length">[] {
+    return [
+        { where: { last: { from: addDays(date, -1) } } },
+        { where: { last: { to: addDays(date, -2) } }, highest: "length" },
+    ];
+}
+
+/** Every table of a member's rows that the rules read and change. Sync, the API and export follow from this. */
+export const MEMBER_TABLES = {
+    schedules: table({ row: () => schedule, key: "id", onPhone: everyRow, exportAs: "schedules" }),
+    sessions: table({
+        row: () => scheduledSession,
+        key: "id",
+        onPhone: (horizon) => [...recentRows(horizon), { where: { status: ["planned", "skipped"] } }],
+        exportAs: "sessions",
+    }),
+    logs: table({ row: () => workoutLog, key: "id", onPhone: recentRows, exportAs: "workoutLogs" }),
+    logSets: table({ row: () => logSets, key: "logId", onPhone: null, exportAs: "logSets" }),
+    records: table({
+        row: () => exerciseRecord,
+        key: "exerciseId",
+        onPhone: everyRow,
+        exportAs: "exerciseRecords",
+    }),
+    days: table({ row: () => activityDay, key: "date", onPhone: recentRows, exportAs: "activityDays" }),
+    readings: table({ row: () => dayReadings, key: "date", onPhone: recentRows, exportAs: "dayReadings" }),
+    dayRuns: table({ row: () => run, key: "first", onPhone: dayRunsFrom, exportAs: "dayRuns" }),
+    weekRuns: table({
+        row: () => run,
+        key: "first",
+        onPhone: (horizon) => [{ where: { last: { from: addDays(horizon, -14) } } }],
+        exportAs: "weekRuns",
+    }),
+    pointsEvents: table({ row: () => pointsEvent, key: "id", onPhone: recentRows, exportAs: "pointsEvents" }),
+    scores: table({ row: () => score, key: "period", onPhone: null, exportAs: "scores" }),
+    achievements: table({
+        row: () => userAchievement,
+        key: "achievementId",
+        onPhone: everyRow,
+        exportAs: "userAchievements",
+    }),
+    bodyEntries: table({ row: () => bodyEntry, key: "date", onPhone: everyRow, exportAs: "bodyEntries" }),
+    photos: table({ row: () => progressPhoto, key: "id", onPhone: everyRow, exportAs: "progressPhotos" }),
+    favourites: table({ row: () => favourite, key: "recipeId", onPhone: everyRow, exportAs: "favourites" }),
+    collections: table({ row: () => collection, key: "id", onPhone: everyRow, exportAs: "collections" }),
+    lastChanges: table({ row: () => lastChange, key: "subject", onPhone: null, exportAs: "lastChanges" }),
+};
