@@ -1,5 +1,6 @@
 import axe from "axe-core";
 import { expect, test } from "vitest";
+import palette from "../frontend/styles/palette.json";
 import { browserApp } from "./support/app";
 import { ROUTES } from "./support/screens";
 import { settled, tour } from "./support/tour";
@@ -19,6 +20,12 @@ async function violationsOn({ page }, options: axe.RunOptions): Promise<string[]
     return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
+/** The colour behind every screen, written as the palette writes it. */
+async function groundOf({ page }): Promise<string> {
+    const rgb = await page.locator("[role=main]").evaluate((main) => getComputedStyle(main).backgroundColor);
+    return `#${Buffer.from(rgb.match(/\d+/g).map(Number)).toString("hex").toUpperCase()}`;
+}
+
 test("axe finds nothing on any screen, light or dark", async () => {
     const visited = [];
     const found = [];
@@ -27,6 +34,7 @@ test("axe finds nothing on any screen, light or dark", async () => {
         for (const [colorScheme, options] of Object.entries(PASSES)) {
             await phone.page.emulateMedia({ colorScheme });
             await settled(phone);
+            expect(await groundOf(phone), `the theme on ${name}`).toBe(palette[colorScheme].ground);
             found.push(
                 ...(await violationsOn(phone, options)).map((line) => `${name}, ${colorScheme}, ${line}`),
             );

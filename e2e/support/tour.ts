@@ -14,8 +14,13 @@ export async function settled({ page }) {
         .waitFor({ state: "hidden" });
     await page.evaluate(async () => {
         await document.fonts.ready;
-        await new Promise(requestAnimationFrame);
-        await new Promise(requestAnimationFrame);
+        // The test clock turns requestAnimationFrame into a timer. An observer still waits for a real frame.
+        for (let frames = 0; frames < 2; frames++) {
+            await new Promise((resolve) => {
+                const observer = new ResizeObserver(() => resolve(observer.disconnect()));
+                observer.observe(document.documentElement);
+            });
+        }
         // Colours that are still changing would be judged half way.
         for (const each of document.getAnimations())
             if (each.effect.getTiming().iterations === 1) each.finish();
