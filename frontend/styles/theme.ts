@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from "react";
-import { Appearance, Platform, type TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
+import { useColorScheme } from "./color_scheme";
 import palette from "./palette.json";
 
 export type Colors = typeof palette.light;
@@ -9,16 +9,8 @@ export type Theme = { dark: boolean; colors: Colors };
 export const lightTheme: Theme = { dark: false, colors: palette.light };
 export const darkTheme: Theme = { dark: true, colors: palette.dark };
 
-function onSchemeChange(listener: () => void) {
-    const subscription = Appearance.addChangeListener(listener);
-    return () => subscription.remove();
-}
-
-/** The web's `useColorScheme` subscribes again on each render, and so can miss a change. */
 export function useTheme(): Theme {
-    return useSyncExternalStore(onSchemeChange, Appearance.getColorScheme) === "dark"
-        ? darkTheme
-        : lightTheme;
+    return useColorScheme() === "dark" ? darkTheme : lightTheme;
 }
 
 export const spacing = { xs: 4, sm: 8, md: 10, card: 15, lg: 16, xl: 24 } as const;
