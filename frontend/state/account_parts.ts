@@ -4,19 +4,21 @@ import { createHealthSync } from "./health_sync";
 import { createHomeNotes } from "./home_notes";
 import { createPhotoUploads } from "./photo_uploads";
 import { createPlayerStore } from "./player_store";
+import { createReads } from "./reads/create_reads";
 
 /** Adds the parts that the app's screens use. Each is made once, and goes when the account does. */
 export function withParts(account: BaseAccount, phone: Phone) {
     let open = true;
-    return {
-        ...account,
+    const { close } = account;
+    return Object.assign(account, {
         player: createPlayerStore(account, phone),
         photoUploads: createPhotoUploads(account, phone, () => open),
         healthSync: createHealthSync(account, healthStore, phone),
+        reads: createReads(account),
         homeNotes: createHomeNotes(account.storage),
         close(): void {
             open = false;
-            account.close();
+            close();
         },
-    };
+    });
 }

@@ -1,6 +1,10 @@
 // Stands in for the native modules that jest-expo leaves out. A test file's own jest.mock wins over these.
 import "react-native-gesture-handler/jestSetup";
 import "@/locales/i18n";
+import { notifyManager } from "@tanstack/react-query";
+
+// Queries tell screens of a reply through a timer, and timers are fake here.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

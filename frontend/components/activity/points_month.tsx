@@ -10,7 +10,7 @@ import { Loading } from "@/components/general/loading";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
 import { useMember, useMemberState, useRows, useTable } from "@/state/hooks";
-import { useFetched } from "@/state/use_fetched";
+import { useRead } from "@/state/reads/use_read";
 import { formatDate, formatNumber } from "@/util/format";
 
 const ICONS = { workout: "dumbbell", goal: "fire", achievement: "medal" } as const;
@@ -29,7 +29,7 @@ export function PointsMonth({ month }: { month: PlainDate }) {
     // An old month changes only through a late write, which changes her total too.
     const version = useMemberState(({ snapshot }) => snapshot?.head.totals.points);
     const range = { from: month, to: endOfMonth(month) };
-    const older = useFetched("GET /points", range, { enabled: !isHeld, version });
+    const older = useRead("GET /points", range, { enabled: !isHeld, version });
     const held = useRows("pointsEvents").filter((event) => startOfMonth(event.date) === month);
     const events = isHeld ? held : older.value?.items;
 

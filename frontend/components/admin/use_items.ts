@@ -1,11 +1,11 @@
 import type { Edited, Kind } from "@fitness/core/contract/admin";
 import { nameOf } from "@fitness/core/content/editing/library";
 import { createContext, use } from "react";
-import { useFetched } from "@/state/use_fetched";
+import { useRead } from "@/state/reads/use_read";
 
 /** Every item of a kind, drafts included. */
 export function useItems(kind: Kind, enabled = true) {
-    const { value, ...rest } = useFetched(`GET /admin/${kind}`, {}, { enabled });
+    const { value, ...rest } = useRead(`GET /admin/${kind}`, {}, { enabled });
     return { items: value?.items as Edited[] | undefined, ...rest };
 }
 

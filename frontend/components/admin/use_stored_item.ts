@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ask } from "@/util/ask";
 import { useAccount } from "@/state/hooks";
-import { fetchedEntry } from "@/state/use_fetched";
 import { codeOf, messageOf } from "@/util/failure";
 import type { FormValues } from "./field";
 
@@ -16,7 +15,7 @@ export function useStoredItem(kind: Kind, id: string, opened: Edited | undefined
 
     async function showChange(): Promise<void> {
         void account.sync();
-        await fetchedEntry(account, `GET /admin/${kind}`, {}).load(undefined, true);
+        await account.reads.refetch(`GET /admin/${kind}`, {});
     }
 
     /** When another editor got there first, she chooses whose version stands. */

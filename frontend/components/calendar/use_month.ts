@@ -4,14 +4,14 @@ import type { Input } from "@fitness/core/contract/endpoints";
 import { endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
 import { useMemo } from "react";
 import { useMemberState, useRows, useTable, useToday } from "@/state/hooks";
-import { useFetched } from "@/state/use_fetched";
+import { useRead } from "@/state/reads/use_read";
 import { firstWeekday } from "@/util/first_weekday";
 
 /** A read of the date's month, made only when that is older than what the phone holds. */
 function useOlderMonth<R extends "GET /calendar" | "GET /points">(route: R, date: PlainDate) {
     const older = useMemberState(({ snapshot }) => date < (snapshot?.horizon ?? date));
     const range = { from: startOfMonth(date), to: endOfMonth(date) };
-    const { value, error, refresh } = useFetched<R>(route, range as Input<R>, { enabled: older });
+    const { value, error, refresh } = useRead<R>(route, range as Input<R>, { enabled: older });
     const state = !older || value ? "ready" : error ? "failed" : "loading";
     return { value: older ? value : undefined, state, refresh } as const;
 }

@@ -6,6 +6,8 @@ import { PublishedPrefetch } from "@/components/recipes/published";
 import { PhotoService } from "@/components/photos/photo_service";
 import { NotificationService } from "@/components/workout/notification_service";
 import { LapseWatch } from "@/components/home/lapse_watch";
+import { useAccount } from "@/state/hooks";
+import { useRetryFailedReads } from "@/state/reads/use_retry_failed_reads";
 
 /** What runs beside the screens while a member is in the app. Each draws nothing of its own. */
 const SERVICES: Record<string, ComponentType> = {
@@ -19,5 +21,6 @@ const SERVICES: Record<string, ComponentType> = {
 };
 
 export function MemberServices() {
+    useRetryFailedReads(useAccount());
     return Object.entries(SERVICES).map(([name, Service]) => <Service key={name} />);
 }

@@ -3,27 +3,28 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useAccount, useMemberState } from "@/state/hooks";
-import { fetchedEntry } from "@/state/use_fetched";
+import { useRead } from "@/state/reads/use_read";
 
 /** Shows the last copy, and fetches when the screen opens, a change of hers has synced, or the network is back. */
 export function useLeaderboard(period: LeaderboardPeriod) {
     const account = useAccount();
-    const { store, load } = fetchedEntry(account, "GET /leaderboard", { period });
+    // The effect below decides when to fetch.
+    const { value, error, refresh } = useRead("GET /leaderboard", { period }, { enabled: false });
     const revision = useMemberState((state) => state.snapshot?.revision);
     const offline = useStore(account.network, (network) => network.connection === "unreachable");
     const focused = useIsFocused();
     const [refreshing, setRefreshing] = useState(false);
 
     useEffect(() => {
-        if (focused) void load(undefined, true);
-    }, [load, focused, revision, offline]);
+        if (focused) void account.reads.refetch("GET /leaderboard", { period });
+    }, [account, period, focused, revision, offline]);
 
     async function onRefresh() {
         setRefreshing(true);
         await account.sync();
-        await load(undefined, true);
+        await refresh();
         setRefreshing(false);
     }
 
-    return { ...useStore(store), refreshing, onRefresh };
+    return { value, error, refreshing, onRefresh };
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import type { Account } from "@/state/account";
 import { useAccount, useHasAccess, useMemberState } from "@/state/hooks";
-import { fetchedEntry, useFetched } from "@/state/use_fetched";
+import { useRead } from "@/state/reads/use_read";
 
 // What editors publish for the Explore tab. It changes only with the content's version.
 
@@ -18,7 +18,7 @@ const useContentVersion = () => useMemberState((state) => state.snapshot?.conten
 
 export function usePublished<R extends PublishedRoute>(route: R): Published<ItemOf[R]> {
     const options = { version: useContentVersion(), enabled: useHasAccess() };
-    const { value, error } = useFetched<PublishedRoute>(route, {}, options);
+    const { value, error } = useRead<PublishedRoute>(route, {}, options);
     return { items: value?.items as ItemOf[R][] | undefined, error };
 }
 
@@ -26,7 +26,7 @@ export function usePublished<R extends PublishedRoute>(route: R): Published<Item
 async function refreshPublished(account: Account): Promise<void> {
     await account.sync();
     const version = account.member.getState().snapshot?.contentVersion;
-    await Promise.all(ROUTES.map((route) => fetchedEntry(account, route, {}).load(version, false)));
+    await Promise.all(ROUTES.map((route) => account.reads.load(route, {}, version)));
 }
 
 export function usePublishedRefresh() {
@@ -47,7 +47,7 @@ export function PublishedPrefetch() {
     const wanted = useHasAccess() && online;
     useEffect(() => {
         if (!wanted || version === undefined) return;
-        for (const route of ROUTES) void fetchedEntry(account, route, {}).prefetch(version);
+        for (const route of ROUTES) void account.reads.prefetch(route, {}, version);
     }, [account, version, wanted]);
     return null;
 }

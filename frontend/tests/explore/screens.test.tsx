@@ -2,7 +2,6 @@ import { mockCall, renderAsMember } from "../render_as_member";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { UnreachableError } from "@/api/errors";
-import { fetchedEntry } from "@/state/use_fetched";
 
 const recipe = (id, title, kcal) => ({
     ...{
@@ -46,10 +45,7 @@ async function holdReplies(account) {
         mockCall.mockImplementation(async (asked) =>
             asked === route ? reply : Promise.reject(new UnreachableError()),
         );
-        await fetchedEntry(account, route, route === "GET /leaderboard" ? { period: "weekly" } : {}).load(
-            1,
-            true,
-        );
+        await account.reads.refetch(route, route === "GET /leaderboard" ? { period: "weekly" } : {}, 1);
     }
     mockCall.mockRejectedValue(new UnreachableError());
 }

@@ -1,8 +1,5 @@
 import { expect, test, vi } from "vitest";
 import { createAccountStorage } from "@/state/storage";
-import { fetchedEntry } from "@/state/use_fetched";
-
-vi.mock("@/state/hooks", () => ({}));
 
 /** As on Android: rows are UTF-8, none over 2 MB can be read, and all hold 6 MB. */
 function phoneStore() {
@@ -46,25 +43,4 @@ test("a long value that is cut short reads as none, never as a mixture", async (
     store.setItem.mockRejectedValueOnce(new Error("Killed"));
     expect(await cache.write("recipes", "b".repeat(2e6))).toBe(false);
     expect(await cache.read("recipes")).toBeUndefined();
-});
-
-test("prefetching asks once for each version, and reads nothing when the phone has it", async () => {
-    const store = phoneStore();
-    const call = vi.fn(async () => ({ items: ["soup"] }));
-    const launch = () =>
-        fetchedEntry({ storage: createAccountStorage(store, "her"), call }, "GET /recipes", {});
-
-    call.mockRejectedValueOnce(new Error("Offline"));
-    await launch().prefetch(1);
-    const entry = launch();
-    await Promise.all([entry.prefetch(1), entry.load(1, false)]);
-    expect(call).toHaveBeenCalledTimes(2);
-
-    store.getItem.mockClear();
-    await launch().prefetch(1);
-    expect(call).toHaveBeenCalledTimes(2);
-    expect(store.getItem.mock.calls).toEqual([[expect.stringContaining("version of")]]);
-
-    await launch().prefetch(2);
-    expect(call).toHaveBeenCalledTimes(3);
 });

@@ -5,11 +5,11 @@ import { RowCard } from "@/components/general/row_card";
 import { Screen } from "@/components/general/screen";
 import { AddPasskey } from "@/components/passkeys/add_passkey";
 import { PasskeyRow } from "@/components/passkeys/passkey_row";
-import { useFetched } from "@/state/use_fetched";
+import { useRead } from "@/state/reads/use_read";
 
 export default function Passkeys() {
     const { t } = useTranslation("passkeys");
-    const { value, error, refresh } = useFetched("GET /auth/passkeys", {});
+    const { value, error, refresh } = useRead("GET /auth/passkeys", {});
 
     function content() {
         if (error || !value)
