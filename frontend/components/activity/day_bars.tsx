@@ -6,7 +6,7 @@ import { CHART_AXIS_WIDTH, CHART_HEIGHT, useChartLook, usePlotWidth } from "@/co
 import { Text } from "@/components/general/text";
 import { spacing, useTheme } from "@/styles/theme";
 import { formatDate, formatNumber, weekdayName } from "@/util/format";
-import type { FigureLook } from "./use_figures";
+import type { ActivityFigure } from "./use_activity_figures";
 
 export type DayValue = { date: PlainDate; value: number; reached: boolean };
 
@@ -22,7 +22,7 @@ function axisStep(highest: number): number {
     return steps.find((step) => step * SECTIONS >= highest) ?? 10 * magnitude;
 }
 
-export function DayBars({ days, figure, goal }: { days: DayValue[]; figure: FigureLook; goal: number }) {
+export function DayBars({ days, figure, goal }: { days: DayValue[]; figure: ActivityFigure; goal: number }) {
     const { t } = useTranslation("activity");
     const { colors } = useTheme();
     const look = useChartLook();

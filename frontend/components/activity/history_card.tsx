@@ -12,7 +12,7 @@ import { useTable, useToday } from "@/state/hooks";
 import { spacing, useTheme } from "@/styles/theme";
 import { formatDate } from "@/util/format";
 import { DayBars, type DayValue } from "./day_bars";
-import { useFigures, type FigureLook } from "./use_figures";
+import { useActivityFigures, type ActivityFigure } from "./use_activity_figures";
 
 const PERIODS = [7, 30];
 const FIGURES: Figure[] = ["steps", "distanceM", "activeKcal"];
@@ -24,7 +24,7 @@ export function HistoryCard() {
     const table = useTable("days");
     const [period, setPeriod] = useState(7);
     const [shown, setShown] = useState<Figure>("steps");
-    const figure = useFigures()[shown];
+    const figure = useActivityFigures()[shown];
     const goal = figure.goalOn(today);
     const days = datesBetween(addDays(today, 1 - period), today).map((date) => {
         const value = table[date]?.[shown] ?? 0;
@@ -57,7 +57,7 @@ export function HistoryCard() {
 }
 
 /** A day without data is not a day without steps, so it stays out of the average. */
-function Summary({ days, figure }: { days: DayValue[]; figure: FigureLook }) {
+function Summary({ days, figure }: { days: DayValue[]; figure: ActivityFigure }) {
     const { t } = useTranslation("activity");
     const known = days.filter((day) => day.value > 0);
     if (known.length === 0) return <Text variant="caption">{t("chart.empty")}</Text>;

@@ -6,14 +6,14 @@ import { Text } from "@/components/general/text";
 import { useTable, useToday, useUser } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 import { StepsRing } from "./steps_ring";
-import { useFigures, type FigureLook } from "./use_figures";
+import { useActivityFigures, type ActivityFigure } from "./use_activity_figures";
 
 export function TodayCard() {
     const { t } = useTranslation("activity");
     const today = useToday();
     const day = useTable("days")[today];
     const { stepGoal } = useUser();
-    const figures = useFigures();
+    const figures = useActivityFigures();
     const [steps, goal] = [day?.steps ?? 0, figures.steps.goalOn(today)];
     return (
         <Card>
@@ -30,7 +30,7 @@ export function TodayCard() {
     );
 }
 
-function GoalBar({ figure, value = 0 }: { figure: FigureLook; value?: number }) {
+function GoalBar({ figure, value = 0 }: { figure: ActivityFigure; value?: number }) {
     const { t } = useTranslation("activity");
     const goal = figure.goalOn(useToday());
     return (

@@ -16,7 +16,7 @@ import { useLeaveGuard } from "@/components/general/use_leave_guard";
 import type { FormValues } from "./field";
 import { Fields } from "./fields";
 import { formSchema, formValuesOf } from "./form_values";
-import { CountUploads } from "./media_input";
+import { UploadCountContext } from "./media_input";
 import { PROGRAM_STEPS, ProgramSteps, type ProgramStep } from "./program_steps";
 import { SECTIONS, type SectionName } from "./sections";
 import { useStoredItem } from "./use_stored_item";
@@ -97,7 +97,7 @@ export function ItemForm({ name, item }: { name: SectionName; item?: Edited }) {
     );
     return (
         <FormProvider {...form}>
-            <CountUploads value={(change) => setUploads((count) => count + change)}>
+            <UploadCountContext value={(change) => setUploads((count) => count + change)}>
                 <Screen
                     title={t(`section.${name}.${stored ? "edit" : "new"}`)}
                     back={list}
@@ -114,7 +114,7 @@ export function ItemForm({ name, item }: { name: SectionName; item?: Edited }) {
                         <Fields layout={section.fields} />
                     )}
                 </Screen>
-            </CountUploads>
+            </UploadCountContext>
         </FormProvider>
     );
 }

@@ -16,7 +16,7 @@ import type { FormValues, ListField } from "./field";
 import { formValuesOf } from "./form_values";
 import { ItemPicker } from "./item_picker";
 import { OrderPanel } from "./order_panel";
-import { useWords, type Problem } from "./use_field";
+import { useFieldTexts, type Problem } from "./use_field";
 import { Choices } from "./use_items";
 
 type Props = { field: ListField; path: string; renderFields: (prefix: string) => ReactNode };
@@ -29,7 +29,7 @@ export function ListInput({ field, path, renderFields }: Props) {
     const { fields: slots, append, remove, move } = useFieldArray({ name: path });
     const values: FormValues[] = useWatch({ name: path }) ?? [];
     const problems = get(useFormState({ name: path }).errors, path) as Problem | undefined;
-    const words = useWords(field, problems);
+    const words = useFieldTexts(field, problems);
     const [open, setOpen] = useState<number>();
     const [panel, setPanel] = useState<"pick" | "order">();
     const [first] = field.fields;

@@ -13,13 +13,13 @@ import type { MediaField } from "./field";
 import { useField } from "./use_field";
 
 /** Tells the form as each upload starts and ends, so that it is not saved without the file. */
-export const CountUploads = createContext<(change: 1 | -1) => void>(() => undefined);
+export const UploadCountContext = createContext<(change: 1 | -1) => void>(() => undefined);
 
 export function MediaInput({ field, path }: { field: MediaField; path: string }) {
     const { t } = useTranslation(["admin", "common"]);
     const { colors } = useTheme();
     const { call } = useAccount();
-    const countUploads = use(CountUploads);
+    const countUploads = use(UploadCountContext);
     const { words, value, onChange } = useField<string | null>(field, path);
     const address = useMediaUrl(value);
     const [busy, setBusy] = useState(false);

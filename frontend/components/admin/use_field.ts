@@ -12,7 +12,7 @@ function messageOf({ type }: Field, problem: Problem | undefined): string | unde
 }
 
 /** A field's label and hint, and its problem as a sentence. */
-export function useWords(field: Field, problem: Problem | undefined) {
+export function useFieldTexts(field: Field, problem: Problem | undefined) {
     const { t } = useTranslation(["admin", "common"]);
     const label = t(`field.${field.name}`);
     const message = messageOf(field, problem);
@@ -29,7 +29,7 @@ export function useWords(field: Field, problem: Problem | undefined) {
 export function useField<Value>(field: Field, path: string) {
     const { field: control, fieldState } = useController({ name: path });
     return {
-        words: useWords(field, fieldState.error),
+        words: useFieldTexts(field, fieldState.error),
         value: control.value as Value,
         onChange: control.onChange as (value: Value) => void,
         attach: control.ref,

@@ -11,7 +11,7 @@ import { Text } from "@/components/general/text";
 import { useRows, useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
 import { plannableField } from "@/components/schedule/plannable";
-import { useLingering } from "@/components/schedule/use_lingering";
+import { useLastDefined } from "@/components/schedule/use_last_defined";
 
 type Props = {
     /** Open while it has one. */
@@ -25,7 +25,7 @@ export function MoveSheet({ session: moving, onMove, onClose }: Props) {
     const sessions = useRows("sessions");
     const today = useToday();
     const [choice, setChoice] = useState<{ session: ScheduledSession; date: PlainDate }>();
-    const session = useLingering(moving);
+    const session = useLastDefined(moving);
     if (!session) return null;
 
     const date = choice?.session === session ? choice.date : later(today, addDays(session.date, 1));

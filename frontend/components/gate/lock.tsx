@@ -14,7 +14,7 @@ import { SyncBanner } from "@/components/sync/sync_banner";
 import { useAccount, useMember } from "@/state/hooks";
 import { usePlayerState } from "@/state/workout_under_way";
 import { sizes, spacing } from "@/styles/theme";
-import { Veil } from "./veil";
+import { BlurredBackdrop } from "./blurred_backdrop";
 
 /** True while the phone asks the server about a plan that was set to renew since they last spoke. */
 function useCheckingRenewal(): boolean {
@@ -42,7 +42,7 @@ export function Lock() {
     }
     return (
         <View testID="lock" style={styles.fill}>
-            <Veil />
+            <BlurredBackdrop />
             <ScrollView style={{ marginTop: top }} contentContainerStyle={styles.page}>
                 <SyncBanner />
                 <Card style={styles.card}>

@@ -9,7 +9,7 @@ import { IconButton } from "./icon_button";
 import { Overlays } from "./overlays";
 import { SheetInput } from "./sheet_input";
 import { Text } from "./text";
-import { InputContext } from "./text_field";
+import { InputComponentContext } from "./text_field";
 
 export type SheetProps = {
     open: boolean;
@@ -92,7 +92,7 @@ export function SheetPanel({
                     backgroundComponent={Background}
                     handleComponent={Handle}
                 >
-                    <InputContext value={SheetInput}>
+                    <InputComponentContext value={SheetInput}>
                         <View style={styles.fill}>
                             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                                 <View
@@ -128,7 +128,7 @@ export function SheetPanel({
                                 </View>
                             ) : null}
                         </View>
-                    </InputContext>
+                    </InputComponentContext>
                 </BottomSheet>
             </GestureHandlerRootView>
             <Overlays inSheet />

@@ -5,7 +5,7 @@ import { radius, sizes, useTheme } from "@/styles/theme";
 import { Field } from "./field";
 
 /** A sheet swaps in the input that lifts it above the keyboard. */
-export const InputContext = createContext<ComponentType<TextInputProps>>(NativeInput);
+export const InputComponentContext = createContext<ComponentType<TextInputProps>>(NativeInput);
 
 const KEYPADS = {
     text: {},
@@ -45,7 +45,7 @@ export type TextFieldProps = Pick<
 
 export function TextField({ label, hideLabel, keypad = "text", hint, error, ...input }: TextFieldProps) {
     const { colors } = useTheme();
-    const Input = use(InputContext);
+    const Input = use(InputComponentContext);
     return (
         <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
             <TextInput

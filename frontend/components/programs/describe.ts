@@ -45,7 +45,7 @@ export function describeWorkout(workout: Workout, exercises: ReadonlyMap<string,
 }
 
 /** Such as "2 × 10 reps each side". */
-export function describeDose({ sets, reps, seconds }: WorkoutItem, { sided }: Exercise): string {
+export function describeTarget({ sets, reps, seconds }: WorkoutItem, { sided }: Exercise): string {
     const effort = seconds
         ? i18n.t("programs:workout.seconds", { count: seconds })
         : i18n.t("programs:workout.reps", { count: reps ?? 1 });

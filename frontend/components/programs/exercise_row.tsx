@@ -5,7 +5,7 @@ import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
 import { spacing } from "@/styles/theme";
-import { describeDose } from "./describe";
+import { describeTarget } from "./describe";
 import { Picture } from "./picture";
 
 /** Unfolds to show the cues. */
@@ -17,7 +17,7 @@ export function ExerciseRow({ item, exercise }: { item: WorkoutItem; exercise: E
                 <Picture url={exercise.thumbnailUrl} style={styles.thumbnail} />
                 <View style={styles.words}>
                     <Text>{exercise.name}</Text>
-                    <Text variant="caption">{describeDose(item, exercise)}</Text>
+                    <Text variant="caption">{describeTarget(item, exercise)}</Text>
                 </View>
                 <Icon name={open ? "chevron-up" : "chevron-down"} size={12} color="muted" />
             </Touchable>

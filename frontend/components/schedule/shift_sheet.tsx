@@ -7,7 +7,7 @@ import { useAccount, useRows, useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
 import { endProgram } from "./actions";
 import { PlanSheet } from "./plan_sheet";
-import { useLingering } from "./use_lingering";
+import { useLastDefined } from "./use_last_defined";
 
 /** Open while it has a run. After a shift, `onClose` gets the day that the program carries on from. */
 type Props = { run: ProgramRun | undefined; onClose: (firstDate?: PlainDate) => void };
@@ -17,7 +17,7 @@ export function ShiftSheet({ run, onClose }: Props) {
     const account = useAccount();
     const sessions = useRows("sessions");
     const today = useToday();
-    const shown = useLingering(run);
+    const shown = useLastDefined(run);
     if (!shown) return null;
 
     const { schedule, remaining } = shown;

@@ -3,8 +3,8 @@ import * as Haptics from "expo-haptics";
 import * as Speech from "expo-speech";
 import { useEffect, useEffectEvent } from "react";
 import { i18n } from "@/locales/i18n";
-import { useSecondsLeft } from "./beat";
-import { doseText } from "./words";
+import { useSecondsLeft } from "./player_clock";
+import { setTargetText } from "./words";
 
 const COUNT_FROM = 3;
 const t = i18n.getFixedT(null, "workout");
@@ -22,7 +22,7 @@ function announcement(active: ActiveWorkout): string | undefined {
                 return t(sided && active.side === "left" ? "speech.goLeft" : "speech.go");
             return t("speech.counted", {
                 name,
-                dose: doseText({ ...item, reps: effortOf(item, active.set).reps }),
+                dose: setTargetText({ ...item, reps: effortOf(item, active.set).reps }),
             });
         case "rest":
             return active.set > 0

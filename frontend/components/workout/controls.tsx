@@ -5,8 +5,8 @@ import { ask } from "@/util/ask";
 import { Button, ButtonRow } from "@/components/general/button";
 import { usePlayer } from "@/state/workout_under_way";
 import { leavePlayer } from "./leave";
-import { Settling } from "./settling";
-import { useEnding } from "./use_ending";
+import { DoubleTapGuard } from "./double_tap_guard";
+import { useEndWorkoutAction } from "./use_end_workout_action";
 import { completionText } from "./words";
 
 function mainAction(active: ActiveWorkout) {
@@ -21,7 +21,7 @@ function mainAction(active: ActiveWorkout) {
 export function Controls({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const { dispatch } = usePlayer();
-    const ending = useEnding(active);
+    const ending = useEndWorkoutAction(active);
 
     async function end() {
         dispatch({ type: "pause" });
@@ -43,7 +43,7 @@ export function Controls({ active }: { active: ActiveWorkout }) {
     }
 
     return (
-        <Settling active={active}>
+        <DoubleTapGuard active={active}>
             <Button
                 label={t(`player.main.${mainAction(active)}`)}
                 onPress={() => dispatch({ type: "advance" })}
@@ -62,6 +62,6 @@ export function Controls({ active }: { active: ActiveWorkout }) {
                 />
                 <Button variant="outline" label={t("player.end")} onPress={end} />
             </ButtonRow>
-        </Settling>
+        </DoubleTapGuard>
     );
 }

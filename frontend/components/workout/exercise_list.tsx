@@ -2,7 +2,7 @@ import { isComplete, type ActiveWorkout, type ActiveItem } from "@fitness/core/p
 import { useTranslation } from "react-i18next";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
-import { doseText, setsText, useWeightUnit } from "./words";
+import { setTargetText, setsText, useWeightUnit } from "./words";
 
 type Props = { active: ActiveWorkout; onChoose: (position: number) => void };
 
@@ -11,7 +11,7 @@ export function ExerciseList({ active, onChoose }: Props) {
     const unit = useWeightUnit();
 
     function detailOf(item: ActiveItem): string {
-        const planned = [item.sets > 1 && item.sets, doseText(item)].filter(Boolean).join(" × ");
+        const planned = [item.sets > 1 && item.sets, setTargetText(item)].filter(Boolean).join(" × ");
         const logged = item.setsDone > 0 && (item.seconds === null || item.exercise.weighted);
         const sets = logged ? setsText(item.efforts.slice(0, item.setsDone), unit) : planned;
         return [item.block, sets].filter(Boolean).join(" · ");

@@ -7,7 +7,7 @@ import { Screen } from "@/components/general/screen";
 import { Sheet } from "@/components/general/sheet";
 import { Text } from "@/components/general/text";
 import { usePlayer, usePlayerState } from "@/state/workout_under_way";
-import { useRunningPlayer } from "./beat";
+import { useRunningPlayer } from "./player_clock";
 import { Coach } from "./coach";
 import { Controls } from "./controls";
 import { EffortSheet } from "./effort_sheet";
@@ -15,7 +15,7 @@ import { ExerciseDetails } from "./exercise_details";
 import { ExerciseList } from "./exercise_list";
 import { PlayerHeader } from "./player_header";
 import { Review } from "./review";
-import { Stage } from "./stage";
+import { ClipPanel } from "./clip_panel";
 import { StepWords } from "./step_words";
 import { Tiles } from "./tiles";
 import { useShortScreen } from "./use_short_screen";
@@ -75,7 +75,7 @@ function Step({ active }: { active: ActiveWorkout }) {
             }
         >
             <PlayerHeader active={active} onList={() => show("list")} />
-            <Stage active={active} onDetails={() => show("details")} />
+            <ClipPanel active={active} onDetails={() => show("details")} />
             <StepWords active={active} />
             <Tiles active={active} onChange={() => show("effort")} />
 

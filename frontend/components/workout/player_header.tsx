@@ -5,7 +5,7 @@ import { IconButton } from "@/components/general/icon_button";
 import { Text } from "@/components/general/text";
 import { usePlayer, usePlayerState } from "@/state/workout_under_way";
 import { radius, spacing, useTheme } from "@/styles/theme";
-import { useBeat } from "./beat";
+import { usePlayerClock } from "./player_clock";
 import { clockText } from "./words";
 
 export function PlayerHeader({ active, onList }: { active: ActiveWorkout; onList: () => void }) {
@@ -13,7 +13,7 @@ export function PlayerHeader({ active, onList }: { active: ActiveWorkout; onList
     const { colors } = useTheme();
     const player = usePlayer();
     const muted = usePlayerState((state) => state.preferences.muted);
-    const time = clockText(useBeat(({ now }) => Math.floor(activeMsAt(active, now) / 1000)));
+    const time = clockText(usePlayerClock(({ now }) => Math.floor(activeMsAt(active, now) / 1000)));
     const total = active.items.length;
     return (
         <View style={styles.header}>

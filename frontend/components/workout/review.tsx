@@ -6,34 +6,34 @@ import { Screen } from "@/components/general/screen";
 import { Text } from "@/components/general/text";
 import { usePlayer } from "@/state/workout_under_way";
 import { ExerciseList } from "./exercise_list";
-import { Settling } from "./settling";
-import { useEnding } from "./use_ending";
+import { DoubleTapGuard } from "./double_tap_guard";
+import { useEndWorkoutAction } from "./use_end_workout_action";
 import { completionText } from "./words";
 
 export function Review({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const { dispatch } = usePlayer();
-    const ending = useEnding(active);
+    const ending = useEndWorkoutAction(active);
     return (
         <Screen
             title={t("review.title")}
             subtitle={`${active.title} · ${t("doneCount", countsOf(active))}`}
             banner={null}
             footer={
-                <Settling active={active}>
+                <DoubleTapGuard active={active}>
                     <Button {...ending} />
-                </Settling>
+                </DoubleTapGuard>
             }
         >
             <Text>{hasProgress(active) ? completionText(active) : t("end.nothing")}</Text>
-            <Settling active={active}>
+            <DoubleTapGuard active={active}>
                 <Card>
                     <ExerciseList
                         active={active}
                         onChoose={(position) => dispatch({ type: "choose", position })}
                     />
                 </Card>
-            </Settling>
+            </DoubleTapGuard>
             <Text variant="caption" center>
                 {t("review.hint")}
             </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/general/text";
 import { spacing, typeScale } from "@/styles/theme";
 import { SideLabel } from "./side_label";
-import { cueLines, doseText, effortText, useWeightUnit } from "./words";
+import { cueLines, setTargetText, effortText, useWeightUnit } from "./words";
 
 export function StepWords({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
@@ -19,7 +19,7 @@ export function StepWords({ active }: { active: ActiveWorkout }) {
     const facts = [
         item.block,
         item.sets > 1 && t("player.set", { set: active.set + 1, sets: item.sets }),
-        !resting && item.seconds !== null && doseText(item),
+        !resting && item.seconds !== null && setTargetText(item),
         !resting && offTarget && t("player.aim", { reps: item.reps }),
         lastTime && t("player.lastTime", { effort: lastTime }),
     ];
@@ -33,7 +33,7 @@ export function StepWords({ active }: { active: ActiveWorkout }) {
             </View>
             <View style={styles.cue}>
                 {resting && <Text bold>{t("player.upNext", { name })}</Text>}
-                <Text>{resting ? doseText(item) : cueLines(cues)[0]}</Text>
+                <Text>{resting ? setTargetText(item) : cueLines(cues)[0]}</Text>
             </View>
             <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
         </View>

@@ -8,7 +8,7 @@ import { Touchable } from "@/components/general/touchable";
 import { usePlayer } from "@/state/workout_under_way";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import { formatNumber } from "@/util/format";
-import { useSecondsLeft } from "./beat";
+import { useSecondsLeft } from "./player_clock";
 import { useShortScreen } from "./use_short_screen";
 import { clockText, useWeightUnit } from "./words";
 

@@ -36,7 +36,7 @@ export function setsText(efforts: readonly Effort[], unit: Unit): string {
 }
 
 /** What one set asks for, such as "10 reps each side". */
-export function doseText({ exercise, seconds, reps }: ActiveItem): string {
+export function setTargetText({ exercise, seconds, reps }: ActiveItem): string {
     if (seconds === null && reps === null) return "";
     const dose = seconds === null ? t("effort.reps", { count: reps ?? 0 }) : t("effort.seconds", { seconds });
     return exercise.sided ? t("effort.eachSide", { dose }) : dose;

@@ -6,7 +6,7 @@ import type { Figure } from "@/services/health/health_store";
 import { useMember, useUser } from "@/state/hooks";
 import { formatNumber, formatQuantity } from "@/util/format";
 
-export interface FigureLook {
+export interface ActivityFigure {
     label: string;
     /** One of the unit that she reads, in the stored one. */
     unitSize: number;
@@ -15,7 +15,7 @@ export interface FigureLook {
 }
 
 /** Steps, distance and active calories, each with her goal and her unit. */
-export function useFigures(): Record<Figure, FigureLook> {
+export function useActivityFigures(): Record<Figure, ActivityFigure> {
     const { t } = useTranslation("activity");
     const { heightCm, activeCalGoal, unitSystem } = useUser();
     const history = useMember((data) => data.goalHistory);

@@ -6,26 +6,26 @@ import { now } from "@/state/clock";
 import { usePlayer } from "@/state/workout_under_way";
 import { onForeground } from "@/util/foreground";
 
-const BEAT_MS = 100;
+const TICK_MS = 100;
 
 /** The time, for the few parts that show it. They select whole seconds, so they draw once a second. */
-export const useBeat = create(() => ({ now: now() }));
+export const usePlayerClock = create(() => ({ now: now() }));
 
 export function useSecondsLeft(active: ActiveWorkout): number {
-    return useBeat((beat) => Math.ceil(timeLeftMs(active, beat.now) / 1000));
+    return usePlayerClock((clock) => Math.ceil(timeLeftMs(active, clock.now) / 1000));
 }
 
 /** Lets timers end while she can see the player, and pauses the workout when she leaves it. */
 export function useRunningPlayer(): void {
     const player = usePlayer();
     useEffect(() => {
-        function beat() {
+        function tick() {
             if (AppState.currentState === "background" || AppState.currentState === "inactive") return;
             player.dispatch({ type: "tick" });
-            useBeat.setState({ now: now() });
+            usePlayerClock.setState({ now: now() });
         }
-        const timer = setInterval(beat, BEAT_MS);
-        const stopWatching = onForeground(beat);
+        const timer = setInterval(tick, TICK_MS);
+        const stopWatching = onForeground(tick);
         return () => {
             clearInterval(timer);
             stopWatching();

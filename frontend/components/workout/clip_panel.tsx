@@ -10,7 +10,7 @@ import { radius, spacing, useTheme } from "@/styles/theme";
 import { Clip } from "./clip";
 
 /** The clip, with the next one loading unseen, and the controls that lie over it. */
-export function Stage({ active, onDetails }: { active: ActiveWorkout; onDetails: () => void }) {
+export function ClipPanel({ active, onDetails }: { active: ActiveWorkout; onDetails: () => void }) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
     const player = usePlayer();
@@ -22,7 +22,7 @@ export function Stage({ active, onDetails }: { active: ActiveWorkout; onDetails:
     const atStart = active.position === 0 && active.set === 0;
 
     return (
-        <View style={[styles.stage, { backgroundColor: colors.clip }]}>
+        <View style={[styles.panel, { backgroundColor: colors.clip }]}>
             {(upcoming.id === exercise.id ? [exercise] : [exercise, upcoming]).map((each) => (
                 <Clip
                     key={each.id}
@@ -52,7 +52,7 @@ export function Stage({ active, onDetails }: { active: ActiveWorkout; onDetails:
 }
 
 const styles = StyleSheet.create({
-    stage: { flexGrow: 1, minHeight: 150, borderRadius: radius.card, overflow: "hidden" },
+    panel: { flexGrow: 1, minHeight: 150, borderRadius: radius.card, overflow: "hidden" },
     tools: {
         flexDirection: "row",
         justifyContent: "space-between",

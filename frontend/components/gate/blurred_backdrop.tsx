@@ -15,7 +15,7 @@ function Bar({ color, share, height }: { color: ColorName; share: number; height
 }
 
 /** The blurred shapes of a screen. None of what is locked lies beneath. */
-export function Veil() {
+export function BlurredBackdrop() {
     const { colors, dark } = useTheme();
     const { top } = useSafeAreaInsets();
     const shapes = useRef<View>(null);

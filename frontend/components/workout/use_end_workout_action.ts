@@ -6,7 +6,7 @@ import { showFailure } from "@/components/general/show_failure";
 import { usePlayer } from "@/state/workout_under_way";
 
 /** Ends the workout as it stands. Only one without a single set is dropped. */
-export function useEnding(active: ActiveWorkout): Action {
+export function useEndWorkoutAction(active: ActiveWorkout): Action {
     const { t } = useTranslation("workout");
     const player = usePlayer();
     if (hasProgress(active)) {
