@@ -17,7 +17,7 @@ import { messageOf } from "@/util/failure";
 import { formatDate } from "@/util/format";
 import { quantityField, quantityText, textField } from "@/util/typed_fields";
 import { useLeaveGuard } from "@/components/general/use_leave_guard";
-import { describeFigures } from "./entry_row";
+import { describeFigures } from "./describe_figures";
 import { PastDateField, pastDateProblem } from "./past_date_field";
 
 function byMeasure<Value>(make: (measure: Measure) => Value) {

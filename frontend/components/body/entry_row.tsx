@@ -1,6 +1,4 @@
-import { MEASURE_NAMES, unitOfMeasure } from "@fitness/core/body/measures";
 import type { BodyEntry } from "@fitness/core/contract/body";
-import type { UnitSystem } from "@fitness/core/units";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,20 +6,10 @@ import { ask } from "@/util/ask";
 import { IconButton } from "@/components/general/icon_button";
 import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
-import { i18n } from "@/locales/i18n";
 import { useAccount, useHasAccess, useUser } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
-import { formatDate, formatQuantity } from "@/util/format";
-
-/** Such as "62.5 kg · Waist 70 cm". */
-export function describeFigures(entry: BodyEntry, system: UnitSystem): string {
-    return MEASURE_NAMES.flatMap((measure) => {
-        const value = entry[measure];
-        if (value === null) return [];
-        const figure = formatQuantity(value, unitOfMeasure(measure, system));
-        return measure === "weightKg" ? figure : `${i18n.t(`body:measure.${measure}`)} ${figure}`;
-    }).join(" · ");
-}
+import { formatDate } from "@/util/format";
+import { describeFigures } from "./describe_figures";
 
 export function EntryRow({ entry }: { entry: BodyEntry }) {
     const { t } = useTranslation(["body", "common"]);

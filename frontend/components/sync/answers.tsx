@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+import { describeFigures } from "@/components/body/describe_figures";
 import { Button, ButtonRow } from "@/components/general/button";
 import { FormTextField } from "@/components/general/form_text_field";
 import { showFailure } from "@/components/general/show_failure";
@@ -12,7 +13,6 @@ import { Text } from "@/components/general/text";
 import { useAccount, useTable, useUser } from "@/state/hooks";
 import type { QueuedWrite } from "@/state/queue";
 import { textField } from "@/util/typed_fields";
-import { describeFigures } from "./describe_write";
 
 type AnswerProps = { write: QueuedWrite; answer: (fields?: object) => void };
 
@@ -53,7 +53,9 @@ function Overwrite({ write, answer }: AnswerProps) {
         <>
             {other && (
                 <Text color="muted">
-                    {t("answer.otherEntry", { figures: describeFigures(other, unitSystem) })}
+                    {t("answer.otherEntry", {
+                        figures: describeFigures(other, unitSystem, { inSentence: true }),
+                    })}
                 </Text>
             )}
             <Button label={t("answer.overwrite")} onPress={() => answer({ overwrite: true })} />

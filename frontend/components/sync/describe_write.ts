@@ -1,37 +1,18 @@
-import type { BodyMetrics } from "@fitness/core/contract/body";
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { MemberData } from "@fitness/core/sync/tables";
 import type { PlainDate } from "@fitness/core/time/dates";
-import { unitOf, type UnitSystem } from "@fitness/core/units";
 import type { Write } from "@fitness/core/apply_write";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import moment from "moment";
+import { describeFigures } from "@/components/body/describe_figures";
 import { i18n } from "@/locales/i18n";
 import type { Content } from "@/state/view";
-import { formatDate, formatQuantity } from "@/util/format";
+import { formatDate } from "@/util/format";
 
 type Known = { data: MemberData; content: Content };
 
 const t = i18n.getFixedT(null, "sync");
 const day = (date: PlainDate) => formatDate(date, "short");
-
-const MEASURES = {
-    weightKg: "weight",
-    waistCm: "length",
-    hipsCm: "length",
-    chestCm: "length",
-    bodyFatPct: "percent",
-} as const;
-
-export function describeFigures(entry: Partial<BodyMetrics>, system: UnitSystem): string {
-    return (Object.keys(MEASURES) as (keyof typeof MEASURES)[])
-        .flatMap((measure) => {
-            const stored = entry[measure];
-            const unit = unitOf(MEASURES[measure], system);
-            return stored ? [t(`measure.${measure}`, { value: formatQuantity(stored, unit) })] : [];
-        })
-        .join(", ");
-}
 
 const programOf = (scheduleId: string, { data }: Known) =>
     data.tables.schedules[scheduleId]?.programTitle ?? t("unnamed.program");
@@ -73,7 +54,10 @@ const DESCRIPTIONS: { [R in WriteRoute]: (input: Input<R>, known: Known) => stri
     },
     "POST /achievements/announced": () => t("write.announced"),
     "PUT /body-entries/:date": (entry, { data }) =>
-        t("write.body", { date: day(entry.date), figures: describeFigures(entry, data.user.unitSystem) }),
+        t("write.body", {
+            date: day(entry.date),
+            figures: describeFigures(entry, data.user.unitSystem, { inSentence: true }),
+        }),
     "DELETE /body-entries/:date": ({ date }) => t("write.deleteBody", { date: day(date) }),
     "POST /photos": ({ date }) => t("write.photo", { date: day(date) }),
     "DELETE /photos/:id": () => t("write.deletePhoto"),

@@ -1,7 +1,7 @@
 import type { RecipeFilters } from "@fitness/core/recipes/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "@/components/general/icon_button";
+import { RefreshButton } from "@/components/general/refresh_button";
 import { Screen } from "@/components/general/screen";
 import { Segments } from "@/components/general/segments";
 import { LibraryList } from "@/components/library/library_list";
@@ -19,14 +19,7 @@ export default function Explore() {
     return (
         <Screen
             title={t("common:tabs.explore")}
-            right={
-                <IconButton
-                    icon="rotate-right"
-                    label={t("refresh")}
-                    disabled={refreshing}
-                    onPress={onRefresh}
-                />
-            }
+            right={<RefreshButton refreshing={refreshing} onRefresh={onRefresh} />}
             scroll={false}
         >
             <Segments

@@ -1,8 +1,8 @@
 import { LEADERBOARD_PERIODS, type LeaderboardPeriod } from "@fitness/core/content_kinds";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "@/components/general/icon_button";
 import { LoadState } from "@/components/general/load_state";
+import { RefreshButton } from "@/components/general/refresh_button";
 import { Screen } from "@/components/general/screen";
 import { Segments } from "@/components/general/segments";
 import { Board } from "@/components/leaderboard/board";
@@ -17,14 +17,7 @@ export default function LeaderboardScreen() {
         <Screen
             title={t("title")}
             back="/progress"
-            right={
-                <IconButton
-                    icon="rotate-right"
-                    label={t("refresh")}
-                    disabled={refreshing}
-                    onPress={onRefresh}
-                />
-            }
+            right={<RefreshButton refreshing={refreshing} onRefresh={onRefresh} />}
             refreshing={refreshing}
             onRefresh={onRefresh}
             footer={board && <OwnRank {...board.me} />}
