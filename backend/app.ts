@@ -1,6 +1,7 @@
 import type { Access, Endpoint } from "@fitness/core/contract/endpoint";
 import fastify, { LogController, type FastifyInstance } from "fastify";
 import type { Context } from "./domains/context";
+import { registerMinimumAppVersion } from "./middleware/app_version";
 import { answerError, nothingHere } from "./middleware/errors";
 import { registerGate } from "./middleware/gate";
 import { registerInput } from "./middleware/input";
@@ -37,7 +38,7 @@ function closeConnectionsOnceIdle(app: FastifyInstance): void {
 
 /** The API, not yet listening. */
 export async function buildApp(context: Context): Promise<FastifyInstance> {
-    const { logLevel, rateLimits, trustedProxies } = context.settings;
+    const { logLevel, minimumAppVersion, rateLimits, trustedProxies } = context.settings;
     const app = fastify({
         logger: { level: logLevel, serializers: LOG_SERIALIZERS },
         logController: new LogController({ disableRequestLogging: true }),
@@ -55,6 +56,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     app.addHook("preClose", async () => closeConnectionsOnceIdle(app));
     if (logLevel === "info") registerRequestLog(app);
     if (rateLimits) await registerRateLimits(app, rateLimits);
+    if (minimumAppVersion) registerMinimumAppVersion(app, minimumAppVersion);
     registerInput(app);
     await registerSignIn(app);
     registerGate(app);

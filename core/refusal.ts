@@ -1,4 +1,4 @@
-export type RefusalStatus = 400 | 401 | 402 | 403 | 404 | 409 | 413 | 422 | 429 | 503 | 507;
+export type RefusalStatus = 400 | 401 | 402 | 403 | 404 | 409 | 413 | 422 | 426 | 429 | 503 | 507;
 
 /** A "no" with a message fit to show her. The server answers with its status. */
 export class Refusal extends Error {

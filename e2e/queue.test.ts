@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { STORAGE_VERSION } from "@/state/storage";
+import { encode } from "@/state/stored/versions";
+import { WORK_KINDS } from "@/state/stored/work_kinds";
 import { browserApp } from "./support/app";
 
 const app = browserApp();
@@ -28,7 +29,7 @@ async function restartWithQueue(phone, her, writes) {
             sequence: place + 1,
             state: "waiting",
         };
-        return [`${her.id}:work:queue:${value.id}`, JSON.stringify({ version: STORAGE_VERSION, value })];
+        return [`${her.id}:work:queue:${value.id}`, encode(WORK_KINDS["queue:"].versions, value)];
     });
     await phone.page.evaluate(
         (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),

@@ -25,6 +25,8 @@ export interface Settings {
     rateLimits?: { signIn: number; other: number };
     /** The proxies whose X-Forwarded-For is believed, as addresses or ranges. */
     trustedProxies?: string[];
+    /** An older app is asked to update. Absent, every version is served. */
+    minimumAppVersion?: string;
     logLevel: string;
 }
 

@@ -39,6 +39,7 @@ export async function productionContext(env: Environment): Promise<Context> {
             passkeys,
             rateLimits: { signIn: env.SIGN_IN_REQUESTS_PER_MINUTE, other: env.REQUESTS_PER_MINUTE },
             trustedProxies: env.TRUSTED_PROXIES,
+            minimumAppVersion: env.MINIMUM_APP_VERSION,
             logLevel: env.LOG_LEVEL,
         },
     };

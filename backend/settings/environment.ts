@@ -1,6 +1,7 @@
 import { email } from "@fitness/core/contract/fields";
 import { isIP } from "node:net";
 import { z } from "zod";
+import { appVersion } from "./app_version";
 import { DEFAULT_POOL_SIZE } from "./database";
 import { passkeySettings } from "./passkeys";
 import { storeSettings } from "./stores";
@@ -53,6 +54,7 @@ export const environment = z
             .string()
             .refine((code) => /^\d{6}$/.test(code) && isHardToGuess(code), "must be six random digits")
             .optional(),
+        MINIMUM_APP_VERSION: appVersion.optional(),
         ...passkeySettings,
         ...storeSettings,
         LOG_LEVEL: z.enum(["error", "warn", "info"], "must be error, warn or info").default("info"),

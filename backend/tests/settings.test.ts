@@ -34,6 +34,7 @@ test.each([
     ["DATABASE_URL", "mysql://app:hunter2@database/app"],
     ["SMTP_URL", "mail.example.com"],
     ["PORT", "70000"],
+    ["MINIMUM_APP_VERSION", "v2"],
     ["TRUSTED_PROXIES", "true"],
     ["TRUSTED_PROXIES", "0.0.0.0/0"],
     ["REVIEWER_CODE", "123456"],

@@ -22,5 +22,10 @@ export class SignedOutError extends Error {
 
 /** Whether the server has judged the request itself, so that sending it again would get the same answer. */
 export function isRefused(error: unknown): error is ApiError {
-    return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
+    return error instanceof ApiError && error.status < 500 && ![401, 408, 426, 429].includes(error.status);
+}
+
+/** Whether the server turned the call away only because this version of the app is too old. */
+export function isUpdateRequired(error: unknown): boolean {
+    return error instanceof ApiError && error.status === 426;
 }

@@ -3,14 +3,16 @@ import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import type { Call } from "@/api/transport";
 import type { withParts } from "./account_parts";
 import { createMemberStore, type PhoneFacts } from "./member_store";
-import { waitingAgain, type QueuedWrite } from "./queue";
-import { createAccountStorage, type KeyValueStore } from "./storage";
-import { createSync, type FailureListener } from "./sync";
+import { handlingOf, waitingAgain, type QueuedWrite } from "./queue";
+import { createAccountStorage } from "./storage";
+import type { KeyValueStore } from "./stored/key_value_store";
+import type { UnreadableListener } from "./stored/work_storage";
+import { createSync, type SyncOptions } from "./sync";
 
-export interface Phone extends PhoneFacts {
+export interface Phone extends PhoneFacts, SyncOptions {
     keyValueStore: KeyValueStore;
     timezone(): string | undefined;
-    onSyncFailure: FailureListener;
+    onUnreadableWork: UnreadableListener;
 }
 
 export type BaseAccount = ReturnType<typeof openAccount>;
@@ -19,9 +21,9 @@ export type Account = ReturnType<typeof withParts>;
 
 /** Her data, her queue and sync. It needs neither React nor a native module, so tests can run many at once. */
 export function openAccount(userId: string, call: Call, phone: Phone) {
-    const storage = createAccountStorage(phone.keyValueStore, userId);
+    const storage = createAccountStorage(phone.keyValueStore, userId, phone.onUnreadableWork);
     const member = createMemberStore(storage, phone);
-    const syncer = createSync(member, call, phone.onSyncFailure);
+    const syncer = createSync(member, call, phone);
     const loaded = member.load();
     const sync = () => loaded.then(member.recoverQueue).then(syncer.sync);
 
@@ -39,9 +41,8 @@ export function openAccount(userId: string, call: Call, phone: Phone) {
 
     /** Sends a write again with her answer to its question, or unchanged to try once more. */
     async function resend(queued: QueuedWrite, answer: object = {}): Promise<void> {
-        // A schedule's dates are judged from when she made it. Any other answer is a new decision.
-        const madeAt =
-            queued.state === "question" && queued.route !== "POST /schedules" ? phone.now() : queued.madeAt;
+        const isNewDecision = queued.state === "question" && !handlingOf(queued.route).answerKeepsTime;
+        const madeAt = isNewDecision ? phone.now() : queued.madeAt;
         await member.update({
             ...waitingAgain(queued),
             input: { ...(queued.input as object), ...answer },

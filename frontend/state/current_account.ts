@@ -1,6 +1,7 @@
 import { found } from "@fitness/core/refusal";
 import { zoneName } from "@fitness/core/time/zones";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getCalendars } from "expo-localization";
 import { create } from "zustand";
@@ -19,7 +20,9 @@ export const phone: Phone = {
     now,
     newId: randomUUID,
     timezone: () => zoneName(getCalendars()[0].timeZone ?? ""),
+    appVersion: Constants.expoConfig?.version,
     onSyncFailure: crashReports.syncFailed,
+    onUnreadableWork: crashReports.workUnreadable,
 };
 
 /** For calls that need no sign-in. */

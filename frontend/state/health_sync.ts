@@ -20,7 +20,6 @@ export type HealthStatus = "off" | "unavailable" | "denied" | "failed" | "empty"
 
 // The system's permission is the app's, so each account that uses the phone must say yes for itself.
 const CONNECTION = "health";
-type Connection = Pick<Device, "deviceId">;
 
 /** The days that a queued write reports from this device in this zone. */
 function daysIn({ route, input }: QueuedWrite, device: Device) {
@@ -33,7 +32,7 @@ function daysIn({ route, input }: QueuedWrite, device: Device) {
 /** Carries the health store's days into one account's queue. It knows nothing of React. */
 export function createHealthSync(account: BaseAccount, health: HealthStore, phone: Phone) {
     const store = createStore<{ status?: HealthStatus }>(() => ({}));
-    const connection = () => account.storage.work.read<Connection>(CONNECTION);
+    const connection = () => account.storage.work.read(CONNECTION);
     let lastTurn: Promise<unknown> = Promise.resolve();
 
     /** One at a time, so that an older read never lands on a newer one. */

@@ -8,7 +8,7 @@ import { later } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { createStore } from "zustand/vanilla";
-import { bySequence, QUEUE_PREFIX, queueKey, waitingAgain, type QueuedWrite } from "./queue";
+import { bySequence, handlingOf, QUEUE_PREFIX, queueKey, waitingAgain, type QueuedWrite } from "./queue";
 import { bringsNothing, isWhole, nextSnapshot, type Snapshot } from "./snapshot";
 import type { AccountStorage } from "./storage";
 import { contentOf, viewOf, withWrite, withWriteIfItFits, type Content } from "./view";
@@ -48,7 +48,7 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
     let queueUnread = false;
 
     async function readQueue(): Promise<QueuedWrite[]> {
-        const stored = await storage.work.readAll<QueuedWrite>(QUEUE_PREFIX).catch(console.warn);
+        const stored = await storage.work.readAll(QUEUE_PREFIX).catch(console.warn);
         queueUnread = !stored;
         return stored ?? [];
     }
@@ -96,6 +96,7 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         const { queue, content, data } = store.getState();
         const before = found(data, "account");
         const last = queue.at(-1);
+        const mayLackWrites = queueUnread || storage.work.unreadable.getState().names.length > 0;
         const write: QueuedWrite = {
             id: phone.newId(),
             route,
@@ -104,11 +105,14 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
             madeAt: last?.state === "waiting" ? later(phone.now(), last.madeAt) : phone.now(),
             timezone: before.user.timezone,
             // The time in milliseconds comes after the number of any write that could not be read.
-            sequence: (last?.sequence ?? (queueUnread ? Date.parse(phone.now()) : 0)) + 1,
+            sequence: (last?.sequence ?? (mayLackWrites ? Date.parse(phone.now()) : 0)) + 1,
             state: "waiting",
         };
-        // A workout is queued even if this phone's catalogue no longer knows it.
-        const after = (route === "POST /logs" ? withWriteIfItFits : withWrite)(before, write, content);
+        const after = (handlingOf(route).queuedIfRefused ? withWriteIfItFits : withWrite)(
+            before,
+            write,
+            content,
+        );
         store.setState({ queue: [...queue, write], data: after });
         await save(write);
     }

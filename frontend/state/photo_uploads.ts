@@ -1,23 +1,17 @@
-import type { ProgressPhoto } from "@fitness/core/contract/body";
 import { found, Refusal } from "@fitness/core/refusal";
 import { byTime } from "@fitness/core/time/dates";
-import type { Instant } from "@fitness/core/time/instants";
 import { createStore } from "zustand/vanilla";
 import { isRefused, UnreachableError } from "@/api/errors";
 import { privateFiles } from "@/services/private_files";
 import { photoFileName } from "@/services/private_files/photo_file_name";
 import type { BaseAccount, Phone } from "./account";
+import type { WorkValue } from "./stored/work_kinds";
 
 const PREFIX = "photo:";
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** A photo that only this phone has. */
-export interface PendingPhoto extends Omit<ProgressPhoto, "mediaId"> {
-    madeAt: Instant;
-    timezone: string;
-    /** Why it was refused. It then waits for her to retry or discard it. */
-    problem?: { code: string; message: string };
-}
+/** A photo that only this phone has. One with a `problem` was refused, and waits for her to retry or discard it. */
+export type PendingPhoto = WorkValue<typeof PREFIX>;
 
 /** Asks `isSignedIn` because nothing may be put back on the phone once she has signed out or deleted her account. */
 export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedIn: () => boolean) {
@@ -30,18 +24,18 @@ export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedI
     const nextDue = () => store.getState().pending.find((photo) => !photo.problem);
     const fileOf = async (id: string) => found(await files.find(photoFileName(id)), "photo");
     // Photos that cannot be read now stay stored for the next launch, and must not stop her adding more.
-    const loaded = work.readAll<PendingPhoto>(PREFIX).then(show, console.warn);
+    const loaded = work.readAll(PREFIX).then(show, console.warn);
     let running: Promise<void> | undefined;
 
     async function keep(photo: PendingPhoto): Promise<void> {
         await loaded;
-        await work.write(PREFIX + photo.id, photo);
+        await work.write(`${PREFIX}${photo.id}`, photo);
         show([...without(photo.id), photo]);
     }
 
     async function forget(id: string): Promise<void> {
         show(without(id));
-        await work.remove(PREFIX + id);
+        await work.remove(`${PREFIX}${id}`);
         await files.remove(photoFileName(id));
     }
 

@@ -8,16 +8,14 @@ import { msBetween } from "@fitness/core/time/instants";
 import { createStore } from "zustand/vanilla";
 import type { BaseAccount } from "./account";
 import type { PhoneFacts } from "./member_store";
+import type { WorkValue } from "./stored/work_kinds";
 
 const ACTIVE_WORKOUT = "workout";
 const PREFERENCES = "player_preferences";
 const CELEBRATION = "celebration";
 const CELEBRATION_KEEPS_MS = 3_600_000;
 
-interface Preferences {
-    muted: boolean;
-    readSafetyNote: boolean;
-}
+type Preferences = WorkValue<typeof PREFERENCES>;
 
 export interface PlayerState {
     /** Whether the phone's storage has been read. */
@@ -55,8 +53,8 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
 
     async function load(): Promise<void> {
         const [saved, preferences, celebration] = await Promise.all([
-            work.read<ActiveWorkout>(ACTIVE_WORKOUT),
-            work.read<Preferences>(PREFERENCES),
+            work.read(ACTIVE_WORKOUT),
+            work.read(PREFERENCES),
             cache.read<Celebration>(CELEBRATION),
             account.loaded,
         ]);

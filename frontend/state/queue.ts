@@ -1,4 +1,5 @@
-import type { Write } from "@fitness/core/apply_write";
+import { WRITE_RULES, type Write } from "@fitness/core/apply_write";
+import type { QueueHandling, WriteRoute } from "@fitness/core/sync/write_rule";
 import type { ApiError } from "@/api/errors";
 
 export interface QueuedWrite extends Write {
@@ -16,7 +17,11 @@ export interface QueuedWrite extends Write {
 
 /** Each write is stored under a key of its own, so that no fault in one can cost another. */
 export const QUEUE_PREFIX = "queue:";
-export const queueKey = (write: Write) => QUEUE_PREFIX + write.id;
+export const queueKey = (write: Write) => `${QUEUE_PREFIX}${write.id}` as const;
+
+export function handlingOf<R extends WriteRoute>(route: R): QueueHandling<R> {
+    return WRITE_RULES[route].queue ?? {};
+}
 
 export const bySequence = (a: QueuedWrite, b: QueuedWrite) => a.sequence - b.sequence;
 

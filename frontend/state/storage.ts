@@ -1,14 +1,7 @@
-/** The part of AsyncStorage that we use. */
-export interface KeyValueStore {
-    getItem(key: string): Promise<string | null>;
-    setItem(key: string, value: string): Promise<void>;
-    getAllKeys(): Promise<readonly string[]>;
-    multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
-    multiRemove(keys: readonly string[]): Promise<void>;
-}
-
-/** Raise it when a stored shape changes, and migrate `work` values in `decode`. Cached ones can be dropped. */
-export const STORAGE_VERSION = 1;
+import { cacheVersionsOf } from "./stored/cache_versions";
+import { keysUnder, type KeyValueStore } from "./stored/key_value_store";
+import { decode, encode } from "./stored/versions";
+import { createWorkStorage, type UnreadableListener } from "./stored/work_storage";
 
 // Android cannot read back a row of about 2 MB, and a character can take more than a byte.
 const MAX_ROW_CHARACTERS = 1_500_000;
@@ -17,20 +10,6 @@ const MAX_CACHED_CHARACTERS = 3_500_000;
 const PIECE_CHARACTERS = 500_000;
 
 export type AccountStorage = ReturnType<typeof createAccountStorage>;
-
-function encode(value: unknown): string {
-    return JSON.stringify({ version: STORAGE_VERSION, value });
-}
-
-/** A damaged value reads as none, and harms no other. */
-function decode<Value>(stored: string | null): Value | undefined {
-    try {
-        const { version, value } = JSON.parse(stored ?? "");
-        return version === STORAGE_VERSION ? value : undefined;
-    } catch {
-        return undefined;
-    }
-}
 
 /** Never between the halves of an emoji, which would not survive being stored apart. */
 function piecesOf(text: string): string[] {
@@ -47,19 +26,21 @@ function piecesOf(text: string): string[] {
  * One account's values on this phone, in two kinds. `cache` can be fetched again, so it gives way
  * and never fails. `work` is what only this phone has: queued writes, a workout under way.
  */
-export function createAccountStorage(store: KeyValueStore, userId: string) {
-    const [cachePrefix, workPrefix] = [`${userId}:cache:`, `${userId}:work:`];
-    const keysUnder = async (prefix: string) =>
-        (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
+export function createAccountStorage(
+    store: KeyValueStore,
+    userId: string,
+    onUnreadable?: UnreadableListener,
+) {
+    const cachePrefix = `${userId}:cache:`;
+    const work = createWorkStorage(store, `${userId}:work:`, onUnreadable);
     let closed = false;
-    let deleted = false;
     let lastLongWrite: Promise<unknown> = Promise.resolve();
 
     /** A long value's own row holds the number of its pieces. It is written last, so a kill leaves no mixture. */
     function writeLong(key: string, encoded: string): Promise<void> {
         const written = lastLongWrite.then(async () => {
             const pieces = piecesOf(encoded);
-            await store.multiRemove([key, ...(await keysUnder(`${key}#`))]);
+            await store.multiRemove([key, ...(await keysUnder(store, `${key}#`))]);
             for (const [place, piece] of pieces.entries()) {
                 if (closed) return;
                 await store.setItem(`${key}#${place}`, piece);
@@ -81,11 +62,16 @@ export function createAccountStorage(store: KeyValueStore, userId: string) {
     }
 
     const cache = {
-        read: async <Value>(name: string) =>
-            decode<Value>(await readWhole(cachePrefix + name).catch(() => null)),
+        /** A value that is damaged, or from a newer app, reads as none and harms no other. */
+        async read<Value>(name: string): Promise<Value | undefined> {
+            const stored = await readWhole(cachePrefix + name).catch(() => null);
+            if (stored === null) return undefined;
+            const decoded = decode(cacheVersionsOf(name), stored);
+            return "value" in decoded ? (decoded.value as Value) : undefined;
+        },
         /** Resolves to whether the value was stored. */
         async write(name: string, value: unknown): Promise<boolean> {
-            const [key, encoded] = [cachePrefix + name, encode(value)];
+            const [key, encoded] = [cachePrefix + name, encode(cacheVersionsOf(name), value)];
             if (closed || encoded.length > MAX_CACHED_CHARACTERS) return false;
             const written =
                 encoded.length > MAX_ROW_CHARACTERS ? writeLong(key, encoded) : store.setItem(key, encoded);
@@ -96,33 +82,11 @@ export function createAccountStorage(store: KeyValueStore, userId: string) {
         },
     };
 
-    const work = {
-        read: async <Value>(name: string) => decode<Value>(await store.getItem(workPrefix + name)),
-        async readAll<Value>(namePrefix: string): Promise<Value[]> {
-            const entries = await store.multiGet(await keysUnder(workPrefix + namePrefix));
-            return entries.map(([, stored]) => decode<Value>(stored)).filter((value) => value !== undefined);
-        },
-        async write(name: string, value: unknown): Promise<void> {
-            if (deleted) return;
-            const save = () => store.setItem(workPrefix + name, encode(value));
-            try {
-                await save();
-            } catch {
-                // Storage is full, so every account's cache makes room.
-                await store.multiRemove(
-                    (await store.getAllKeys()).filter((key) => key.split(":")[1] === "cache"),
-                );
-                await save();
-            }
-        },
-        remove: (...names: string[]) => store.multiRemove(names.map((name) => workPrefix + name)),
-    };
-
     /** After signing out her unsent work waits for her. After deleting the account nothing stays. */
     async function erase(what: "cache" | "everything"): Promise<void> {
         closed = true;
-        deleted ||= what === "everything";
-        await store.multiRemove(await keysUnder(what === "cache" ? cachePrefix : `${userId}:`));
+        if (what === "everything") work.close();
+        await store.multiRemove(await keysUnder(store, what === "cache" ? cachePrefix : `${userId}:`));
     }
 
     return { cache, work, erase };

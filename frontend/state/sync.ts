@@ -1,41 +1,57 @@
 import { MAX_WRITE_IDS_PER_SYNC } from "@fitness/core/limits";
 import { opensApp } from "@fitness/core/access/entitlement";
 import { createStore } from "zustand/vanilla";
-import { isRefused, SignedOutError, UnreachableError } from "@/api/errors";
+import { isRefused, isUpdateRequired, SignedOutError, UnreachableError } from "@/api/errors";
 import type { Call } from "@/api/transport";
 import type { MemberStore } from "./member_store";
-import { afterRefusal, type QueuedWrite } from "./queue";
+import { afterRefusal, handlingOf, type QueuedWrite } from "./queue";
+import { lacksTables } from "./snapshot";
+import { INITIAL_SYNC_STATE, reduceSync, type SyncEvent } from "./sync_state";
 
 const SLOW_AFTER_MS = 5_000;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 120_000;
 const WRITES_BETWEEN_PULLS = 100;
 
-export type Connection = "fine" | "slow" | "unreachable";
-
 /** Told of failures that are not just a lack of network. */
 export type FailureListener = (error: unknown, route: string) => void;
 
+export interface SyncOptions {
+    /** Named in each call, so that the server can ask for an update before it judges any write. */
+    appVersion: string | undefined;
+    onSyncFailure: FailureListener;
+}
+
+function isExpected(error: unknown): boolean {
+    return (
+        error instanceof UnreachableError ||
+        error instanceof SignedOutError ||
+        isUpdateRequired(error) ||
+        (isRefused(error) && [402, 409].includes(error.status))
+    );
+}
+
+/** The random share spreads the phones out when a server comes back. */
+function retryDelay(failures: number): number {
+    return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
+}
+
 /** Sends the queue in order, then fetches what changed. One round runs at a time, so replies cannot cross. */
-export function createSync(member: MemberStore, call: Call, onFailure: FailureListener) {
-    const store = createStore(() => ({ connection: "fine" as Connection }));
+export function createSync(member: MemberStore, call: Call, { appVersion, onSyncFailure }: SyncOptions) {
+    const store = createStore(() => INITIAL_SYNC_STATE);
+    const dispatch = (event: SyncEvent) => store.setState((state) => reduceSync(state, event));
+    const isStopped = () => store.getState().phase === "stopped";
     const nextWaiting = () => member.store.getState().queue.find((write) => write.state === "waiting");
-    let running: Promise<boolean> | undefined;
-    let askedAgain = false;
-    let stopped = false;
-    let failures = 0;
+    let lastRun = Promise.resolve(false);
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
     const watchedCall: Call = async (route, input, options) => {
-        const slowTimer = setTimeout(() => {
-            if (store.getState().connection === "fine") store.setState({ connection: "slow" });
-        }, SLOW_AFTER_MS);
+        const slowTimer = setTimeout(() => dispatch("callTookLong"), SLOW_AFTER_MS);
+        const headers = { ...options?.headers, ...(appVersion && { "X-App-Version": appVersion }) };
         try {
-            return await call(route, input, options);
+            return await call(route, input, { ...options, headers });
         } catch (error) {
-            const expected = error instanceof UnreachableError || error instanceof SignedOutError;
-            if (!expected && !(isRefused(error) && [402, 409].includes(error.status)))
-                onFailure(error, route);
+            if (!isExpected(error)) onSyncFailure(error, route);
             throw error;
         } finally {
             clearTimeout(slowTimer);
@@ -52,9 +68,8 @@ export function createSync(member: MemberStore, call: Call, onFailure: FailureLi
             await watchedCall(write.route, write.input, { headers });
             member.markSent(write);
         } catch (error) {
-            if (!isRefused(error) || stopped) throw error;
-            // What she wanted gone is gone, so there is nothing to tell her.
-            if (error.status === 404 && write.route.startsWith("DELETE")) await member.discard(write);
+            if (!isRefused(error) || isStopped()) throw error;
+            if (error.status === 404 && handlingOf(write.route).doneIfNotFound) await member.discard(write);
             else await member.update(afterRefusal(write, error));
         }
     }
@@ -77,12 +92,14 @@ export function createSync(member: MemberStore, call: Call, onFailure: FailureLi
         const { snapshot, queue } = member.store.getState();
         // Sent writes first, so that they are among those asked about however long the queue is.
         const asked = [...queue].sort((a, b) => Number(b.state === "sent") - Number(a.state === "sent"));
+        // With no revision, the server sends all that a phone keeps.
+        const known = snapshot && !lacksTables(snapshot) ? snapshot : null;
         const reply = await watchedCall("POST /sync", {
-            revision: snapshot?.revision ?? null,
-            contentVersion: snapshot?.contentVersion ?? null,
+            revision: known?.revision ?? null,
+            contentVersion: known?.contentVersion ?? null,
             writeIds: asked.slice(0, MAX_WRITE_IDS_PER_SYNC).map((write) => write.id),
         });
-        if (stopped) return;
+        if (isStopped()) return;
         await member.receive(reply);
         if (needsCatalogue()) await member.receiveCatalogue(await watchedCall("GET /catalogue", {}));
     }
@@ -92,48 +109,41 @@ export function createSync(member: MemberStore, call: Call, onFailure: FailureLi
             await push();
         } catch (error) {
             // A write that the server keeps failing on must not also freeze what she sees.
-            if (!(error instanceof UnreachableError)) await pull();
+            if (!(error instanceof UnreachableError || isUpdateRequired(error))) await pull();
             throw error;
         }
         await pull();
     }
 
-    function retryLater(): void {
-        // The random share spreads the phones out when a server comes back.
-        const delay =
-            Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
-        retryTimer = setTimeout(sync, delay);
-    }
-
     async function run(): Promise<boolean> {
         try {
             do {
-                askedAgain = false;
+                dispatch("roundStarted");
                 await round();
-            } while (!stopped && (askedAgain || nextWaiting()));
-            failures = 0;
-            store.setState({ connection: "fine" });
+            } while (!isStopped() && (store.getState().askedAgain || nextWaiting()));
+            dispatch("succeeded");
             return true;
         } catch (error) {
-            if (stopped || error instanceof SignedOutError) return false;
-            store.setState({ connection: "unreachable" });
-            retryLater();
+            if (error instanceof SignedOutError) dispatch("signedOut");
+            else dispatch(isUpdateRequired(error) ? "versionRefused" : "failed");
+            const { phase, failures } = store.getState();
+            if (phase === "waitingToRetry") retryTimer = setTimeout(sync, retryDelay(failures));
             return false;
-        } finally {
-            running = undefined;
         }
     }
 
     /** Resolves to whether the phone is now level with the server. It never rejects. */
     function sync(): Promise<boolean> {
-        if (stopped) return Promise.resolve(false);
+        const { phase } = store.getState();
+        if (phase === "stopped") return Promise.resolve(false);
         clearTimeout(retryTimer);
-        askedAgain = true;
-        return (running ??= run());
+        dispatch("asked");
+        if (phase !== "running") lastRun = run();
+        return lastRun;
     }
 
     function stop(): void {
-        stopped = true;
+        dispatch("stopped");
         clearTimeout(retryTimer);
     }
 

@@ -1,6 +1,7 @@
 import { derivedId } from "@fitness/core/ids";
 import { newMember } from "@fitness/core/profile/new_member";
 import { horizonOn } from "@fitness/core/sync/slice";
+import { TABLE_NAMES } from "@fitness/core/sync/tables";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderRouter } from "expo-router/testing-library";
 import { randomUUID } from "node:crypto";
@@ -70,6 +71,7 @@ export async function renderAsMember(
         horizon: horizonOn("2027-01-06"),
         head,
         rows: {},
+        completeTables: TABLE_NAMES,
         applied: [],
         contentVersion: 1,
         achievementDefs: badges.map(withId("achievement")).map((badge) => ({ ...badge, iconUrl: null })),

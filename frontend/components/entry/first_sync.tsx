@@ -8,16 +8,17 @@ import type { Account } from "@/state/account";
 import { signOut } from "@/state/current_account";
 
 export function FirstSync({ account }: { account: Account }) {
-    const { t } = useTranslation(["auth", "common"]);
+    const { t } = useTranslation(["auth", "common", "sync"]);
     const unreachable = useStore(account.network, ({ connection }) => connection === "unreachable");
+    const updateRequired = useStore(account.network, (network) => network.updateRequired);
     return (
         <Screen banner={null}>
-            {unreachable ? (
+            {unreachable || updateRequired ? (
                 <>
                     <EmptyState
-                        icon="cloud"
-                        title={t("firstSync.title")}
-                        message={t("firstSync.message")}
+                        icon={updateRequired ? "download" : "cloud"}
+                        title={t(updateRequired ? "sync:update.title" : "firstSync.title")}
+                        message={t(updateRequired ? "sync:update.message" : "firstSync.message")}
                         action={{ label: t("common:retry"), onPress: account.syncInForeground }}
                     />
                     <Button variant="text" label={t("otherAccount")} onPress={() => signOut()} />

@@ -34,6 +34,7 @@ export function ConnectionBanner() {
     const { t } = useTranslation(["sync", "common"]);
     const account = useAccount();
     const connection = useStore(account.network, (network) => network.connection);
+    const updateRequired = useStore(account.network, (network) => network.updateRequired);
     const count = useMemberState(({ queue }) => waitingIn(queue).length);
     const isBehind = useHasLasted(count > 0);
     const [trying, setTrying] = useState(false);
@@ -45,6 +46,10 @@ export function ConnectionBanner() {
     }
 
     const waiting = t("waiting", { count });
+    if (updateRequired)
+        return (
+            <Banner icon="download" message={`${t("update.notice")} ${count > 0 ? waiting : t("carryOn")}`} />
+        );
     if (connection === "fine") return isBehind && <Banner icon="cloud-arrow-up" message={waiting} />;
     return (
         <Banner

@@ -1,4 +1,4 @@
-import { reportOf } from "./report";
+import { reportOf, unreadableWorkReport } from "./report";
 import { reporter } from "./reporter";
 
 const sent = new Set<string | undefined>();
@@ -13,5 +13,6 @@ function sendOnce(report: Error): void {
 export const crashReports = {
     start: () => reporter.start(),
     syncFailed: (error: unknown, route: string) => sendOnce(reportOf(error, "sync", route)),
+    workUnreadable: (kind: string, reason: string) => sendOnce(unreadableWorkReport(kind, reason)),
     screenFailed: (error: unknown) => sendOnce(reportOf(error, "screen")),
 };

@@ -35,3 +35,10 @@ export function reportOf(error: unknown, place: "sync" | "screen" | "uncaught", 
     );
     return report;
 }
+
+/** Names the kind of work and why it could not be read. Neither its key nor its value leaves the phone. */
+export function unreadableWorkReport(kind: string, reason: string): Error {
+    const report = new Error(`storage ${kind} ${reason}`);
+    report.stack = `Error: ${report.message}`;
+    return report;
+}

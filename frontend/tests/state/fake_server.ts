@@ -31,11 +31,11 @@ export function fakeServer() {
         data: { ...head, entitlement: { ...head.entitlement, status: "active" }, tables: EMPTY_TABLES },
         applied: [],
         calls: [],
-        before: async (_route, _input) => {},
+        before: async (_route, _input, _headers) => {},
         after: async (_route) => {},
         async call(route, input, options) {
             server.calls.push(route);
-            await server.before(route, input);
+            await server.before(route, input, options?.headers);
             const reply = answer(route, input, options?.headers);
             await server.after(route);
             return reply;
@@ -73,9 +73,9 @@ export function fakeServer() {
     return server;
 }
 
-export async function launch(server, keyValueStore = memoryStore(), onSyncFailure = () => {}) {
+export async function launch(server, keyValueStore = memoryStore(), onSyncFailure = () => {}, more = {}) {
     const phone = { keyValueStore, now: () => NOW, newId: randomUUID, timezone: () => "UTC", onSyncFailure };
-    const account = openAccount("her", server.call, phone);
+    const account = openAccount("her", server.call, { ...phone, ...more });
     await account.sync();
     return account;
 }

@@ -1,0 +1,21 @@
+import type { Catalogue } from "@fitness/core/contract/content";
+import type { TableName } from "@fitness/core/sync/tables";
+import type { Snapshot } from "../snapshot";
+import { firstVersion, type Versions } from "./versions";
+
+/**
+ * When rows or the head gain a field, add a step that gives it a value, so that the app opens offline.
+ * Where only the server knows the right value, the step also takes the table out of `completeTables`.
+ */
+const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables">>().next((stored) => ({
+    ...stored,
+    completeTables: Object.keys(stored.rows) as TableName[],
+}));
+
+/** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
+const catalogue: Versions<Catalogue> = firstVersion<Catalogue>();
+
+const CACHE_VERSIONS: Record<string, Versions<unknown> | undefined> = { snapshot, catalogue };
+
+/** A cached value that has no chain here is still in its first shape. */
+export const cacheVersionsOf = (name: string) => CACHE_VERSIONS[name] ?? firstVersion<unknown>();
