@@ -18,7 +18,8 @@ const FILE_NAME = "womens-fitness-data.json";
 async function exportData(account: Account): Promise<void> {
     const uploads = account.photoUploads;
     await uploads.send();
-    if (!(await account.sync())) throw new UnreachableError();
+    // An app that is too old to sync can still fetch her data.
+    if (!(await account.sync()) && !account.network.getState().updateRequired) throw new UnreachableError();
     const count = account.member.getState().queue.length + uploads.store.getState().pending.length;
     const goOn =
         count === 0 ||
