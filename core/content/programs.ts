@@ -4,18 +4,24 @@ import type { Range } from "../limits";
 
 export type ProgramFilter = Partial<Pick<Program, "type" | "level">>;
 
-const levelOf = (program: Program) => LEVELS.indexOf(program.level);
+type Sortable = Pick<Program, "level" | "type" | "title">;
+
+const levelOf = (program: Sortable) => LEVELS.indexOf(program.level);
+
+/** The order in which programs are shown, by the server and the phone alike. */
+export function gentlestFirst(a: Sortable, b: Sortable): number {
+    return (
+        levelOf(a) - levelOf(b) ||
+        PROGRAM_TYPES.indexOf(a.type) - PROGRAM_TYPES.indexOf(b.type) ||
+        a.title.localeCompare(b.title, "en")
+    );
+}
 
 /** The published programs that match, gentlest first. */
 export function listPrograms(programs: Iterable<Program>, { type, level }: ProgramFilter = {}): Program[] {
     return [...programs]
         .filter((each) => each.published && (!type || each.type === type) && (!level || each.level === level))
-        .sort(
-            (a, b) =>
-                levelOf(a) - levelOf(b) ||
-                PROGRAM_TYPES.indexOf(a.type) - PROGRAM_TYPES.indexOf(b.type) ||
-                a.title.localeCompare(b.title),
-        );
+        .sort(gentlestFirst);
 }
 
 /** One that she has not tried: the next step up in the same type, or else another at the nearest level. */

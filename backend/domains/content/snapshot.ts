@@ -1,4 +1,5 @@
-import { LEVELS, METRICS, PROGRAM_TYPES } from "@fitness/core/content_kinds";
+import { gentlestFirst } from "@fitness/core/content/programs";
+import { METRICS } from "@fitness/core/content_kinds";
 import type {
     AchievementDef,
     Article,
@@ -38,7 +39,6 @@ interface StoredRow {
 }
 
 const byTitle = (a: { title: string }, b: { title: string }) => a.title.localeCompare(b.title, "en");
-const byPlaceIn = <Kind>(kinds: readonly Kind[], a: Kind, b: Kind) => kinds.indexOf(a) - kinds.indexOf(b);
 
 function indexed<Row extends StoredRow>(rows: Row[], compare: (a: Row, b: Row) => number) {
     rows.sort((a, b) => compare(a, b) || a.id.localeCompare(b.id));
@@ -49,17 +49,11 @@ export async function loadSnapshot(tx: Queries): Promise<ContentSnapshot> {
     const version = await readContentVersion(tx);
     const badges = indexed(
         await tx.select().from(achievementDefs),
-        (a, b) => byPlaceIn(METRICS, a.metric, b.metric) || a.threshold - b.threshold,
+        (a, b) => METRICS.indexOf(a.metric) - METRICS.indexOf(b.metric) || a.threshold - b.threshold,
     );
     const snapshot: ContentSnapshot = {
         version,
-        programs: indexed(
-            await tx.select().from(programs),
-            (a, b) =>
-                byPlaceIn(LEVELS, a.level, b.level) ||
-                byPlaceIn(PROGRAM_TYPES, a.type, b.type) ||
-                byTitle(a, b),
-        ),
+        programs: indexed(await tx.select().from(programs), gentlestFirst),
         workouts: indexed(await tx.select().from(workouts), (a, b) => a.order - b.order),
         exercises: indexed(await tx.select().from(exercises), (a, b) => a.name.localeCompare(b.name, "en")),
         recipes: indexed(await tx.select().from(recipes), byTitle),
