@@ -1,7 +1,7 @@
 import type { PlainDate } from "@fitness/core/time/dates";
 import { instantOf, type Instant } from "@fitness/core/time/instants";
-import { sql } from "drizzle-orm";
-import { boolean, customType, date, integer, uuid } from "drizzle-orm/pg-core";
+import { getTableColumns, getTableName, sql } from "drizzle-orm";
+import { boolean, customType, date, integer, uuid, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 
 export const instant = customType<{ data: Instant; driverData: string }>({
     dataType: () => "timestamp (3) with time zone",
@@ -10,7 +10,6 @@ export const instant = customType<{ data: Instant; driverData: string }>({
 
 export const plainDate = (name: string) => date(name).$type<PlainDate>();
 
-/** Drizzle's updates move `modifiedAt`. A raw statement sets it itself. */
 export const timestamps = () => ({
     createdAt: instant("created_at")
         .notNull()
@@ -18,7 +17,8 @@ export const timestamps = () => ({
     modifiedAt: instant("modified_at")
         .notNull()
         .default(sql`now()`)
-        .$onUpdate(() => instantOf(Date.now())),
+        // The database tells the time, since a prepared query would keep the time at which it was built.
+        .$onUpdate(() => sql`now()`),
 });
 
 export const contentColumns = () => ({
@@ -28,3 +28,21 @@ export const contentColumns = () => ({
     version: integer("version").notNull().default(1),
     ...timestamps(),
 });
+
+/** Columns by the names of their fields. */
+export type Columns = Record<string, PgColumn>;
+
+export function columnOf(model: PgTable, field: string): PgColumn {
+    const column = getTableColumns(model)[field];
+    if (!column) throw new TypeError(`${getTableName(model)} has no field ${field}`);
+    return column;
+}
+
+/** The columns of a model that hold the fields of one of the contract's schemas. */
+export function columnsFor<Model extends PgTable, Field extends keyof Model["_"]["columns"] & string>(
+    model: Model,
+    schema: { shape: Record<Field, unknown> },
+) {
+    const columns = Object.keys(schema.shape).map((field) => [field, columnOf(model, field)]);
+    return Object.fromEntries(columns) as Pick<Model["_"]["columns"], Field>;
+}

@@ -3,22 +3,12 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { DEFAULT_POOL_SIZE } from "../settings/database";
 import { MIGRATIONS_FOLDER } from "../settings/paths";
-import { COLUMN_PARSERS, type Database, type Queries, type Statement } from "./database";
+import type { Database, Queries } from "./database";
 
 const MIGRATION_LOCK = 7_114_001;
 
-const types: pg.CustomTypesConfig = {
-    getTypeParser: (oid: number) => COLUMN_PARSERS[oid] ?? pg.types.getTypeParser(oid),
-};
-
 // A lost connection also fails the query that was using it, and is reported there.
 const ignore = () => undefined;
-
-function queriesOn(client: pg.Pool | pg.PoolClient): Queries {
-    const run = async <Row>({ name, text }: Statement, values?: unknown[]) =>
-        (await client.query({ name, text, values })).rows as Row[];
-    return Object.assign(drizzle({ client }), { run });
-}
 
 /** Processes that start together take turns. The lock ends with the connection. */
 async function migrateInTurn(connection: pg.ClientConfig): Promise<void> {
@@ -45,7 +35,6 @@ export async function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): P
 
     const pool = new pg.Pool({
         ...connection,
-        types,
         max: poolSize,
         idleTimeoutMillis: 300_000,
         // A process that hangs must not hold a member's row, nor a silent server a request.
@@ -53,11 +42,12 @@ export async function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): P
         query_timeout: 60_000,
     });
     pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+    // Drizzle's own transactions each make a new handle, on which every prepared query would be built again.
     const handles = new WeakMap<pg.PoolClient, Queries>();
 
     async function transaction<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result> {
         const client = await pool.connect();
-        const tx = handles.get(client) ?? queriesOn(client);
+        const tx = handles.get(client) ?? drizzle({ client });
         handles.set(client, tx);
         let broken = false;
         try {
@@ -73,5 +63,5 @@ export async function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): P
         }
     }
 
-    return Object.assign(queriesOn(pool), { transaction, close: () => pool.end() });
+    return Object.assign(drizzle({ client: pool }), { transaction, close: () => pool.end() });
 }

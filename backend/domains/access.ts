@@ -1,14 +1,17 @@
-import type { Entitlement } from "@fitness/core/contract/entitlement";
+import { entitlement as entitlementSchema, type Entitlement } from "@fitness/core/contract/entitlement";
 import type { User } from "@fitness/core/contract/user";
 import { Refusal } from "@fitness/core/refusal";
 import { hasAccess } from "@fitness/core/access/entitlement";
 import { earlier } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
-import { and, eq, gt, gte, isNull, or, sql } from "drizzle-orm";
+import { and, eq, gt, gte, isNull, lte, or, sql } from "drizzle-orm";
+import { columnsFor } from "../database/columns";
 import type { Queries } from "../database/database";
+import { prepared } from "../database/prepared";
 import { accessPeriods } from "../models/access_periods";
 import { entitlements } from "../models/entitlements";
 import { users } from "../models/users";
+import { currentContentVersion } from "./content/version";
 
 export const signedOut = () => new Refusal(401, "signed_out", "Please sign in again.");
 export const noAccess = () => new Refusal(402, "no_access", "This needs a subscription or a free trial.");
@@ -16,27 +19,28 @@ export const noAccess = () => new Refusal(402, "no_access", "This needs a subscr
 /** What the gate reads. The content's version comes along, which saves content routes a query. */
 export type MemberAccess = Entitlement & { role: User["role"]; contentVersion: number };
 
-const MEMBER_ACCESS = {
-    name: "member_access",
-    text: `select role, status, expires_at as "expiresAt", trial_used as "trialUsed", will_renew as "willRenew",
-                  updated_at as "updatedAt", (select version from content_version) as "contentVersion"
-           from users join entitlements on user_id = id where id = $1`,
-};
-
-const HAD_ACCESS = {
-    name: "had_access",
-    text: `select 1 from access_periods
-           where user_id = $1 and starts_at <= $2 and (ends_at is null or ends_at > $2) limit 1`,
-};
+const accessQuery = prepared((db) =>
+    db
+        .select({
+            ...columnsFor(entitlements, entitlementSchema),
+            role: users.role,
+            contentVersion: currentContentVersion,
+        })
+        .from(users)
+        .innerJoin(entitlements, eq(entitlements.userId, users.id))
+        .where(eq(users.id, sql.placeholder("userId"))),
+);
 
 export async function readAccess(db: Queries, userId: string): Promise<MemberAccess> {
-    const [memberAccess] = await db.run<MemberAccess>(MEMBER_ACCESS, [userId]);
+    const [memberAccess] = await accessQuery(db).execute({ userId });
     if (!memberAccess) throw signedOut();
     return memberAccess;
 }
 
 export async function hadAccessAt(db: Queries, userId: string, instant: Instant): Promise<boolean> {
-    return (await db.run(HAD_ACCESS, [userId, instant])).length > 0;
+    const { startsAt, endsAt } = accessPeriods;
+    const running = and(lte(startsAt, instant), or(isNull(endsAt), gt(endsAt, instant)));
+    return (await db.$count(accessPeriods, and(eq(accessPeriods.userId, userId), running))) > 0;
 }
 
 /** Records a stretch of access. Periods may overlap. */

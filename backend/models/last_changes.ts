@@ -3,7 +3,7 @@ import { instant } from "../database/columns";
 import { keyedBy, memberColumns } from "./member_columns";
 
 export const lastChanges = pgTable(
-    "write_stamps",
+    "last_changes",
     {
         ...memberColumns(),
         subject: text("subject").notNull(),

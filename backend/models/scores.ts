@@ -11,8 +11,10 @@ export const scores = pgTable(
         period: text("period").notNull(),
         points: integer("points").notNull(),
         reachedAt: instant("reached_at").notNull(),
-        /** Unique, and lower for a better rank. */
-        sortKey: numeric("sort_key").notNull().default("0"),
+        /** Unique, and lower for a better rank. Compare it in SQL: it has more digits than a number holds. */
+        sortKey: numeric("sort_key", { mode: "number" })
+            .notNull()
+            .default(sql`'0'`),
         /** Whether others see it. */
         listed: boolean("listed").notNull().default(false),
     },

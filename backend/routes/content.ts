@@ -8,7 +8,7 @@ import {
 } from "../domains/content/published";
 import type { ContentSnapshot } from "../domains/content/snapshot";
 import { scheduledWorkoutIds } from "../domains/member/history";
-import { preSerialised, route, type Call } from "./route";
+import { route, type Call } from "./route";
 
 function repliesOf(content: ContentSnapshot) {
     const programs = publishedOf(content.programs);
@@ -16,14 +16,12 @@ function repliesOf(content: ContentSnapshot) {
     return {
         content,
         listed: new Set(catalogue.workouts.map((workout) => workout.id)),
-        catalogue: preSerialised(catalogue),
-        programs: preSerialised({ items: programs }),
-        details: new Map(
-            programs.map((program) => [program.id, preSerialised(programDetailOf(content, program))]),
-        ),
-        recipes: preSerialised({ items: publishedOf(content.recipes) }),
-        collections: preSerialised({ items: publishedCollections(content) }),
-        articles: preSerialised({ items: publishedOf(content.articles) }),
+        catalogue,
+        programs: { items: programs },
+        details: new Map(programs.map((program) => [program.id, programDetailOf(content, program)])),
+        recipes: { items: publishedOf(content.recipes) },
+        collections: { items: publishedCollections(content) },
+        articles: { items: publishedOf(content.articles) },
     };
 }
 

@@ -3,12 +3,11 @@ import { WRITE_RULES } from "@fitness/core/apply_write";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import type { FastifyInstance } from "fastify";
 import { retryAfterAskingStore } from "../domains/billing/renewals";
-import { calendarJson } from "../domains/member/calendar";
-import { bodyEntriesOf, pointsOf, profileOf, summaryOf } from "../domains/member/history";
+import { bodyEntriesOf, calendarOf, pointsOf, profileOf, summaryOf } from "../domains/member/history";
 import { syncMember } from "../domains/member/sync";
 import { performWrite } from "../domains/member/write";
 import { parseInput } from "../middleware/input";
-import { JsonText, route } from "./route";
+import { route } from "./route";
 
 function writeRoute<R extends WriteRoute>(app: FastifyInstance, name: R): void {
     route(app, name, ({ input, userId, request }) => {
@@ -23,12 +22,7 @@ export function memberRoutes(app: FastifyInstance): void {
     const { context } = app;
     route(app, "GET /me", ({ userId }) => profileOf(context, userId));
     route(app, "GET /me/summary", ({ userId }) => summaryOf(context, userId));
-    route(
-        app,
-        "GET /calendar",
-        async ({ userId, input: { from, to } }) =>
-            new JsonText(await calendarJson(context, userId, from, to)),
-    );
+    route(app, "GET /calendar", ({ userId, input }) => calendarOf(context, userId, input));
     route(app, "GET /points", ({ userId, input }) => pointsOf(context, userId, input));
     route(app, "GET /body-entries", ({ userId }) => bodyEntriesOf(context, userId));
     route(app, "POST /sync", ({ userId, input }) => syncMember(context, userId, input));

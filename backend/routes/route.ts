@@ -13,24 +13,11 @@ export interface Call<Given> {
 
 type Handler<Given, Result> = (call: Call<Given>) => Result | Promise<Result>;
 
-/** A reply that is JSON already. Tests still check it against the contract. */
-export class JsonText {
-    constructor(readonly text: string) {}
-}
-
-const serialised = new WeakMap<object, Buffer>();
-
-/** Marks a reply that never changes and is sent often, so that it is serialised only once. */
-export function preSerialised<Result extends object>(result: Result): Result {
-    serialised.set(result, Buffer.from(JSON.stringify(result)));
-    return result;
-}
-
 /** Serves an endpoint of the contract, with its schemas and its access level. */
 export function route<R extends Route>(
     app: FastifyInstance,
     name: R,
-    handler: Handler<Input<R>, Reply<R> | JsonText>,
+    handler: Handler<Input<R>, Reply<R>>,
 ): void {
     serve(app, name, endpoints[name], handler);
 }
@@ -59,8 +46,7 @@ export function serve<Given>(
             const result = await handler({ input, userId: request.userId, request, reply });
             if (!endpoint.reply) return result;
             void reply.type("application/json; charset=utf-8").header("cache-control", "no-store");
-            if (result instanceof JsonText) return result.text;
-            return serialised.get(result as object) ?? JSON.stringify(result);
+            return JSON.stringify(result);
         },
     });
 }

@@ -71,5 +71,6 @@ export const MEMBER_TABLES = {
     photos: table({ row: () => progressPhoto, key: "id", onPhone: everyRow, exportAs: "progressPhotos" }),
     favourites: table({ row: () => favourite, key: "recipeId", onPhone: everyRow, exportAs: "favourites" }),
     collections: table({ row: () => collection, key: "id", onPhone: everyRow, exportAs: "collections" }),
-    lastChanges: table({ row: () => lastChange, key: "subject", onPhone: null, exportAs: "lastChanges" }),
+    // Exports have always had this name for it.
+    lastChanges: table({ row: () => lastChange, key: "subject", onPhone: null, exportAs: "writeStamps" }),
 };

@@ -1,18 +1,17 @@
+import { sql } from "drizzle-orm";
 import type { Queries } from "../../database/database";
+import { contentVersion, contentVersions } from "../../models/content_version";
 
-const READ = { name: "content_version", text: "select version from content_version" };
-const BUMP = {
-    name: "bump_content_version",
-    text: `insert into content_version (version) values (nextval('content_versions'))
-           on conflict (id) do update set version = nextval('content_versions'), modified_at = now()`,
-};
+/** For a query that brings the version along, to save a round trip. It is 0 until there is content. */
+export const currentContentVersion = sql<number>`coalesce((select ${contentVersion.version} from ${contentVersion}), 0)`;
 
 export async function readContentVersion(db: Queries): Promise<number> {
-    const [row] = await db.run<{ version: number }>(READ);
+    const [row] = await db.select({ version: contentVersion.version }).from(contentVersion);
     return row?.version ?? 0;
 }
 
 /** Call first in any transaction that edits content. It also makes such transactions take turns. */
 export async function bumpContentVersion(tx: Queries): Promise<void> {
-    await tx.run(BUMP);
+    const next = { version: sql`nextval(${contentVersions.seqName})` };
+    await tx.insert(contentVersion).values(next).onConflictDoUpdate({ target: contentVersion.id, set: next });
 }

@@ -1,4 +1,5 @@
 import type { Reply } from "@fitness/core/contract/endpoints";
+import { inDateOrder, sessionOn } from "@fitness/core/schedule/sessions";
 import { ownedBy, profileReply } from "@fitness/core/sync/replies";
 import { ALL } from "@fitness/core/sync/slice";
 import { tablesOf } from "@fitness/core/sync/tables";
@@ -35,12 +36,31 @@ export async function summaryOf(context: Context, userId: string): Promise<Reply
     };
 }
 
+export async function calendarOf(
+    context: Context,
+    userId: string,
+    range: DateRange,
+): Promise<Reply<"GET /calendar">> {
+    const dated = within(range);
+    const slice = { sessions: dated, logs: dated, days: dated };
+    const { rows, timezone } = await readMember(context.db, userId, slice);
+    const today = localDate(context.now(), timezone);
+    return {
+        sessions: hers(
+            userId,
+            rows.sessions?.map((session) => sessionOn(session, today)),
+        ).sort(inDateOrder),
+        logs: hers(userId, rows.logs).sort(byTime((log) => log.date + log.startedAt)),
+        days: hers(userId, rows.days).sort(byDate),
+    };
+}
+
 export async function pointsOf(
     { db }: Context,
     userId: string,
     range: DateRange,
 ): Promise<Reply<"GET /points">> {
-    const { rows } = await readMember(db, userId, { pointsEvents: within(range) }, { timezone: true });
+    const { rows } = await readMember(db, userId, { pointsEvents: within(range) });
     return {
         items: hers(userId, rows.pointsEvents)
             .sort(byTime((event) => event.date + event.createdAt))
@@ -49,17 +69,14 @@ export async function pointsOf(
 }
 
 export async function bodyEntriesOf({ db }: Context, userId: string): Promise<Reply<"GET /body-entries">> {
-    const { rows } = await readMember(db, userId, { bodyEntries: ALL }, { timezone: true });
+    const { rows } = await readMember(db, userId, { bodyEntries: ALL });
     return { items: hers(userId, rows.bodyEntries).sort(byDate) };
 }
 
 /** The workouts that her open sessions play, whether or not they are still published. */
 export async function scheduledWorkoutIds(db: Queries, userId: string): Promise<Set<string>> {
-    const { rows } = await readMember(
-        db,
-        userId,
-        { sessions: [{ where: { status: ["planned", "skipped"] } }] },
-        {},
-    );
+    const { rows } = await readMember(db, userId, {
+        sessions: [{ where: { status: ["planned", "skipped"] } }],
+    });
     return new Set(rows.sessions?.map((session) => session.workoutId));
 }

@@ -1,94 +1,127 @@
-import type { MemberHead } from "@fitness/core/contract/member";
-import { KEY_FIELDS, TABLE_NAMES, type Changes, type TableName } from "@fitness/core/sync/tables";
-import { Refusal } from "@fitness/core/refusal";
+import { memberHead, type MemberHead } from "@fitness/core/contract/member";
 import { nicknameKey } from "@fitness/core/points/leaderboard";
+import { Refusal } from "@fitness/core/refusal";
+import { KEY_FIELDS, TABLE_NAMES, type Changes, type TableName } from "@fitness/core/sync/tables";
+import { and, eq, getTableColumns, lt, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { columnOf, type Columns } from "../../database/columns";
 import type { Queries } from "../../database/database";
 import { isUniqueViolation } from "../../database/failures";
-import { statementFor } from "../../database/shape";
+import { isAnyOf, tableFromJson } from "../../database/json";
+import { preparedByForm } from "../../database/prepared";
+import { appliedWrites } from "../../models/applied_writes";
+import { removals } from "../../models/removals";
+import { users } from "../../models/users";
 import type { StoredHead } from "./read";
-import { ROW_SHAPES, TOTALS_SHAPE, USER_SHAPE } from "./shapes";
+import { MODELS, rowColumns, type MemberModel } from "./table_models";
 
-const OWN_FIELDS = ["id", "email", "role", "createdAt"];
-const SETTING_FIELDS = USER_SHAPE.fields.filter((field) => !OWN_FIELDS.includes(field));
-
-// Keys are kept far longer than a phone waits to resend, and a later repeat still meets the row's own id.
 const PRUNE_EVERY_REVISIONS = 200;
-const PRUNE_KEYS = {
-    name: "prune_applied_writes",
-    text: "delete from applied_writes where user_id = $1 and created_at < now() - interval '1 year'",
-};
 
-const SAVE_SETTINGS = {
-    name: "save_settings",
-    text: `update users set nickname_key = $3, goal_history = $4::text::jsonb,
-               ${SETTING_FIELDS.map((field) => `${USER_SHAPE.column(field)} = given."${field}"`).join(", ")}
-           from json_to_record($2::text::json) as given(${USER_SHAPE.recordType}) where users.id = $1`,
-};
+const USER_ID = sql.placeholder("userId");
+const REVISION = sql.placeholder("revision");
 
 async function saveSettings(tx: Queries, { user, goalHistory }: MemberHead): Promise<void> {
-    const key = user.nickname && nicknameKey(user.nickname);
+    const { id, email, role, createdAt, ...settings } = user;
     try {
-        await tx.run(SAVE_SETTINGS, [user.id, JSON.stringify(user), key, JSON.stringify(goalHistory)]);
+        await tx
+            .update(users)
+            .set({ ...settings, nicknameKey: user.nickname && nicknameKey(user.nickname), goalHistory })
+            .where(eq(users.id, id));
     } catch (error) {
         if (!isUniqueViolation(error)) throw error;
         throw new Refusal(409, "nickname_taken", "That nickname is taken. Please choose another.");
     }
 }
 
-function upsertSql(table: TableName, rows: string): string {
-    const shape = ROW_SHAPES[table];
-    const columns = shape.fields.map(shape.column);
-    return `insert into ${shape.table} (user_id, revision, ${columns.join(", ")})
-        select $1, $2, * from json_to_recordset(${rows}::text::json) as given(${shape.recordType})
-        on conflict (user_id, ${shape.column(KEY_FIELDS[table])}) do update
-        set revision = $2, modified_at = now(), ${columns.map((column) => `${column} = excluded.${column}`).join(", ")}`;
+/** Keys are kept far longer than a phone waits to resend, and a later repeat still meets the row's own id. */
+async function pruneWriteKeys(tx: Queries, userId: string): Promise<void> {
+    const old = lt(appliedWrites.createdAt, sql`now() - interval '1 year'`);
+    await tx.delete(appliedWrites).where(and(eq(appliedWrites.userId, userId), old));
 }
 
-function removeSql(table: TableName, keys: string): string[] {
-    const [shape, key] = [ROW_SHAPES[table], KEY_FIELDS[table]];
-    return [
-        `delete from ${shape.table} where user_id = $1 and ${shape.column(key)} = any(${keys}::text[]::${shape.type(key)}[])`,
-        `insert into removals (user_id, revision, table_name, key) select $1, $2, '${table}', unnest(${keys}::text[])
-         on conflict (user_id, table_name, key) do update set revision = $2, modified_at = now()`,
-    ];
+/** Adds or replaces her rows. They come as JSON in the placeholder `rows`, with the fields of `given`. */
+function upsert(db: Queries, model: MemberModel, rows: string, given: Columns, key: PgColumn[]) {
+    // An insert from a select must fill every column.
+    const values = Object.entries(getTableColumns(model)).map(([field, column]) => {
+        if (column === model.userId) return USER_ID;
+        if (column === model.revision) return REVISION;
+        return field in given ? sql.identifier(field) : sql`${column.default ?? null}`;
+    });
+    const replaced = Object.entries({ ...given, revision: model.revision }).map(([field, column]) => [
+        field,
+        sql`excluded.${sql.identifier(column.name)}`,
+    ]);
+    return db
+        .insert(model)
+        .select(sql`select ${sql.join(values, sql`, `)} from ${tableFromJson(sql.placeholder(rows), given)}`)
+        .onConflictDoUpdate({ target: [model.userId, ...key], set: Object.fromEntries(replaced) });
 }
+
+const keyColumn = (table: TableName) => columnOf(MODELS[table], KEY_FIELDS[table]);
+
+function putRows(db: Queries, table: TableName) {
+    const name = `put_${table}`;
+    return db.$with(name).as(upsert(db, MODELS[table], name, rowColumns(table), [keyColumn(table)]));
+}
+
+function removeRows(db: Queries, table: TableName) {
+    const name = `remove_${table}`;
+    const model: MemberModel = MODELS[table];
+    const named = and(eq(model.userId, USER_ID), isAnyOf(keyColumn(table), sql.placeholder(name)));
+    return db.$with(name).as(db.delete(model).where(named));
+}
+
+function recordRemovals(db: Queries) {
+    const { table, key } = removals;
+    return db.$with("record_removals").as(upsert(db, removals, "removals", { table, key }, [table, key]));
+}
+
+function recordWrite(db: Queries) {
+    const write = { userId: USER_ID, id: sql.placeholder("key"), route: sql.placeholder("route") };
+    return db.$with("record_write").as(db.insert(appliedWrites).values(write));
+}
+
+type SaveForm = { put: TableName[]; removeFrom: TableName[]; hasKey: boolean };
+
+/** Each step is a CTE of one query, so a write takes one round trip however many tables it changes. */
+const saveQuery = preparedByForm((db, { put, removeFrom, hasKey }: SaveForm) => {
+    const steps = [
+        ...put.map((table) => putRows(db, table)),
+        ...removeFrom.map((table) => removeRows(db, table)),
+        ...(removeFrom.length > 0 ? [recordRemovals(db)] : []),
+        ...(hasKey ? [recordWrite(db)] : []),
+    ];
+    const fields = ["revision", ...Object.keys(memberHead.shape.totals.shape)];
+    return db
+        .with(...steps)
+        .update(users)
+        .set(Object.fromEntries(fields.map((field) => [field, sql.placeholder(field)])))
+        .where(eq(users.id, USER_ID));
+});
 
 /** Stores all that one write changed under her next revision, with the write's key if it has one. */
 export async function saveMember(
     tx: Queries,
     before: StoredHead,
     after: MemberHead,
-    { rows, removals }: Changes,
+    changes: Changes,
     write: { key: string | undefined; route: string },
 ): Promise<void> {
     const [userId, revision] = [before.user.id, before.revision + 1];
     if (after.user !== before.user || after.goalHistory !== before.goalHistory) await saveSettings(tx, after);
 
-    const values: unknown[] = [userId, revision, JSON.stringify(after.totals)];
-    const parameter = (value: unknown) => `$${values.push(value)}`;
-    const puts = TABLE_NAMES.filter((table) => rows[table]).map(
-        (table) => [table, parameter(JSON.stringify(rows[table]))] as const,
-    );
-    const removed = [...new Set(removals.map(({ table }) => table))].map(
-        (table) =>
-            [
-                table,
-                parameter(removals.filter((each) => each.table === table).map(({ key }) => key)),
-            ] as const,
-    );
-    const applied = write.key && `${parameter(write.key)}, ${parameter(write.route)}`;
-
-    const statement = statementFor(`save ${puts.join()} - ${removed.join()} - ${applied}`, () => {
-        const totals = TOTALS_SHAPE.fields.map((field) => `${TOTALS_SHAPE.column(field)} = given."${field}"`);
-        const steps = [
-            `update users set revision = $2, modified_at = now(), ${totals.join(", ")}
-             from json_to_record($3::text::json) as given(${TOTALS_SHAPE.recordType}) where users.id = $1`,
-            ...puts.map(([table, given]) => upsertSql(table, given)),
-            ...removed.flatMap(([table, keys]) => removeSql(table, keys)),
-            ...(applied ? [`insert into applied_writes (user_id, id, route) values ($1, ${applied})`] : []),
-        ];
-        return `with ${steps.map((step, index) => `step_${index} as (${step})`).join(", ")} select`;
+    const keysRemovedFrom = (table: TableName) =>
+        changes.removals.filter((removal) => removal.table === table).map(({ key }) => key);
+    const put = TABLE_NAMES.filter((table) => changes.rows[table]);
+    const removeFrom = TABLE_NAMES.filter((table) => keysRemovedFrom(table).length > 0);
+    await saveQuery(tx, { put, removeFrom, hasKey: write.key !== undefined }).execute({
+        userId,
+        revision,
+        ...after.totals,
+        ...write,
+        ...Object.fromEntries(put.map((table) => [`put_${table}`, JSON.stringify(changes.rows[table])])),
+        ...Object.fromEntries(removeFrom.map((table) => [`remove_${table}`, keysRemovedFrom(table)])),
+        removals: JSON.stringify(changes.removals),
     });
-    await tx.run(statement, values);
-    if (revision % PRUNE_EVERY_REVISIONS === 0) await tx.run(PRUNE_KEYS, [userId]);
+    if (revision % PRUNE_EVERY_REVISIONS === 0) await pruneWriteKeys(tx, userId);
 }

@@ -1,49 +1,36 @@
+import { eq } from "drizzle-orm";
 import { readFile } from "node:fs/promises";
 import { Readable } from "node:stream";
 import type { Context } from "../context";
 import type { Queries } from "../../database/database";
+import { users } from "../../models/users";
 import { signedOut } from "../access";
+import { EXPORTED_TABLES, exportedColumns, type OwnedModel } from "./exported_tables";
 
 type Row = Record<string, unknown>;
 
-/** Columns that prove who she is or what she bought. An export gets passed around, so it holds none. */
-const SECRET = /hash|token|secret|challenge|receipt/;
-/** At Google Play these are purchase tokens. */
-const SECRET_COLUMNS = ["subscriptions.id", "subscriptions.replaces"];
-const BOOKKEEPING = ["user_id", "revision", "nickname_key"];
-
-// Asked of the database, so that a new table about a member is exported without a change here.
-const MEMBER_TABLES = {
-    name: "member_tables",
-    text: `select table_name::text as name, jsonb_agg(column_name order by ordinal_position) as columns
-           from information_schema.columns where table_schema = current_schema()
-           group by table_name having table_name = 'users' or bool_or(column_name = 'user_id')
-           order by table_name`,
-};
-
-const camelCase = (name: string) => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
-
-function rowsOf(tx: Queries, userId: string, { name, columns }: { name: string; columns: string[] }) {
-    const fields = columns
-        .filter((column) => !SECRET.test(column) && !BOOKKEEPING.includes(column))
-        .filter((column) => !SECRET_COLUMNS.includes(`${name}.${column}`))
-        .map((column) => `"${column}" as "${camelCase(column)}"`);
-    const order = ["date", "created_at"].filter((column) => columns.includes(column));
-    const text = `select ${fields} from "${name}" where ${name === "users" ? "id" : "user_id"} = $1
-                  ${order.length > 0 ? `order by ${order}` : ""}`;
-    // Unnamed, since a migration changes the text under a running process.
-    return tx.run<Row>({ name: "", text }, [userId]);
+function rowsOf(tx: Queries, userId: string, model: OwnedModel): Promise<Row[]> {
+    const columns = exportedColumns(model);
+    const order = [columns.date, columns.createdAt].filter((column) => column !== undefined);
+    return tx
+        .select(columns)
+        .from(model)
+        .where(eq(model.userId, userId))
+        .orderBy(...order);
 }
 
-async function readTables(tx: Queries, userId: string): Promise<Record<string, Row[]>> {
+async function readAllHers(tx: Queries, userId: string) {
     // Every write locks her row, so the tables agree with each other.
-    const lock = { name: "share_member", text: "select 1 from users where id = $1 for share" };
-    if ((await tx.run(lock, [userId])).length === 0) throw signedOut();
+    const [user] = await tx
+        .select(exportedColumns(users))
+        .from(users)
+        .where(eq(users.id, userId))
+        .for("share");
+    if (!user) throw signedOut();
     const tables: Record<string, Row[]> = {};
-    for (const table of await tx.run<{ name: string; columns: string[] }>(MEMBER_TABLES)) {
-        tables[camelCase(table.name)] = await rowsOf(tx, userId, table);
-    }
-    return tables;
+    for (const [name, model] of Object.entries(EXPORTED_TABLES))
+        tables[name] = await rowsOf(tx, userId, model);
+    return { user, tables };
 }
 
 /** Null for a photo that she deleted while the export ran. */
@@ -55,10 +42,10 @@ function base64Of(path: string): Promise<string | null> {
 
 /** Her data as JSON text. Photos are read one at a time as the client takes them, outside the transaction. */
 export async function exportMember(context: Context, userId: string): Promise<Readable> {
-    const { users = [], ...tables } = await context.db.transaction((tx) => readTables(tx, userId));
+    const { user, tables } = await context.db.transaction((tx) => readAllHers(tx, userId));
 
     async function* parts() {
-        yield `{"exportedAt":${JSON.stringify(context.now())},\n"user":${JSON.stringify(users[0])},\n`;
+        yield `{"exportedAt":${JSON.stringify(context.now())},\n"user":${JSON.stringify(user)},\n`;
         for (const [name, rows] of Object.entries(tables)) yield `"${name}":${JSON.stringify(rows)},\n`;
         yield `"files":[`;
         for (const [place, { id, contentType }] of (tables.media ?? []).entries()) {

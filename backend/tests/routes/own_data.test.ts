@@ -1,7 +1,9 @@
+import { getTableName, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { existsSync, readFileSync } from "node:fs";
 import { beforeAll, describe, expect, test, vi } from "vitest";
 import { exportMember } from "../../domains/own_data/export";
+import { EXPORTED_TABLES } from "../../domains/own_data/exported_tables";
 import { mailedCodes } from "../../domains/sign_in/mailed_codes";
 import { testServer } from "../support/server";
 import { logOf, onboarded, scheduleFrom } from "../support/training";
@@ -11,7 +13,7 @@ const server = testServer();
 const NOW = "2027-03-01T12:00:00.000Z";
 beforeAll(() => server.setClock(NOW));
 
-/** Every other table must have a user_id that cascades. That is what gets it exported and deleted. */
+/** Every other table must have a user_id that cascades. That is what gets it deleted. */
 const WITHOUT_USER_ID = {
     content: [
         "achievement_defs",
@@ -25,12 +27,13 @@ const WITHOUT_USER_ID = {
         "starter_items",
         "workouts",
     ],
-    namingNobody: ["passkey_challenges", "rank_marks", "rank_moves"],
+    namingNobody: ["passkey_challenges"],
     deletedByName: ["users", "sign_in_codes"],
 };
 
-const query = (text: string, params = []) => server.context.db.run({ name: "", text }, params);
-const camelCase = (name: string) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+const query = async (statement) => (await server.context.db.execute(statement)).rows;
+const exportNameOf = (table: string) =>
+    Object.keys(EXPORTED_TABLES).find((name) => getTableName(EXPORTED_TABLES[name]) === table);
 
 const tables = () =>
     query(`select relname::text as name,
@@ -45,8 +48,8 @@ async function rowsNaming({ userId, email }) {
     const counts = {};
     for (const { name } of await tables()) {
         const [{ count }] = await query(
-            `select count(*) from "${name}" t where strpos(t::text, $1) > 0 or strpos(t::text, $2) > 0`,
-            [userId, email],
+            sql`select count(*)::int from ${sql.identifier(name)} t
+                where strpos(t::text, ${userId}) > 0 or strpos(t::text, ${email}) > 0`,
         );
         if (count > 0) counts[name] = count;
     }
@@ -84,7 +87,7 @@ test("no table is left out of deletion or export", async () => {
     const hers = all.filter(({ hasUserId }) => hasUserId);
     expect(names(hers.filter(({ cascades }) => !cascades))).toEqual([]);
     const exported = await (await server.signIn()).ok("GET /me/export");
-    expect(names(hers).filter((name) => !Array.isArray(exported[camelCase(name)]))).toEqual([]);
+    expect(names(hers).filter((name) => !Array.isArray(exported[exportNameOf(name)]))).toEqual([]);
 });
 
 describe("export", () => {
@@ -95,7 +98,7 @@ describe("export", () => {
 
         const { users: _, ...counts } = await rowsNaming(her);
         for (const [name, count] of Object.entries(counts))
-            expect(exported[camelCase(name)], name).toHaveLength(count);
+            expect(exported[exportNameOf(name)], name).toHaveLength(count);
         expect(exported.user).toMatchObject({ id: her.userId, email: her.email, stepGoal: 8000 });
         expect(exported.workoutLogs).toMatchObject([{ startedAt: NOW, pointsAwarded: 10 }]);
         expect(exported.bodyEntries).toMatchObject([
@@ -112,14 +115,13 @@ describe("export", () => {
     test("lists her sign-ins and subscriptions without their secrets", async () => {
         const her = await server.signIn();
         await query(
-            `insert into subscriptions (store, id, replaces, user_id, had_trial, term)
-             values ('google', 'purchase-token', 'older-purchase-token', $1, true, '{}')`,
-            [her.userId],
+            sql`insert into subscriptions (store, id, replaces, user_id, had_trial, term)
+             values ('google', 'purchase-token', 'older-purchase-token', ${her.userId}, true, '{}')`,
         );
         const exported = await her.ok("GET /me/export");
-        const [{ token_hash }] = await query("select token_hash from sign_ins where user_id = $1", [
-            her.userId,
-        ]);
+        const [{ token_hash }] = await query(
+            sql`select token_hash from sign_ins where user_id = ${her.userId}`,
+        );
         expect(exported.signIns).toHaveLength(1);
         expect(JSON.stringify(exported)).not.toContain(token_hash);
         expect(exported.subscriptions).toMatchObject([{ store: "google", hadTrial: true }]);

@@ -1,0 +1,64 @@
+import { isList, type Selector, type Slice } from "@fitness/core/sync/slice";
+import type { TableName } from "@fitness/core/sync/tables";
+import { and, desc, gte, lte, sql, type SQL } from "drizzle-orm";
+import { columnOf } from "../../database/columns";
+import type { Queries } from "../../database/database";
+import { isAnyOf, jsonFields, jsonList } from "../../database/json";
+import { MODELS, rowColumns, type MemberModel } from "./table_models";
+
+const OPERATORS = { anyOf: isAnyOf, from: gte, to: lte };
+
+type Comparison = { field: string; operator: keyof typeof OPERATORS; placeholder: string };
+type SelectorForm = { comparisons: Comparison[]; highest?: string };
+
+/** A slice with a placeholder's name in place of each value. Slices of one form share a prepared query. */
+export type SliceForm = { table: TableName; selectors: SelectorForm[] }[];
+
+/** Parts a slice into its form and the values of that form's placeholders. */
+export function splitSlice(slice: Slice): { form: SliceForm; values: Record<string, unknown> } {
+    const values: Record<string, unknown> = {};
+
+    function formOf({ where = {}, highest }: Selector, path: string): SelectorForm {
+        const comparisons: Comparison[] = [];
+        for (const [field, condition = {}] of Object.entries(where)) {
+            const operands = isList(condition) ? { anyOf: condition } : condition;
+            for (const [operator, value] of Object.entries(operands) as [Comparison["operator"], unknown][]) {
+                if (value === undefined) continue;
+                const placeholder = `${path}.${field}.${operator}`;
+                comparisons.push({ field, operator, placeholder });
+                values[placeholder] = value;
+            }
+        }
+        return { comparisons, highest };
+    }
+
+    const form = (Object.entries(slice) as [TableName, readonly Selector[] | undefined][])
+        .map(([table, selectors = []]) => ({
+            table,
+            selectors: selectors.map((selector, index) => formOf(selector, `${table}.${index}`)),
+        }))
+        .filter(({ selectors }) => selectors.length > 0);
+    return { form, values };
+}
+
+/** A list for each table of the slice, to select. `scope` narrows every table, first of all to one member. */
+export function sliceLists(db: Queries, form: SliceForm, scope: (model: MemberModel) => SQL | undefined) {
+    function selectRows(table: TableName, { comparisons, highest }: SelectorForm) {
+        const model: MemberModel = MODELS[table];
+        const conditions = comparisons.map(({ field, operator, placeholder }) =>
+            OPERATORS[operator](columnOf(model, field), sql.placeholder(placeholder)),
+        );
+        const rows = db
+            .select(jsonFields(rowColumns(table)))
+            .from(model)
+            .where(and(scope(model), ...conditions));
+        return highest ? rows.orderBy(desc(columnOf(model, highest))).limit(1) : rows;
+    }
+
+    return Object.fromEntries(
+        form.map(({ table, selectors }) => [
+            table,
+            jsonList(...selectors.map((selector) => selectRows(table, selector))),
+        ]),
+    );
+}
