@@ -1,4 +1,5 @@
-import { boolean, jsonb, pgTable, text } from "drizzle-orm/pg-core";
+import type { Exercise } from "@fitness/core/contract/content";
+import { boolean, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 import { contentColumns } from "../database/columns";
 
 export const exercises = pgTable("exercises", {
@@ -10,4 +11,10 @@ export const exercises = pgTable("exercises", {
     equipment: jsonb("equipment").$type<string[]>().notNull(),
     sided: boolean("sided").notNull(),
     weighted: boolean("weighted").notNull(),
+    weightStep: text("weight_step").$type<Exercise["weightStep"]>().notNull().default("dumbbell"),
+    strains: jsonb("strains").$type<Exercise["strains"]>().notNull().default([]),
+    alternatives: jsonb("alternatives").$type<string[]>().notNull().default([]),
+    difficulty: integer("difficulty").notNull().default(3),
+    usualReps: integer("usual_reps"),
+    usualSeconds: integer("usual_seconds"),
 });

@@ -1,5 +1,5 @@
 import type { Program } from "@fitness/core/contract/content";
-import { integer, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 import { contentColumns } from "../database/columns";
 
 export const programs = pgTable("programs", {
@@ -10,5 +10,8 @@ export const programs = pgTable("programs", {
     level: text("level").$type<Program["level"]>().notNull(),
     weeks: integer("weeks").notNull(),
     sessionsPerWeek: integer("sessions_per_week").notNull(),
+    goals: jsonb("goals").$type<Program["goals"]>().notNull().default([]),
+    startNote: text("start_note"),
+    forRestDays: boolean("for_rest_days").notNull().default(false),
     coverUrl: text("cover_url"),
 });

@@ -1,5 +1,5 @@
 import type { WorkoutItem } from "@fitness/core/contract/content";
-import { integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { contentColumns } from "../database/columns";
 import { programs } from "./programs";
 
@@ -12,5 +12,6 @@ export const workouts = pgTable("workouts", {
     title: text("title").notNull(),
     durationMin: integer("duration_min").notNull(),
     pointsValue: integer("points_value").notNull(),
+    lighter: boolean("lighter").notNull().default(false),
     items: jsonb("items").$type<WorkoutItem[]>().notNull(),
 });

@@ -1,7 +1,17 @@
 import { z } from "zod";
-import { DIFFICULTIES, DISH_TYPES, LEVELS, METRICS, PROGRAM_TYPES, TOPICS } from "../content_kinds";
+import {
+    DIFFICULTIES,
+    DISH_TYPES,
+    GOALS,
+    LEVELS,
+    METRICS,
+    PROGRAM_TYPES,
+    STRAINS,
+    TOPICS,
+    WEIGHT_STEPS,
+} from "../content_kinds";
 import { ITEMS_PER_WORKOUT, MAX_RECIPES_PER_COLLECTION, SETS_PER_ITEM } from "../limits";
-import { decimal, id, text, whole } from "./fields";
+import { decimal, id, setOf, text, whole } from "./fields";
 
 const title = text(120);
 const published = z.boolean().default(false);
@@ -13,6 +23,9 @@ const mediaUrl = text(2_000, 0)
     .overwrite((url) => url || null)
     .default(null);
 
+const reps = whole({ min: 1, max: 200 }).nullable().default(null);
+const seconds = whole({ min: 1, max: 3_600 }).nullable().default(null);
+
 export const exercise = z.object({
     id,
     name: title,
@@ -23,7 +36,17 @@ export const exercise = z.object({
     equipment: z.array(text(40)).max(10).default([]),
     /** Each set is done on the left, then on the right. */
     sided: z.boolean().default(false),
+    /** It is normally done with a weight. */
     weighted: z.boolean().default(false),
+    weightStep: z.enum(WEIGHT_STEPS).default("dumbbell"),
+    strains: setOf(z.enum(STRAINS)).default([]),
+    /** Exercises that train the same thing, best first. */
+    alternatives: setOf(id).default([]),
+    /** From 1, the gentlest. It tells her whether an alternative is easier or harder. */
+    difficulty: whole({ min: 1, max: 5 }).default(3),
+    /** What it asks for when it stands in for another. A hold has seconds and no reps. */
+    usualReps: reps,
+    usualSeconds: seconds,
     published,
 });
 
@@ -31,11 +54,13 @@ export const workoutItem = z.object({
     exerciseId: id,
     order: whole({ min: 0, max: 1_000 }),
     sets: whole(SETS_PER_ITEM).nullable().default(null),
-    reps: whole({ min: 1, max: 200 }).nullable().default(null),
-    seconds: whole({ min: 1, max: 3_600 }).nullable().default(null),
+    reps,
+    seconds,
     restSeconds: whole({ min: 0, max: 600 }).default(0),
     /** A label such as "Warm-up" or "Round 2". */
     block: text(40).nullable().default(null),
+    /** Which round of a circuit it is in, from 1. */
+    round: whole({ min: 1, max: 50 }).nullable().default(null),
 });
 
 export const workout = z.object({
@@ -45,6 +70,8 @@ export const workout = z.object({
     title,
     durationMin: whole({ min: 1, max: 240 }),
     pointsValue: whole({ min: 0, max: 100 }).default(10),
+    /** Part of a lighter week: it holds less weight, and does not count as "last time". */
+    lighter: z.boolean().default(false),
     items: z.array(workoutItem).max(ITEMS_PER_WORKOUT.max).default([]),
     published,
 });
@@ -57,6 +84,14 @@ export const program = z.object({
     level: z.enum(LEVELS),
     weeks: whole({ min: 1, max: 52 }),
     sessionsPerWeek: whole({ min: 1, max: 7 }),
+    goals: setOf(z.enum(GOALS)).default([]),
+    /** When it is safe to start. She confirms it before the first workout. */
+    startNote: text(1_000, 0)
+        .nullable()
+        .overwrite((note) => note || null)
+        .default(null),
+    /** Home offers its workouts on a day with no session. */
+    forRestDays: z.boolean().default(false),
     coverUrl: mediaUrl,
     published,
 });

@@ -71,6 +71,14 @@ export function whole(range: Range, unit = "") {
     return decimal(range, unit).int("must be a whole number");
 }
 
+/** A short list in which a repeat counts once. */
+export function setOf<Item extends z.ZodType>(item: Item) {
+    return z
+        .array(item)
+        .max(20)
+        .overwrite((items) => [...new Set(items)]);
+}
+
 export function itemsOf<Item extends z.ZodType>(item: Item) {
     return z.object({ items: z.array(item) });
 }

@@ -5,11 +5,10 @@ import { TABLE_NAMES } from "@fitness/core/sync/tables";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderRouter } from "expo-router/testing-library";
 import { randomUUID } from "node:crypto";
+import { join } from "node:path";
 import { currentAccount, session } from "@/state/current_account";
 import { createAccountStorage } from "@/state/storage";
-import badges from "../../backend/fixtures/achievements.json";
-import exercises from "../../backend/fixtures/exercises.json";
-import strongStart from "../../backend/fixtures/programs/strong-start.json";
+import { readFixtures } from "../../backend/domains/content/fixtures";
 
 /** Every request goes here. By default the phone is offline. */
 export const mockCall = jest.fn();
@@ -24,30 +23,18 @@ jest.mock("@/api/transport", () => ({
 export const NOW = "2027-01-06T09:00:00.000Z";
 export const PROGRAM_ID = derivedId("program", "strong-start");
 
-const { slug: _, workouts, ...program } = strongStart;
-const withId =
-    (kind) =>
-    ({ slug, ...item }) => ({ id: derivedId(kind, slug), published: true, ...item });
+const fixtures = readFixtures(join(__dirname, "../../backend/fixtures"));
+const { workouts, ...program } = fixtures.programs.find(({ id }) => id === PROGRAM_ID);
 
 export const CATALOGUE = {
     version: 1,
-    programs: [{ ...program, id: PROGRAM_ID, coverUrl: null, published: true }],
-    workouts: workouts.map((workout, order) => ({
-        ...workout,
-        id: derivedId("workout", "strong-start", order),
-        programId: PROGRAM_ID,
-        order,
-        published: true,
-        items: workout.items.map(({ exercise, ...item }, order) => ({
-            ...{ sets: null, reps: null, seconds: null, block: null },
-            ...item,
-            exerciseId: derivedId("exercise", exercise),
-            order,
-        })),
+    programs: [{ ...program, coverUrl: null }],
+    workouts,
+    exercises: fixtures.exercises.map((item) => ({
+        ...item,
+        videoUrl: `/media/${item.id}`,
+        thumbnailUrl: null,
     })),
-    exercises: exercises
-        .map(withId("exercise"))
-        .map((item) => ({ ...item, videoUrl: `/media/${item.id}`, thumbnailUrl: null })),
 };
 
 /**
@@ -74,7 +61,7 @@ export async function renderAsMember(
         completeTables: TABLE_NAMES,
         applied: [],
         contentVersion: 1,
-        achievementDefs: badges.map(withId("achievement")).map((badge) => ({ ...badge, iconUrl: null })),
+        achievementDefs: fixtures.achievementDefs.map((badge) => ({ ...badge, iconUrl: null })),
         mediaKey: "key",
     });
     await session.begin({ userId, token: "token", refreshToken: "refresh", expiresIn: 900 });

@@ -13,6 +13,7 @@ import { join, sep } from "node:path";
 import { z } from "zod";
 
 const slugged = z.looseObject({ slug: z.string() });
+const exerciseFixture = slugged.extend({ alternatives: z.array(z.string()).default([]) });
 const programFixture = slugged.extend({
     workouts: z.array(z.looseObject({ items: z.array(z.looseObject({ exercise: z.string() })) })),
 });
@@ -57,10 +58,11 @@ export function readFixtures(folder: string) {
     }
 
     return {
-        exercises: entries("exercises", slugged, (entry) =>
+        exercises: entries("exercises", exerciseFixture, (entry) =>
             exercise.parse({
                 ...entry,
                 ...identity("exercise", entry.slug),
+                alternatives: entry.alternatives.map((slug) => derivedId("exercise", slug)),
                 videoUrl: mediaUrl(`clips/${entry.slug}.mp4`),
                 thumbnailUrl: mediaUrl(`thumbnails/${entry.slug}.jpg`),
             }),

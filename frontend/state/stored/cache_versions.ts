@@ -1,6 +1,7 @@
 import type { Catalogue } from "@fitness/core/contract/content";
 import type { TableName } from "@fitness/core/sync/tables";
 import type { Snapshot } from "../snapshot";
+import { catalogueWithFittingFields } from "./content_steps";
 import { firstVersion, type Versions } from "./versions";
 
 /**
@@ -13,7 +14,7 @@ const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables
 }));
 
 /** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
-const catalogue: Versions<Catalogue> = firstVersion<Catalogue>();
+const catalogue: Versions<Catalogue> = firstVersion<Catalogue>().next(catalogueWithFittingFields);
 
 const CACHE_VERSIONS: Record<string, Versions<unknown> | undefined> = { snapshot, catalogue };
 

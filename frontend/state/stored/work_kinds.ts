@@ -1,6 +1,7 @@
 import type { ActiveWorkout } from "@fitness/core/player/active_workout";
 import type { z } from "zod/mini";
 import type { QueuedWrite } from "../queue";
+import { withFittingFields } from "./content_steps";
 import { firstVersion, type Versions } from "./versions";
 import {
     activeWorkout,
@@ -28,7 +29,13 @@ const format = <Value>(versions: Versions<Value>, schema: WorkFormat<Value>["sch
 export const WORK_KINDS = {
     "queue:": format(firstVersion<QueuedWrite>(), () => queuedWrite),
     "photo:": format(firstVersion<z.infer<typeof pendingPhoto>>(), () => pendingPhoto),
-    workout: format(firstVersion<ActiveWorkout>(), () => activeWorkout),
+    workout: format(
+        firstVersion<ActiveWorkout>().next((active) => ({
+            ...active,
+            items: active.items.map((item) => ({ ...item, exercise: withFittingFields(item.exercise) })),
+        })),
+        () => activeWorkout,
+    ),
     player_preferences: format(firstVersion<z.infer<typeof playerPreferences>>(), () => playerPreferences),
     health: format(firstVersion<z.infer<typeof healthConnection>>(), () => healthConnection),
 };

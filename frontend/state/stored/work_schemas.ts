@@ -1,4 +1,4 @@
-import { POSES } from "@fitness/core/content_kinds";
+import { POSES, STRAINS, WEIGHT_STEPS } from "@fitness/core/content_kinds";
 import type { Endpoint } from "@fitness/core/contract/endpoint";
 import { writeEndpoints } from "@fitness/core/contract/endpoints/writes";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
@@ -47,6 +47,12 @@ const activeItem = z.object({
         equipment: z.array(z.string()),
         sided: z.boolean(),
         weighted: z.boolean(),
+        weightStep: z.enum(WEIGHT_STEPS),
+        strains: z.array(z.enum(STRAINS)),
+        alternatives: z.array(z.string()),
+        difficulty: z.number(),
+        usualReps: numberOrNull,
+        usualSeconds: numberOrNull,
         published: z.boolean(),
     }),
     sets: z.number(),
