@@ -3,8 +3,7 @@ import type { User } from "../contract/user";
 // Her rows are held without their owner, on the phone and in the rules. The API's replies name her.
 
 export function ownedBy<Row extends object>(userId: string, row: Row): Row & { userId: string } {
-    // Adding a field after a spread is slow in V8, and a month has a hundred rows.
-    return { userId, ...row };
+    return { ...row, userId };
 }
 
 /** Null for a row that has been removed since the write that is being repeated. */

@@ -1,5 +1,4 @@
 import type { Reply } from "@fitness/core/contract/endpoints";
-import { inDateOrder, sessionOn } from "@fitness/core/schedule/sessions";
 import { ownedBy, profileReply } from "@fitness/core/sync/replies";
 import { ALL } from "@fitness/core/sync/slice";
 import { tablesOf } from "@fitness/core/sync/tables";
@@ -33,25 +32,6 @@ export async function summaryOf(context: Context, userId: string): Promise<Reply
         points: head.totals.points,
         streak: streakOn({ ...head, tables: tablesOf(rows) }, today),
         entitlement: await currentEntitlement(context, userId, head.entitlement),
-    };
-}
-
-export async function calendarOf(
-    context: Context,
-    userId: string,
-    range: DateRange,
-): Promise<Reply<"GET /calendar">> {
-    const dated = within(range);
-    const slice = { sessions: dated, logs: dated, days: dated };
-    const { rows, timezone } = await readMember(context.db, userId, slice);
-    const today = localDate(context.now(), timezone);
-    return {
-        sessions: hers(
-            userId,
-            rows.sessions?.map((session) => sessionOn(session, today)),
-        ).sort(inDateOrder),
-        logs: hers(userId, rows.logs).sort(byTime((log) => log.date + log.startedAt)),
-        days: hers(userId, rows.days).sort(byDate),
     };
 }
 

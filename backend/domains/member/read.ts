@@ -19,7 +19,7 @@ export interface StoredHead extends MemberHead {
     contentVersion: number;
 }
 
-/** What to read beside the rows and her time zone. */
+/** What to read beside the rows. */
 interface Extras {
     head?: boolean;
     /** Which of these writes have been applied. */
@@ -30,7 +30,6 @@ interface Extras {
 
 interface Found {
     rows: Partial<MemberRows>;
-    timezone: string;
     head: StoredHead;
     applied: { id: string; route: string }[];
     removals: Removal[];
@@ -87,7 +86,7 @@ const readQuery = preparedByForm((db, form: ReadForm) => {
     const member = db
         .select({
             rows: sliceLists(db, form.slice, scope),
-            timezone: users.timezone,
+            id: users.id,
             ...(form.head && { head: HEAD }),
             ...(form.writeIds && { applied: jsonList<Found["applied"][number]>(applied) }),
             ...(form.since && { removals: jsonList<Removal>(removed) }),
@@ -116,5 +115,5 @@ export async function readMember<Asked extends Extras = Record<never, never>>(
     if (!found) throw signedOut();
     // Drizzle leaves `rows` out when the slice is empty.
     const read = { ...found, rows: found.rows ?? {} } as Found;
-    return read as Pick<Found, "rows" | "timezone" | AddedBy[keyof Asked & keyof AddedBy]>;
+    return read as Pick<Found, "rows" | AddedBy[keyof Asked & keyof AddedBy]>;
 }

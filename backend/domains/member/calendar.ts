@@ -1,0 +1,59 @@
+import type { Reply } from "@fitness/core/contract/endpoints";
+import { sessionOn } from "@fitness/core/schedule/sessions";
+import type { Row } from "@fitness/core/sync/tables";
+import type { PlainDate } from "@fitness/core/time/dates";
+import { localDate } from "@fitness/core/time/zones";
+import { and, between, eq, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { jsonFields, jsonList } from "../../database/json";
+import { prepared } from "../../database/prepared";
+import { users } from "../../models/users";
+import { signedOut } from "../access";
+import type { Context } from "../context";
+import { MODELS, rowColumns } from "./table_models";
+
+type DatedTable = "sessions" | "logs" | "days";
+
+// A month is the largest common read, so it has its own query, which also puts the rows in order.
+const calendarQuery = prepared((db) => {
+    const userId = sql.placeholder("userId");
+
+    function inRange<Name extends DatedTable>(table: Name, ...withinDay: PgColumn[]) {
+        const model: (typeof MODELS)[DatedTable] = MODELS[table];
+        const dated = between(model.date, sql.placeholder("from"), sql.placeholder("to"));
+        return jsonList<Row<Name>>(
+            db
+                .select(jsonFields(rowColumns(table)))
+                .from(model)
+                .where(and(eq(model.userId, userId), dated))
+                .orderBy(model.date, ...withinDay),
+        );
+    }
+
+    return db
+        .select({
+            timezone: users.timezone,
+            sessions: inRange("sessions", MODELS.sessions.position),
+            logs: inRange("logs", MODELS.logs.startedAt),
+            days: inRange("days"),
+        })
+        .from(users)
+        .where(eq(users.id, userId));
+});
+
+export async function calendarOf(
+    context: Context,
+    userId: string,
+    { from, to }: { from: PlainDate; to: PlainDate },
+): Promise<Reply<"GET /calendar">> {
+    const [found] = await calendarQuery(context.db).execute({ userId, from, to });
+    if (!found) throw signedOut();
+    const today = localDate(context.now(), found.timezone);
+    // Nothing else holds these rows, so they need no copying.
+    const hers = <Item extends object>(row: Item) => Object.assign(row, { userId });
+    return {
+        sessions: found.sessions.map((session) => hers(sessionOn(session, today))),
+        logs: found.logs.map(hers),
+        days: found.days.map(hers),
+    };
+}
