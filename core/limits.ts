@@ -23,6 +23,7 @@ export const HEALTH_STEPS = { max: 200_000, daysBack: 30 };
 export const MAX_DAYS_PER_UPLOAD = 400;
 
 export const MAX_DAYS_AHEAD = 730;
+export const MAX_SESSIONS_PER_PROGRAM = 52 * 7;
 export const MAX_UPCOMING_SESSIONS = 1_000;
 export const MAX_CALENDAR_DAYS = 366;
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { MAX_SESSIONS_PER_PROGRAM } from "../limits";
 import type { EndpointGroup } from "./endpoint";
-import { byId, id, nothing, owned, plainDate, weekdays } from "./fields";
+import { byId, id, nothing, owned, plainDate, weekdays, whole } from "./fields";
 import { scheduledSession } from "./training";
 
 const trainingDays = weekdays.min(1, "must name at least one day");
@@ -16,6 +17,13 @@ export const scheduleWriteEndpoints = {
             startDate: plainDate,
             weekdays: trainingDays,
             replace: z.boolean().optional(),
+            /** The program as she was shown it, with a workout for each session. The default is as it is now. */
+            shown: z
+                .object({
+                    sessionsPerWeek: whole({ min: 1, max: 7 }),
+                    workoutIds: z.array(id).min(1).max(MAX_SESSIONS_PER_PROGRAM),
+                })
+                .optional(),
         }),
         reply: sessionsReply,
     },

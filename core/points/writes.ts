@@ -9,7 +9,7 @@ const announceAchievements: WriteRule<"POST /achievements/announced"> = {
         }
     },
     reply: noReply,
-    queue: { isAutomatic: () => true },
+    queue: { isAutomatic: () => true, follows: () => ["badge:any"] },
 };
 
 export const pointsWrites = {

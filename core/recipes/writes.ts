@@ -3,12 +3,14 @@ import { deleteForGood, deletableSlice, wasCreated } from "../sync/deletions";
 import { ALL, joinSlices, type Slice } from "../sync/slice";
 import type { DraftReader } from "../sync/draft";
 import { found, Refusal } from "../refusal";
-import { noReply, type WriteRule, type WriteRules } from "../sync/write_rule";
+import { noReply, type Need, type WriteRule, type WriteRules } from "../sync/write_rule";
 
 const collectionSlice = (id: string, subject: string): Slice => ({
     collections: [{ where: { id: [id] } }],
     lastChanges: [{ where: { subject: [subject] } }],
 });
+
+const theCollection = ({ id }: { id: string }): Need[] => [`collection:${id}`];
 
 function reply(draft: DraftReader, { id }: { id: string }) {
     const collection = draft.get("collections", id);
@@ -40,6 +42,7 @@ const createCollection: WriteRule<"POST /collections"> = {
         draft.put("collections", { id, title, recipeIds: [], createdAt: madeAt });
     },
     reply,
+    queue: { makes: theCollection },
 };
 
 const renameCollection: WriteRule<"PATCH /collections/:id"> = {
@@ -50,6 +53,7 @@ const renameCollection: WriteRule<"PATCH /collections/:id"> = {
             draft.put("collections", { ...collection, title });
     },
     reply,
+    queue: { needs: theCollection },
 };
 
 const deleteCollection: WriteRule<"DELETE /collections/:id"> = {
@@ -57,7 +61,7 @@ const deleteCollection: WriteRule<"DELETE /collections/:id"> = {
     apply: (draft, { id }, context) =>
         deleteForGood(draft, "collections", found(draft.get("collections", id), "collection").id, context),
     reply: noReply,
-    queue: { doneIfNotFound: true },
+    queue: { doneIfNotFound: true, needs: theCollection },
 };
 
 const setCollectionRecipe: WriteRule<"PUT /collections/:id/recipes/:recipeId"> = {
@@ -73,6 +77,7 @@ const setCollectionRecipe: WriteRule<"PUT /collections/:id/recipes/:recipeId"> =
         draft.put("collections", { ...collection, recipeIds: saved ? [...others, recipeId] : others });
     },
     reply,
+    queue: { needs: theCollection },
 };
 
 export const recipeWrites = {

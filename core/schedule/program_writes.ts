@@ -1,6 +1,7 @@
+import type { Input } from "../contract/endpoints";
 import type { ScheduledSession } from "../contract/training";
 import { derivedId } from "../ids";
-import { MAX_UPCOMING_SESSIONS } from "../limits";
+import { MAX_SESSIONS_PER_PROGRAM, MAX_UPCOMING_SESSIONS } from "../limits";
 import type { Draft, DraftReader } from "../sync/draft";
 import { ownedBy } from "../sync/replies";
 import { joinSlices, type Slice } from "../sync/slice";
@@ -18,7 +19,14 @@ import { isNewerThanWrite } from "../sync/write_order";
 import { later, type PlainDate } from "../time/dates";
 import { instantOf } from "../time/instants";
 import { localDate } from "../time/zones";
-import { noReply, type WriteContext, type WriteRule, type WriteRules } from "../sync/write_rule";
+import {
+    noReply,
+    type Need,
+    type WriteContent,
+    type WriteContext,
+    type WriteRule,
+    type WriteRules,
+} from "../sync/write_rule";
 
 /** Laying a session out is no change to it, so a move from a phone whose clock is behind still counts. */
 const NEVER_CHANGED = instantOf(0);
@@ -55,6 +63,32 @@ function end(draft: Draft, scheduleId: string, context: WriteContext): void {
     });
 }
 
+type NewSchedule = Input<"POST /schedules">;
+
+function asShown(
+    input: NewSchedule,
+    content: WriteContent,
+): Required<Pick<NewSchedule, "shown">> & NewSchedule {
+    if (input.shown) return { ...input, shown: input.shown };
+    const listed = content.programs.get(input.programId);
+    const program = found(listed?.published ? listed : undefined, "program");
+    const workoutIds = workoutSequence(program, content.workouts.values()).map((workout) => workout.id);
+    if (workoutIds.length === 0) throw new Refusal(422, "no_workouts", "This program has no workouts yet.");
+    return { ...input, shown: { sessionsPerWeek: program.sessionsPerWeek, workoutIds } };
+}
+
+function madeBy({ id, programId, shown }: NewSchedule): Need[] {
+    const length = shown?.workoutIds.length ?? MAX_SESSIONS_PER_PROGRAM;
+    return [
+        `schedule:${id}`,
+        `plannedProgram:${programId}`,
+        ...Array.from({ length }, (_, position) => `session:${derivedId(id, position)}` as const),
+        ...(shown?.workoutIds ?? []).map((workoutId) => `plannedWorkout:${workoutId}` as const),
+    ];
+}
+
+const needsSchedule = { needs: ({ id }: { id: string }): Need[] => [`schedule:${id}`] };
+
 const scheduleProgram: WriteRule<"POST /schedules"> = {
     slice: ({ id, programId }, { today }) => ({
         schedules: [{ where: { id: [id] } }, { where: { programId: [programId] } }],
@@ -64,13 +98,15 @@ const scheduleProgram: WriteRule<"POST /schedules"> = {
 
     isRepeat: (draft, { id }) => Boolean(draft.get("schedules", id)),
 
-    apply(draft, { id, programId, startDate, weekdays, replace }, context) {
+    apply(draft, input, context) {
         const { today, madeAt, content } = context;
-        const listed = content.programs.get(programId);
-        const program = found(listed?.published ? listed : undefined, "program");
+        const { id, programId, startDate, weekdays, replace, shown } = asShown(input, content);
+        const program = found(content.programs.get(programId), "program");
         assertPlannable(startDate, today);
-        const workouts = workoutSequence(program, content.workouts.values());
-        if (workouts.length === 0) throw new Refusal(422, "no_workouts", "This program has no workouts yet.");
+        const workouts = shown.workoutIds.map((workoutId) => {
+            const workout = content.workouts.get(workoutId);
+            return found(workout?.programId === programId ? workout : undefined, "workout");
+        });
 
         const upcoming = () => draft.rows("sessions").filter((session) => isUpcoming(session, today));
         const clashing = upcoming().filter((session) => session.programId === programId);
@@ -89,7 +125,7 @@ const scheduleProgram: WriteRule<"POST /schedules"> = {
             throw new Refusal(422, "calendar_full", "Your calendar is full. End a program to make room.");
         }
 
-        const { sessionsPerWeek } = program;
+        const { sessionsPerWeek } = shown;
         draft.put("schedules", {
             id,
             programId,
@@ -129,8 +165,15 @@ const scheduleProgram: WriteRule<"POST /schedules"> = {
     },
 
     reply: (draft, { id }, today) => sessionsReply(draft, sessionsOf(draft, id), today),
-    // Its start date was still ahead when she chose it.
-    queue: { answerKeepsTime: true },
+    queue: {
+        // Its start date was still ahead when she chose it.
+        answerKeepsTime: true,
+        asShown,
+        workoutIds: ({ shown }) => shown?.workoutIds ?? [],
+        makes: madeBy,
+        // Replace and Keep both were her answers to what she had scheduled before.
+        follows: ({ programId }) => [`plannedProgram:${programId}`],
+    },
 };
 
 const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
@@ -156,12 +199,14 @@ const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
 
     reply: (draft, { id }, today) =>
         sessionsReply(draft, remainingSessions(draft.rows("sessions"), id), today),
+    queue: needsSchedule,
 };
 
 const endSchedule: WriteRule<"POST /schedules/:id/end"> = {
     slice: scheduleSlice,
     apply: (draft, { id }, context) => end(draft, id, context),
     reply: noReply,
+    queue: needsSchedule,
 };
 
 export const programWrites = {

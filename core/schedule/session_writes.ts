@@ -6,9 +6,11 @@ import { found, Refusal } from "../refusal";
 import { assertPlannable, sessionOn } from "./sessions";
 import { isNewerThanWrite } from "../sync/write_order";
 import type { PlainDate } from "../time/dates";
-import type { WriteRule, WriteRules } from "../sync/write_rule";
+import type { Need, WriteRule, WriteRules } from "../sync/write_rule";
 
 const slice = ({ id }: { id: string }): Slice => ({ sessions: [{ where: { id: [id] } }] });
+
+const queue = { needs: ({ id }: { id: string }): Need[] => [`session:${id}`] };
 
 function reply(draft: DraftReader, { id }: { id: string }, today: PlainDate) {
     const session = draft.get("sessions", id);
@@ -39,6 +41,7 @@ const changeSession: WriteRule<"PATCH /sessions/:id"> = {
         });
     },
     reply,
+    queue,
 };
 
 /** A write of its own, because a move back to a past date would be refused. */
@@ -50,6 +53,7 @@ const undoSessionChange: WriteRule<"POST /sessions/:id/undo"> = {
         draft.put("sessions", { ...session, ...session.previous, changedAt: context.madeAt, previous: null });
     },
     reply,
+    queue,
 };
 
 export const sessionWrites = {

@@ -24,6 +24,9 @@ export interface WriteContext extends WriteTimes {
     content: WriteContent;
 }
 
+/** Names something that one write brings about and a later one relies on, such as `session:<id>`. */
+export type Need = `${string}:${string}`;
+
 /** How the phone's queue treats a write, where that is not the usual way. */
 export interface QueueHandling<R extends WriteRoute> {
     /** Queued even when the rule refuses it on the phone, because the server may know more. */
@@ -34,6 +37,16 @@ export interface QueueHandling<R extends WriteRoute> {
     doneIfNotFound?: boolean;
     /** Whether the app made it by itself, so that it is not counted among her unsent changes. */
     isAutomatic?(input: Input<R>): boolean;
+    /** The input to queue, with what the phone showed her added, so that a later edit cannot change it. */
+    asShown?(input: Input<R>, content: WriteContent): Input<R>;
+    /** The workouts that its rule reads. The phone keeps them for as long as it is queued. */
+    workoutIds?(input: Input<R>): readonly string[];
+    /** What it brings about. While it awaits her answer or access, so do the later writes that name any of it. */
+    makes?(input: Input<R>): Need[];
+    /** What it means nothing without. It waits with the write that makes it, and is discarded with that too. */
+    needs?(input: Input<R>): Need[];
+    /** Like `needs`, but it goes by itself if that write is discarded. */
+    follows?(input: Input<R>): Need[];
 }
 
 export interface WriteRule<R extends WriteRoute> {

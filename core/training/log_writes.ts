@@ -112,8 +112,16 @@ const logWorkout: WriteRule<"POST /logs"> = {
     },
 
     reply: (draft, { id }) => ownedBy(draft.head.user.id, found(draft.get("logs", id), "workout log")),
-    // The catalogue on this phone may have lost the workout, and her work must not go with it.
-    queue: { queuedIfRefused: true },
+    queue: {
+        // The catalogue on this phone may have lost the workout, and her work must not go with it.
+        queuedIfRefused: true,
+        workoutIds: ({ workoutId }) => [workoutId],
+        makes: ({ id }) => [`log:${id}`, "badge:any"],
+        // One begun outside the calendar fills that day's session of its workout.
+        follows: ({ sessionId, workoutId }) => [
+            sessionId ? `session:${sessionId}` : `plannedWorkout:${workoutId}`,
+        ],
+    },
 };
 
 export const logWrites = {

@@ -4,6 +4,7 @@ import type { Call } from "@/api/transport";
 import type { withParts } from "./account_parts";
 import { createMemberStore, type PhoneFacts } from "./member_store";
 import { handlingOf, waitingAgain, type QueuedWrite } from "./queue";
+import { waitingWithHeld } from "./queue_needs";
 import { createAccountStorage } from "./storage";
 import type { KeyValueStore } from "./stored/key_value_store";
 import type { UnreadableListener } from "./stored/work_storage";
@@ -51,6 +52,18 @@ export function openAccount(userId: string, call: Call, phone: Phone) {
         void sync();
     }
 
+    /** Also sends the writes that waited with it and can go alone. */
+    async function discard(queued: QueuedWrite): Promise<void> {
+        const hadFollowers = waitingWithHeld(member.store.getState().queue).size > 0;
+        await member.discard(queued);
+        if (hadFollowers) void sync();
+    }
+
+    async function fetchWholeCatalogue(): Promise<void> {
+        syncer.wantWholeCatalogue();
+        if (!member.store.getState().content.isWhole) await sync();
+    }
+
     async function followPhoneZone(): Promise<void> {
         const [user, timezone] = [member.store.getState().data?.user, phone.timezone()];
         if (user?.nickname && timezone && timezone !== user.timezone) await write("PATCH /me", { timezone });
@@ -75,7 +88,8 @@ export function openAccount(userId: string, call: Call, phone: Phone) {
         network: syncer.store,
         write,
         resend,
-        discard: member.discard,
+        discard,
+        fetchWholeCatalogue,
         sync,
         syncInForeground,
         close: syncer.stop,

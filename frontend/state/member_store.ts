@@ -8,8 +8,11 @@ import { later } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { createStore } from "zustand/vanilla";
+import { createOfflineCopy } from "./offline_copy";
+import { withQueuedContent } from "./own_catalogue";
 import { bySequence, handlingOf, QUEUE_PREFIX, queueKey, waitingAgain, type QueuedWrite } from "./queue";
-import { bringsNothing, isWhole, nextSnapshot, type Snapshot } from "./snapshot";
+import { discardedWith } from "./queue_needs";
+import { bringsNothing, nextSnapshot, type Snapshot } from "./snapshot";
 import type { AccountStorage } from "./storage";
 import { contentOf, viewOf, withWrite, withWriteIfItFits, type Content } from "./view";
 
@@ -45,6 +48,7 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         store.setState({ ...change, data: snapshot && viewOf(snapshot, queue, content) });
     }
 
+    const offlineCopy = createOfflineCopy(storage, store.getState, phone.now);
     let queueUnread = false;
 
     async function readQueue(): Promise<QueuedWrite[]> {
@@ -59,12 +63,7 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
 
     /** Never rejects, since the splash screen waits for it. */
     async function load(): Promise<void> {
-        const [cached, catalogue, stored] = await Promise.all([
-            storage.cache.read<Snapshot>("snapshot"),
-            storage.cache.read<Catalogue>("catalogue"),
-            readQueue(),
-        ]);
-        const snapshot = cached && isWhole(cached) ? cached : null;
+        const [{ snapshot, contentWith }, stored] = await Promise.all([offlineCopy.read(), readQueue()]);
         const isApplied = (write: QueuedWrite) => snapshot?.applied.includes(write.id);
         const queue = stored.filter((write) => !isApplied(write)).sort(bySequence);
         try {
@@ -72,14 +71,14 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
                 loaded: true,
                 snapshot,
                 queue,
-                content: contentOf(catalogue, snapshot?.achievementDefs ?? []),
+                content: contentWith(snapshot?.achievementDefs ?? []),
             });
         } catch {
             // The cache is damaged. The next sync brings it whole, and the queue is untouched.
             rebuild({ loaded: true, snapshot: null, queue });
         }
-        if (queue.length < stored.length)
-            await storage.work.remove(...stored.filter(isApplied).map(queueKey)).catch(console.warn);
+        offlineCopy.noteSynced(stored.filter(isApplied));
+        if (queue.length < stored.length) await offlineCopy.save();
     }
 
     /** Takes in the stored writes that `load` could not read. */
@@ -87,7 +86,8 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         if (!queueUnread) return;
         const stored = await readQueue();
         const { queue } = store.getState();
-        const missing = stored.filter((write) => !queue.some(({ id }) => id === write.id));
+        const known = new Set([...queue, ...offlineCopy.synced()].map(({ id }) => id));
+        const missing = stored.filter((write) => !known.has(write.id));
         if (missing.length > 0) rebuild({ queue: [...missing, ...queue].sort(bySequence) });
     }
 
@@ -96,16 +96,17 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         const { queue, content, data } = store.getState();
         const before = found(data, "account");
         const last = queue.at(-1);
+        const sequences = [...offlineCopy.synced(), ...queue].map((write) => write.sequence);
         const mayLackWrites = queueUnread || storage.work.unreadable.getState().names.length > 0;
         const write: QueuedWrite = {
             id: phone.newId(),
             route,
-            input,
+            input: handlingOf(route).asShown?.(input, content) ?? input,
             // A clock that was set back must not let an earlier write win.
             madeAt: last?.state === "waiting" ? later(phone.now(), last.madeAt) : phone.now(),
             timezone: before.user.timezone,
             // The time in milliseconds comes after the number of any write that could not be read.
-            sequence: (last?.sequence ?? (mayLackWrites ? Date.parse(phone.now()) : 0)) + 1,
+            sequence: Math.max(mayLackWrites ? Date.parse(phone.now()) : 0, ...sequences) + 1,
             state: "waiting",
         };
         const after = (handlingOf(route).queuedIfRefused ? withWriteIfItFits : withWrite)(
@@ -115,6 +116,8 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         );
         store.setState({ queue: [...queue, write], data: after });
         await save(write);
+        // It may bring a program onto her calendar, or have taken the room of the snapshot.
+        void offlineCopy.save();
     }
 
     /** Not saved: after a kill it is sent again, which does no harm. */
@@ -128,8 +131,10 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
     }
 
     async function discard(write: QueuedWrite): Promise<void> {
-        rebuild({ queue: store.getState().queue.filter(({ id }) => id !== write.id) });
-        await storage.work.remove(queueKey(write));
+        const { queue } = store.getState();
+        const gone = [write, ...discardedWith(queue, write)];
+        rebuild({ queue: queue.filter(({ id }) => !gone.some((each) => each.id === id)) });
+        await storage.work.remove(...gone.map(queueKey));
     }
 
     /** Swaps the snapshot and drops the writes that it includes in one step, so nothing ever counts twice. */
@@ -140,7 +145,7 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         // A sent write that the server lacks was lost in a restore from backup.
         const isDue = ({ state }: QueuedWrite) => state === "sent" || (state === "parked" && hasAccess);
         if (previous.snapshot && bringsNothing(previous.snapshot, reply) && !previous.queue.some(isDue))
-            return;
+            return offlineCopy.save();
 
         const snapshot = nextSnapshot(previous.snapshot, reply);
         const queue = previous.queue
@@ -152,13 +157,15 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
             queue,
             ...(achievementDefs && { content: { ...previous.content, achievementDefs } }),
         });
-        await storage.cache.write("snapshot", snapshot);
-        await storage.work.remove(...previous.queue.filter((write) => applied.has(write.id)).map(queueKey));
+        offlineCopy.noteSynced(previous.queue.filter((write) => applied.has(write.id)));
+        await offlineCopy.save();
     }
 
-    async function receiveCatalogue(catalogue: Catalogue): Promise<void> {
-        rebuild({ content: contentOf(catalogue, store.getState().content.achievementDefs) });
-        await storage.cache.write("catalogue", catalogue);
+    async function receiveCatalogue(fetched: Catalogue): Promise<void> {
+        const { content, queue } = store.getState();
+        const catalogue = withQueuedContent(fetched, content, [...offlineCopy.synced(), ...queue]);
+        rebuild({ content: contentOf(catalogue, content.achievementDefs) });
+        await offlineCopy.saveCatalogue(catalogue);
     }
 
     return { store, load, recoverQueue, append, markSent, update, discard, receive, receiveCatalogue };

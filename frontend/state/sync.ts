@@ -5,6 +5,7 @@ import { isRefused, isUpdateRequired, SignedOutError, UnreachableError } from "@
 import type { Call } from "@/api/transport";
 import type { MemberStore } from "./member_store";
 import { afterRefusal, handlingOf, type QueuedWrite } from "./queue";
+import { nextToSend } from "./queue_needs";
 import { lacksTables } from "./snapshot";
 import { INITIAL_SYNC_STATE, reduceSync, type SyncEvent } from "./sync_state";
 
@@ -41,7 +42,8 @@ export function createSync(member: MemberStore, call: Call, { appVersion, onSync
     const store = createStore(() => INITIAL_SYNC_STATE);
     const dispatch = (event: SyncEvent) => store.setState((state) => reduceSync(state, event));
     const isStopped = () => store.getState().phase === "stopped";
-    const nextWaiting = () => member.store.getState().queue.find((write) => write.state === "waiting");
+    const nextWaiting = () => nextToSend(member.store.getState().queue);
+    let wantsWholeCatalogue = false;
     let lastRun = Promise.resolve(false);
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -85,7 +87,8 @@ export function createSync(member: MemberStore, call: Call, { appVersion, onSync
         const unplayable = snapshot.rows.sessions?.some(
             (session) => session.status !== "done" && !content.workouts.has(session.workoutId),
         );
-        return content.version !== snapshot.contentVersion || Boolean(unplayable);
+        const lacksWanted = wantsWholeCatalogue && !content.isWhole;
+        return content.version !== snapshot.contentVersion || Boolean(unplayable) || lacksWanted;
     }
 
     async function pull(): Promise<void> {
@@ -142,10 +145,15 @@ export function createSync(member: MemberStore, call: Call, { appVersion, onSync
         return lastRun;
     }
 
+    /** For when she looks beyond her own programs. Until then, a catalogue too large to store is not fetched. */
+    function wantWholeCatalogue(): void {
+        wantsWholeCatalogue = true;
+    }
+
     function stop(): void {
         dispatch("stopped");
         clearTimeout(retryTimer);
     }
 
-    return { store, sync, stop };
+    return { store, sync, wantWholeCatalogue, stop };
 }

@@ -9,6 +9,8 @@ import type { Snapshot } from "./snapshot";
 export interface Content extends WriteContent {
     /** Null until the catalogue has been fetched once. */
     version: number | null;
+    /** False while the phone holds the workouts of her own programs only. */
+    isWhole: boolean;
     exercises: ReadonlyMap<string, Exercise>;
 }
 
@@ -21,6 +23,7 @@ export function contentOf(
 ): Content {
     return {
         version: catalogue?.version ?? null,
+        isWhole: catalogue !== undefined,
         programs: byId(catalogue?.programs),
         workouts: byId(catalogue?.workouts),
         exercises: byId(catalogue?.exercises),

@@ -5,14 +5,18 @@ export function publishedOf<Item extends { published: boolean }>(items: Readonly
     return [...items.values()].filter((item) => item.published);
 }
 
+export function isOnOffer(content: ContentSnapshot, workoutId: string): boolean {
+    const workout = content.workouts.get(workoutId);
+    return Boolean(workout?.published && content.programs.get(workout.programId)?.published);
+}
+
 /** What is published, with `keptWorkoutIds` and all that those need to play, published or not. */
 export function catalogueOf(
     content: ContentSnapshot,
     keptWorkoutIds: ReadonlySet<string> = new Set(),
 ): Catalogue {
     const workouts = [...content.workouts.values()].filter(
-        ({ id, published, programId }) =>
-            keptWorkoutIds.has(id) || (published && content.programs.get(programId)?.published),
+        ({ id }) => keptWorkoutIds.has(id) || isOnOffer(content, id),
     );
     const needed = new Set(
         workouts.flatMap(({ programId, items }) => [programId, ...items.map((item) => item.exerciseId)]),

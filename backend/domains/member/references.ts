@@ -2,10 +2,12 @@ import type { Input } from "@fitness/core/contract/endpoints";
 import type { MemberData } from "@fitness/core/sync/tables";
 import { found, Refusal } from "@fitness/core/refusal";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import type { Queries } from "../../database/database";
 import { media } from "../../models/media";
 import { progressPhotos } from "../../models/progress_photos";
+import { releasedWorkouts } from "../../models/released_workouts";
+import { isOnOffer } from "../content/published";
 import type { ContentSnapshot } from "../content/snapshot";
 
 export interface ReferenceContext {
@@ -33,6 +35,14 @@ function assertRecipe(
 
 /** What a write must check or do outside her own rows, where core cannot see. */
 export const REFERENCE_STEPS: { [R in WriteRoute]?: Step<R> } = {
+    /** What she was shown may have been withdrawn since, but it cannot be a draft. */
+    async "POST /schedules"({ shown }, { tx, content }) {
+        const withdrawn = [...new Set(shown?.workoutIds)].filter((id) => !isOnOffer(content, id));
+        if (withdrawn.length === 0) return;
+        const released = await tx.$count(releasedWorkouts, inArray(releasedWorkouts.id, withdrawn));
+        found(released === withdrawn.length || null, "workout");
+    },
+
     "PUT /favourites/:recipeId": assertRecipe,
     "POST /collections": assertOwnCollection,
     "PATCH /collections/:id": assertOwnCollection,

@@ -16,7 +16,11 @@ const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables
 /** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
 const catalogue: Versions<Catalogue> = firstVersion<Catalogue>().next(catalogueWithFittingFields);
 
-const CACHE_VERSIONS: Record<string, Versions<unknown> | undefined> = { snapshot, catalogue };
+const CACHE_VERSIONS: Record<string, Versions<unknown> | undefined> = {
+    snapshot,
+    catalogue,
+    own_catalogue: catalogue,
+};
 
 /** A cached value that has no chain here is still in its first shape. */
 export const cacheVersionsOf = (name: string) => CACHE_VERSIONS[name] ?? firstVersion<unknown>();

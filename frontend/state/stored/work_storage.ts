@@ -20,7 +20,12 @@ const KEPT = "kept:";
 const formatOf = (name: WorkName): WorkFormat<unknown> => WORK_KINDS[kindOf(name)];
 
 /** What only this phone has. A value that cannot be read is reported and reads as none, and is never lost. */
-export function createWorkStorage(store: KeyValueStore, prefix: string, onUnreadable?: UnreadableListener) {
+export function createWorkStorage(
+    store: KeyValueStore,
+    prefix: string,
+    withRoom: (write: () => Promise<void>) => Promise<void>,
+    onUnreadable?: UnreadableListener,
+) {
     /** The names of the values that could not be read. */
     const unreadable = createStore(() => ({ names: [] as string[] }));
     const freedNames = new Map<WorkName, Promise<void>>();
@@ -42,18 +47,8 @@ export function createWorkStorage(store: KeyValueStore, prefix: string, onUnread
         return undefined;
     }
 
-    async function save(name: string, encoded: string): Promise<void> {
-        const set = async () => closed || store.setItem(prefix + name, encoded);
-        try {
-            await set();
-        } catch {
-            // Storage is full, so every account's cache makes room.
-            await store.multiRemove(
-                (await store.getAllKeys()).filter((key) => key.split(":")[1] === "cache"),
-            );
-            await set();
-        }
-    }
+    const save = (name: string, encoded: string) =>
+        withRoom(async () => void (closed || (await store.setItem(prefix + name, encoded))));
 
     async function moveAsideIfUnreadable(name: WorkName): Promise<void> {
         const stored = await store.getItem(prefix + name);

@@ -12,7 +12,9 @@ const catalogue = {
     version: 1,
     programs: [],
     exercises: [],
-    workouts: [{ id: "workout", title: "Legs", pointsValue: 10, published: true }],
+    workouts: [
+        { id: "workout", programId: "program", title: "Legs", items: [], pointsValue: 10, published: true },
+    ],
 };
 
 export const newLog = () => ({
