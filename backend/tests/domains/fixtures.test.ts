@@ -1,19 +1,13 @@
 import { LEVELS, PROGRAM_TYPES } from "@fitness/core/content_kinds";
+import { estimatedMinutes } from "@fitness/core/content/duration";
 import { publishProblems } from "@fitness/core/content/editing/playable";
 import { expect, test } from "vitest";
 import { readFixtures, starterMediaPaths } from "../../domains/content/fixtures";
 import { FIXTURES_FOLDER } from "../../settings/paths";
 
-const SECONDS_PER_REP = 3.5;
-
 // Reading them parses every item with the contract's schema.
 const fixtures = readFixtures(FIXTURES_FOLDER);
-const exercises = Object.fromEntries(fixtures.exercises.map((exercise) => [exercise.id, exercise]));
-
-function secondsOf({ exerciseId, sets, reps, seconds, restSeconds }) {
-    const work = (seconds ?? reps * SECONDS_PER_REP) * (exercises[exerciseId].sided ? 2 : 1);
-    return (sets ?? 1) * (work + restSeconds);
-}
+const exercises = new Map(fixtures.exercises.map((exercise) => [exercise.id, exercise]));
 
 test("there is one program for each type and level", () => {
     expect(fixtures.programs.map(({ type, level }) => `${type} ${level}`).sort()).toEqual(
@@ -24,11 +18,9 @@ test("there is one program for each type and level", () => {
 test.each(fixtures.programs)(
     "$title could be published, and its durations agree with its items",
     ({ workouts }) => {
-        expect(publishProblems(workouts, exercises)).toEqual([]);
-        for (const { title, durationMin, items } of workouts) {
-            const seconds = items.reduce((sum, item) => sum + secondsOf(item), 0);
-            expect(durationMin, title).toBe(Math.round(seconds / 60));
-        }
+        expect(publishProblems(workouts, Object.fromEntries(exercises))).toEqual([]);
+        for (const { title, durationMin, items } of workouts)
+            expect(durationMin, title).toBe(estimatedMinutes(items, exercises));
     },
 );
 
