@@ -1,9 +1,9 @@
 import { entitlement as entitlementSchema, type Entitlement } from "@fitness/core/contract/entitlement";
 import type { User } from "@fitness/core/contract/user";
 import { Refusal } from "@fitness/core/refusal";
-import { hasAccess } from "@fitness/core/access/entitlement";
-import { earlier } from "@fitness/core/time/dates";
-import type { Instant } from "@fitness/core/time/instants";
+import { hasAccess, LATE_WRITE_DAYS } from "@fitness/core/access/entitlement";
+import { DAY_MS, earlier } from "@fitness/core/time/dates";
+import { addMs, type Instant } from "@fitness/core/time/instants";
 import { and, eq, gt, gte, isNull, lte, or, sql } from "drizzle-orm";
 import { columnsFor } from "../database/columns";
 import type { Queries } from "../database/database";
@@ -41,6 +41,20 @@ export async function hadAccessAt(db: Queries, userId: string, instant: Instant)
     const { startsAt, endsAt } = accessPeriods;
     const running = and(lte(startsAt, instant), or(isNull(endsAt), gt(endsAt, instant)));
     return (await db.$count(accessPeriods, and(eq(accessPeriods.userId, userId), running))) > 0;
+}
+
+/** A write from a time when she had access is accepted until 30 days after her access ended. */
+export async function acceptsWriteFrom(
+    db: Queries,
+    userId: string,
+    madeAt: Instant,
+    now: Instant,
+): Promise<boolean> {
+    const { endsAt } = accessPeriods;
+    const recent = or(isNull(endsAt), gte(endsAt, addMs(now, -LATE_WRITE_DAYS * DAY_MS)));
+    const hadAccessLately =
+        (await db.$count(accessPeriods, and(eq(accessPeriods.userId, userId), recent))) > 0;
+    return hadAccessLately && hadAccessAt(db, userId, madeAt);
 }
 
 /** Records a stretch of access. Periods may overlap. */

@@ -7,6 +7,9 @@ const OPEN_STATUSES: readonly EntitlementStatus[] = ["trial", "active", "grace"]
 /** How long a plan that was set to renew holds while nobody can tell whether it did. */
 export const RENEWAL_LEEWAY_MS = 3 * DAY_MS;
 
+/** How long after her access has ended the server still takes what she did while she had it. */
+export const LATE_WRITE_DAYS = 30;
+
 export const NO_ENTITLEMENT: Entitlement = {
     status: "none",
     expiresAt: null,

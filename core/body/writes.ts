@@ -62,7 +62,8 @@ const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
 const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
     slice: ({ date }) => entrySlice(date),
     apply(draft, { date }, context) {
-        if (!draft.claimIfLatest(`body:${date}`, context)) return;
+        if (!draft.claimIfLatest(`body:${date}`, context, { agrees: !draft.get("bodyEntries", date) }))
+            return;
         draft.addToTotal("weighIns", -weighIns(draft.get("bodyEntries", date)));
         draft.remove("bodyEntries", date);
     },

@@ -4,6 +4,9 @@ import type { Instant } from "../time/instants";
 
 export const JUDGED_GOALS = ["stepGoal", "workoutGoalPerWeek"] as const;
 
+/** Of each goal. Days before the oldest that is kept are judged by that one. */
+export const GOAL_CHANGES_KEPT = 400;
+
 const STRIDE_PER_HEIGHT = 0.413;
 const TYPICAL_HEIGHT_CM = 165;
 
@@ -20,7 +23,9 @@ export function withGoalChange(history: readonly GoalChange[], change: GoalChang
     const all = [...history, change].sort(byTime((entry) => entry.at));
     const thatDay = all.filter((entry) => entry.date === change.date);
     const lowest = thatDay.reduce((low, entry) => (entry.value < low.value ? entry : low));
-    return all.filter((entry) => entry.date !== change.date || entry === lowest || entry === thatDay.at(-1));
+    return all
+        .filter((entry) => entry.date !== change.date || entry === lowest || entry === thatDay.at(-1))
+        .slice(-GOAL_CHANGES_KEPT);
 }
 
 function lowestInForce(history: readonly GoalChange[], from: PlainDate, to: PlainDate): number {

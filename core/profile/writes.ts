@@ -19,9 +19,10 @@ function inNewZone(context: WriteContext, timezone = context.timezone): WriteCon
 }
 
 function applyLatest(draft: Draft, settings: Partial<Settings>, context: WriteContext): void {
-    const latest = Object.entries(settings).filter(
-        ([field, value]) => value !== undefined && draft.claimIfLatest(`user:${field}`, context),
-    );
+    const latest = Object.entries(settings).filter(([field, value]) => {
+        const agrees = JSON.stringify(value) === JSON.stringify(draft.head.user[field as keyof Settings]);
+        return value !== undefined && draft.claimIfLatest(`user:${field}`, context, { agrees });
+    });
     draft.head = { ...draft.head, user: { ...draft.head.user, ...Object.fromEntries(latest) } };
 }
 

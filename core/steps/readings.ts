@@ -2,7 +2,6 @@ import type { ActivityDay, Reading } from "../contract/activity";
 import { HEALTH_STEPS, MANUAL_STEPS } from "../limits";
 import { Refusal } from "../refusal";
 import { daysBetween, later, type PlainDate } from "../time/dates";
-import { isNewerThanWrite, type WriteTimes } from "../sync/write_order";
 
 const MAX_READINGS_A_DAY = 12;
 
@@ -31,13 +30,7 @@ export function originOf(source: Reading["source"], deviceId: string, timezone: 
     return source === "manual" ? source : `${timezone} ${deviceId}`;
 }
 
-export function withReading(
-    readings: readonly Reading[],
-    reading: Reading,
-    write: WriteTimes,
-): readonly Reading[] {
-    if (readings.some(({ origin, madeAt }) => origin === reading.origin && isNewerThanWrite(madeAt, write)))
-        return readings;
+export function withReading(readings: readonly Reading[], reading: Reading): Reading[] {
     return [...readings.filter(({ origin }) => origin !== reading.origin), reading]
         .sort((a, b) => b.steps - a.steps)
         .slice(0, MAX_READINGS_A_DAY);

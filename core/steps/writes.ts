@@ -39,8 +39,13 @@ const reportActivity: WriteRule<"PUT /activity"> = {
                 activeKcal: Math.round(activeKcal ?? 0),
                 madeAt,
             };
-            const readings = withReading(draft.get("readings", date)?.readings ?? [], reading, context);
-            draft.put("readings", { date, readings: [...readings] });
+            const known = draft.get("readings", date)?.readings ?? [];
+            const last = known.find(({ origin }) => origin === reading.origin);
+            // A device's later reading of a day is only a fresher count of the same walk.
+            const agrees = source === "health" || last?.steps === steps;
+            if (draft.givesWayTo(last?.madeAt, context, { agrees })) continue;
+            const readings = withReading(known, reading);
+            draft.put("readings", { date, readings });
             draft.put("days", {
                 ...(draft.get("days", date) ?? blankDay(date)),
                 ...countedFigures(readings),

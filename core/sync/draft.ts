@@ -1,5 +1,6 @@
 import type { MemberHead } from "../contract/member";
 import type { Totals } from "../contract/user";
+import type { Instant } from "../time/instants";
 import { selectFrom, selectsKey, type Slice } from "./slice";
 import { isNewerThanWrite, type WriteTimes } from "./write_order";
 import {
@@ -21,6 +22,8 @@ export type DraftReader = Pick<Draft, "head" | "get" | "rows">;
  */
 export class Draft {
     head: MemberHead;
+    /** Whether some of the write gave way to a change that was made later. She is told of it. */
+    overtaken = false;
     private readonly original: Tables;
     private readonly selected = new Map<TableName, Map<string, Row<TableName>>>();
     /** Null marks a removed row. */
@@ -68,9 +71,16 @@ export class Draft {
         this.head = { ...this.head, totals: { ...this.head.totals, [total]: value } };
     }
 
+    /** Whether a change made at `changedAt` stands against the write. It is no loss if the two agree. */
+    givesWayTo(changedAt: Instant | null | undefined, write: WriteTimes, { agrees = false } = {}): boolean {
+        const isLater = isNewerThanWrite(changedAt, write);
+        if (isLater && !agrees) this.overtaken = true;
+        return isLater;
+    }
+
     /** False when a write made later has already changed the subject, in which case that one stands. */
-    claimIfLatest(subject: string, write: WriteTimes): boolean {
-        if (isNewerThanWrite(this.get("lastChanges", subject)?.madeAt, write)) return false;
+    claimIfLatest(subject: string, write: WriteTimes, outcome: { agrees?: boolean } = {}): boolean {
+        if (this.givesWayTo(this.get("lastChanges", subject)?.madeAt, write, outcome)) return false;
         this.put("lastChanges", { subject, madeAt: write.madeAt });
         return true;
     }

@@ -1,10 +1,16 @@
-import { earlier } from "../time/dates";
+import { earlier, later } from "../time/dates";
 import type { Instant } from "../time/instants";
 
 export interface WriteTimes {
     madeAt: Instant;
     /** When it is being applied. */
     now: Instant;
+}
+
+/** Nothing was made before she signed up, whatever a write claims. */
+export function notBeforeSignUp(madeAt: Instant, signedUpAt: Instant, now: Instant): Instant {
+    // A sign-up in the future means that the server's own clock was set back.
+    return signedUpAt <= now ? later(madeAt, signedUpAt) : madeAt;
 }
 
 /**

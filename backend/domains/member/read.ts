@@ -31,7 +31,7 @@ interface Extras {
 interface Found {
     rows: Partial<MemberRows>;
     head: StoredHead;
-    applied: { id: string; route: string }[];
+    applied: { id: string; route: string; overtaken: boolean }[];
     removals: Removal[];
 }
 
@@ -73,7 +73,13 @@ const readQuery = preparedByForm((db, form: ReadForm) => {
     const scope = ({ userId, revision }: MemberModel) =>
         and(eq(userId, USER_ID), form.since ? gt(revision, sql.placeholder("since")) : undefined);
     const applied = db
-        .select(jsonFields({ id: appliedWrites.id, route: appliedWrites.route }))
+        .select(
+            jsonFields({
+                id: appliedWrites.id,
+                route: appliedWrites.route,
+                overtaken: appliedWrites.overtaken,
+            }),
+        )
         .from(appliedWrites)
         .where(
             and(eq(appliedWrites.userId, USER_ID), isAnyOf(appliedWrites.id, sql.placeholder("writeIds"))),

@@ -2,7 +2,7 @@ import { memberHead, type MemberHead } from "@fitness/core/contract/member";
 import { nicknameKey } from "@fitness/core/points/leaderboard";
 import { Refusal } from "@fitness/core/refusal";
 import { KEY_FIELDS, TABLE_NAMES, type Changes, type TableName } from "@fitness/core/sync/tables";
-import { and, eq, getTableColumns, lt, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { columnOf, type Columns } from "../../database/columns";
 import type { Queries } from "../../database/database";
@@ -12,10 +12,9 @@ import { preparedByForm } from "../../database/prepared";
 import { appliedWrites } from "../../models/applied_writes";
 import { removals } from "../../models/removals";
 import { users } from "../../models/users";
+import { pruneNowAndThen } from "./pruning";
 import type { StoredHead } from "./read";
 import { MODELS, rowColumns, type MemberModel } from "./table_models";
-
-const PRUNE_EVERY_REVISIONS = 200;
 
 const USER_ID = sql.placeholder("userId");
 const REVISION = sql.placeholder("revision");
@@ -31,12 +30,6 @@ async function saveSettings(tx: Queries, { user, goalHistory }: MemberHead): Pro
         if (!isUniqueViolation(error)) throw error;
         throw new Refusal(409, "nickname_taken", "That nickname is taken. Please choose another.");
     }
-}
-
-/** Keys are kept far longer than a phone waits to resend, and a later repeat still meets the row's own id. */
-async function pruneWriteKeys(tx: Queries, userId: string): Promise<void> {
-    const old = lt(appliedWrites.createdAt, sql`now() - interval '1 year'`);
-    await tx.delete(appliedWrites).where(and(eq(appliedWrites.userId, userId), old));
 }
 
 /** Adds or replaces her rows. They come as JSON in the placeholder `rows`, with the fields of `given`. */
@@ -77,7 +70,12 @@ function recordRemovals(db: Queries) {
 }
 
 function recordWrite(db: Queries) {
-    const write = { userId: USER_ID, id: sql.placeholder("key"), route: sql.placeholder("route") };
+    const write = {
+        userId: USER_ID,
+        id: sql.placeholder("key"),
+        route: sql.placeholder("route"),
+        overtaken: sql.placeholder("overtaken"),
+    };
     return db.$with("record_write").as(db.insert(appliedWrites).values(write));
 }
 
@@ -105,7 +103,7 @@ export async function saveMember(
     before: StoredHead,
     after: MemberHead,
     changes: Changes,
-    write: { key: string | undefined; route: string },
+    write: { key: string | undefined; route: string; overtaken?: boolean },
 ): Promise<void> {
     const [userId, revision] = [before.user.id, before.revision + 1];
     if (after.user !== before.user || after.goalHistory !== before.goalHistory) await saveSettings(tx, after);
@@ -118,10 +116,11 @@ export async function saveMember(
         userId,
         revision,
         ...after.totals,
+        overtaken: false,
         ...write,
         ...Object.fromEntries(put.map((table) => [`put_${table}`, JSON.stringify(changes.rows[table])])),
         ...Object.fromEntries(removeFrom.map((table) => [`remove_${table}`, keysRemovedFrom(table)])),
         removals: JSON.stringify(changes.removals),
     });
-    if (revision % PRUNE_EVERY_REVISIONS === 0) await pruneWriteKeys(tx, userId);
+    await pruneNowAndThen(tx, userId, revision);
 }

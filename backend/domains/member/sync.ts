@@ -5,10 +5,8 @@ import { localDate } from "@fitness/core/time/zones";
 import type { Context } from "../context";
 import { currentEntitlement } from "../billing/renewals";
 import { mediaKeyFor } from "../media/keys";
+import { MAX_REVISIONS_BEHIND } from "./pruning";
 import { readMember } from "./read";
-
-/** Further behind than this, the recent rows whole are less to send than all that changed. */
-const MAX_REVISIONS_BEHIND = 500;
 
 // Changed rows go whatever their date, since a change can take a row out of what the phone keeps.
 const everyRowOf = (slice: Slice): Slice =>
@@ -49,6 +47,7 @@ export async function syncMember(
         rows,
         removals,
         applied: applied.map((write) => write.id),
+        overtaken: applied.filter((write) => write.overtaken).map((write) => write.id),
         contentVersion,
         achievementDefs: content?.achievementDefs.filter((definition) => definition.published),
         mediaKey: mediaKeyFor(context, userId),

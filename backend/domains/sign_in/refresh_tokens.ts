@@ -1,6 +1,6 @@
 import { DAY_MS } from "@fitness/core/time/dates";
 import { instantOf } from "@fitness/core/time/instants";
-import { and, eq, gt, or } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, or } from "drizzle-orm";
 import { createHash, randomBytes } from "node:crypto";
 import type { Context } from "../context";
 import { signIns } from "../../models/sign_ins";
@@ -8,6 +8,8 @@ import { signedOut } from "../access";
 import { signature } from "../signatures";
 
 const UNUSED_DAYS = 180;
+/** One more ends the one that has gone unused the longest. */
+export const MAX_SIGN_INS = 50;
 
 export interface SignIn {
     userId: string;
@@ -22,6 +24,10 @@ const holding = (token: string) =>
 export async function startSignIn({ db }: Context, userId: string): Promise<SignIn> {
     const refreshToken = randomBytes(32).toString("base64url");
     await db.insert(signIns).values({ userId, tokenHash: hashOf(refreshToken), expiresAt: nextExpiry() });
+    const hers = db.select({ id: signIns.id }).from(signIns).where(eq(signIns.userId, userId));
+    await db
+        .delete(signIns)
+        .where(inArray(signIns.id, hers.orderBy(desc(signIns.expiresAt)).offset(MAX_SIGN_INS)));
     return { userId, refreshToken };
 }
 

@@ -36,6 +36,8 @@ const syncReply = z.object({
     removals: z.array(removal),
     /** Those of `writeIds` that this revision includes. */
     applied: z.array(id),
+    /** Those of `applied` that gave way, wholly or in part, to a change that was made later. */
+    overtaken: z.array(id),
     contentVersion: z.int(),
     /** Present when `contentVersion` differs from the phone's. */
     achievementDefs: z.array(achievementDef).optional(),

@@ -1,0 +1,1 @@
+ALTER TABLE "applied_writes" ADD COLUMN "overtaken" boolean DEFAULT false NOT NULL;
