@@ -3,13 +3,14 @@ import { mkdtempSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import sharp from "sharp";
+import { figureFor } from "./casting";
 import { cameraOn, CLIP_SIZE, motionOf } from "./drawing/stage";
 import type { Exercise } from "./exercise";
 import { exerciseNamed, EXERCISES } from "./poses";
 
-const COLUMNS = 6;
+const COLUMNS = 8;
 const ROWS = 7;
-const SCALE = 0.5;
+const SCALE = 1 / 3;
 
 /** Each keyframe, and for a simple movement the way there too. */
 function tellingTimes({ keyframes }: Exercise): number[] {
@@ -25,7 +26,7 @@ function tellingTimes({ keyframes }: Exercise): number[] {
 
 function cellsOf(slug: string): string[] {
     const exercise = exerciseNamed(slug);
-    const [paint, motion] = [cameraOn(exercise), motionOf(exercise)];
+    const [paint, motion] = [cameraOn(exercise, figureFor(slug)), motionOf(exercise)];
     const label = `<text x="14" y="36" font-family="sans-serif" font-size="28">${slug}</text>`;
     return tellingTimes(exercise).map(
         (time, index) => paint(motion.at(time).skeleton) + (index === 0 ? label : ""),

@@ -1,39 +1,34 @@
-import { FIGURE, TINTS } from "./drawing/palette";
-import { boundsOf, drawScenery, inRoom, picture, posterOf, type Size } from "./drawing/stage";
+import { FIGURES, type FigureName } from "./drawing/figures";
+import { TINTS } from "./drawing/palette";
+import { drawPoster, picture, type Frame, type Size } from "./drawing/stage";
 import { disc } from "./drawing/svg";
-import { drawWoman } from "./drawing/woman";
-import { solve } from "./figure/skeleton";
 import { exerciseNamed } from "./poses";
 
 const COVER_SIZE: Size = { width: 960, height: 480 };
 
-type Cover = readonly [type: keyof typeof TINTS, exercise: string];
+/** She keeps to the right half, and clear of the strips that a card wider than 2:1 cuts off. */
+const FIGURE_FRAME: Frame = { x: 530, y: 56, width: 400, height: 372 };
+
+type Cover = readonly [type: keyof typeof TINTS, exercise: string, figure: FigureName];
 
 export const COVERS: Record<string, Cover> = {
-    "strong-start": ["strength", "squat"],
-    "build-and-lift": ["strength", "romanian-deadlift"],
-    "stronger-still": ["strength", "thruster"],
-    "gentle-flow": ["yoga", "tree-pose"],
-    "steady-flow": ["yoga", "warrior-two"],
-    "power-flow": ["yoga", "warrior-three"],
-    "loosen-up": ["mobility", "standing-side-bend"],
-    "move-freely": ["mobility", "low-lunge"],
-    "full-range": ["mobility", "deep-squat-hold"],
-    "first-rounds": ["circuit", "march-in-place"],
-    "pick-up-the-pace": ["circuit", "jumping-jack"],
-    "all-out": ["circuit", "mountain-climber"],
+    "strong-start": ["strength", "goblet-squat", "full"],
+    "build-and-lift": ["strength", "romanian-deadlift", "young"],
+    "stronger-still": ["strength", "thruster", "strong"],
+    "gentle-flow": ["yoga", "tree-pose", "older"],
+    "steady-flow": ["yoga", "warrior-two", "full"],
+    "power-flow": ["yoga", "warrior-three", "young"],
+    "loosen-up": ["mobility", "standing-side-bend", "full"],
+    "move-freely": ["mobility", "low-lunge", "older"],
+    "full-range": ["mobility", "deep-squat-hold", "strong"],
+    "first-rounds": ["circuit", "march-in-place", "older"],
+    "pick-up-the-pace": ["circuit", "jumping-jack", "strong"],
+    "all-out": ["circuit", "mountain-climber", "young"],
 };
 
-export function drawCover([type, slug]: Cover): string {
+/** The left half stays empty for the title that the app draws. */
+export function drawCover([type, slug, figure]: Cover): string {
     const tint = TINTS[type];
-    const exercise = exerciseNamed(slug);
-    const skeleton = posterOf(exercise);
-    const circles =
-        disc([480, 240, 0], 218, tint.shade) +
-        disc([40, 470, 0], 130, tint.shade) +
-        disc([905, 40, 0], 100, tint.shade);
-    const ghost = drawScenery(exercise, { ...tint, shade: tint.ground });
-    const poses = exercise.ghost ? [skeleton, solve(skeleton.view, exercise.ghost)] : [skeleton];
-    const woman = inRoom(COVER_SIZE, boundsOf(poses), tint, ghost + drawWoman(skeleton, exercise, FIGURE));
-    return picture(COVER_SIZE, tint, circles + woman);
+    const woman = drawPoster(FIGURE_FRAME, exerciseNamed(slug), FIGURES[figure], tint);
+    return picture(COVER_SIZE, tint, disc([736, 268, 0], 244, tint.shade) + woman);
 }

@@ -2,7 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { pipeline } from "node:stream/promises";
 import sharp from "sharp";
-import { CLIP_SIZE } from "./drawing/stage";
+import type { Size } from "./drawing/stage";
 
 export const FRAME_RATE = 24;
 
@@ -10,6 +10,10 @@ export async function writeJpeg(file: string, svg: string): Promise<void> {
     await sharp(Buffer.from(svg))
         .jpeg({ quality: 84, mozjpeg: true, chromaSubsampling: "4:4:4" })
         .toFile(file);
+}
+
+export async function writePng(file: string, svg: string): Promise<void> {
+    await sharp(Buffer.from(svg)).png({ palette: true, dither: 0 }).toFile(file);
 }
 
 async function* rasterise(frames: string[]) {
@@ -21,9 +25,9 @@ async function* rasterise(frames: string[]) {
 }
 
 /** One thread and no version tags, so that unchanged poses give the same bytes again. */
-export async function writeVideo(file: string, frames: string[]): Promise<void> {
+export async function writeVideo(file: string, size: Size, frames: string[]): Promise<void> {
     const options = [
-        `-y -v error -f rawvideo -pix_fmt rgba -s ${CLIP_SIZE.width}x${CLIP_SIZE.height} -r ${FRAME_RATE} -i -`,
+        `-y -v error -f rawvideo -pix_fmt rgba -s ${size.width}x${size.height} -r ${FRAME_RATE} -i -`,
         "-vf scale=out_color_matrix=bt709,format=yuv420p",
         "-colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1",
         "-c:v libx264 -profile:v high -level 3.1 -preset medium -tune animation -crf 24 -threads 1",

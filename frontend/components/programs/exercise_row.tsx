@@ -6,7 +6,7 @@ import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
 import { spacing } from "@/styles/theme";
 import { describeTarget } from "./describe";
-import { Picture } from "./picture";
+import { Thumbnail } from "./picture";
 
 /** Unfolds to show the cues. */
 export function ExerciseRow({ item, exercise }: { item: WorkoutItem; exercise: Exercise }) {
@@ -14,7 +14,7 @@ export function ExerciseRow({ item, exercise }: { item: WorkoutItem; exercise: E
     return (
         <View>
             <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
-                <Picture url={exercise.thumbnailUrl} style={styles.thumbnail} />
+                <Thumbnail url={exercise.thumbnailUrl} style={styles.thumbnail} />
                 <View style={styles.words}>
                     <Text>{exercise.name}</Text>
                     <Text variant="caption">{describeTarget(item, exercise)}</Text>

@@ -13,7 +13,7 @@ export function ProgramCard({ program, run }: { program: Program; run?: ProgramR
     const { t } = useTranslation("programs");
     return (
         <Card onPress={() => openProgram(program.id)} style={styles.card}>
-            <Picture url={program.coverUrl} style={styles.cover} />
+            <Picture url={program.coverUrl} contentPosition="right" style={styles.cover} />
             <View style={styles.words}>
                 <Text variant="figure" color="primary" role="none">
                     {program.title}
@@ -32,6 +32,7 @@ export function ProgramCard({ program, run }: { program: Program; run?: ProgramR
 
 const styles = StyleSheet.create({
     card: { flexDirection: "row", alignItems: "center", gap: spacing.card, padding: spacing.md },
-    cover: { width: "34%", aspectRatio: 4 / 3 },
+    // A cover's right half is a square that holds the figure.
+    cover: { width: "28%", aspectRatio: 1 },
     words: { flex: 1, gap: 2 },
 });

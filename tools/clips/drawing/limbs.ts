@@ -2,21 +2,32 @@ import type { Grip } from "../exercise";
 import { heelOffset } from "../figure/body";
 import type { Chain } from "../figure/limb";
 import { angleOf, between, direction, move, span, type Vector } from "../figure/vector";
-import { box, disc, placed, taper, type Bead } from "./svg";
+import type { Build, Figure } from "./figures";
+import { box, disc, hemmed, placed, smoothed, taper, type Bead } from "./svg";
 
 export type Projection = (point: Vector) => Vector;
 
 const projected = (beads: Bead[], project: Projection) =>
     beads.map(([centre, radius]): Bead => [project(centre), radius]);
 
-export const legBeads = ({ root, middle, end }: Chain): Bead[] => [
-    [root, 8.4],
-    [between(root, middle, 0.3), 8],
-    [between(root, middle, 0.65), 6.6],
-    [middle, 5.1],
-    [between(middle, end, 0.3), 5.2],
-    [between(middle, end, 0.6), 4.1],
-    [between(middle, end, 0.86), 3.1],
+export const thighBeads = ({ root, middle }: Chain, { thigh, calf }: Build): Bead[] => [
+    [root, 8.4 + thigh],
+    [between(root, middle, 0.3), 8 + thigh],
+    [between(root, middle, 0.65), 6.6 + thigh * 0.7],
+    [middle, 5.1 + calf * 0.7],
+];
+
+const shinBeads = ({ middle, end }: Chain, { calf }: Build): Bead[] => [
+    [middle, 5.1 + calf * 0.7],
+    [between(middle, end, 0.25), 5.2 + calf],
+    [between(middle, end, 0.5), 4.4 + calf * 0.8],
+    [between(middle, end, 0.75), 3.3 + calf * 0.4],
+    [end, 2.7 + calf * 0.2],
+];
+
+export const legBeads = (chain: Chain, build: Build) => [
+    ...thighBeads(chain, build),
+    ...shinBeads(chain, build),
 ];
 
 export function shoeBeads({ end, tip, endAngle, turn }: Chain): Bead[] {
@@ -34,7 +45,7 @@ export function shoeBeads({ end, tip, endAngle, turn }: Chain): Bead[] {
     ];
 }
 
-export function armBeads({ root, middle, end, tip }: Chain, fist = false): Bead[] {
+export function armBeads({ root, middle, end, tip }: Chain, { arm }: Build, fist = false): Bead[] {
     const hand: Bead[] = fist
         ? [[between(end, tip, 0.45), 3.6]]
         : [
@@ -42,32 +53,50 @@ export function armBeads({ root, middle, end, tip }: Chain, fist = false): Bead[
               [between(end, tip, 1.1), 1.7],
           ];
     return [
-        [root, 4.8],
-        [between(root, middle, 0.4), 4.3],
-        [middle, 3.4],
-        [between(middle, end, 0.3), 3.5],
-        [end, 2.3],
+        [between(root, middle, 0.08), 4.6 + arm * 0.7],
+        [between(root, middle, 0.4), 4.3 + arm],
+        [middle, 3.4 + arm * 0.5],
+        [between(middle, end, 0.3), 3.5 + arm * 0.6],
+        [end, 2.3 + arm * 0.2],
         ...hand,
     ];
 }
 
-export function drawLeg(chain: Chain, project: Projection, skin: string, leggings: string, shoe: string) {
-    const ankle: Bead[] = [
-        [between(chain.middle, chain.end, 0.8), 3],
-        [chain.end, 2.7],
-    ];
+const widened = (beads: Bead[], by: number) => beads.map(([centre, radius]): Bead => [centre, radius + by]);
+
+export function drawLeg(chain: Chain, project: Projection, { build, hem, colours }: Figure, far: boolean) {
+    const thigh = smoothed(projected(thighBeads(chain, build), project));
+    const shin = smoothed(projected(shinBeads(chain, build), project));
+    const covered = shin.slice(0, Math.round(hem * shin.length));
+    const leggings = far ? colours.farLeggings : colours.leggings;
     return (
-        taper(projected(ankle, project), skin) +
-        taper(projected(legBeads(chain), project), leggings) +
-        taper(projected(shoeBeads(chain), project), shoe)
+        taper(widened(shin, -0.3), far ? colours.farSkin : colours.skin) +
+        taper(thigh, leggings) +
+        hemmed(covered, leggings) +
+        taper(projected(shoeBeads(chain), project), far ? colours.farShoe : colours.shoe)
     );
 }
 
-/** The thin edge keeps an arm readable where it crosses her face or her other arm. */
-export function drawArm(chain: Chain, project: Projection, skin: string, edge: string, fist: boolean) {
-    const beads = projected(armBeads(chain, fist), project);
-    const widened = beads.map(([centre, radius], index): Bead => [centre, radius + (index === 0 ? 0 : 0.45)]);
-    return taper(widened, edge) + taper(beads, skin);
+const EDGE = 0.45;
+
+/** A thin edge, which starts below the shoulder, keeps an arm readable where it crosses her body. */
+const edged = (beads: Bead[]) =>
+    beads.map(([centre, radius], index): Bead => [centre, radius + Math.min(EDGE, (index - 2) * EDGE * 0.5)]);
+
+export function drawArm(chain: Chain, project: Projection, figure: Figure, far: boolean, fist: boolean) {
+    const { build, sleeves, colours } = figure;
+    const beads = smoothed(projected(armBeads(chain, build, fist), project));
+    const bare = (part: Bead[]) => taper(part, far ? colours.farSkin : colours.skin);
+    const arm = taper(edged(beads), colours.farSkin) + bare(beads);
+    if (!sleeves) return arm;
+    const sleeve = widened(beads.slice(0, 6), 0.7);
+    // The forearm is drawn again, since it may fold in front of the sleeve.
+    return (
+        arm +
+        hemmed(edged(sleeve), colours.farTop) +
+        hemmed(sleeve, far ? colours.farTop : colours.top) +
+        bare(beads.slice(8))
+    );
 }
 
 export function drawDumbbell(chain: Chain, project: Projection, grip: Grip, fill: string, shade: string) {

@@ -1,16 +1,14 @@
-export const FIGURE = {
-    skin: "#C98B62",
-    farSkin: "#AE734D",
-    hair: "#3A3335",
-    top: "#008080",
-    leggings: "#34424E",
-    farLeggings: "#1F2830",
-    shoe: "#FFA500",
-    farShoe: "#DB8A00",
-    dumbbell: "#4062E8",
-    farDumbbell: "#2C47B5",
-};
-export type FigureColours = Record<keyof typeof FIGURE, string>;
+/** A "far" colour is the darker one of the limb that is further from the viewer. */
+export type FigureColours = Record<
+    | "features"
+    | "hair"
+    | ("skin" | "farSkin")
+    | ("top" | "farTop")
+    | ("leggings" | "farLeggings")
+    | ("shoe" | "farShoe")
+    | ("dumbbell" | "farDumbbell"),
+    string
+>;
 
 export interface Tint {
     ground: string;
@@ -28,6 +26,3 @@ export const TINTS = {
 } satisfies Record<string, Tint>;
 
 export const CLIP_TINT = TINTS.strength;
-
-export const silhouette = (colour: string) =>
-    Object.fromEntries(Object.keys(FIGURE).map((part) => [part, colour])) as FigureColours;

@@ -1,32 +1,52 @@
-import type { View } from "../figure/pose";
-import { spineAngle, spinePoint, type Skeleton } from "../figure/skeleton";
-import { between, clamp, direction, mix, move, type Vector } from "../figure/vector";
-import type { FigureColours } from "./palette";
-import { curve, disc, path, placed, taper, type Bead } from "./svg";
+import { eachSide, type View } from "../figure/pose";
+import { mirrored, spineAngle, spinePoint, type Skeleton } from "../figure/skeleton";
+import { between, direction, move, type Vector } from "../figure/vector";
+import type { Build, Figure } from "./figures";
+import { armBeads, thighBeads } from "./limbs";
+import { curve, disc, path, taper, xy, type Bead } from "./svg";
 
 /** A share of the way up the spine, and the body's width to its left and right there. */
 type Slice = readonly [share: number, left: number, right: number];
 
+type Piece = "hips" | "top";
+
+const even = (share: number, width: number): Slice => [share, width, width];
+
 // prettier-ignore
-const SHAPES: Record<View, Record<"hips" | "top", Slice[]>> = {
-    side: {
-        hips: [[-0.2, 3, 3], [-0.12, 8.6, 7], [0.03, 11, 8.6], [0.2, 9.6, 8.4], [0.4, 7.2, 7.6]],
-        top: [[0.33, 8, 8], [0.48, 7.3, 7.7], [0.62, 8, 9.2], [0.75, 8.7, 12], [0.88, 8.7, 9.8], [1.02, 7, 5.8], [1.11, 3.8, 2.6]],
-    },
-    front: {
-        hips: [[-0.17, 4, 4], [-0.1, 13, 13], [0.03, 16, 16], [0.2, 14.2, 14.2], [0.4, 11, 11]],
-        top: [[0.33, 12.2, 12.2], [0.48, 11, 11], [0.64, 12.4, 12.4], [0.78, 13.8, 13.8], [0.93, 13.2, 13.2], [1.07, 12.4, 12.4], [1.12, 5, 5]],
-    },
+const SHAPES: Record<View, (build: Build) => Record<Piece, Slice[]>> = {
+    side: ({ hips, waist, bust, shoulders }) => ({
+        hips: [
+            [-0.16 - hips * 0.012, 3, 3],
+            [-0.09 - hips * 0.008, 8.4 + hips * 0.7, 7 + hips * 0.3],
+            [0.03, 11 + hips, 8.6 + hips * 0.6],
+            [0.2, 9.6 + hips * 0.75, 8.4 + waist * 1.05],
+            [0.4, 7.2 + waist * 0.45, 7.4 + waist * 0.9],
+        ],
+        top: [
+            [0.31, 8.4 + waist * 0.6, 8.2 + waist * 1.05],
+            [0.48, 7.3 + waist * 0.5, 7.7 + waist * 0.9],
+            [0.61, 8 + waist * 0.4, 9.2 + bust * 1.05],
+            [0.74, 8.7 + shoulders, 12 + bust],
+            [0.88, 8.7 + shoulders, 9.8 + bust * 0.7],
+            [1.02, 7 + shoulders * 0.8, 5.8 + shoulders * 0.8],
+            [1.11, 3.8 + shoulders * 0.4, 2.6 + shoulders * 0.4],
+        ],
+    }),
+    front: ({ hips, waist, bust, shoulders }) => ({
+        hips: [even(-0.17, 4), even(-0.1, 13 + hips * 0.7), even(0.03, 16 + hips * 0.8), even(0.2, 14.2 + hips * 0.5 + waist * 0.4), even(0.4, 11 + waist * 0.8)],
+        top: [even(0.31, 12.8 + waist * 0.9), even(0.48, 11 + waist * 0.85), even(0.64, 12.4 + bust * 0.9), even(0.78, 13.6 + bust * 0.7), even(0.93, 11.8 + shoulders * 0.6), even(1.1, 10.4)],
+    }),
 };
 
 /** The left and right edges of the hips or the top. */
 export function trunkEdges(
     { view, trunk }: Skeleton,
-    piece: "hips" | "top",
+    piece: Piece,
+    build: Build,
     breath = 0,
 ): [Vector[], Vector[]] {
     const edge = (side: 1 | 2) =>
-        SHAPES[view][piece].map((slice) => {
+        SHAPES[view](build)[piece].map((slice) => {
             const [share] = slice;
             const swell = breath * Math.max(0, 1 - Math.abs(share - 0.68) * 3) * (side === 2 ? 1.6 : 0.6);
             const across = direction(spineAngle(trunk, share) + (side === 1 ? -90 : 90));
@@ -35,60 +55,59 @@ export function trunkEdges(
     return [edge(1), edge(2)];
 }
 
-export function drawTrunk(skeleton: Skeleton, piece: "hips" | "top", breath: number, fill: string): string {
-    const [left, right] = trunkEdges(skeleton, piece, breath);
-    const outline = piece === "top" ? [...left, ...right.toReversed()] : [...left.toReversed(), ...right];
-    return path(`M${curve(outline)}Z`, fill);
+/** A fuller body flattens where it meets the mat. */
+const onMat = ([x, y, z]: Vector): Vector => [x, Math.max(y, -1.5), z];
+
+const besideSpine = ({ trunk }: Skeleton, share: number, by: number) =>
+    move(spinePoint(trunk, share), direction(spineAngle(trunk, share) + 90), by);
+
+export function drawHips(skeleton: Skeleton, { build, colours }: Figure): string {
+    const [left, right] = trunkEdges(skeleton, "hips", build);
+    const pelvis = path(`M${curve([...left.toReversed(), ...right].map(onMat))}Z`, colours.leggings);
+    if (skeleton.view === "front") return pelvis;
+
+    // Her seat runs into the back of her thigh without a corner.
+    const radius = 8.6 + build.hips * 0.6;
+    const seat: Bead = [besideSpine(skeleton, 0.01, radius - 11 - build.hips), radius];
+    return pelvis + taper([seat, thighBeads(skeleton.leg[0], build)[1]!], colours.leggings);
 }
 
-/** Hangs with gravity: down her back, past her crown when she folds, and along the floor when it gets there. */
-export function ponytailBeads({ head, headAngle }: Skeleton, profile: boolean): Bead[] {
-    const faceUp = Math.max(0, -direction(headAngle)[0]);
-    const faceDown = Math.max(0, direction(headAngle)[0]);
-    const upsideDown = clamp((headAngle - 105) / 50, 0, 1);
-    const outward = headAngle - (profile ? 58 - 30 * faceUp : 50);
-    const tie = move(head, direction(outward), profile ? 10.5 : 7.5);
-    const crest = move(tie, direction(outward - 15 - 35 * faceDown * (1 - upsideDown)), 6);
-    const drape = profile ? faceDown ** 2 * (1 - upsideDown) : 0;
-    const drift = mix(-1, 1, upsideDown);
-    const bend = move(crest, [drift * (3 + 5 * drape), 1 + drape, 0]);
-    const tail = move(crest, [drift * (2.5 + 14 * drape), -20 + 9 * drape, 0]);
-    return Array.from({ length: 17 }, (_, index) => {
-        const share = index / 16;
-        const [x, y] = between(between(tie, bend, share), between(bend, tail, share), share);
-        const radius = 2.2 * (1 - share) + 2.7 * Math.sin(Math.PI * share) + 0.3;
-        return [[x + (drift * Math.max(0, radius - y)) / 2.5, Math.max(radius, y), 0], radius];
+export function drawTop(skeleton: Skeleton, { build, sleeves, colours }: Figure, breath: number): string {
+    const [left, right] = trunkEdges(skeleton, "top", build, breath);
+    const [up, down] = [left.map(onMat), right.toReversed().map(onMat)];
+    if (skeleton.view === "side") return path(`M${curve([...up, ...down])}Z`, colours.top);
+
+    const point = (share: number, by: number) => xy(besideSpine(skeleton, share, by));
+    const scoop = sleeves ? 0.96 : 0.85;
+    const neckline = `L${point(1.125, -6.2)}C${point(scoop, -6.6)} ${point(scoop, 6.6)} ${point(1.125, 6.2)}`;
+    return path(`M${curve(up)}${neckline}L${curve(down)}Z`, colours.top);
+}
+
+/** Her neck and, from the front, the flesh that joins each arm to her neck and ribs. Her top goes over both. */
+export function drawNeck(skeleton: Skeleton, { build, sleeves, colours }: Figure): string {
+    const width = 3.5 + build.arm * 0.45;
+    const neck = taper(
+        [
+            [spinePoint(skeleton.trunk, 1.04), width + 0.4],
+            [skeleton.head, width],
+        ],
+        colours.skin,
+    );
+    if (skeleton.view === "side") return neck;
+
+    const chest = disc(spinePoint(skeleton.trunk, 0.94), 8.5, colours.skin);
+    const fill = sleeves ? colours.top : colours.skin;
+    const shoulders = eachSide((side) => {
+        const outward = side === 0 ? 1 : -1;
+        const arm = skeleton.arm[side];
+        const [joint, radius] = armBeads(arm, build)[0]!;
+        const onArm = (point: Vector, by: number): Bead => [mirrored("front", side, point), radius + by];
+        const slope: Bead = [besideSpine(skeleton, 1.02, outward * (sleeves ? 10 : 4)), sleeves ? 4.2 : 5.2];
+        const ribs: Bead = [besideSpine(skeleton, 0.78, outward * (9.4 + build.bust * 0.7)), 4];
+        return (
+            taper([slope, onArm(joint, sleeves ? 0.7 : 0)], fill) +
+            taper([ribs, onArm(between(arm.root, arm.middle, 0.12), 0)], fill)
+        );
     });
-}
-
-const PROFILE = {
-    face: "M-7 4C-5 11 8 11 9.2 3L9.4 1L11.2-2.6Q11.3-3.4 9.6-3.9C9.4-8 8.6-11 5.4-11C0-10.6-7-6-7 4Z",
-    hair: "M9.2 4.6C7.6 12.6-6 13.6-9.8 4.6C-11.6-1-8.4-6.6-4.4-7.6C-3.4-4-2.6-1.6 0-.8C1.6 3 5 4.8 9.2 4.6Z",
-};
-const FULL_FACE = {
-    face: "M-8.4 2C-8.4 12 8.4 12 8.4 2C8.4-6 4.4-10.8 0-10.8C-4.4-10.8-8.4-6-8.4 2Z",
-    hair: "M-8.4-2.4C-13.4 15.4 13.4 15.4 8.4-2.4C7.8 2 5.6 4.6 3 6C0 3.4-6.4 3.4-8.4-2.4Z",
-};
-
-export function drawNeck({ trunk, head, view }: Skeleton, colours: FigureColours): string {
-    const base = spinePoint(trunk, 1.08);
-    const neckline = view === "front" ? disc(spinePoint(trunk, 1.035), 5.2, colours.skin) : "";
-    return (
-        neckline +
-        taper(
-            [
-                [base, 3.7],
-                [head, 3.4],
-            ],
-            colours.skin,
-        )
-    );
-}
-
-export function drawHead(skeleton: Skeleton, profile: boolean, colours: FigureColours): string {
-    const { face, hair } = profile ? PROFILE : FULL_FACE;
-    return (
-        taper(ponytailBeads(skeleton, profile), colours.hair) +
-        placed(skeleton.head, skeleton.headAngle, path(face, colours.skin) + path(hair, colours.hair))
-    );
+    return chest + neck + shoulders.join("");
 }

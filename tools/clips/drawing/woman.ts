@@ -2,10 +2,11 @@ import type { Staging } from "../exercise";
 import { HEAD_RADIUS } from "../figure/body";
 import { eachSide } from "../figure/pose";
 import { mirrored, type Skeleton } from "../figure/skeleton";
+import { FIGURES, type Figure } from "./figures";
+import { drawHead, tiedHairBeads } from "./head";
 import { armBeads, drawArm, drawDumbbell, drawLeg, legBeads, shoeBeads, type Projection } from "./limbs";
-import type { FigureColours } from "./palette";
 import type { Bead } from "./svg";
-import { drawHead, drawNeck, drawTrunk, ponytailBeads, trunkEdges } from "./trunk";
+import { drawHips, drawNeck, drawTop, trunkEdges } from "./trunk";
 
 /** The side view is turned a little, so that the far limbs show behind the near ones. */
 const SIDE_SKEW = 0.11;
@@ -17,54 +18,53 @@ const projection =
         return [view === "side" ? x - z * SIDE_SKEW : x, y, 0];
     };
 
-/** Circles that cover her outline, for framing and for checking that she stays above the floor. */
-export function outlineOf(skeleton: Skeleton): Bead[] {
+/** Circles that cover a figure's outline, for framing. */
+export function extentOf(skeleton: Skeleton, { build, hair }: Figure): Bead[] {
     const limbs = eachSide((side) =>
         [
-            ...armBeads(skeleton.arm[side]),
-            ...legBeads(skeleton.leg[side]),
+            ...armBeads(skeleton.arm[side], build),
+            ...legBeads(skeleton.leg[side], build),
             ...shoeBeads(skeleton.leg[side]),
         ].map(([centre, radius]): Bead => [projection(skeleton, side)(centre), radius]),
     );
-    const trunk = [...trunkEdges(skeleton, "hips"), ...trunkEdges(skeleton, "top")].flat();
+    const trunk = [...trunkEdges(skeleton, "hips", build), ...trunkEdges(skeleton, "top", build)].flat();
     return [
         ...limbs.flat(),
         ...trunk.map((point): Bead => [point, 0]),
         [skeleton.head, HEAD_RADIUS],
-        ...ponytailBeads(skeleton, skeleton.view === "side"),
+        ...tiedHairBeads(skeleton, skeleton.view === "side", hair),
     ];
 }
 
-export function drawWoman(skeleton: Skeleton, staging: Staging, colours: FigureColours, breath = 0): string {
+/** The slim outline, which must stay above the floor. What a fuller figure adds to it, the mat presses flat. */
+export const outlineOf = (skeleton: Skeleton) => extentOf(skeleton, FIGURES.young);
+
+export function drawWoman(skeleton: Skeleton, staging: Staging, figure: Figure, breath = 0): string {
+    const { colours } = figure;
     const fromSide = skeleton.view === "side";
     const { dumbbells, fists = !!dumbbells } = staging;
 
     const [nearArm, farArm] = eachSide((side) => {
         const far = fromSide && side === 1;
         const project = projection(skeleton, side);
-        const skin = far ? colours.farSkin : colours.skin;
-        const arm = drawArm(skeleton.arm[side], project, skin, colours.farSkin, fists);
+        const arm = drawArm(skeleton.arm[side], project, figure, far, fists);
         if (!dumbbells || (dumbbells === "goblet" && far)) return arm;
         const fill = far ? colours.farDumbbell : colours.dumbbell;
         const weight = drawDumbbell(skeleton.arm[side], project, dumbbells, fill, colours.farDumbbell);
         return dumbbells === "end-on" ? arm + weight : weight + arm;
     });
 
-    const [nearLeg, farLeg] = eachSide((side) => {
-        const far = fromSide && side === 1;
-        const [skin, leggings, shoe] = far
-            ? [colours.farSkin, colours.farLeggings, colours.farShoe]
-            : [colours.skin, colours.leggings, colours.shoe];
-        return drawLeg(skeleton.leg[side], projection(skeleton, side), skin, leggings, shoe);
-    });
+    const [nearLeg, farLeg] = eachSide((side) =>
+        drawLeg(skeleton.leg[side], projection(skeleton, side), figure, fromSide && side === 1),
+    );
 
-    const hips = drawTrunk(skeleton, "hips", breath, colours.leggings);
-    const top = drawTrunk(skeleton, "top", breath, colours.top);
-    const neck = drawNeck(skeleton, colours);
-    const head = drawHead(skeleton, fromSide || !!staging.looksAside, colours);
+    const hips = drawHips(skeleton, figure);
+    const top = drawTop(skeleton, figure, breath);
+    const neck = drawNeck(skeleton, figure);
+    const head = drawHead(skeleton, fromSide || !!staging.looksAside, figure);
 
     const layers = fromSide
-        ? [farArm, farLeg, hips, neck, top, head, nearLeg, nearArm]
-        : [farLeg, nearLeg, hips, top, neck, head, farArm, nearArm];
+        ? [farArm, farLeg, hips, neck, top, head.front, nearLeg, nearArm]
+        : [farLeg, nearLeg, hips, head.back, neck, top, head.front, farArm, nearArm];
     return layers.join("");
 }
