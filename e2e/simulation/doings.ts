@@ -1,19 +1,21 @@
-import { derivedId } from "@fitness/core/ids";
+import { PROGRAM_IDS, workoutIdsOf } from "./editor";
 import { dateIn, plusDays } from "./recount";
 
-const PROGRAMS = ["strong-start", "gentle-flow"].map((slug) => derivedId("program", slug));
 const RECIPES_TRIED = 3;
 
 /**
  * What a member does with a phone. Each gives a write and, in `note`, records it among the facts once
  * the phone has stored it. `data` is what that phone shows, which may be days out of date.
  */
-export function doingsOf({ chance, facts, now, recipeIds }, phone, data) {
+export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content) {
     const today = dateIn(data.user.timezone, now);
     const open = Object.values(data.tables.sessions)
         .filter((session) => session.status !== "done")
         .sort((a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id));
-    const someOpen = () => chance.pick(open.slice(0, 3));
+    // Half the time she turns to the program that she scheduled last, which may not have synced yet.
+    const newest = open.filter((session) => session.scheduleId === [...facts.shown.keys()].at(-1));
+    const someOpen = () =>
+        chance.pick((newest.length > 0 && chance.happens(0.5) ? newest : open).slice(0, 3));
     const someDays = () =>
         chance.pick([
             [1, 3, 5],
@@ -26,7 +28,7 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data) {
         const startedAt = new Date(Date.parse(now) - (5 + chance.below(80)) * 60_000).toISOString();
         const input = {
             id: chance.uuid(),
-            workoutId: session?.workoutId ?? derivedId("workout", "strong-start", chance.below(3)),
+            workoutId: session?.workoutId ?? chance.pick(workoutIdsOf(PROGRAM_IDS[0])),
             sessionId: session?.id,
             startedAt,
             endedAt: now,
@@ -34,7 +36,12 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data) {
             totalItems: 10,
             timezone: phone.zone,
         };
-        const note = () => facts.logs.set(input.id, { ...input, date: dateIn(phone.zone, startedAt) });
+        const known = {
+            date: dateIn(phone.zone, startedAt),
+            scheduleId: session?.scheduleId,
+            phone: phone.name,
+        };
+        const note = () => facts.logs.set(input.id, { ...input, ...known });
         return { route: "POST /logs", input, note };
     }
 
@@ -98,22 +105,40 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data) {
         return { route: "PUT /favourites/:recipeId", input: { recipeId, saved }, note };
     }
 
-    function plan() {
-        const session = someOpen();
-        const date = plusDays(today, chance.below(4));
-        const schedule = {
+    /** She asks for Replace or Keep both only if this phone knows of a clash. The server may know of more. */
+    function schedule() {
+        const program = content.programs.get(chance.pick(PROGRAM_IDS));
+        const cycle = [...content.workouts.values()]
+            .filter((workout) => program?.published && workout.programId === program.id && workout.published)
+            .sort((a, b) => a.order - b.order);
+        if (cycle.length === 0) return train();
+        const { id: programId, weeks, sessionsPerWeek } = program;
+        const clashes = open.some(
+            (each) => each.programId === programId && each.status === "planned" && each.date >= today,
+        );
+        const input = {
             id: chance.uuid(),
-            programId: chance.pick(PROGRAMS),
-            startDate: date,
+            programId,
+            startDate: plusDays(today, chance.below(4)),
             weekdays: someDays(),
+            replace: clashes ? chance.happens(0.8) : undefined,
         };
-        const clashes = open.some((each) => each.programId === schedule.programId);
-        if (!session) return { route: "POST /schedules", input: schedule };
+        const workoutIds = Array.from(
+            { length: weeks * sessionsPerWeek },
+            (_, at) => cycle[at % cycle.length].id,
+        );
+        return {
+            route: "POST /schedules",
+            input,
+            note: () => facts.shown.set(input.id, { workoutIds, sessionsPerWeek }),
+        };
+    }
+
+    function changePlan() {
+        const session = someOpen();
+        if (!session) return schedule();
+        const date = plusDays(today, chance.below(4));
         return chance.pick([
-            {
-                route: "POST /schedules",
-                input: { ...schedule, replace: clashes ? chance.happens(0.8) : undefined },
-            },
             { route: "PATCH /sessions/:id", input: { id: session.id, date } },
             { route: "PATCH /sessions/:id", input: { id: session.id, status: "skipped" } },
             { route: "POST /sessions/:id/undo", input: { id: session.id } },
@@ -134,8 +159,9 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data) {
                     readHealth,
                     readHealth,
                     typeSteps,
-                    plan,
-                    plan,
+                    schedule,
+                    changePlan,
+                    changePlan,
                     weighIn,
                     heart,
                 ],

@@ -43,7 +43,8 @@ export function simulatedPhone(name: string, world) {
         const account = openAccount(world.userId, session.callsFor(world.userId), {
             keyValueStore: memoryStore(disk, (operation, key) => {
                 live();
-                if (operation === "set" && key.includes(":cache:") && fault(0.05)) throw new Error("full");
+                if (operation === "set" && key.includes(":cache:") && fault(phone.cacheFails ? 1 : 0.05))
+                    throw new Error("full");
             }),
             now: () => world.now,
             newId: chance.uuid,
@@ -57,9 +58,13 @@ export function simulatedPhone(name: string, world) {
         name,
         zone: "Europe/London",
         offline: false,
+        cacheFails: false,
         expireToken: () => (expiredToken = keychain?.token),
         damageCache: () =>
-            disk.set(`${world.userId}:cache:${chance.pick(["snapshot", "catalogue"])}`, '{"version":1,"va'),
+            disk.set(
+                `${world.userId}:cache:${chance.pick(["snapshot", "catalogue", "own_catalogue"])}`,
+                '{"version":1,"va',
+            ),
         kill: () => running && (running.killed = true),
 
         /** The running app's account, after a new launch if it was killed and a sign-in if that ran out. */

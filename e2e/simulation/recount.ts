@@ -11,6 +11,8 @@ export function dateIn(zone: string, time: string): string {
 export const plusDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 const mondayOf = (date) => plusDays(date, -((new Date(date).getUTCDay() + 6) % 7));
 
+export const isDone = (log) => log.completedItems * 5 >= log.totalItems * 4;
+
 /** `changes` are in the order she made them. */
 function lowestGoal(changes, from, to) {
     const atStart = changes.findLast((change) => change.date < from) ?? changes[0];
@@ -31,10 +33,10 @@ function runEnding(met: Set<string>, lastThatCounts: string, step: number) {
     return Math.max(0, ...[...met].filter((date) => date >= lastThatCounts).map(lengthBack));
 }
 
-/** `logs` are in the order the server first got them, each with the session it landed on. */
+/** `logs` come from `replayPlan`: in the order they arrived, each with its session. */
 export function recount({ logs, readings, stepGoals, weekGoals, firstDay }, today: string) {
     const [finishedSessions, paid, counted, done] = [new Set(), [], [], []];
-    for (const log of logs.filter((each) => each.completedItems * 5 >= each.totalItems * 4)) {
+    for (const log of logs.filter(isDone)) {
         const same = (other) => other.date === log.date && other.workoutId === log.workoutId;
         const finishes = log.sessionId && !finishedSessions.has(log.sessionId);
         const due = log.sessionId ? finishes : !paid.some(same);

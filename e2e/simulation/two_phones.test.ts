@@ -2,17 +2,17 @@ import { tablesOf } from "@fitness/core/sync/tables";
 import { isReached } from "@fitness/core/points/achievements";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { testServer } from "../../backend/tests/support/server";
-import { chanceOf } from "./chance";
 import { doingsOf } from "./doings";
+import { EDITS, PROGRAM_IDS } from "./editor";
 import { simulatedPhone } from "./phone";
+import { replayPlan } from "./plan";
 import { dateIn, recount } from "./recount";
+import { END, newWorld } from "./world";
 
 // SEEDS=1-1000 runs that range.
 const [FIRST_SEED, LAST_SEED = FIRST_SEED] = (process.env.SEEDS ?? "1-4").split("-").map(Number);
 const SEEDS = Array.from({ length: LAST_SEED - FIRST_SEED + 1 }, (_, index) => FIRST_SEED + index);
 
-// Both the American and the European clock changes fall within it.
-const [FIRST_DAY, START, END] = ["2027-02-20", "2027-02-23T12:00:00.000Z", "2027-05-10T12:00:00.000Z"];
 const ZONES = [
     "Europe/London",
     "America/Los_Angeles",
@@ -27,43 +27,24 @@ const server = testServer();
 beforeEach(() => void vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] }));
 afterEach(() => void vi.useRealTimers());
 
-async function newWorld(seed: number) {
-    await server.setClock(`${FIRST_DAY}T12:00:00Z`);
-    const her = await server.signIn({ status: "active" });
-    await her.ok("PATCH /me", { nickname: `seed ${seed}`, timezone: "Europe/London" });
-    const world = {
-        her,
-        userId: her.userId,
-        chance: chanceOf(seed),
-        now: START,
-        faulty: true,
-        serverFaults: [],
-        recipeIds: [...(await server.context.content.current()).recipes.keys()],
-        arrivedLogIds: new Set(),
-        facts: {
-            firstDay: FIRST_DAY,
-            logs: new Map(),
-            readings: [],
-            stepGoals: [{ date: FIRST_DAY, value: 8000 }],
-            weekGoals: [{ date: FIRST_DAY, value: 3 }],
-            weights: new Map(),
-            favourites: new Set(),
-        },
-        signIn: () => server.ok("POST /auth/otp/verify", { email: her.email, code: "123456" }),
-        async deliver(request) {
-            const reply = await server.app.inject(request);
-            if (request.url === "/logs" && reply.statusCode === 200) world.arrivedLogIds.add(reply.json().id);
-            return reply;
-        },
-    };
-    return world;
-}
-
-async function answerQuestions(account, chance) {
+async function answerQuestions({ chance, facts }, account) {
     for (const write of account.member.getState().queue.filter(({ state }) => state === "question")) {
-        await account.resend(write, { replace: chance.happens(0.5) });
+        if (chance.happens(0.15)) {
+            facts.discarded.add(write.input.id);
+            await account.discard(write);
+        } else await account.resend(write, { replace: chance.happens(0.5) });
         await account.sync();
     }
+}
+
+/** Whatever became of its cache, a phone that shows her data has every recent workout that she did on it. */
+function expectOwnWorkouts({ facts }, phone, account) {
+    const { data, snapshot, queue } = account.member.getState();
+    if (!data) return;
+    const lost = [...facts.logs.values()]
+        .filter((log) => log.phone === phone.name && log.date >= snapshot.horizon)
+        .filter(({ id }) => !data.tables.logs[id] && !queue.some(({ input }) => input.id === id));
+    expect(lost).toEqual([]);
 }
 
 async function usePhone(world, phone) {
@@ -73,21 +54,24 @@ async function usePhone(world, phone) {
     if (chance.happens(0.1)) phone.expireToken();
     if (chance.happens(0.1)) phone.kill();
     if (chance.happens(0.02)) phone.damageCache();
+    if (chance.happens(phone.cacheFails ? 0.3 : 0.05)) phone.cacheFails = !phone.cacheFails;
 
     const account = await phone.open();
+    expectOwnWorkouts(world, phone, account);
     const inForeground = chance.happens(0.8);
     await phone.survives(async () => {
         if (inForeground) await account.syncInForeground();
         await account.sync();
+        if (inForeground && chance.happens(0.3)) await account.fetchWholeCatalogue();
         const { data, content } = account.member.getState();
         if (!data || content.version === null) return;
-        const { route, input, note } = doingsOf(world, phone, data)[
+        const { route, input, note } = doingsOf(world, phone, data, content)[
             inForeground ? "inForeground" : "inBackground"
         ]();
         await account.write(route, input);
         note?.();
         await account.sync();
-        await answerQuestions(account, chance);
+        if (chance.happens(0.5)) await answerQuestions(world, account);
     });
     await account.sync();
 }
@@ -101,6 +85,11 @@ async function liveMonths(world, phones) {
         await server.setClock(world.now);
         if (chance.happens(lapsed ? 0.2 : 0.01))
             await her.setEntitlement((lapsed = !lapsed) ? "expired" : "active");
+        if (chance.happens(0.07))
+            await world.editor.edit(
+                chance.pick(PROGRAM_IDS),
+                chance.pick([...Object.values(EDITS), EDITS.restore]),
+            );
         await usePhone(world, phones[Number(chance.happens(0.35))]);
     }
     await her.setEntitlement("active");
@@ -113,19 +102,25 @@ async function settle(world, phones) {
         phone.offline = false;
         const account = await phone.open();
         await account.sync();
-        await answerQuestions(account, world.chance);
+        // An answer can let through another schedule, which asks in its turn.
+        while (account.member.getState().queue.some(({ state }) => state === "question"))
+            await answerQuestions(world, account);
         accounts.push(account);
     }
     return accounts.slice(-phones.length);
 }
 
 test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: seed %i", async (seed) => {
-    const world = await newWorld(seed);
+    const world = await newWorld(server, seed);
     const { her, facts } = world;
     const phones = ["phone", "tablet"].map((name) => simulatedPhone(name, world));
     await liveMonths(world, phones);
     const accounts = await settle(world, phones);
     expect(world.serverFaults).toEqual([]);
+    const plan = replayPlan(world.arrivals, facts);
+    expect(world.arrivals).toEqual(
+        world.arrivals.map((write, place) => ({ ...write, code: plan.codes[place] })),
+    );
 
     const { head, rows, achievementDefs } = await her.ok("POST /sync", {
         revision: null,
@@ -134,10 +129,9 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
     });
     for (const account of accounts) {
         const { data, queue } = account.member.getState();
-        // Only a plan that the other phone had finished or removed may be set aside.
-        const isOvertaken = ({ route, problem }) =>
-            /sessions|schedules/.test(route) && /session_done|not_found/.test(problem?.code);
-        expect(queue.filter((write) => !isOvertaken(write))).toEqual([]);
+        const wasRefused = ({ id, state }) =>
+            state === "refused" && world.arrivals.some(({ key, code }) => key === id && code);
+        expect(queue.filter((write) => !wasRefused(write))).toEqual([]);
         // Which of several equally long old runs a phone keeps does not matter.
         const longestOnly = ({ dayRuns, ...tables }) => ({
             ...tables,
@@ -154,7 +148,14 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
 
     const year = "from=2027-01-01&to=2027-12-31";
     const calendar = await her.ok(`GET /calendar?${year}`);
-    const stored = new Map(calendar.logs.map((log) => [log.id, log]));
+    const byId = (rows, fields) => new Map(rows.map((row) => [row.id, fields(row)]));
+    const asPlanned = ({ workoutId, date, status }) => ({
+        workoutId,
+        date,
+        status: status.replace("missed", "planned"),
+    });
+    expect(byId(calendar.sessions, asPlanned)).toEqual(byId(plan.sessions, asPlanned));
+    expect(byId(calendar.logs, (log) => log.sessionId)).toEqual(byId(plan.logs, (log) => log.sessionId));
     expect(calendar.logs.map(({ id, date }) => id + date).sort()).toEqual(
         [...facts.logs.values()].map(({ id, date }) => id + date).sort(),
     );
@@ -162,10 +163,7 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
     expect(new Map(weights)).toEqual(facts.weights);
     expect(new Set(rows.favourites.map(({ recipeId }) => recipeId))).toEqual(facts.favourites);
 
-    const logs = [...world.arrivedLogIds].map((id) => ({
-        ...facts.logs.get(id),
-        sessionId: stored.get(id).sessionId,
-    }));
+    const { logs } = plan;
     const expected = recount({ ...facts, logs }, dateIn(head.user.timezone, world.now));
     const rewards = rows.achievements.reduce((sum, badge) => sum + badge.rewardPoints, 0);
     const summary = await her.ok("GET /me/summary");
