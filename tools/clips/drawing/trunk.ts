@@ -56,25 +56,26 @@ export function trunkEdges(
 }
 
 /** A fuller body flattens where it meets the mat. */
-const onMat = ([x, y, z]: Vector): Vector => [x, Math.max(y, -1.5), z];
+const onMat = ([x, y, z]: Vector, radius: number): Vector => [x, Math.max(y, radius - 1.5), z];
+const flattened = (edge: Vector[]) => edge.map((point) => onMat(point, 0));
 
 const besideSpine = ({ trunk }: Skeleton, share: number, by: number) =>
     move(spinePoint(trunk, share), direction(spineAngle(trunk, share) + 90), by);
 
 export function drawHips(skeleton: Skeleton, { build, colours }: Figure): string {
     const [left, right] = trunkEdges(skeleton, "hips", build);
-    const pelvis = path(`M${curve([...left.toReversed(), ...right].map(onMat))}Z`, colours.leggings);
+    const pelvis = path(`M${curve(flattened([...left.toReversed(), ...right]))}Z`, colours.leggings);
     if (skeleton.view === "front") return pelvis;
 
     // Her seat runs into the back of her thigh without a corner.
     const radius = 8.6 + build.hips * 0.6;
-    const seat: Bead = [besideSpine(skeleton, 0.01, radius - 11 - build.hips), radius];
+    const seat: Bead = [onMat(besideSpine(skeleton, 0.01, radius - 11 - build.hips), radius), radius];
     return pelvis + taper([seat, thighBeads(skeleton.leg[0], build)[1]!], colours.leggings);
 }
 
 export function drawTop(skeleton: Skeleton, { build, sleeves, colours }: Figure, breath: number): string {
     const [left, right] = trunkEdges(skeleton, "top", build, breath);
-    const [up, down] = [left.map(onMat), right.toReversed().map(onMat)];
+    const [up, down] = [flattened(left), flattened(right).toReversed()];
     if (skeleton.view === "side") return path(`M${curve([...up, ...down])}Z`, colours.top);
 
     const point = (share: number, by: number) => xy(besideSpine(skeleton, share, by));
