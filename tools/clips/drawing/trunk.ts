@@ -16,8 +16,8 @@ const even = (share: number, width: number): Slice => [share, width, width];
 const SHAPES: Record<View, (build: Build) => Record<Piece, Slice[]>> = {
     side: ({ hips, waist, bust, shoulders }) => ({
         hips: [
-            [-0.16 - hips * 0.012, 3, 3],
-            [-0.09 - hips * 0.008, 8.4 + hips * 0.7, 7 + hips * 0.3],
+            [-0.2 - hips * 0.004, 3, 3],
+            [-0.12 - hips * 0.002, 8.6 + hips * 0.65, 7 + hips * 0.3],
             [0.03, 11 + hips, 8.6 + hips * 0.6],
             [0.2, 9.6 + hips * 0.75, 8.4 + waist * 1.05],
             [0.4, 7.2 + waist * 0.45, 7.4 + waist * 0.9],
@@ -69,7 +69,7 @@ export function drawHips(skeleton: Skeleton, { build, colours }: Figure): string
 
     // Her seat runs into the back of her thigh without a corner.
     const radius = 8.6 + build.hips * 0.6;
-    const seat: Bead = [onMat(besideSpine(skeleton, 0.01, radius - 11 - build.hips), radius), radius];
+    const seat: Bead = [onMat(besideSpine(skeleton, -0.02, radius - 11 - build.hips), radius), radius];
     return pelvis + taper([seat, thighBeads(skeleton.leg[0], build)[1]!], colours.leggings);
 }
 
