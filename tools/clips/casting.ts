@@ -16,6 +16,9 @@ const NAMED_FIGURES: Record<string, FigureName> = {
     "pelvic-floor-lift": "full",
     // The arch of the lower back shows best on the slimmest.
     "pelvic-tilt": "young",
+    // The gym's lifts are shared among all four.
+    "hip-thrust": "strong",
+    "lat-pulldown": "strong",
     // A wall would hide tied hair.
     "wall-sit": "older",
     // Each technique video has a different woman.

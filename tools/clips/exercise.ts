@@ -1,6 +1,7 @@
 import type { Part } from "./figure/body";
 import type { Keyframe } from "./figure/motion";
 import type { Pose, View } from "./figure/pose";
+import type { Point } from "./figure/vector";
 
 export const SEAT_HEIGHT = 45;
 export const STEP_HEIGHT = 24;
@@ -15,10 +16,27 @@ export type Furniture =
 /** How the dumbbells are seen: lengthwise, from their ends, or one held upright in both hands. */
 export type Grip = "lengthwise" | "end-on" | "goblet";
 
+/** Bands and a gym's equipment. What she holds follows her hands. */
+export type Gear =
+    | { kind: "barbell"; plateRadius: number }
+    | { kind: "bench"; from: number; to: number; height: number }
+    /** From the front it has an upright on each side of her. */
+    | { kind: "rack"; x: number; hookHeight: number }
+    /** `x` is the side of the tower that faces her. */
+    | { kind: "cable machine"; x: number; pulley: Point; brace?: "feet" | "thighs" }
+    | { kind: "band"; around: "hands" | "feet" | "back" };
+
+/** Work that cannot be seen from outside, shown as a soft arrow that follows each pose's `effort`. */
+export type Mark = "belly" | "pelvic floor" | "lower back";
+
 export interface Staging {
     view?: View;
     furniture?: Furniture;
     dumbbells?: Grip;
+    /** Only the near or right hand has a dumbbell. */
+    oneDumbbell?: boolean;
+    gear?: readonly Gear[];
+    mark?: Mark;
     fists?: boolean;
     /** Marks the path of the near hand or foot. */
     trace?: Part;

@@ -13,7 +13,10 @@ const WALL_HEIGHT = 400;
 export function cornersOf(furniture: Furniture | undefined): Point[] {
     switch (furniture?.kind) {
         case "chair":
-            return [[furniture.x + furniture.back * SEAT_DEPTH, CHAIR_HEIGHT]];
+            return [
+                [furniture.x, 0],
+                [furniture.x + furniture.back * SEAT_DEPTH, CHAIR_HEIGHT],
+            ];
         case "wall":
             return [[furniture.x + furniture.behind * WALL_DEPTH, 0]];
         case "step":

@@ -1,9 +1,10 @@
-import type { Exercise } from "../exercise";
+import type { Exercise, Staging } from "../exercise";
 import { animate, sample, type Motion } from "../figure/motion";
 import { solve, spinePoint, type Skeleton } from "../figure/skeleton";
 import { silhouette, type Figure } from "./figures";
 import { cornersOf, drawFurniture } from "./furniture";
 import { CLIP_TINT, type Tint } from "./palette";
+import { propsOf } from "./props";
 import { box, disc, stroke, xy } from "./svg";
 import { drawWoman, extentOf } from "./woman";
 
@@ -38,15 +39,11 @@ export const posterOf = (exercise: Exercise): Skeleton => solve(exercise.view ??
 export const skeletonsOf = (exercise: Exercise) =>
     sample(motionOf(exercise), 48).map(({ skeleton }) => skeleton);
 
-export function boundsOf(
-    skeletons: Skeleton[],
-    figure: Figure,
-    { furniture }: Pick<Exercise, "furniture"> = {},
-): Bounds {
+export function boundsOf(skeletons: Skeleton[], figure: Figure, staging: Staging = {}): Bounds {
     const points = skeletons
-        .flatMap((skeleton) => extentOf(skeleton, figure))
+        .flatMap((skeleton) => [...extentOf(skeleton, figure), ...propsOf(skeleton, staging).outline])
         .flatMap(([[x, y], radius]) => [[x - radius, y + radius] as const, [x + radius, y + radius] as const])
-        .concat(cornersOf(furniture));
+        .concat(cornersOf(staging.furniture));
     const xs = points.map(([x]) => x);
     return { left: Math.min(...xs), right: Math.max(...xs), top: Math.max(...points.map(([, y]) => y)) };
 }
@@ -97,7 +94,8 @@ function drawWithProps(
     breath = 0,
 ): string {
     const furniture = exercise.furniture ? drawFurniture(exercise.furniture, tint) : "";
-    const woman = drawWoman(skeleton, exercise, figure, breath);
+    const { behind, held, inFront } = propsOf(skeleton, exercise);
+    const woman = behind + drawWoman(skeleton, exercise, figure, breath, held) + inFront;
     // A wall goes over her, so that it flattens her hair.
     return exercise.furniture?.kind === "wall" ? woman + furniture : furniture + woman;
 }

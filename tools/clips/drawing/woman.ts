@@ -39,16 +39,23 @@ export function extentOf(skeleton: Skeleton, { build, hair }: Figure): Bead[] {
 /** The slim outline, which must stay above the floor. What a fuller figure adds to it, the mat presses flat. */
 export const outlineOf = (skeleton: Skeleton) => extentOf(skeleton, FIGURES.young);
 
-export function drawWoman(skeleton: Skeleton, staging: Staging, figure: Figure, breath = 0): string {
+/** `held` is a prop that goes over her body but under the hands that hold it. */
+export function drawWoman(
+    skeleton: Skeleton,
+    staging: Staging,
+    figure: Figure,
+    breath = 0,
+    held = "",
+): string {
     const { colours } = figure;
     const fromSide = skeleton.view === "side";
-    const { dumbbells, fists = !!dumbbells } = staging;
+    const { dumbbells, oneDumbbell, fists = !!dumbbells } = staging;
 
     const [nearArm, farArm] = eachSide((side) => {
         const far = fromSide && side === 1;
         const project = projection(skeleton, side);
         const arm = drawArm(skeleton.arm[side], project, figure, far, fists);
-        if (!dumbbells || (dumbbells === "goblet" && far)) return arm;
+        if (!dumbbells || (side === 1 && (oneDumbbell || dumbbells === "goblet"))) return arm;
         const fill = far ? colours.farDumbbell : colours.dumbbell;
         const weight = drawDumbbell(skeleton.arm[side], project, dumbbells, fill, colours.farDumbbell);
         return dumbbells === "end-on" ? arm + weight : weight + arm;
@@ -64,7 +71,7 @@ export function drawWoman(skeleton: Skeleton, staging: Staging, figure: Figure, 
     const head = drawHead(skeleton, fromSide || !!staging.looksAside, figure);
 
     const layers = fromSide
-        ? [farArm, farLeg, hips, neck, top, head.front, nearLeg, nearArm]
-        : [farLeg, nearLeg, hips, head.back, neck, top, head.front, farArm, nearArm];
+        ? [farArm, farLeg, hips, neck, top, head.front, nearLeg, held, nearArm]
+        : [farLeg, nearLeg, hips, head.back, neck, top, head.front, held, farArm, nearArm];
     return layers.join("");
 }

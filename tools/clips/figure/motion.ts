@@ -51,7 +51,8 @@ function blendLimb(from: Limb, to: Limb, fromChain: Chain, toChain: Chain, share
 
     if (from.kind === "planted" && to.kind === "planted") {
         // A step along the floor arcs over it; a limb that rises or lands goes straight there.
-        const stride = Math.abs(from.at[1] - to.at[1]) < 1 ? distance(from.at, to.at) : 0;
+        const steps = !to.slides && Math.abs(from.at[1] - to.at[1]) < 1;
+        const stride = steps ? distance(from.at, to.at) : 0;
         const lift = Math.min(STEP_LIFT, stride / 5) * Math.sin(Math.PI * share);
         const at = move(between(from.at, to.at, share), [0, lift, 0]);
         const flare = mix(from.flare, to.flare, share);
@@ -88,6 +89,7 @@ function blend(from: SolvedKeyframe, to: SolvedKeyframe, share: number): Skeleto
         curl: trunk("curl"),
         pitch: trunk("pitch"),
         nod: trunk("nod"),
+        effort: mix(a.effort, b.effort, share),
         shoulders: restA && restB && eachSide((axis) => mix(restA[axis], restB[axis], share)),
         arms: limbs("arm"),
         legs: limbs("leg"),

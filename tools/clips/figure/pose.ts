@@ -23,6 +23,8 @@ export interface PlantedLimb {
     flare: number;
     /** The trunk shifts as far as needed to keep the limb straight. */
     straight: boolean;
+    /** It comes here in a straight line, without the lift of a step. */
+    slides?: boolean;
 }
 
 /** A limb that rests on its knee or elbow. */
@@ -65,6 +67,8 @@ export interface Pose {
     nod?: number;
     /** Holds the shoulders at a point, as when they rest on the floor. */
     shoulders?: Point;
+    /** From 0 to 1: how far the work that an exercise's mark shows has gone. */
+    effort?: number;
     arms: Limb | Pair<Limb>;
     legs: Limb | Pair<Limb>;
 }

@@ -17,6 +17,7 @@ export interface Skeleton {
     trunk: Trunk;
     head: Vector;
     headAngle: number;
+    effort: number;
     /** Each chain is in its own mirror space; `mirrored` brings a point of it into the room. */
     arm: Pair<Chain>;
     leg: Pair<Chain>;
@@ -94,7 +95,7 @@ export function solve(
     pose: Pose,
     bearsWeight: (part: Part, side: 0 | 1) => boolean = () => true,
 ): Skeleton {
-    const { hip, lean = 0, curl = 0, pitch = 0, nod = 0, shoulders } = pose;
+    const { hip, lean = 0, curl = 0, pitch = 0, nod = 0, effort = 0, shoulders } = pose;
     const demands = (["arm", "leg"] as const).flatMap((part) =>
         eachSide((side) =>
             bearsWeight(part, side) ? demandsOf(view, part, side, limbsOf(pose, part)[side]) : [],
@@ -111,5 +112,5 @@ export function solve(
     const chestAngle = spineAngle(trunk, 1);
     const neckBase = move(spinePoint(trunk, 1), direction(chestAngle, pitch), 4);
     const head = move(neckBase, direction(chestAngle + nod * 0.8, pitch / 2), NECK_LENGTH - 4);
-    return { view, trunk, head, headAngle: chestAngle + nod, arm: chains("arm"), leg: chains("leg") };
+    return { view, trunk, head, headAngle: chestAngle + nod, effort, arm: chains("arm"), leg: chains("leg") };
 }
