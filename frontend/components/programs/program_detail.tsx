@@ -11,11 +11,13 @@ import { Row, Rows } from "@/components/general/row";
 import { Screen } from "@/components/general/screen";
 import { Text } from "@/components/general/text";
 import { useContent } from "@/state/hooks";
+import { useWholeCatalogue } from "@/state/use_whole_catalogue";
 import { describeEquipment, describeProgram } from "./describe";
 import { Picture } from "./picture";
 import { ProgramWeeks } from "./program_weeks";
 import { RunCard } from "./run_card";
 import { ScheduleSheet } from "./schedule_sheet";
+import { WorkoutsNotFetched } from "./workouts_not_fetched";
 
 export function ProgramDetail({ program }: { program: Program }) {
     const { t } = useTranslation("programs");
@@ -23,6 +25,7 @@ export function ProgramDetail({ program }: { program: Program }) {
     const runs = runsOfProgram(useProgramRuns(), program.id);
     const [scheduling, setScheduling] = useState(false);
     const sequence = workoutSequence(program, workouts.values());
+    const isWhole = useWholeCatalogue(sequence.length === 0);
     const minutes = minutesRange(sequence);
     const running = runs.find((run) => run.state === "running");
     return (
@@ -62,6 +65,7 @@ export function ProgramDetail({ program }: { program: Program }) {
                     </Rows>
                 </Card>
             )}
+            {!isWhole && sequence.length === 0 && <WorkoutsNotFetched />}
             <ProgramWeeks program={program} sequence={sequence} run={running} />
             <ScheduleSheet
                 open={scheduling}
