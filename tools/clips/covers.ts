@@ -14,16 +14,22 @@ type Cover = readonly [type: keyof typeof TINTS, exercise: string, figure: Figur
 export const COVERS: Record<string, Cover> = {
     "strong-start": ["strength", "goblet-squat", "full"],
     "build-and-lift": ["strength", "romanian-deadlift", "young"],
-    "stronger-still": ["strength", "thruster", "strong"],
+    "stronger-still": ["strength", "split-squat", "strong"],
     "gentle-flow": ["yoga", "tree-pose", "older"],
     "steady-flow": ["yoga", "warrior-two", "full"],
-    "power-flow": ["yoga", "warrior-three", "young"],
+    "power-flow": ["yoga", "side-angle", "young"],
     "loosen-up": ["mobility", "standing-side-bend", "full"],
     "move-freely": ["mobility", "low-lunge", "older"],
-    "full-range": ["mobility", "deep-squat-hold", "strong"],
+    "full-range": ["mobility", "half-split", "strong"],
     "first-rounds": ["circuit", "march-in-place", "older"],
     "pick-up-the-pace": ["circuit", "jumping-jack", "strong"],
-    "all-out": ["circuit", "mountain-climber", "young"],
+    "all-out": ["circuit", "skater-hop", "young"],
+    "after-a-birth": ["strength", "bird-dog", "full"],
+    "strong-bones": ["strength", "step-up", "older"],
+    "strength-in-15": ["strength", "squat", "strong"],
+    "easy-days": ["mobility", "childs-pose", "young"],
+    "gym-foundations": ["strength", "bent-over-row", "full"],
+    "gym-strength": ["strength", "overhead-press", "strong"],
 };
 
 /** The left half stays empty for the title that the app draws. */

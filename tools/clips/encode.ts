@@ -1,10 +1,21 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { createRequire } from "node:module";
 import { pipeline } from "node:stream/promises";
 import sharp from "sharp";
 import type { Size } from "./drawing/stage";
 
 export const FRAME_RATE = 24;
+
+// An SVG cannot name a font file, but it can use any that sharp has set text in.
+for (const weight of ["500Medium", "700Bold"]) {
+    const fontfile = createRequire(import.meta.url).resolve(
+        `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+    );
+    await sharp({ text: { text: "a", fontfile } })
+        .raw()
+        .toBuffer();
+}
 
 export async function writeJpeg(file: string, svg: string): Promise<void> {
     await sharp(Buffer.from(svg))

@@ -13,7 +13,7 @@ export const LESSON_SIZE: Size = { width: 640, height: 480 };
 /** Captions go on top, where a player's controls do not cover them. */
 const CAPTION_HEIGHT = 124;
 const CAPTION_INK = "#3A3335";
-const GUIDE_GAP = 17;
+const GUIDE_GAP = 18;
 
 const TONES: Record<Scene["tone"], { colour: string; mark: string }> = {
     step: { colour: "#008080", mark: "" },
