@@ -21,7 +21,7 @@ export interface Settings {
     reviewer?: { email: string; code: string };
     /** Absent, passkeys are off. */
     passkeys?: RelyingParty;
-    /** Requests a minute from one network address. Absent, there is no limit. */
+    /** Requests a minute, from one member or else one network address. Absent, there is no limit. */
     rateLimits?: { signIn: number; other: number };
     /** The proxies whose X-Forwarded-For is believed, as addresses or ranges. */
     trustedProxies?: string[];

@@ -24,13 +24,19 @@ export async function issueTokens(app: FastifyInstance, userId: string): Promise
     return tokensOf(app, await startSignIn(app.context, userId));
 }
 
-/** The member whose token the request bears. Her account may have been deleted since. */
-export function bearerOf(request: FastifyRequest): string {
+/** The member whose token the request bears, if it is valid. Her account may have been deleted since. */
+export function findBearer(request: FastifyRequest): string | undefined {
     const [scheme, token = ""] = request.headers.authorization?.split(" ") ?? [];
-    if (scheme?.toLowerCase() !== "bearer") throw signedOut();
+    if (scheme?.toLowerCase() !== "bearer") return undefined;
     try {
         return request.server.jwt.verify<{ sub: string }>(token).sub;
     } catch {
-        throw signedOut();
+        return undefined;
     }
+}
+
+export function bearerOf(request: FastifyRequest): string {
+    const userId = findBearer(request);
+    if (!userId) throw signedOut();
+    return userId;
 }

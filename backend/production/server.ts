@@ -1,5 +1,6 @@
 import { buildApp } from "../app";
 import { loadStarterContent } from "../domains/content/starter";
+import { deleteStrayFiles } from "../domains/media/stray_files";
 import { deleteUnattachedPhotos } from "../domains/media/unattached";
 import { deleteExpiredSignIns } from "../domains/sign_in/expired";
 import { environment, readSettings } from "../settings/environment";
@@ -16,8 +17,12 @@ async function start(): Promise<void> {
     app.addHook("onClose", () => context.db.close());
 
     const keepHouse = () =>
-        Promise.all([deleteExpiredSignIns(context.db, context.now()), deleteUnattachedPhotos(context)]);
-    setInterval(() => keepHouse().catch((err) => app.log.error({ err }, "housekeeping")), HOUSEKEEPING_MS);
+        Promise.all([
+            deleteExpiredSignIns(context.db, context.now()),
+            deleteUnattachedPhotos(context),
+            deleteStrayFiles(context),
+        ]).catch((err) => app.log.error({ err }, "housekeeping"));
+    setInterval(keepHouse, HOUSEKEEPING_MS);
 
     async function stop(): Promise<void> {
         app.log.info("stopping");
@@ -28,6 +33,7 @@ async function start(): Promise<void> {
     for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void stop());
 
     await app.listen({ host: env.HOST, port: env.PORT });
+    void keepHouse();
 }
 
 await start().catch((error: Error) => {

@@ -4,8 +4,10 @@ import { writeHeaders } from "@fitness/core/contract/endpoints/writes";
 import { found, Refusal } from "@fitness/core/refusal";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { basename, dirname } from "node:path";
-import { findMedia } from "../domains/media/files";
-import { isMediaKey } from "../domains/media/keys";
+import { admitToVideo } from "../domains/admission";
+import { findMedia, type MediaFile } from "../domains/media/files";
+import { holderOfKey } from "../domains/media/keys";
+import { withUploadRoom } from "../domains/media/upload_room";
 import {
     admitUpload,
     fileTooLarge,
@@ -39,6 +41,14 @@ async function readFileField(request: FastifyRequest, purpose: Upload["purpose"]
     throw new Refusal(400, "invalid", "Send one file as the multipart field named file.");
 }
 
+const isVideo = (file: MediaFile) => file.contentType === "video/mp4";
+
+/** A video is kept for a day, which sees a workout through a lapse and no further. */
+function cachingOf(file: MediaFile): string {
+    if (file.isPhoto) return "private, no-store";
+    return `private, max-age=${(isVideo(file) ? 1 : 7) * 86_400}`;
+}
+
 async function serveMedia(app: FastifyInstance): Promise<void> {
     const { context } = app;
     await app.register(multipart);
@@ -53,17 +63,24 @@ async function serveMedia(app: FastifyInstance): Promise<void> {
             madeAt: headers["x-made-at"],
         };
         await admitUpload(context, upload);
-        return { mediaId: await saveUpload(context, upload, await readFileField(request, purpose)) };
+        const bytes = Math.min(
+            Number(request.headers["content-length"] ?? Infinity),
+            MAX_UPLOAD_BYTES[purpose],
+        );
+        const save = async () => saveUpload(context, upload, await readFileField(request, purpose));
+        return { mediaId: await withUploadRoom(userId, bytes, save) };
     });
 
     route(app, "GET /media/:mediaId", async ({ input: { mediaId, key }, request, reply }) => {
-        const byKey = key !== undefined && isMediaKey(context, key);
-        const viewerId = byKey && !request.headers.authorization ? undefined : bearerOf(request);
-        const { path, contentType, isPhoto } = found(await findMedia(context, mediaId, viewerId), "file");
+        const keyHolder = key && !request.headers.authorization ? holderOfKey(context, key) : undefined;
+        const viewerId = keyHolder ?? bearerOf(request);
+        // A key never opens a photo, not even its holder's.
+        const file = found(await findMedia(context, mediaId, keyHolder ? undefined : viewerId), "file");
+        if (isVideo(file)) await admitToVideo(context, viewerId);
         return reply
-            .type(contentType)
-            .header("cache-control", isPhoto ? "private, no-store" : "private, max-age=604800")
-            .sendFile(basename(path), dirname(path));
+            .type(file.contentType)
+            .header("cache-control", cachingOf(file))
+            .sendFile(basename(file.path), dirname(file.path));
     });
 }
 

@@ -18,8 +18,16 @@ function refusalOf(error: { command?: string; responseCode?: number }): Refusal 
     return Object.assign(refusal, { cause: error });
 }
 
+const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
+
+/** Codes and the password never leave this machine in the clear, whatever the URL's options say. */
+export function smtpTransport(url: string, from: string) {
+    const requireTLS = !LOOPBACK.test(new URL(url).hostname);
+    return createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
+}
+
 export function smtpMail(url: string, from: string): Mail {
-    const transport = createTransport({ url, ...TIMEOUTS }, { from });
+    const transport = smtpTransport(url, from);
     return {
         async send({ to, subject, text }) {
             await transport.sendMail({ to: { name: "", address: to }, subject, text }).catch((error) => {

@@ -23,6 +23,15 @@ const isStrong = (secret: string) =>
 /** Not one digit repeated, a repeated group, or a run up or down. */
 const isHardToGuess = (code: string) => !/^(.+)\1+$/.test(code) && !"01234567890 9876543210".includes(code);
 
+const LOOPBACK_AND_PRIVATE = [
+    "127.0.0.0/8",
+    "::1",
+    "10.0.0.0/8",
+    "172.16.0.0/12",
+    "192.168.0.0/16",
+    "fc00::/7",
+];
+
 const databaseUrl = url(/^postgres(ql)?:\/\//, "postgres://user:password@host/database");
 
 /** Production's settings, as .env.example describes them. */
@@ -46,7 +55,7 @@ export const environment = z
                 (entries) => entries.every((entry) => isIP(entry.replace(/\/[1-9]\d{0,2}$/, ""))),
                 "must be addresses or ranges with commas between, such as 10.0.0.0/8",
             )
-            .optional(),
+            .default(LOOPBACK_AND_PRIVATE),
         SIGN_IN_REQUESTS_PER_MINUTE: count(1e9).default(30),
         REQUESTS_PER_MINUTE: count(1e9).default(1_200),
         REVIEWER_EMAIL: address.optional(),

@@ -4,6 +4,7 @@ import { found, Refusal } from "@fitness/core/refusal";
 import type { Context } from "../context";
 import type { Notification } from "../../services/stores/store";
 import { readAccess } from "../access";
+import { inHerTurn } from "../turns";
 import { recordReport } from "./record";
 import { currentEntitlement, logStoreFailure } from "./renewals";
 
@@ -16,7 +17,7 @@ export async function verifyPurchase(
     if (!store)
         throw new Refusal(422, "store_unknown", "This server doesn't take purchases from that store.");
     const report = await store.readReceipt(receipt, context.now(), userId);
-    await recordReport(context, report, userId);
+    await inHerTurn(userId, () => recordReport(context, report, userId));
     // Her phone confirms it too, once it has this reply.
     await report.confirm?.().catch(logStoreFailure);
     const { role, contentVersion, ...stored } = await readAccess(context.db, userId);

@@ -8,6 +8,7 @@ import type { Context } from "../context";
 import { describeError } from "../../services/describe_error";
 import { subscriptions } from "../../models/subscriptions";
 import { addAccessPeriod, readAccess } from "../access";
+import { transactionInHerTurn } from "../turns";
 import { lockAccounts, recordReport, subscriptionsOf, withKey } from "./record";
 
 const ASK_EVERY_MS = 5 * 60_000;
@@ -37,7 +38,7 @@ async function settle(context: Context, userId: string): Promise<Entitlement> {
     const renewing = hers.filter((subscription) => grantOf(subscription).willRenew);
     await Promise.all(renewing.map((subscription) => askAbout(context, subscription)));
 
-    return context.db.transaction(async (tx) => {
+    return transactionInHerTurn(context, userId, async (tx) => {
         await lockAccounts(tx, [userId]);
         const { role, contentVersion, ...entitlement } = await readAccess(tx, userId);
         const [now, dueAt] = [context.now(), entitlement.expiresAt];

@@ -1,10 +1,18 @@
 import { Refusal } from "@fitness/core/refusal";
+import pLimit from "p-limit";
 import sharp from "sharp";
 
 const MAX_MEGAPIXELS = 70;
+/** With a fourth channel, this many take the memory of the largest RGB picture. */
+const MAX_PROGRESSIVE_CMYK_MEGAPIXELS = 50;
 const LONGEST_SIDE = 2_048;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const MP4_BRAND = /^(iso\w|mp4[12]|avc1|M4V |MSNV|XAVC|dash)$/;
+
+// A progressive JPEG is decoded whole, at 2 bytes a pixel and channel however small its file. So pictures take turns,
+// and libvips keeps none of them afterwards.
+const oneAtATime = pLimit(1);
+sharp.cache(false);
 
 export const isJpeg = (bytes: Buffer) => bytes.subarray(0, JPEG_START.length).equals(JPEG_START);
 
@@ -38,11 +46,12 @@ const damaged = (): never => {
 export async function cleanJpeg(bytes: Buffer, shape: "3:4" | "as it is"): Promise<Buffer> {
     // Phones write harmless oddities that the default level would refuse.
     const picture = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
-    const { autoOrient: size } = await picture.metadata().catch(damaged);
-    if (size.width * size.height > MAX_MEGAPIXELS * 1e6) {
-        throw new Refusal(413, "too_large", `A picture can have up to ${MAX_MEGAPIXELS} megapixels.`);
+    const { autoOrient: size, channels, isProgressive } = await picture.metadata().catch(damaged);
+    const megapixels = isProgressive && channels > 3 ? MAX_PROGRESSIVE_CMYK_MEGAPIXELS : MAX_MEGAPIXELS;
+    if (size.width * size.height > megapixels * 1e6) {
+        throw new Refusal(413, "too_large", `A picture can have up to ${megapixels} megapixels.`);
     }
     if (shape === "3:4") picture.resize(threeByFour(size));
     else picture.resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true });
-    return picture.jpeg({ quality: 85 }).toBuffer().catch(damaged);
+    return oneAtATime(() => picture.jpeg({ quality: 85 }).toBuffer()).catch(damaged);
 }

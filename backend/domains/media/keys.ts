@@ -14,10 +14,12 @@ export function mediaKeyFor(context: Context, userId: string): string {
     return keyOf(context, userId, thisWeek());
 }
 
-export function isMediaKey(context: Context, key: string): boolean {
+/** The member whom the key was made for, if it is genuine and still works. */
+export function holderOfKey(context: Context, key: string): string | undefined {
     const [userId = ""] = key.split(".");
     const given = Buffer.from(key);
-    return [thisWeek(), thisWeek() - 1]
+    const works = [thisWeek(), thisWeek() - 1]
         .map((week) => Buffer.from(keyOf(context, userId, week)))
         .some((valid) => valid.length === given.length && timingSafeEqual(valid, given));
+    return works ? userId : undefined;
 }

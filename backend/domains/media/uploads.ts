@@ -11,6 +11,7 @@ import { users } from "../../models/users";
 import { hadAccessAt, noAccess, signedOut, readAccess } from "../access";
 import { admit } from "../admission";
 import { currentEntitlement } from "../billing/renewals";
+import { transactionInHerTurn } from "../turns";
 import { cleanJpeg, isJpeg, isMp4 } from "./formats";
 
 export const MAX_PHOTOS = 2_000;
@@ -62,7 +63,7 @@ export async function saveUpload(context: Context, upload: Upload, sent: Buffer)
     const id = keyedId(upload) ?? randomUUID();
     const ownerId = purpose === "photo" ? userId : null;
 
-    await context.db.transaction(async (tx) => {
+    await transactionInHerTurn(context, userId, async (tx) => {
         const [locked] = await tx
             .select({ id: users.id })
             .from(users)

@@ -13,6 +13,7 @@ import { randomUUID } from "node:crypto";
 import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { hadAccessAt, noAccess } from "../access";
+import { transactionInHerTurn } from "../turns";
 import { lockMember, readMember } from "./read";
 import { REFERENCE_STEPS } from "./references";
 import { saveMember } from "./save";
@@ -49,7 +50,7 @@ export async function performWrite<R extends WriteRoute>(
     const rule = WRITE_RULES[route];
     const discardedFiles: string[] = [];
 
-    const answer = await context.db.transaction(async (tx) => {
+    const answer = await transactionInHerTurn(context, userId, async (tx) => {
         const head = await lockMember(tx, userId);
         // Read under the lock, so that writes with no time of their own are made in the order they apply.
         const now = context.now();

@@ -4,10 +4,11 @@ import { media } from "../../models/media";
 import { signInCodes } from "../../models/sign_in_codes";
 import { users } from "../../models/users";
 import { signature } from "../signatures";
+import { transactionInHerTurn } from "../turns";
 
 /** Removes all that is hers. A repeat succeeds, since the first reply may have been lost. */
 export function deleteMember(context: Context, userId: string): Promise<void> {
-    return context.db.transaction(async (tx) => {
+    return transactionInHerTurn(context, userId, async (tx) => {
         const hers = eq(users.id, userId);
         // An upload takes the same lock, so no file can arrive after the list is made.
         const [user] = await tx.select({ email: users.email }).from(users).where(hers).for("update");

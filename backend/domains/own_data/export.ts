@@ -5,6 +5,7 @@ import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { users } from "../../models/users";
 import { signedOut } from "../access";
+import { transactionInHerTurn } from "../turns";
 import { EXPORTED_TABLES, exportedColumns, type OwnedModel } from "./exported_tables";
 
 type Row = Record<string, unknown>;
@@ -42,7 +43,7 @@ function base64Of(path: string): Promise<string | null> {
 
 /** Her data as JSON text. Photos are read one at a time as the client takes them, outside the transaction. */
 export async function exportMember(context: Context, userId: string): Promise<Readable> {
-    const { user, tables } = await context.db.transaction((tx) => readAllHers(tx, userId));
+    const { user, tables } = await transactionInHerTurn(context, userId, (tx) => readAllHers(tx, userId));
 
     async function* parts() {
         yield `{"exportedAt":${JSON.stringify(context.now())},\n"user":${JSON.stringify(user)},\n`;
