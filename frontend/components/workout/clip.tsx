@@ -4,7 +4,7 @@ import { useVideoPlayer, VideoView, type VideoPlayerStatus } from "expo-video";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useMediaUrl } from "@/state/hooks";
+import { useHasAccess, useMediaUrl } from "@/state/hooks";
 import { onForeground } from "@/util/foreground";
 import { ClipNotice } from "./clip_notice";
 
@@ -14,6 +14,7 @@ export function Clip({ exercise, shown, paused, mirrored, offline }: Props) {
     const { t } = useTranslation("workout");
     const uri = useMediaUrl(exercise.videoUrl);
     const poster = useMediaUrl(exercise.thumbnailUrl);
+    const hasAccess = useHasAccess();
     const [status, setStatus] = useState<VideoPlayerStatus>("loading");
     const [attempt, setAttempt] = useState(0);
 
@@ -22,8 +23,8 @@ export function Clip({ exercise, shown, paused, mirrored, offline }: Props) {
         setAttempt(attempt + 1);
     }
 
-    // A clip that failed gets another go when its turn comes, and when the connection returns.
-    const worthLoading = shown && !offline;
+    // A clip that failed gets another go when its turn comes, and when the connection or her access returns.
+    const worthLoading = shown && !offline && hasAccess;
     const [wasWorthLoading, setWasWorthLoading] = useState(worthLoading);
     if (worthLoading !== wasWorthLoading) {
         setWasWorthLoading(worthLoading);
@@ -31,7 +32,9 @@ export function Clip({ exercise, shown, paused, mirrored, offline }: Props) {
     }
 
     const ready = status === "readyToPlay";
-    const problem = !uri ? "none" : ready ? null : offline ? "offline" : status === "error" ? "failed" : null;
+    // She can finish a workout after a lapse, but the server then gives no more clips.
+    const failure = hasAccess ? "failed" : "lapsed";
+    const problem = !uri ? "none" : ready ? null : offline ? "offline" : status === "error" ? failure : null;
     return (
         <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.unseen]}>
             <View

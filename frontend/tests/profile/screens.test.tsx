@@ -116,6 +116,27 @@ test("with the library denied she takes a photo, which is kept until she deletes
     expect(kept.exists).toBe(false);
 });
 
+test.each([
+    [429, "too_many_at_once"],
+    [503, "uploads_busy"],
+])("a photo that gets %i %s waits, and is sent again by itself", async (status, code) => {
+    const account = await renderAsMember("/progress/photos");
+    const uploads = account.photoUploads;
+    jest.spyOn(account, "sync").mockResolvedValue(true);
+    act(() => account.network.setState({ connection: "fine" }));
+    mockCall.mockRejectedValue(new ApiError(status, code, "Try again shortly."));
+    const details = { date: "2027-01-06", timezone: "UTC", pose: "front" };
+    await act(() => uploads.add(mockPicture("cropped.jpg").uri, details));
+    await act(uploads.send);
+    expect(screen.getByText(/^Saved on this phone/)).toBeTruthy();
+
+    mockCall.mockImplementation(async (route) =>
+        route === "POST /sync" ? new Promise(() => {}) : { mediaId: "media" },
+    );
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(uploads.store.getState().pending).toEqual([]);
+});
+
 test("an upload is repeated as of when it was taken, and a refusal holds up no other", async () => {
     const account = await renderAsMember("/progress/photos");
     const uploads = account.photoUploads;

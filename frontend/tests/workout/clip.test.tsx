@@ -1,0 +1,31 @@
+import { act, screen } from "expo-router/testing-library";
+import { useVideoPlayer } from "expo-video";
+import { CATALOGUE, renderAsMember } from "../render_as_member";
+
+/** A workout is under way, online, and the server has not given its clip. */
+async function withFailedClip(status) {
+    async function prepare({ player }) {
+        await player.loaded;
+        player.prefer({ readSafetyNote: true });
+        player.start(CATALOGUE.workouts[0], null);
+    }
+    useVideoPlayer.mockClear();
+    const account = await renderAsMember("/workout", { status, prepare });
+    await act(async () => account.network.setState({ connection: "fine" }));
+    await act(async () => {
+        for (const { value: video } of useVideoPlayer.mock.results)
+            video.addListener.mock.lastCall?.[1]({ status: "error" });
+    });
+}
+
+test("a clip that fails can be tried again", async () => {
+    await withFailedClip("active");
+    expect(screen.getByText("This video didn't load")).toBeTruthy();
+    expect(screen.getByRole("button", { name: "Try again" })).toBeTruthy();
+});
+
+test("after a lapse the player says why a clip is missing, and offers no retry", async () => {
+    await withFailedClip("expired");
+    expect(screen.getByText("Videos need a subscription. You can still finish this workout.")).toBeTruthy();
+    expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+});
