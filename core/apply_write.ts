@@ -7,11 +7,13 @@ import { programWrites } from "./schedule/program_writes";
 import { sessionWrites } from "./schedule/session_writes";
 import { stepWrites } from "./steps/writes";
 import { Draft } from "./sync/draft";
+import { joinSlices, type Slice } from "./sync/slice";
 import type { Changes, MemberData } from "./sync/tables";
 import type { WriteContent, WriteContext, WriteRoute, WriteRules } from "./sync/write_rule";
 import { earlier } from "./time/dates";
 import type { Instant } from "./time/instants";
 import { localDate } from "./time/zones";
+import { correctionWrites } from "./training/correction_writes";
 import { logWrites } from "./training/log_writes";
 
 export const WRITE_RULES: WriteRules = {
@@ -19,6 +21,7 @@ export const WRITE_RULES: WriteRules = {
     ...programWrites,
     ...sessionWrites,
     ...logWrites,
+    ...correctionWrites,
     ...stepWrites,
     ...pointsWrites,
     ...bodyWrites,
@@ -41,6 +44,17 @@ export function contextOf(write: Write, now: Instant, content: WriteContent): Wr
     return { writeId, madeAt, timezone, today: localDate(madeAt, timezone), now, content };
 }
 
+/** All the rows that a write may read. `data` must hold those that its rule looks up. */
+export function sliceFor<R extends WriteRoute>(
+    data: MemberData,
+    { route, input }: Write<R>,
+    context: WriteContext,
+): Slice {
+    const rule = WRITE_RULES[route];
+    const lookUp = rule.lookUp?.(input) ?? {};
+    return joinSlices(lookUp, rule.slice(input, context, new Draft(data, lookUp)));
+}
+
 /** Changes a draft of the rule's slice. Throws a Refusal when the rule says no. */
 export function applyToDraft<R extends WriteRoute>(
     draft: Draft,
@@ -59,7 +73,7 @@ export function applyWrite<R extends WriteRoute>(
     write: Write<R>,
     context: WriteContext,
 ): { data: MemberData; changes: Changes } {
-    const draft = new Draft(data, WRITE_RULES[write.route].slice(write.input, context));
+    const draft = new Draft(data, sliceFor(data, write, context));
     applyToDraft(draft, write, context);
     return draft.finish();
 }

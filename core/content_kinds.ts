@@ -12,6 +12,7 @@ export const DISH_TYPES = ["breakfast", "lunch", "dinner", "snack", "dessert", "
 export const DIFFICULTIES = ["easy", "medium", "hard"] as const;
 export const TOPICS = ["training", "technique", "nutrition", "recovery", "health"] as const;
 export const METRICS = ["workouts", "streak", "points", "weighIns"] as const;
+export const FEELINGS = ["easy", "right", "hard"] as const;
 export const POSES = ["front", "side", "back"] as const;
 export const LEADERBOARD_PERIODS = ["weekly", "all"] as const;
 

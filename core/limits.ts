@@ -17,6 +17,12 @@ export const ITEMS_PER_WORKOUT = { min: 1, max: 100 };
 export const SETS_PER_ITEM = { min: 1, max: 20 };
 export const SET_REPS = { min: 0, max: 999 };
 export const SET_WEIGHT_KG = { min: 0, max: 500 };
+export const SET_SECONDS = { min: 0, max: 7_200 };
+export const TRAINING_SECONDS = { min: 0, max: 86_400 };
+export const LOG_NOTE_LENGTH = 1_000;
+export const MAX_LOGS_A_DAY = 50;
+export const MAX_SETS_A_DAY = 2_000;
+export const MAX_EXERCISES_A_DAY = 600;
 
 export const MANUAL_STEPS = { max: 100_000, daysBack: 7 };
 export const HEALTH_STEPS = { max: 200_000, daysBack: 30 };

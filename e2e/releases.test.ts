@@ -30,10 +30,13 @@ describe.each(readdirSync(STORED))("what was stored by %s", async (file) => {
         const { token } = await signIn();
         const asHer = (line) => app.call(line, undefined, { authorization: `Bearer ${token}` });
         const exported = await asHer("GET /me/export");
-        const { exportedAt, signIns, ...tables } = release.exported;
+        const { exportedAt, signIns, logSets, exerciseRecords, ...tables } = release.exported;
         for (const [name, rows] of Object.entries(tables)) {
             expect([exported[name]].flat(), name).toEqual(expect.arrayContaining([rows].flat().map(keeping)));
         }
+        for (const { logId, sets } of logSets) expect((await asHer(`GET /logs/${logId}`)).sets).toEqual(sets);
+        for (const { exerciseId, best } of exerciseRecords.filter((record) => record.best.reps > 0))
+            expect((await asHer(`GET /exercises/${exerciseId}/history`)).best).toMatchObject(best);
 
         const phone = await app.open({ signIn, timezone: "UTC" }, "/../health");
         await phone.page.evaluate((stored) => Object.assign(localStorage, stored), release.phone);

@@ -19,6 +19,8 @@ export const workoutLogs = pgTable(
         totalItems: integer("total_items").notNull(),
         pointsAwarded: integer("points_awarded").notNull(),
         outcome: text("outcome").$type<Row<"logs">["outcome"]>().notNull(),
+        note: text("note"),
+        feeling: text("feeling").$type<Row<"logs">["feeling"]>(),
     },
     (table) => [...syncedBy(table, table.id), index().on(table.userId, table.date)],
 );

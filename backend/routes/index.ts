@@ -10,6 +10,7 @@ import { legalRoutes } from "./legal";
 import { mediaRoutes } from "./media";
 import { passkeyRoutes } from "./passkeys";
 import { ownDataRoutes } from "./own_data";
+import { recordRoutes } from "./record";
 
 export async function registerRoutes(app: FastifyInstance): Promise<void> {
     adminRoutes(app);
@@ -21,6 +22,7 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
     leaderboardRoutes(app);
     memberRoutes(app);
     ownDataRoutes(app);
+    recordRoutes(app);
     await legalRoutes(app);
     await mediaRoutes(app);
 }

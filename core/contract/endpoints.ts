@@ -8,6 +8,7 @@ import { mediaEndpoints } from "./endpoints/media";
 import { memberEndpoints } from "./endpoints/member";
 import { passkeyEndpoints } from "./endpoints/passkeys";
 import { ownDataEndpoints } from "./endpoints/own_data";
+import { recordEndpoints } from "./endpoints/record";
 import { writeEndpoints } from "./endpoints/writes";
 
 /** The whole API. The server validates with it and the app takes its types from it. */
@@ -21,6 +22,7 @@ export const endpoints = {
     ...memberEndpoints,
     ...passkeyEndpoints,
     ...ownDataEndpoints,
+    ...recordEndpoints,
     ...writeEndpoints,
 };
 

@@ -5,7 +5,7 @@ import { bodyEntry, progressPhoto } from "./body";
 import { lastChange } from "./last_change";
 import { collection, favourite } from "./saved_recipes";
 import type { Selector } from "./selector";
-import { exerciseRecord, logSets, schedule, scheduledSession, workoutLog } from "./training";
+import { exerciseLog, schedule, scheduledSession, workoutLog } from "./training";
 
 interface TableDeclaration<Schema extends z.ZodObject, Field extends string> {
     /** A function, so that the app can read these declarations without loading zod. */
@@ -29,9 +29,21 @@ const recentRows = (horizon: PlainDate) => [{ where: { date: { from: horizon } }
 export function dayRunsFrom(date: PlainDate): Selector<"last" | "length">[] {
     return [
         { where: { last: { from: addDays(date, -1) } } },
-        { where: { last: { to: addDays(date, -2) } }, highest: "length" },
+        { where: { last: { to: addDays(date, -2) } }, first: { count: 1, by: { length: "desc" } } },
     ];
 }
+
+/** `rank` rounds the weight, so it takes a few of an exercise's logs to be sure of her best. */
+export const BEST_CANDIDATES = {
+    count: 3,
+    by: { rank: "desc", startedAt: "asc", id: "asc" },
+    per: "exerciseId",
+} as const;
+export const FIRST_WORKOUT = {
+    count: 1,
+    by: { date: "asc", startedAt: "asc", id: "asc" },
+    per: "exerciseId",
+} as const;
 
 /** Every table of a member's rows that the rules read and change. Sync, the API and export follow from this. */
 export const MEMBER_TABLES = {
@@ -43,12 +55,22 @@ export const MEMBER_TABLES = {
         exportAs: "sessions",
     }),
     logs: table({ row: () => workoutLog, key: "id", onPhone: recentRows, exportAs: "workoutLogs" }),
-    logSets: table({ row: () => logSets, key: "logId", onPhone: null, exportAs: "logSets" }),
-    records: table({
-        row: () => exerciseRecord,
-        key: "exerciseId",
-        onPhone: everyRow,
-        exportAs: "exerciseRecords",
+    exerciseLogs: table({
+        row: () => exerciseLog,
+        key: "id",
+        onPhone(horizon) {
+            const older = { date: { to: addDays(horizon, -1) } };
+            const [counted, per] = [{ ...older, measure: ["reps"] }, "exerciseId"] as const;
+            const lastThree = { count: 3, by: { date: "desc", startedAt: "desc", id: "asc" }, per } as const;
+            return [
+                ...recentRows(horizon),
+                { where: counted, first: BEST_CANDIDATES },
+                { where: counted, first: FIRST_WORKOUT },
+                { where: { ...counted, load: ["usual"] }, first: lastThree },
+                { where: { ...older, measure: ["seconds"], load: ["usual"] }, first: lastThree },
+            ];
+        },
+        exportAs: "exerciseLogs",
     }),
     days: table({ row: () => activityDay, key: "date", onPhone: recentRows, exportAs: "activityDays" }),
     readings: table({ row: () => dayReadings, key: "date", onPhone: recentRows, exportAs: "dayReadings" }),

@@ -1,7 +1,28 @@
 import { z } from "zod";
-import { ITEMS_PER_WORKOUT, SET_REPS, SET_WEIGHT_KG, SETS_PER_ITEM } from "../limits";
+import { FEELINGS } from "../content_kinds";
+import {
+    ITEMS_PER_WORKOUT,
+    LOG_NOTE_LENGTH,
+    SET_REPS,
+    SET_SECONDS,
+    SET_WEIGHT_KG,
+    SETS_PER_ITEM,
+    TRAINING_SECONDS,
+} from "../limits";
 import type { EndpointGroup } from "./endpoint";
-import { decimal, id, instant, owned, plainDate, timezone, weekdays, whole } from "./fields";
+import {
+    byId,
+    decimal,
+    id,
+    instant,
+    nothing,
+    owned,
+    plainDate,
+    text,
+    timezone,
+    weekdays,
+    whole,
+} from "./fields";
 
 /** One run through a program. Titles are copied, so that history outlives an edit of the content. */
 export const schedule = z.object({
@@ -38,6 +59,8 @@ export const scheduledSession = z.object({
     previous: z.object({ date: plainDate, status }).nullable(),
 });
 
+const feeling = z.enum(FEELINGS).nullable();
+
 export const workoutLog = z.object({
     id,
     sessionId: id.nullable(),
@@ -53,24 +76,47 @@ export const workoutLog = z.object({
     pointsAwarded: z.int(),
     /** Why it paid what it did. All but "partial" are done workouts. */
     outcome: z.enum(["paid", "partial", "repeat", "daily_limit", "before_first_day"]),
+    note: z.string().nullable(),
+    feeling,
 });
 
-const effort = z.object({
+export const effort = z.object({
     reps: whole(SET_REPS).nullable().default(null),
     weightKg: decimal(SET_WEIGHT_KG, "kg").nullable().default(null),
 });
 
-export const performedSet = effort.extend({ exerciseId: id });
-
-/** Kept beside the log, so that reading a month does not carry every set. */
-export const logSets = z.object({ logId: id, sets: z.array(performedSet) });
-
-export const exerciseRecord = z.object({
+export const performedSet = effort.extend({
     exerciseId: id,
-    best: effort.extend({ date: plainDate }),
-    /** Newest first. */
-    recent: z.array(z.object({ date: plainDate, startedAt: instant, sets: z.array(effort) })),
+    seconds: whole(SET_SECONDS).nullish(),
+    /** The reps that the program asked for. */
+    targetReps: whole(SET_REPS).nullish(),
+    /** The exercise that this one stood in for. */
+    inPlaceOf: id.nullish(),
 });
+
+/** Counted, timed, or left at 0 reps. */
+const measure = z.enum(["reps", "seconds", "none"]);
+
+/** One log's sets of one exercise and one measure. It copies what it needs, since a phone keeps it longer than the log. */
+export const exerciseLog = z.object({
+    id,
+    logId: id,
+    exerciseId: id,
+    name: z.string(),
+    inPlaceOfName: z.string().nullable(),
+    date: plainDate,
+    startedAt: instant,
+    feeling,
+    measure,
+    /** Whether the workout was part of a lighter week. */
+    load: z.enum(["usual", "lighter"]),
+    /** `rankOf` its top set. */
+    rank: z.int(),
+    /** `place` counts through all the sets of the log. */
+    sets: z.array(performedSet.omit({ exerciseId: true }).extend({ place: z.int() })),
+});
+
+export const logWithSets = owned(workoutLog).extend({ sets: z.array(performedSet) });
 
 export type Schedule = z.infer<typeof schedule>;
 export type ScheduledSession = z.infer<typeof scheduledSession>;
@@ -78,10 +124,20 @@ export type SessionStatus = z.infer<typeof status>;
 export type WorkoutLog = z.infer<typeof workoutLog>;
 export type Effort = z.infer<typeof effort>;
 export type PerformedSet = z.infer<typeof performedSet>;
-export type ExerciseRecord = z.infer<typeof exerciseRecord>;
+export type Measure = z.infer<typeof measure>;
+export type ExerciseLog = z.infer<typeof exerciseLog>;
 
-const newLog = z
+const correction = z
     .object({
+        sets: z.array(performedSet).max(ITEMS_PER_WORKOUT.max * SETS_PER_ITEM.max),
+        activeSeconds: whole(TRAINING_SECONDS, "seconds"),
+        note: text(LOG_NOTE_LENGTH, 0).nullable(),
+        feeling,
+    })
+    .partial();
+
+const newLog = correction
+    .extend({
         id,
         workoutId: id,
         sessionId: id.nullish(),
@@ -91,10 +147,6 @@ const newLog = z
         totalItems: whole(ITEMS_PER_WORKOUT),
         timezone: timezone.optional(),
         activeSeconds: whole({ min: 0, max: 10_000_000 }).optional(),
-        sets: z
-            .array(performedSet)
-            .max(ITEMS_PER_WORKOUT.max * SETS_PER_ITEM.max)
-            .optional(),
     })
     .refine((log) => log.completedItems <= log.totalItems, {
         path: ["completedItems"],
@@ -110,6 +162,19 @@ export const trainingWriteEndpoints = {
         summary: "Log a workout",
         access: "subscriberWhenMade",
         body: newLog,
-        reply: owned(workoutLog),
+        reply: owned(workoutLog).nullable(),
+    },
+    "PATCH /logs/:id": {
+        summary: "Correct a log's sets (all of them), training time, note or feeling",
+        access: "subscriberWhenMade",
+        params: byId,
+        body: correction,
+        reply: logWithSets.nullable(),
+    },
+    "DELETE /logs/:id": {
+        summary: "Delete a log, and take back what it earned",
+        access: "member",
+        params: byId,
+        reply: nothing,
     },
 } satisfies EndpointGroup;

@@ -3,7 +3,7 @@ import type { Input } from "../contract/endpoints";
 import type { Effort, WorkoutLog } from "../contract/training";
 import type { MemberData } from "../sync/tables";
 import { isDone } from "../training/completion";
-import { beats } from "../training/records";
+import { newBestsIn } from "../training/records";
 import { pointsByReason } from "../points/by_reason";
 import { streakOn } from "../points/streak";
 import { msBetween, type Instant } from "../time/instants";
@@ -26,8 +26,14 @@ export function logOf(active: ActiveWorkout): Input<"POST /logs"> {
         timezone,
         ...countsOf(active),
         activeSeconds: trainedSeconds(active),
-        sets: items.flatMap(({ exercise, efforts, setsDone }) =>
-            efforts.slice(0, setsDone).map((effort) => ({ exerciseId: exercise.id, ...effort })),
+        sets: items.flatMap(({ exercise, efforts, setsDone, reps, seconds }) =>
+            efforts
+                .slice(0, setsDone)
+                .map((effort) => ({
+                    exerciseId: exercise.id,
+                    ...effort,
+                    ...(seconds === null ? { targetReps: reps } : { seconds }),
+                })),
         ),
     };
 }
@@ -61,7 +67,6 @@ export function celebrationOf(
     const today = localDate(now, after.user.timezone);
     const counts = countsOf(active);
     const events = added(before.tables.pointsEvents, after.tables.pointsEvents);
-    const exercises = new Map(active.items.map(({ exercise }) => [exercise.id, exercise.name]));
     return {
         logId: active.logId,
         savedAt: now,
@@ -72,10 +77,9 @@ export function celebrationOf(
         points: pointsByReason(events),
         streak: { before: streakOn(before, today).current, after: streakOn(after, today).current },
         badges: added(before.tables.achievements, after.tables.achievements),
-        // A first time beats nothing, so it is not called a best.
-        bests: [...exercises].flatMap(([id, name]) => {
-            const [old, effort] = [before.tables.records[id]?.best, after.tables.records[id]?.best];
-            return old && effort && beats(effort, old) ? [{ name, effort }] : [];
-        }),
+        bests: newBestsIn(Object.values(after.tables.exerciseLogs), active.logId).map(({ name, set }) => ({
+            name,
+            effort: set,
+        })),
     };
 }

@@ -2,6 +2,7 @@ import type { Exercise, Workout, WorkoutItem } from "../contract/content";
 import type { MemberData } from "../sync/tables";
 import { found } from "../refusal";
 import type { Instant } from "../time/instants";
+import { historyOf, lastTimes } from "../training/records";
 import type { ActiveWorkout, ActiveItem } from "./active_workout";
 import { approachSet } from "./reducer";
 
@@ -16,13 +17,6 @@ export function isPlayable(workout: Workout | undefined, { exercises }: PlayerCo
 
 const inOrder = (workout: Workout) => [...workout.items].sort((a, b) => a.order - b.order);
 
-/** The reps that each set of an exercise asks for, over all its rounds. */
-function targetsOf(items: readonly WorkoutItem[], exerciseId: string): (number | null)[] {
-    return items
-        .filter((item) => item.exerciseId === exerciseId)
-        .flatMap((item) => Array.from({ length: item.sets ?? 1 }, () => item.reps));
-}
-
 const orLast = <Value>(values: readonly Value[], index: number) => values[index] ?? values.at(-1);
 
 function activeItem(
@@ -34,19 +28,19 @@ function activeItem(
     const { exerciseId, reps, seconds, restSeconds, block } = item;
     const exercise = found(content.exercises.get(exerciseId), "exercise");
     const sets = item.sets ?? 1;
-    const earlierSets = targetsOf(before, exerciseId).length;
-    const last = data.tables.records[exerciseId]?.recent[0];
-    const lastLog = last && Object.values(data.tables.logs).find((log) => log.startedAt === last.startedAt);
-    const lastWorkout = lastLog && content.workouts.get(lastLog.workoutId);
-    const lastTargets = lastWorkout ? targetsOf(inOrder(lastWorkout), exerciseId) : [];
+    const earlierSets = before
+        .filter((each) => each.exerciseId === exerciseId && (each.seconds === null) === (seconds === null))
+        .reduce((count, each) => count + (each.sets ?? 1), 0);
+    const history = historyOf(Object.values(data.tables.exerciseLogs), exerciseId);
+    const [last] = lastTimes(history, seconds === null ? "reps" : "seconds");
 
     const lastTime = Array.from(
         { length: sets },
         (_, set) => orLast(last?.sets ?? [], earlierSets + set) ?? null,
     );
-    const efforts = lastTime.map((effort, set) => {
+    const efforts = lastTime.map((effort) => {
         // When the program asks for another number than it did then, its number wins, or she would never progress.
-        const sameTarget = (orLast(lastTargets, earlierSets + set) ?? reps) === reps;
+        const sameTarget = effort?.targetReps === reps;
         return {
             reps: seconds === null ? ((sameTarget ? effort?.reps : null) ?? reps) : null,
             weightKg: exercise.weighted ? (effort?.weightKg ?? null) : null,

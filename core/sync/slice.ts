@@ -1,10 +1,8 @@
 import type { MemberRows } from "../contract/member";
-import type { Condition, Selector } from "../contract/selector";
+import type { Condition, FirstRows, Selector } from "../contract/selector";
 import { MEMBER_TABLES } from "../contract/tables";
 import { addDays, startOfMonth, type PlainDate } from "../time/dates";
-import { TABLE_NAMES, type Row, type Table, type TableName, type Tables } from "./tables";
-
-export type { Selector };
+import { TABLE_NAMES, type Changes, type Row, type Table, type TableName, type Tables } from "./tables";
 
 /** The rows that a rule or a read needs. The server turns it into one query; `selectRows` is its meaning. */
 export type Slice = { [Name in TableName]?: readonly Selector<keyof Row<Name> & string>[] };
@@ -28,19 +26,36 @@ function meets(value: string, condition: Condition): boolean {
     return value >= (condition.from ?? value) && value <= (condition.to ?? value);
 }
 
-function select(rows: Record<string, unknown>[], { where = {}, highest }: Selector) {
+type AnyRow = Record<string, unknown>;
+
+function firstOf(rows: AnyRow[], { count, by, per }: FirstRows): AnyRow[] {
+    function compare(a: AnyRow, b: AnyRow): number {
+        const [field, direction] = Object.entries(by).find(([each]) => a[each] !== b[each]) ?? [];
+        if (!field) return 0;
+        return (a[field] as string) < (b[field] as string) === (direction === "asc") ? -1 : 1;
+    }
+    const taken = new Map<unknown, number>();
+    return rows.sort(compare).filter((row) => {
+        const group = per && row[per];
+        const place = taken.get(group) ?? 0;
+        taken.set(group, place + 1);
+        return place < count;
+    });
+}
+
+function select(rows: AnyRow[], { where = {}, first }: Selector) {
     const conditions = Object.entries(where) as [string, Condition][];
     const matching = rows.filter((row) =>
         conditions.every(([field, condition]) => meets(row[field] as string, condition)),
     );
-    return highest ? matching.sort((a, b) => Number(b[highest]) - Number(a[highest])).slice(0, 1) : matching;
+    return first ? firstOf(matching, first) : matching;
 }
 
 export function selectFrom<Name extends TableName>(
     table: Table<Name>,
     selectors: readonly Selector[],
 ): Row<Name>[] {
-    const rows = Object.values<Record<string, unknown>>(table);
+    const rows = Object.values<AnyRow>(table);
     return [...new Set(selectors.flatMap((selector) => select(rows, selector)))] as Row<Name>[];
 }
 
@@ -56,8 +71,8 @@ export function selectRows(tables: Tables, slice: Slice): Partial<MemberRows> {
 /** Whether the selectors would bring a row with this key, whatever else it held. */
 export function selectsKey(table: TableName, selectors: readonly Selector[], key: string): boolean {
     return selectors.some(
-        ({ where = {}, highest }) =>
-            !highest &&
+        ({ where = {}, first }) =>
+            !first &&
             Object.entries(where).every(
                 ([field, condition = {}]) => field === MEMBER_TABLES[table].key && meets(key, condition),
             ),
@@ -78,4 +93,19 @@ export function phoneSlice(horizon: PlainDate): Slice {
             onPhone ? [[name, onPhone(horizon)]] : [],
         ),
     );
+}
+
+/**
+ * Whether these changes can make an unchanged row one of those that a phone keeps. Deleting her best old set
+ * makes another the best, and the phone does not have that one.
+ */
+export function mayUncoverRows({ rows, removals }: Changes, horizon: PlainDate): boolean {
+    const kept: Partial<Record<TableName, readonly Selector[]>> = phoneSlice(horizon);
+    return TABLE_NAMES.some((name) => {
+        const selectors = kept[name] ?? [];
+        if (!selectors.some(({ first }) => first)) return false;
+        const isKeptAnyway = (row: AnyRow) =>
+            selectors.some((each) => !each.first && select([row], each).length > 0);
+        return removals.some(({ table }) => table === name) || !(rows[name] ?? []).every(isKeptAnyway);
+    });
 }

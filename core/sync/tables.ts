@@ -18,10 +18,6 @@ export interface Changes {
 
 export const TABLE_NAMES = Object.keys(MEMBER_TABLES) as TableName[];
 
-export const KEY_FIELDS = Object.fromEntries(
-    TABLE_NAMES.map((name) => [name, MEMBER_TABLES[name].key]),
-) as Record<TableName, string>;
-
 export function keyOf<Name extends TableName>(table: Name, row: Row<Name>): string {
     return (row as Record<string, unknown>)[MEMBER_TABLES[table].key] as string;
 }

@@ -1,4 +1,4 @@
-import type { AchievementDef, Program, Workout } from "../contract/content";
+import type { AchievementDef, Exercise, Program, Workout } from "../contract/content";
 import type { Input, Reply } from "../contract/endpoints";
 import type { writeEndpoints } from "../contract/endpoints/writes";
 import type { Draft, DraftReader } from "./draft";
@@ -12,6 +12,9 @@ export type WriteRoute = keyof typeof writeEndpoints;
 export interface WriteContent {
     programs: ReadonlyMap<string, Program>;
     workouts: ReadonlyMap<string, Workout>;
+    exercises: ReadonlyMap<string, Exercise>;
+    /** The names of exercises that an editor has deleted. Only the server knows them. */
+    deletedExercises?: ReadonlyMap<string, string>;
     achievementDefs: readonly AchievementDef[];
 }
 
@@ -50,8 +53,10 @@ export interface QueueHandling<R extends WriteRoute> {
 }
 
 export interface WriteRule<R extends WriteRoute> {
+    /** Rows to read first, when the slice depends on them: a log's date says which day to judge again. */
+    lookUp?(input: Input<R>): Slice;
     /** Every row that the rest of the rule may read. */
-    slice(input: Input<R>, context: WriteContext): Slice;
+    slice(input: Input<R>, context: WriteContext, lookedUp: DraftReader): Slice;
     /** For a create: whether its id has been used, even by a row since deleted. If so, nothing is applied. */
     isRepeat?(draft: DraftReader, input: Input<R>): boolean;
     /** Changes the draft, or throws a Refusal. */

@@ -39,8 +39,6 @@ export function sessionFor(
 export interface Verdict {
     outcome: WorkoutLog["outcome"];
     finishesSession: boolean;
-    /** Whether it adds to her count of workouts. Doing the same one twice in a day does not. */
-    counts: boolean;
 }
 
 export function judgeLog(
@@ -49,9 +47,8 @@ export function judgeLog(
     logsThatDay: readonly WorkoutLog[],
     firstDay: PlainDate,
 ): Verdict {
-    if (!isDone(attempt)) return { outcome: "partial", finishesSession: false, counts: false };
-    if (attempt.date < firstDay)
-        return { outcome: "before_first_day", finishesSession: false, counts: false };
+    if (!isDone(attempt)) return { outcome: "partial", finishesSession: false };
+    if (attempt.date < firstDay) return { outcome: "before_first_day", finishesSession: false };
 
     const sameWorkout = logsThatDay.filter((log) => log.workoutId === attempt.workoutId && isDone(log));
     const finishesSession = session !== undefined && session.status !== "done";
@@ -60,6 +57,20 @@ export function judgeLog(
     return {
         outcome: alreadyPaid ? "repeat" : atLimit ? "daily_limit" : "paid",
         finishesSession,
-        counts: finishesSession || sameWorkout.length === 0,
     };
+}
+
+export function finishedItsSession({ sessionId, outcome }: WorkoutLog): boolean {
+    return sessionId !== null && (outcome === "paid" || outcome === "daily_limit");
+}
+
+/** What a day's logs add to her count of workouts. Doing one again counts only if that finishes a session. */
+export function countWorkouts(logsThatDay: readonly WorkoutLog[]): number {
+    const done = logsThatDay.filter(({ outcome }) => outcome !== "partial" && outcome !== "before_first_day");
+    return [...new Set(done.map((log) => log.workoutId))].reduce((count, workoutId) => {
+        const distinct = done.filter(
+            (log) => log.workoutId === workoutId && (log.outcome === "paid" || finishedItsSession(log)),
+        );
+        return count + Math.max(1, distinct.length);
+    }, 0);
 }

@@ -1,20 +1,19 @@
 import type { Input } from "../contract/endpoints";
-import type { Effort, PerformedSet, WorkoutLog } from "../contract/training";
-import { backdateGoal, blankDay, judgeDay, judgeWeek } from "../points/goal_days";
-import { grantAchievements, pay, pointsSlice } from "../points/ledger";
-import type { Draft } from "../sync/draft";
-import { ownedBy } from "../sync/replies";
+import type { WorkoutLog } from "../contract/training";
+import { MAX_LOGS_A_DAY, TRAINING_SECONDS } from "../limits";
+import { backdateGoal } from "../points/goal_days";
+import { grantAchievements } from "../points/ledger";
+import { found, Refusal } from "../refusal";
+import { deletableSlice, wasCreated } from "../sync/deletions";
+import { ownedIfThere } from "../sync/replies";
 import { joinSlices } from "../sync/slice";
-import { found } from "../refusal";
-import { judgeLog, sessionFor } from "./completion";
-import { withWorkout } from "./records";
-import { streakSlice } from "../points/streak";
-import { addDays, earlier, startOfWeek } from "../time/dates";
+import type { WriteContext, WriteRule, WriteRules } from "../sync/write_rule";
+import { earlier } from "../time/dates";
 import { msBetween } from "../time/instants";
 import { localDate } from "../time/zones";
-import type { WriteContext, WriteRule, WriteRules } from "../sync/write_rule";
-
-const MAX_ACTIVE_SECONDS = 86_400;
+import { judgeLog, sessionFor } from "./completion";
+import { putSets } from "./exercise_logs";
+import { finishSession, logsOn, payForLog, recountDay, trainingDaySlice } from "./log_effects";
 
 /** A workout belongs to the local date on which it started. */
 function timesOf(input: Input<"POST /logs">, context: WriteContext) {
@@ -28,48 +27,15 @@ function timesOf(input: Input<"POST /logs">, context: WriteContext) {
     };
 }
 
-function recordSets(draft: Draft, { id, date, startedAt }: WorkoutLog, sets: PerformedSet[]): void {
-    if (sets.length > 0) draft.put("logSets", { logId: id, sets });
-    const byExercise = new Map<string, Effort[]>();
-    for (const { exerciseId, reps, weightKg } of sets) {
-        if (reps !== 0)
-            byExercise.set(exerciseId, [...(byExercise.get(exerciseId) ?? []), { reps, weightKg }]);
-    }
-    for (const [exerciseId, efforts] of byExercise) {
-        const record = draft.get("records", exerciseId);
-        draft.put("records", withWorkout(exerciseId, record, { date, startedAt, sets: efforts }));
-    }
-}
-
-function countWorkout(draft: Draft, context: WriteContext, { date, endedAt }: WorkoutLog): void {
-    const before = draft.get("days", date) ?? blankDay(date);
-    const day = { ...before, workouts: before.workouts + 1 };
-    draft.put("days", day);
-    draft.addToTotal("workouts", 1);
-    judgeDay(draft, context, day, endedAt);
-    backdateGoal(draft, context, date, endedAt);
-    judgeWeek(draft, startOfWeek(date));
-}
-
 const logWorkout: WriteRule<"POST /logs"> = {
     accessMoment: (input) => input.startedAt,
 
-    slice(input, context) {
-        const { date } = timesOf(input, context);
-        const monday = startOfWeek(date);
-        const exerciseIds = [...new Set(input.sets?.map((set) => set.exerciseId))];
-        return joinSlices(pointsSlice(date), streakSlice(date), {
-            logs: [{ where: { id: [input.id] } }, { where: { date: [date] } }],
-            sessions: [
-                { where: { id: input.sessionId ? [input.sessionId] : [] } },
-                { where: { date: [date] } },
-            ],
-            days: [{ where: { date: { from: monday, to: addDays(monday, 6) } } }],
-            ...(exerciseIds.length > 0 && { records: [{ where: { exerciseId: exerciseIds } }] }),
-        });
-    },
+    slice: (input, context) =>
+        joinSlices(trainingDaySlice(timesOf(input, context).date), deletableSlice("logs", input.id), {
+            sessions: [{ where: { id: input.sessionId ? [input.sessionId] : [] } }],
+        }),
 
-    isRepeat: (draft, { id }) => Boolean(draft.get("logs", id)),
+    isRepeat: (draft, { id }) => wasCreated(draft, "logs", id),
 
     apply(draft, input, context) {
         const { id, workoutId, completedItems, totalItems } = input;
@@ -77,8 +43,10 @@ const logWorkout: WriteRule<"POST /logs"> = {
         const { startedAt, endedAt, date, timezone } = timesOf(input, context);
         const attempt = { ...input, date };
         const session = sessionFor(attempt, draft.rows("sessions"));
-        const logsThatDay = draft.rows("logs").filter((log) => log.date === date);
-        const { outcome, finishesSession, counts } = judgeLog(
+        const logsThatDay = logsOn(draft, date);
+        if (logsThatDay.length >= MAX_LOGS_A_DAY)
+            throw new Refusal(422, "too_many_logs", `One day holds up to ${MAX_LOGS_A_DAY} workouts.`);
+        const { outcome, finishesSession } = judgeLog(
             attempt,
             session,
             logsThatDay,
@@ -93,25 +61,26 @@ const logWorkout: WriteRule<"POST /logs"> = {
             date,
             startedAt,
             endedAt,
-            activeSeconds: Math.min(input.activeSeconds ?? seconds, seconds, MAX_ACTIVE_SECONDS),
+            activeSeconds: Math.min(input.activeSeconds ?? seconds, seconds, TRAINING_SECONDS.max),
             completedItems,
             totalItems,
             pointsAwarded: outcome === "paid" ? pointsValue : 0,
             outcome,
+            note: input.note || null,
+            feeling: input.feeling ?? null,
         };
 
         draft.put("logs", log);
-        recordSets(draft, log, input.sets ?? []);
-        if (session && finishesSession) {
-            draft.put("sessions", { ...session, date, status: "done", completedAt: endedAt, previous: null });
-        }
-        const amount = log.pointsAwarded;
-        pay(draft, context, { reason: "workout", amount, refId: id, title, date, createdAt: startedAt });
-        if (counts) countWorkout(draft, { ...context, timezone }, log);
-        if (counts || amount > 0) grantAchievements(draft, context, date, startedAt);
+        putSets(draft, log, input.sets ?? [], context.content);
+        if (session && finishesSession) finishSession(draft, session, log);
+        payForLog(draft, context, log, log.pointsAwarded);
+        const whereSheTrained = { ...context, timezone };
+        const counted = recountDay(draft, whereSheTrained, date, endedAt);
+        if (counted) backdateGoal(draft, whereSheTrained, date, endedAt);
+        if (counted || log.pointsAwarded > 0) grantAchievements(draft, context, date, startedAt);
     },
 
-    reply: (draft, { id }) => ownedBy(draft.head.user.id, found(draft.get("logs", id), "workout log")),
+    reply: (draft, { id }) => ownedIfThere(draft.head.user.id, draft.get("logs", id)),
     queue: {
         // The catalogue on this phone may have lost the workout, and her work must not go with it.
         queuedIfRefused: true,

@@ -1,28 +1,69 @@
-import type { Effort, ExerciseRecord } from "../contract/training";
-import { SETS_PER_ITEM } from "../limits";
-import { byTime } from "../time/dates";
+// Nothing here is stored. It all follows from the sets, so a correction or a deletion mends it.
+import type { Effort, ExerciseLog, Measure } from "../contract/training";
+import { byTime, type PlainDate } from "../time/dates";
+import { beats, topSet } from "./sets";
 
-const RECENT_WORKOUTS_KEPT = 6;
+export type DatedSet = Effort & { date: PlainDate; logId: string };
 
-/** Heavier wins; at the same weight, more reps. */
-export function beats(a: Effort, b: Effort): boolean {
-    const heavierBy = (a.weightKg ?? 0) - (b.weightKg ?? 0);
-    return heavierBy === 0 ? (a.reps ?? 0) > (b.reps ?? 0) : heavierBy > 0;
+const oldestFirst = byTime((entry: ExerciseLog) => entry.date + entry.startedAt + entry.logId);
+
+/** Each exercise's entries, oldest first. The functions below take one such history. */
+export function historiesOf(entries: Iterable<ExerciseLog>): Map<string, ExerciseLog[]> {
+    const histories = new Map<string, ExerciseLog[]>();
+    for (const entry of entries) {
+        const history = histories.get(entry.exerciseId) ?? [];
+        history.push(entry);
+        histories.set(entry.exerciseId, history);
+    }
+    for (const history of histories.values()) history.sort(oldestFirst);
+    return histories;
 }
 
-/** The record after one workout's sets of that exercise, of which there must be at least one. */
-export function withWorkout(
-    exerciseId: string,
-    record: ExerciseRecord | undefined,
-    entry: ExerciseRecord["recent"][number],
-): ExerciseRecord {
-    const top = entry.sets.reduce((best, set) => (beats(set, best) ? set : best));
-    return {
-        exerciseId,
-        best: record && !beats(top, record.best) ? record.best : { ...top, date: entry.date },
-        recent: [...(record?.recent ?? []), { ...entry, sets: entry.sets.slice(0, SETS_PER_ITEM.max) }]
-            .sort(byTime((workout) => workout.startedAt))
-            .reverse()
-            .slice(0, RECENT_WORKOUTS_KEPT),
-    };
+export function historyOf(entries: Iterable<ExerciseLog>, exerciseId: string): ExerciseLog[] {
+    return [...entries].filter((entry) => entry.exerciseId === exerciseId).sort(oldestFirst);
+}
+
+/** The top counted set of each workout. */
+export function topSets(history: readonly ExerciseLog[]): DatedSet[] {
+    return history.flatMap(({ sets, date, logId }) => {
+        const top = topSet(sets);
+        return top ? [{ reps: top.reps, weightKg: top.weightKg, date, logId }] : [];
+    });
+}
+
+export function bestOf(history: readonly ExerciseLog[]): DatedSet | undefined {
+    return topSet(topSets(history));
+}
+
+/** The sets that beat all before them. Her first counted set beats nothing, so it is not among them. */
+export function newBests(history: readonly ExerciseLog[]): DatedSet[] {
+    const bests: DatedSet[] = [];
+    for (const top of topSets(history)) {
+        const best = bests.at(-1);
+        if (!best || beats(top, best)) bests.push(top);
+    }
+    return bests.slice(1);
+}
+
+export interface NewBest {
+    exerciseId: string;
+    name: string;
+    set: DatedSet;
+}
+
+/** The bests that one workout set, in the order of its exercises. */
+export function newBestsIn(entries: readonly ExerciseLog[], logId: string): NewBest[] {
+    return entries
+        .filter((entry) => entry.logId === logId && entry.measure === "reps")
+        .sort((a, b) => (a.sets[0]?.place ?? 0) - (b.sets[0]?.place ?? 0))
+        .flatMap(({ exerciseId, name }) =>
+            newBests(historyOf(entries, exerciseId))
+                .filter((set) => set.logId === logId)
+                .map((set) => ({ exerciseId, name, set })),
+        );
+}
+
+/** The workouts that can be "last time" for a counted or a timed set, newest first. */
+export function lastTimes(history: readonly ExerciseLog[], measure: Measure): ExerciseLog[] {
+    return history.filter((entry) => entry.measure === measure && entry.load === "usual").reverse();
 }

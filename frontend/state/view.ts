@@ -1,4 +1,4 @@
-import type { AchievementDef, Catalogue, Exercise } from "@fitness/core/contract/content";
+import type { AchievementDef, Catalogue } from "@fitness/core/contract/content";
 import { tablesOf, type MemberData } from "@fitness/core/sync/tables";
 import { Refusal } from "@fitness/core/refusal";
 import { applyWrite, contextOf, type Write } from "@fitness/core/apply_write";
@@ -11,7 +11,6 @@ export interface Content extends WriteContent {
     version: number | null;
     /** False while the phone holds the workouts of her own programs only. */
     isWhole: boolean;
-    exercises: ReadonlyMap<string, Exercise>;
 }
 
 const byId = <Item extends { id: string }>(items: Item[] = []) =>

@@ -5,6 +5,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { Queries } from "../../database/database";
 import { achievementDefs } from "../../models/achievement_defs";
 import { articles } from "../../models/articles";
+import { deletedExercises } from "../../models/deleted_exercises";
 import { editorialCollections } from "../../models/editorial_collections";
 import { exercises } from "../../models/exercises";
 import { programs } from "../../models/programs";
@@ -74,6 +75,8 @@ export async function storeChanges(tx: Queries, before: Library, after: Library)
             await tx.insert(table).values(item).onConflictDoUpdate({ target: table.id, set });
         }
     }
+    for (const { id, name } of Object.values(before.exercises).filter(({ id }) => !after.exercises[id]))
+        await tx.insert(deletedExercises).values({ id, name }).onConflictDoNothing();
     const releases = Object.entries(after.released).filter(([id, state]) => before.released[id] !== state);
     if (releases.length === 0) return;
     await tx

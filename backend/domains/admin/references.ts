@@ -6,7 +6,7 @@ import type { PgTable } from "drizzle-orm/pg-core";
 import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { collections } from "../../models/collections";
-import { exerciseRecords } from "../../models/exercise_records";
+import { exerciseLogs } from "../../models/exercise_logs";
 import { favourites } from "../../models/favourites";
 import { userAchievements } from "../../models/user_achievements";
 import { findMedia } from "../media/files";
@@ -27,7 +27,7 @@ export async function assertContentMedia(context: Context, item: object): Promis
 }
 
 const HOLDERS: { [K in Kind]?: (id: string) => [PgTable, SQL][] } = {
-    exercises: (id) => [[exerciseRecords, eq(exerciseRecords.exerciseId, id)]],
+    exercises: (id) => [[exerciseLogs, eq(exerciseLogs.exerciseId, id)]],
     recipes: (id) => [
         [favourites, eq(favourites.recipeId, id)],
         [collections, sql`${collections.recipeIds} ? ${id}`],

@@ -12,6 +12,7 @@ import type {
 import type { Queries } from "../../database/database";
 import { achievementDefs } from "../../models/achievement_defs";
 import { articles } from "../../models/articles";
+import { deletedExercises } from "../../models/deleted_exercises";
 import { editorialCollections } from "../../models/editorial_collections";
 import { exercises } from "../../models/exercises";
 import { programs } from "../../models/programs";
@@ -25,6 +26,7 @@ export interface ContentSnapshot {
     programs: ReadonlyMap<string, Program>;
     workouts: ReadonlyMap<string, Workout>;
     exercises: ReadonlyMap<string, Exercise>;
+    deletedExercises: ReadonlyMap<string, string>;
     recipes: ReadonlyMap<string, Recipe>;
     collections: ReadonlyMap<string, EditorialCollection>;
     articles: ReadonlyMap<string, Article>;
@@ -56,6 +58,9 @@ export async function loadSnapshot(tx: Queries): Promise<ContentSnapshot> {
         programs: indexed(await tx.select().from(programs), gentlestFirst),
         workouts: indexed(await tx.select().from(workouts), (a, b) => a.order - b.order),
         exercises: indexed(await tx.select().from(exercises), (a, b) => a.name.localeCompare(b.name, "en")),
+        deletedExercises: new Map(
+            (await tx.select().from(deletedExercises)).map(({ id, name }) => [id, name]),
+        ),
         recipes: indexed(await tx.select().from(recipes), byTitle),
         collections: indexed(await tx.select().from(editorialCollections), byTitle),
         articles: indexed(await tx.select().from(articles), byTitle),

@@ -1,7 +1,8 @@
 import { memberHead, type MemberHead } from "@fitness/core/contract/member";
+import { MEMBER_TABLES } from "@fitness/core/contract/tables";
 import { nicknameKey } from "@fitness/core/points/leaderboard";
 import { Refusal } from "@fitness/core/refusal";
-import { KEY_FIELDS, TABLE_NAMES, type Changes, type TableName } from "@fitness/core/sync/tables";
+import { TABLE_NAMES, type Changes, type TableName } from "@fitness/core/sync/tables";
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { columnOf, type Columns } from "../../database/columns";
@@ -50,7 +51,7 @@ function upsert(db: Queries, model: MemberModel, rows: string, given: Columns, k
         .onConflictDoUpdate({ target: [model.userId, ...key], set: Object.fromEntries(replaced) });
 }
 
-const keyColumn = (table: TableName) => columnOf(MODELS[table], KEY_FIELDS[table]);
+const keyColumn = (table: TableName) => columnOf(MODELS[table], MEMBER_TABLES[table].key);
 
 function putRows(db: Queries, table: TableName) {
     const name = `put_${table}`;

@@ -1,15 +1,17 @@
-import { isList, type Selector, type Slice } from "@fitness/core/sync/slice";
+import type { FirstRows, Selector } from "@fitness/core/contract/selector";
+import { isList, type Slice } from "@fitness/core/sync/slice";
 import type { TableName } from "@fitness/core/sync/tables";
-import { and, desc, gte, lte, sql, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, gte, lte, sql, type SQL } from "drizzle-orm";
 import { columnOf } from "../../database/columns";
 import type { Queries } from "../../database/database";
 import { isAnyOf, jsonFields, jsonList } from "../../database/json";
 import { MODELS, rowColumns, type MemberModel } from "./table_models";
 
+const DIRECTIONS = { asc, desc };
 const OPERATORS = { anyOf: isAnyOf, from: gte, to: lte };
 
 type Comparison = { field: string; operator: keyof typeof OPERATORS; placeholder: string };
-type SelectorForm = { comparisons: Comparison[]; highest?: string };
+type SelectorForm = { comparisons: Comparison[]; first?: FirstRows };
 
 /** A slice with a placeholder's name in place of each value. Slices of one form share a prepared query. */
 export type SliceForm = { table: TableName; selectors: SelectorForm[] }[];
@@ -18,7 +20,7 @@ export type SliceForm = { table: TableName; selectors: SelectorForm[] }[];
 export function splitSlice(slice: Slice): { form: SliceForm; values: Record<string, unknown> } {
     const values: Record<string, unknown> = {};
 
-    function formOf({ where = {}, highest }: Selector, path: string): SelectorForm {
+    function formOf({ where = {}, first }: Selector, path: string): SelectorForm {
         const comparisons: Comparison[] = [];
         for (const [field, condition = {}] of Object.entries(where)) {
             const operands = isList(condition) ? { anyOf: condition } : condition;
@@ -29,7 +31,7 @@ export function splitSlice(slice: Slice): { form: SliceForm; values: Record<stri
                 values[placeholder] = value;
             }
         }
-        return { comparisons, highest };
+        return { comparisons, first };
     }
 
     const form = (Object.entries(slice) as [TableName, readonly Selector[] | undefined][])
@@ -43,16 +45,34 @@ export function splitSlice(slice: Slice): { form: SliceForm; values: Record<stri
 
 /** A list for each table of the slice, to select. `scope` narrows every table, first of all to one member. */
 export function sliceLists(db: Queries, form: SliceForm, scope: (model: MemberModel) => SQL | undefined) {
-    function selectRows(table: TableName, { comparisons, highest }: SelectorForm) {
+    function selectRows(table: TableName, { comparisons, first }: SelectorForm) {
         const model: MemberModel = MODELS[table];
         const conditions = comparisons.map(({ field, operator, placeholder }) =>
             OPERATORS[operator](columnOf(model, field), sql.placeholder(placeholder)),
         );
-        const rows = db
-            .select(jsonFields(rowColumns(table)))
+        const rowsWhere = (more?: SQL) =>
+            db
+                .select(jsonFields(rowColumns(table)))
+                .from(model)
+                .where(and(scope(model), ...conditions, more));
+        if (!first) return rowsWhere();
+
+        const order = Object.entries(first.by).map(([field, direction = "asc"]) =>
+            DIRECTIONS[direction](columnOf(model, field)),
+        );
+        const firstWhere = (more?: SQL) =>
+            rowsWhere(more)
+                .orderBy(...order)
+                .limit(first.count);
+        if (!first.per) return firstWhere();
+
+        const per = columnOf(model, first.per);
+        const groups = db
+            .selectDistinct({ value: per })
             .from(model)
-            .where(and(scope(model), ...conditions));
-        return highest ? rows.orderBy(desc(columnOf(model, highest))).limit(1) : rows;
+            .where(and(scope(model), ...conditions))
+            .as("groups");
+        return sql`(select firsts.* from ${groups}, lateral ${firstWhere(eq(per, groups.value)).as("firsts")})`;
     }
 
     return Object.fromEntries(

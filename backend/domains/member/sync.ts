@@ -1,6 +1,6 @@
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { SyncReply } from "@fitness/core/contract/endpoints/member";
-import { ALL, horizonOn, phoneSlice, type Slice } from "@fitness/core/sync/slice";
+import { ALL, horizonOn, mayUncoverRows, phoneSlice, type Slice } from "@fitness/core/sync/slice";
 import { localDate } from "@fitness/core/time/zones";
 import type { Context } from "../context";
 import { currentEntitlement } from "../billing/renewals";
@@ -24,18 +24,22 @@ export async function syncMember(
     const horizon = horizonOn(localDate(now, glance.head.user.timezone));
     const behind = glance.head.revision - (phone.revision ?? -Infinity);
     // A phone can be ahead after the database was restored from a backup.
-    const full = behind < 0 || behind > MAX_REVISIONS_BEHIND;
+    const tooFarApart = behind < 0 || behind > MAX_REVISIONS_BEHIND;
 
     async function readChanges() {
-        if (behind === 0) return { ...glance, removals: [] };
-        if (full) return { ...(await readMember(db, userId, phoneSlice(horizon), extras)), removals: [] };
-        return readMember(db, userId, everyRowOf(phoneSlice(horizon)), {
-            ...extras,
-            since: phone.revision ?? 0,
-        });
+        if (behind === 0) return { ...glance, removals: [], full: false };
+        if (!tooFarApart) {
+            const since = phone.revision ?? 0;
+            const changes = await readMember(db, userId, everyRowOf(phoneSlice(horizon)), {
+                ...extras,
+                since,
+            });
+            if (!mayUncoverRows(changes, horizon)) return { ...changes, full: false };
+        }
+        return { ...(await readMember(db, userId, phoneSlice(horizon), extras)), removals: [], full: true };
     }
 
-    const { head: stored, rows, removals, applied } = await readChanges();
+    const { head: stored, rows, removals, applied, full } = await readChanges();
     const { revision, contentVersion, ...head } = stored;
     const content =
         contentVersion === phone.contentVersion ? undefined : await context.content.at(contentVersion);

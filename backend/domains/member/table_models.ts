@@ -7,9 +7,8 @@ import { bodyEntries } from "../../models/body_entries";
 import { collections } from "../../models/collections";
 import { dayReadings } from "../../models/day_readings";
 import { dayRuns } from "../../models/day_runs";
-import { exerciseRecords } from "../../models/exercise_records";
+import { exerciseLogs } from "../../models/exercise_logs";
 import { favourites } from "../../models/favourites";
-import { logSets } from "../../models/log_sets";
 import { pointsEvents } from "../../models/points_events";
 import { progressPhotos } from "../../models/progress_photos";
 import { schedules } from "../../models/schedules";
@@ -28,8 +27,7 @@ export const MODELS = {
     schedules,
     sessions,
     logs: workoutLogs,
-    logSets,
-    records: exerciseRecords,
+    exerciseLogs,
     days: activityDays,
     readings: dayReadings,
     dayRuns,

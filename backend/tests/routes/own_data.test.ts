@@ -19,6 +19,7 @@ const WITHOUT_USER_ID = {
         "achievement_defs",
         "articles",
         "content_version",
+        "deleted_exercises",
         "editorial_collections",
         "exercises",
         "programs",

@@ -8,7 +8,7 @@ import { sessionOn, inDateOrder } from "../../schedule/sessions";
 import { streakOn } from "../../points/streak";
 import { instantOf } from "../../time/instants";
 import { localDate } from "../../time/zones";
-import { applyToDraft, contextOf, WRITE_RULES } from "../../apply_write";
+import { applyToDraft, contextOf, sliceFor, WRITE_RULES } from "../../apply_write";
 
 /** One program, "program", with workouts "workout-0", "workout-1"… worth 10 points each. */
 export function contentWith({ weeks = 4, sessionsPerWeek = 3, workouts = 3, badges = [] } = {}) {
@@ -24,6 +24,7 @@ export function contentWith({ weeks = 4, sessionsPerWeek = 3, workouts = 3, badg
     return {
         programs: new Map([[program.id, program]]),
         workouts: new Map(list.map((workout) => [workout.id, workout])),
+        exercises: new Map(["squat", "row", "plank"].map((id) => [id, { id, name: id }])),
         achievementDefs: badges.map((badge) => ({
             title: badge.id,
             description: "",
@@ -56,7 +57,7 @@ export function member({
             const write = { id: newId(), route, input, madeAt: instantOf(madeAt), timezone: zone };
             const context = contextOf(write, now, content);
             const rule = WRITE_RULES[route];
-            const slice = rule.slice(input, context);
+            const slice = sliceFor(her.data, write, context);
             const draft = new Draft(
                 { ...her.data, tables: tablesOf(selectRows(her.data.tables, slice)) },
                 slice,

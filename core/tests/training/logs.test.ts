@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { isDone } from "../../training/completion";
-import { contentWith, member } from "../support/member";
+import { bestOf, historyOf, lastTimes } from "../../training/records";
+import { contentWith, member, refusal } from "../support/member";
 
 describe("completing a workout", () => {
     test.each([
@@ -102,9 +103,29 @@ describe("completing a workout", () => {
         const squat = (reps, weightKg) => ({ exerciseId: "squat", reps, weightKg });
         her.train({ sets: [squat(12, 6), squat(8, 8)] });
         her.at("2027-03-03T09:00Z").train({ sets: [squat(15, 6)] });
-        const { best, recent } = her.data.tables.records.squat;
-        expect(best).toEqual({ reps: 8, weightKg: 8, date: "2027-03-01" });
-        expect(recent.map((entry) => entry.date)).toEqual(["2027-03-03", "2027-03-01"]);
+        const history = historyOf(her.rows("exerciseLogs"), "squat");
+        expect(bestOf(history)).toMatchObject({ reps: 8, weightKg: 8, date: "2027-03-01" });
+        expect(lastTimes(history, "reps").map((entry) => entry.date)).toEqual(["2027-03-03", "2027-03-01"]);
+    });
+
+    test("a day takes 50 logs, and refuses more", () => {
+        const her = member();
+        for (let count = 0; count < 50; count++) her.train();
+        expect(() => her.train()).toThrow(refusal("too_many_logs"));
+    });
+
+    test("a day takes 2,000 sets, and refuses more", () => {
+        const her = member();
+        const squat = { exerciseId: "squat", reps: 1, weightKg: null };
+        her.train({ sets: Array(2_000).fill(squat) });
+        expect(() => her.train({ sets: [squat] })).toThrow(refusal("too_many_sets"));
+    });
+
+    test("sets of an exercise that never existed are left out of a log, which still counts", () => {
+        const her = member();
+        const log = her.train({ sets: ["made up", "squat"].map((exerciseId) => ({ exerciseId, reps: 8 })) });
+        expect(log.outcome).toBe("paid");
+        expect(her.rows("exerciseLogs")).toMatchObject([{ exerciseId: "squat" }]);
     });
 });
 

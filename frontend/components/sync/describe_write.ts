@@ -46,6 +46,9 @@ const DESCRIPTIONS: { [R in WriteRoute]: (input: Input<R>, known: Known) => stri
             done: completedItems,
             total: totalItems,
         }),
+    "PATCH /logs/:id": ({ id }, { data }) =>
+        t("write.correctLog", { workout: data.tables.logs[id]?.title ?? t("unnamed.workout") }),
+    "DELETE /logs/:id": () => t("write.deleteLog"),
     "PUT /activity"({ days }) {
         const date = days[0] && day(days[0].date);
         return days[0]?.source === "manual"

@@ -2,16 +2,19 @@ import type { Catalogue } from "@fitness/core/contract/content";
 import type { TableName } from "@fitness/core/sync/tables";
 import type { Snapshot } from "../snapshot";
 import { catalogueWithFittingFields } from "./content_steps";
+import { withExerciseLogs } from "./record_steps";
 import { firstVersion, type Versions } from "./versions";
 
 /**
  * When rows or the head gain a field, add a step that gives it a value, so that the app opens offline.
  * Where only the server knows the right value, the step also takes the table out of `completeTables`.
  */
-const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables">>().next((stored) => ({
-    ...stored,
-    completeTables: Object.keys(stored.rows) as TableName[],
-}));
+const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables">>()
+    .next((stored) => ({
+        ...stored,
+        completeTables: Object.keys(stored.rows) as TableName[],
+    }))
+    .next(withExerciseLogs);
 
 /** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
 const catalogue: Versions<Catalogue> = firstVersion<Catalogue>().next(catalogueWithFittingFields);

@@ -1,0 +1,2 @@
+DROP TABLE "exercise_records" CASCADE;--> statement-breakpoint
+DROP TABLE "log_sets" CASCADE;

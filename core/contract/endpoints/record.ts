@@ -1,0 +1,36 @@
+import { z } from "zod";
+import type { EndpointGroup } from "../endpoint";
+import { byId, id, owned, plainDate } from "../fields";
+import { effort, exerciseLog, logWithSets, performedSet, workoutLog } from "../training";
+
+const datedSet = effort.extend({ date: plainDate, logId: id });
+
+/** Her training record. A lapsed member can read all of it. */
+export const recordEndpoints = {
+    "GET /logs": {
+        summary: "Her logs up to a date, newest first, a page of whole days at a time",
+        access: "member",
+        query: z.object({ to: plainDate.optional() }),
+        /** `next` is the `to` of the next page. */
+        reply: z.object({ items: z.array(owned(workoutLog)), next: plainDate.nullable() }),
+    },
+    "GET /logs/:id": {
+        summary: "A log with its sets, the same by exercise, and the bests that it set",
+        access: "member",
+        params: byId,
+        reply: logWithSets.extend({
+            exercises: z.array(exerciseLog),
+            bests: z.array(z.object({ exerciseId: id, name: z.string(), set: datedSet })),
+        }),
+    },
+    "GET /exercises/:id/history": {
+        summary: "Her best set of an exercise, and her workouts with it, newest first",
+        access: "member",
+        params: byId,
+        query: z.object({ from: plainDate.optional(), to: plainDate.optional() }),
+        reply: z.object({
+            best: datedSet.nullable(),
+            items: z.array(z.object({ logId: id, date: plainDate, sets: z.array(performedSet) })),
+        }),
+    },
+} satisfies EndpointGroup;

@@ -1,0 +1,77 @@
+import type { ExerciseLog, PerformedSet, WorkoutLog } from "../contract/training";
+import { derivedId } from "../ids";
+import { MAX_EXERCISES_A_DAY, MAX_SETS_A_DAY } from "../limits";
+import { Refusal } from "../refusal";
+import type { Draft, DraftReader } from "../sync/draft";
+import type { WriteContent } from "../sync/write_rule";
+import { measureOf, rankOf, topSet } from "./sets";
+
+/** A log's sets, in the order she did them. */
+export function setsOf(entries: readonly ExerciseLog[]): PerformedSet[] {
+    return entries
+        .flatMap(({ exerciseId, sets }) => sets.map((set) => ({ exerciseId, ...set })))
+        .sort((a, b) => a.place - b.place)
+        .map(({ place: _, ...set }) => set);
+}
+
+/** An exercise's history as one item for each workout, newest first. */
+export function workoutsOf(history: readonly ExerciseLog[]) {
+    const byLog = new Map<string, { date: ExerciseLog["date"]; entries: ExerciseLog[] }>();
+    for (const entry of history)
+        byLog.set(entry.logId, {
+            date: entry.date,
+            entries: [...(byLog.get(entry.logId)?.entries ?? []), entry],
+        });
+    return [...byLog].map(([logId, { date, entries }]) => ({ logId, date, sets: setsOf(entries) })).reverse();
+}
+
+export function entriesOfLog(draft: DraftReader, logId: string): ExerciseLog[] {
+    return draft.rows("exerciseLogs").filter((entry) => entry.logId === logId);
+}
+
+function assertDayHasRoom(entries: readonly ExerciseLog[]): void {
+    const sets = entries.reduce((count, entry) => count + entry.sets.length, 0);
+    if (sets <= MAX_SETS_A_DAY && entries.length <= MAX_EXERCISES_A_DAY) return;
+    const message = `One day holds up to ${MAX_SETS_A_DAY} sets of ${MAX_EXERCISES_A_DAY} exercises.`;
+    throw new Refusal(422, "too_many_sets", message);
+}
+
+/** Replaces a log's sets, without those of an exercise that never existed. It needs that day's exercise logs. */
+export function putSets(
+    draft: Draft,
+    log: WorkoutLog,
+    sets: readonly PerformedSet[],
+    content: WriteContent,
+): void {
+    const { id: logId, date, startedAt, feeling } = log;
+    const previous = entriesOfLog(draft, logId);
+    // What the log already says outlives any edit of the content.
+    const nameOf = (id: string) =>
+        previous.find((entry) => entry.exerciseId === id)?.name ??
+        content.exercises.get(id)?.name ??
+        content.deletedExercises?.get(id);
+    const load = previous[0]?.load ?? (content.workouts.get(log.workoutId)?.lighter ? "lighter" : "usual");
+
+    const entries = new Map<string, Omit<ExerciseLog, "id" | "rank">>();
+    sets.forEach(({ exerciseId, ...set }, place) => {
+        const name = nameOf(exerciseId);
+        if (name === undefined) return;
+        const measure = measureOf(set);
+        const key = `${exerciseId}:${measure}`;
+        const facts = { logId, exerciseId, name, date, startedAt, measure, load, feeling };
+        const entry = entries.get(key) ?? { ...facts, inPlaceOfName: null, sets: [] };
+        entry.sets.push({ place, ...set });
+        if (set.inPlaceOf) {
+            const known = previous.find((each) =>
+                each.sets.some(({ inPlaceOf }) => inPlaceOf === set.inPlaceOf),
+            );
+            entry.inPlaceOfName ??= known?.inPlaceOfName ?? nameOf(set.inPlaceOf) ?? null;
+        }
+        entries.set(key, entry);
+    });
+
+    for (const { id } of previous) draft.remove("exerciseLogs", id);
+    for (const [key, entry] of entries)
+        draft.put("exerciseLogs", { ...entry, id: derivedId(logId, key), rank: rankOf(topSet(entry.sets)) });
+    assertDayHasRoom(draft.rows("exerciseLogs"));
+}
