@@ -27,13 +27,11 @@ export function logOf(active: ActiveWorkout): Input<"POST /logs"> {
         ...countsOf(active),
         activeSeconds: trainedSeconds(active),
         sets: items.flatMap(({ exercise, efforts, setsDone, reps, seconds }) =>
-            efforts
-                .slice(0, setsDone)
-                .map((effort) => ({
-                    exerciseId: exercise.id,
-                    ...effort,
-                    ...(seconds === null ? { targetReps: reps } : { seconds }),
-                })),
+            efforts.slice(0, setsDone).map((effort) => ({
+                exerciseId: exercise.id,
+                ...effort,
+                ...(seconds === null ? { targetReps: reps } : { seconds }),
+            })),
         ),
     };
 }

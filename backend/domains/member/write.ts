@@ -1,13 +1,13 @@
 import type { Endpoint } from "@fitness/core/contract/endpoint";
 import { endpoints, type Input, type Reply } from "@fitness/core/contract/endpoints";
 import { Draft } from "@fitness/core/sync/draft";
-import { tablesOf, type MemberData } from "@fitness/core/sync/tables";
+import { tablesOf, type Changes, type MemberData } from "@fitness/core/sync/tables";
 import { Refusal } from "@fitness/core/refusal";
 import { hasAccess } from "@fitness/core/access/entitlement";
 import { earlier } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
 import { localDate } from "@fitness/core/time/zones";
-import { applyToDraft, contextOf, WRITE_RULES, type Write } from "@fitness/core/apply_write";
+import { applyToDraft, contextOf, sliceFor, WRITE_RULES, type Write } from "@fitness/core/apply_write";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { randomUUID } from "node:crypto";
 import type { Context } from "../context";
@@ -59,9 +59,17 @@ export async function performWrite<R extends WriteRoute>(
         const id = key ?? randomUUID();
         const write = { id, route, input, madeAt: madeAt ?? now, timezone: timezone ?? user.timezone };
         const judged = contextOf(write, now, content);
-        const slice = rule.slice(input, judged);
+        const dataOf = (rows: Changes["rows"] = {}) => ({
+            user,
+            totals,
+            goalHistory,
+            entitlement,
+            tables: tablesOf(rows),
+        });
+        const lookedUp = rule.lookUp && (await readMember(tx, userId, rule.lookUp(input)));
+        const slice = sliceFor(dataOf(lookedUp?.rows), write, judged);
         const { rows, applied } = await readMember(tx, userId, slice, { writeIds: [id] });
-        const before = { user, totals, goalHistory, entitlement, tables: tablesOf(rows) };
+        const before = dataOf(rows);
         const draft = new Draft(before, slice);
         const reply = () => rule.reply(draft, input, localDate(now, draft.head.user.timezone));
 
