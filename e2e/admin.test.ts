@@ -1,3 +1,4 @@
+import { derivedId } from "@fitness/core/ids";
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { picture } from "../backend/tests/support/uploads";
@@ -114,9 +115,21 @@ test("an editor builds a program from nothing, and a member schedules and finish
     await phone.sees("The file must be a JPEG picture or an MP4 video.");
     await upload(phone, "Upload clip", { name: "squat.mp4", mimeType: "video/mp4", buffer: CLIP });
     await phone.control("Replace clip").waitFor();
+    await phone.tap("Kneeling or deep knee bends", "checkbox");
+    await phone.tap("Add alternative");
+    await phone.type("Search", "glute bridge");
+    await phone.tap(/^Glute bridge/);
+    await phone.control("Remove Glute bridge").waitFor();
     await phone.screenshot("admin exercise");
     await phone.tap("Save");
     await phone.sees("Saved as a draft.");
+    expect((await editor.call("GET /admin/exercises")).items).toContainEqual(
+        expect.objectContaining({
+            name: "Garden squat",
+            strains: ["knees"],
+            alternatives: [derivedId("exercise", "glute-bridge")],
+        }),
+    );
 
     await phone.go("/profile/admin/programs/new");
     await fill(phone, { Title: "Garden Legs", Weeks: "1", "Sessions a week": "1" });

@@ -10,7 +10,7 @@ export function isOnOffer(content: ContentSnapshot, workoutId: string): boolean 
     return Boolean(workout?.published && content.programs.get(workout.programId)?.published);
 }
 
-/** What is published, with `keptWorkoutIds` and all that those need to play, published or not. */
+/** What is published, with `keptWorkoutIds` and all that those need to play or swap to, published or not. */
 export function catalogueOf(
     content: ContentSnapshot,
     keptWorkoutIds: ReadonlySet<string> = new Set(),
@@ -21,6 +21,9 @@ export function catalogueOf(
     const needed = new Set(
         workouts.flatMap(({ programId, items }) => [programId, ...items.map((item) => item.exerciseId)]),
     );
+    for (const { id } of publishedOf(content.exercises)) needed.add(id);
+    // A set's loop also visits what is added on the way, so an alternative's own alternatives come too.
+    for (const id of needed) content.exercises.get(id)?.alternatives.forEach((each) => needed.add(each));
     const shown = (item: { id: string; published: boolean }) => item.published || needed.has(item.id);
     return {
         version: content.version,

@@ -1,4 +1,5 @@
 import { KINDS } from "@fitness/core/content/editing/library";
+import { fittingFields } from "@fitness/core/contract/admin";
 import { derivedId } from "@fitness/core/ids";
 import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
@@ -67,6 +68,37 @@ test("starter items of every kind can be saved as they are listed, which changes
         for (const item of (await listed(kind)).slice(0, kind === "programs" ? undefined : 1))
             expect(await save(kind, item)).toEqual(item);
     }
+});
+
+/** The item as a client sends it that knows none of the fields that fit a workout to her. */
+function withoutFittingFields(item) {
+    const names = Object.values(fittingFields).flatMap(({ shape }) => Object.keys(shape));
+    return JSON.parse(JSON.stringify(item, (name, value) => (names.includes(name) ? undefined : value)));
+}
+
+test("a save that omits the fitting fields keeps their stored values", async () => {
+    const id = randomUUID();
+    const items = [1, 2].map((round) => ({ exerciseId: SQUAT, reps: 5, round }));
+    const program = await save("programs", {
+        ...{ id, title: "Rounds", type: "circuit", level: "beginner", weeks: 1, sessionsPerWeek: 1 },
+        ...{ goals: ["fitness"], startNote: "Warm up.", forRestDays: true },
+        workouts: [{ id: randomUUID(), title: "Day", durationMin: 5, lighter: true, items }],
+    });
+    expect(program.workouts).toMatchObject([{ lighter: true, items }]);
+    expect(await save("programs", withoutFittingFields(program))).toEqual(program);
+    const squat = await itemOf("exercises", SQUAT);
+    expect(await save("exercises", withoutFittingFields(squat))).toEqual(squat);
+    expect((await save("programs", { ...program, startNote: null })).startNote).toBeNull();
+});
+
+test("the catalogue holds every alternative of its exercises, drafts included", async () => {
+    const add = (rest) => save("exercises", { id: randomUUID(), name: "Hop", ...rest });
+    const [far, unrelated] = [await add({}), await add({})];
+    const near = await add({ alternatives: [far.id] });
+    await add({ alternatives: [near.id], published: true });
+    const ids = (await (await onboarded(server)).ok("GET /catalogue")).exercises.map(({ id }) => id);
+    expect(ids).toEqual(expect.arrayContaining([near.id, far.id]));
+    expect(ids).not.toContain(unrelated.id);
 });
 
 test("of two editors who saw the same version, one is told, and a retry is no conflict", async () => {

@@ -1,6 +1,14 @@
 import type { Kind } from "../../contract/admin";
 import { found, Refusal } from "../../refusal";
-import { nameOf, withoutItems, withReleases, workoutsOf, workoutsWith, type Library } from "./library";
+import {
+    nameOf,
+    withItems,
+    withoutItems,
+    withReleases,
+    workoutsOf,
+    workoutsWith,
+    type Library,
+} from "./library";
 
 const RELEASED = "members may have it on their calendars or in their history";
 
@@ -21,6 +29,14 @@ function useOf(library: Library, kind: Kind, id: string): string | undefined {
     }
 }
 
+function withoutAlternative(library: Library, exerciseId: string): Library {
+    const exercises = Object.values(library.exercises).map((exercise) => ({
+        ...exercise,
+        alternatives: exercise.alternatives.filter((id) => id !== exerciseId),
+    }));
+    return withItems(library, "exercises", exercises);
+}
+
 /** The library without this item. `heldByMembers` says that a member has saved, earned or trained it. */
 export function withRemoved(library: Library, kind: Kind, id: string, heldByMembers: boolean): Library {
     const item = found(library[kind][id], "item");
@@ -30,5 +46,6 @@ export function withRemoved(library: Library, kind: Kind, id: string, heldByMemb
         throw new Refusal(422, "in_use", `${nameOf(item)} can't be deleted: ${use}.${advice}`);
     }
     const days = kind === "programs" ? workoutsOf(library, id).map((day) => day.id) : [];
-    return withoutItems(withoutItems(library, kind, [id]), "workouts", days);
+    const after = withoutItems(withoutItems(library, kind, [id]), "workouts", days);
+    return kind === "exercises" ? withoutAlternative(after, id) : after;
 }

@@ -1,5 +1,5 @@
-import type { Edit, Kind } from "../../contract/admin";
-import type { Workout } from "../../contract/content";
+import { fittingFields, type Edit, type Kind } from "../../contract/admin";
+import type { Exercise, Workout, WorkoutItem } from "../../contract/content";
 import { Refusal } from "../../refusal";
 import {
     daysOf,
@@ -35,16 +35,40 @@ function assertPlays(library: Library, programId: string): void {
     assertNone(playProblems(scheduled, exercises), `Members may still have ${program?.title} planned.`);
 }
 
+/** The round that `items` give to this item: that of the same entry, or else of its block. */
+export function roundIn(
+    items: readonly WorkoutItem[],
+    { exerciseId, order, block }: Pick<WorkoutItem, "exerciseId" | "order" | "block">,
+): number | null {
+    const inBlock = items.filter((item) => item.block === block);
+    const same = inBlock.find((item) => item.order === order && item.exerciseId === exerciseId);
+    return (same ?? (block === null ? undefined : inBlock[0]))?.round ?? null;
+}
+
 function workoutFrom(library: Library, edit: Edit<"workouts">, order: number): Workout {
-    if ((library.workouts[edit.id] ?? edit).programId !== edit.programId) {
+    const stored = library.workouts[edit.id];
+    if ((stored ?? edit).programId !== edit.programId) {
         throw new Refusal(422, "other_program", "A workout can't move to another program.");
     }
     for (const { exerciseId } of edit.items) assertExists(library.exercises[exerciseId], "an exercise");
     const items = edit.items
         .map((item, place) => ({ ...item, order: item.order ?? place }))
         .sort((a, b) => a.order - b.order)
-        .map((item, place) => ({ ...item, order: place }));
-    return { ...edit, order, items };
+        .map((item, place) => ({ ...item, order: place }))
+        .map((item) => ({ round: roundIn(stored?.items ?? [], item), ...item }));
+    return { ...(stored ?? fittingFields.workout.parse({})), ...edit, order, items };
+}
+
+function exerciseFrom(library: Library, edit: Edit<"exercises">): Exercise {
+    const exercise = { ...(library.exercises[edit.id] ?? fittingFields.exercise.parse({})), ...edit };
+    if (exercise.alternatives.includes(exercise.id)) {
+        throw new Refusal(422, "own_alternative", "An exercise can't be its own alternative.");
+    }
+    for (const id of exercise.alternatives) assertExists(library.exercises[id], "an alternative");
+    if (exercise.usualReps && exercise.usualSeconds) {
+        throw new Refusal(422, "reps_and_seconds", "Give it usual reps or usual seconds, not both.");
+    }
+    return exercise;
 }
 
 /** Gives the program exactly these workouts, and publishes the exercises that members newly get from them. */
@@ -79,7 +103,8 @@ function withDays(before: Library, library: Library, programId: string, days: Wo
 }
 
 const SAVE: { [K in Kind]: (library: Library, edit: Edit<K>) => Library } = {
-    programs(library, { workouts, ...program }) {
+    programs(library, { workouts, ...edit }) {
+        const program = { ...(library.programs[edit.id] ?? fittingFields.program.parse({})), ...edit };
         const { id: programId, published } = program;
         const days =
             workouts?.map((day, order) => workoutFrom(library, { ...day, programId }, order)) ??
@@ -96,7 +121,8 @@ const SAVE: { [K in Kind]: (library: Library, edit: Edit<K>) => Library } = {
         return withDays(library, library, edit.programId, [...others, workoutFrom(library, edit, order)]);
     },
 
-    exercises(library, exercise) {
+    exercises(library, edit) {
+        const exercise = exerciseFrom(library, edit);
         const after = withItems(library, "exercises", [exercise]);
         const programIds = new Set(workoutsWith(after, exercise.id).map((workout) => workout.programId));
         for (const programId of programIds) assertPlays(after, programId);

@@ -59,6 +59,19 @@ test("a workout taken out of its program is retired if it was ever offered, and 
     ).toBe(false);
 });
 
+test.each([
+    ["an alternative that does not exist", { alternatives: ["Lunge"] }, "no longer exists"],
+    ["itself as an alternative", { alternatives: ["Squat"] }, "its own alternative"],
+    ["both usual reps and usual seconds", { usualReps: 10, usualSeconds: 30 }, "not both"],
+])("an exercise can't have %s", (_, fields, message) => {
+    expect(() => saving(stocked, ["exercises", exercise("Squat", fields)])).toThrow(message);
+});
+
+test("deleting an exercise takes it out of the others' alternatives", () => {
+    const linked = saving(stocked, ["exercises", exercise("Squat", { alternatives: ["Plank"] })]);
+    expect(withRemoved(linked, "exercises", "Plank", false).exercises.Squat.alternatives).toEqual([]);
+});
+
 test("whatever editors do, a workout that was ever offered still exists and plays", () => {
     const exerciseId = fc.constantFrom("Squat", "Plank");
     const anyDay = fc

@@ -17,6 +17,7 @@ const PARTS: Record<ListField["entry"], (values: FormValues) => unknown[]> = {
     ],
     ingredient: ({ qty, unit }) => [[qty, unit].filter(Boolean).join(" ")],
     recipe: () => [],
+    alternative: () => [],
 };
 
 /** The second line of a folded list entry. */

@@ -15,7 +15,13 @@ export type TypedField = Named & {
     optional?: boolean;
     initial?: string;
 };
-export type ChoiceField = Named & { type: "choice"; options: readonly (keyof Strings["option"])[] };
+type Option = keyof Strings["option"];
+/** `choices` takes any number of the options. */
+export type ChoiceField = Named & {
+    type: "choice" | "choices";
+    options: readonly Option[];
+    initial?: Option;
+};
 export type SwitchField = Named & { type: "switch"; initial?: boolean };
 export type MediaField = Named & { type: "picture" | "clip"; required?: boolean };
 export type ReferenceField = Named & { type: "reference"; kind: Kind };

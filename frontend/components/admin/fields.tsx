@@ -32,6 +32,7 @@ export function Fields({ layout, prefix = "" }: { layout: Layout; prefix?: strin
 function Input({ field, path }: Props<Field>) {
     switch (field.type) {
         case "choice":
+        case "choices":
             return <ChoiceInput field={field} path={path} />;
         case "switch":
             return <SwitchInput field={field} path={path} />;
@@ -85,17 +86,17 @@ function TypedInput({ field, path }: Props<TypedField>) {
 
 function ChoiceInput({ field, path }: Props<ChoiceField>) {
     const { t } = useTranslation("admin");
-    const { words, value, onChange } = useField<string | null>(field, path);
+    const { words, value, onChange } = useField<string | string[] | null>(field, path);
     const options = field.options.map((option) => ({ value: option, label: t(`option.${option}`) }));
+    const group = { showLabel: true, label: words.label, error: words.error, options, onChange };
     return (
-        <ChipGroup
-            showLabel
-            label={words.label}
-            error={words.error}
-            options={options}
-            value={value}
-            onChange={onChange}
-        />
+        <Labelled hint={words.hint}>
+            {Array.isArray(value) ? (
+                <ChipGroup {...group} multiple value={value} />
+            ) : (
+                <ChipGroup {...group} value={value} />
+            )}
+        </Labelled>
     );
 }
 

@@ -18,7 +18,10 @@ function shown(field: Field, stored: unknown): unknown {
             );
         case "switch":
             return stored ?? field.initial ?? false;
+        case "choices":
+            return stored ?? [];
         case "choice":
+            return stored ?? field.initial ?? null;
         case "reference":
         case "picture":
         case "clip":
@@ -57,6 +60,7 @@ function stored(field: Field, value: unknown, complain: Complain): unknown {
             return value;
         case "switch":
         case "choice":
+        case "choices":
         case "reference":
             return value;
         default: {

@@ -13,7 +13,7 @@ export function ItemEditor({ name, id }: { name: SectionName; id?: string }) {
     const { t } = useTranslation("admin");
     const { kind } = SECTIONS[name];
     const needs = {
-        exercises: kind === "programs" || kind === "workouts",
+        exercises: kind === "programs" || kind === "workouts" || kind === "exercises",
         programs: kind === "workouts",
         recipes: kind === "collections",
     };

@@ -28,6 +28,7 @@ export function ListInput({ field, path, renderFields }: Props) {
     const choices = use(Choices);
     const { fields: slots, append, remove, move } = useFieldArray({ name: path });
     const values: FormValues[] = useWatch({ name: path }) ?? [];
+    const ownId: unknown = useWatch({ name: "id" });
     const problems = get(useFormState({ name: path }).errors, path) as Problem | undefined;
     const words = useFieldTexts(field, problems);
     const [open, setOpen] = useState<number>();
@@ -123,7 +124,7 @@ export function ListInput({ field, path, renderFields }: Props) {
             {panel === "pick" && first.type === "reference" && (
                 <ItemPicker
                     field={first}
-                    without={field.bare ? values.map((value) => value[first.name]) : []}
+                    without={field.bare ? [ownId, ...values.map((value) => value[first.name])] : []}
                     onPick={(id) => add({ [first.name]: id })}
                     onClose={close}
                 />

@@ -1,10 +1,13 @@
 import {
     DIFFICULTIES,
     DISH_TYPES,
+    GOALS,
     LEVELS,
     METRICS,
     PROGRAM_TYPES,
+    STRAINS,
     TOPICS,
+    WEIGHT_STEPS,
 } from "@fitness/core/content_kinds";
 import type { Edited, Kind } from "@fitness/core/contract/admin";
 import type { IconName } from "@/components/general/icon";
@@ -47,8 +50,10 @@ const WORKOUT: ListField["fields"] = [
                 { name: "restSeconds", type: "count", initial: "30" },
             ],
             { name: "block", type: "text", optional: true, hint: "block" },
+            { name: "round", type: "count", optional: true, hint: "round" },
         ],
     },
+    { name: "lighter", type: "switch", hint: "lighter" },
     { name: "published", type: "switch", initial: true, hint: "withProgram" },
 ];
 
@@ -61,6 +66,9 @@ export const PROGRAM_DETAILS: Layout = [
         { name: "weeks", type: "count" },
         { name: "sessionsPerWeek", type: "count" },
     ],
+    { name: "goals", type: "choices", options: GOALS, hint: "goals" },
+    { name: "startNote", type: "paragraph", optional: true, hint: "startNote" },
+    { name: "forRestDays", type: "switch", hint: "forRestDays" },
     { name: "coverUrl", type: "picture" },
 ];
 
@@ -92,9 +100,24 @@ const sections = {
             { name: "cues", type: "paragraph", hint: "cues" },
             { name: "videoUrl", type: "clip", hint: "clip" },
             { name: "thumbnailUrl", type: "picture" },
-            { name: "equipment", type: "lines", hint: "lines" },
+            { name: "equipment", type: "lines", hint: "equipment" },
             { name: "sided", type: "switch" },
             { name: "weighted", type: "switch" },
+            { name: "weightStep", type: "choice", options: WEIGHT_STEPS, initial: "dumbbell" },
+            { name: "strains", type: "choices", options: STRAINS, hint: "strains" },
+            { name: "difficulty", type: "count", initial: "3", hint: "difficulty" },
+            [
+                { name: "usualReps", type: "count", optional: true, hint: "usualReps" },
+                { name: "usualSeconds", type: "count", optional: true, hint: "usualSeconds" },
+            ],
+            {
+                name: "alternatives",
+                type: "list",
+                entry: "alternative",
+                hint: "alternatives",
+                bare: true,
+                fields: [{ name: "exerciseId", type: "reference", kind: "exercises" }],
+            },
             { name: "published", type: "switch", hint: "withProgram" },
         ],
     },
