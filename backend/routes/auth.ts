@@ -1,5 +1,6 @@
 import type { FastifyInstance } from "fastify";
 import { accountFor } from "../domains/accounts";
+import { wasDeleted } from "../domains/own_data/deleted_accounts";
 import { endSignIn, renewSignIn } from "../domains/sign_in/refresh_tokens";
 import { issueTokens, tokensOf } from "../middleware/sign_in";
 import { route } from "./route";
@@ -20,6 +21,10 @@ export function authRoutes(app: FastifyInstance): void {
     route(app, "POST /auth/refresh", async ({ input }) =>
         tokensOf(app, await renewSignIn(context, input.refreshToken)),
     );
+
+    route(app, "POST /auth/was-deleted", async ({ input }) => ({
+        deleted: await wasDeleted(context.db, input.userId),
+    }));
 
     route(app, "POST /auth/sign-out", async ({ input }) => {
         await endSignIn(context, input.refreshToken);

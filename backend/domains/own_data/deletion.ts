@@ -4,6 +4,7 @@ import { media } from "../../models/media";
 import { signInCodes } from "../../models/sign_in_codes";
 import { users } from "../../models/users";
 import { signature } from "../signatures";
+import { noteDeleted } from "./deleted_accounts";
 import { transactionInHerTurn } from "../turns";
 
 /** Removes all that is hers. A repeat succeeds, since the first reply may have been lost. */
@@ -18,6 +19,7 @@ export function deleteMember(context: Context, userId: string): Promise<void> {
         await tx.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
         // Every table with a user_id follows by cascade.
         await tx.delete(users).where(hers);
+        await noteDeleted(tx, userId);
         // Before the commit: after a failure the rows still name her files, and a retry finishes the job.
         await Promise.all(files.map(({ id }) => context.media.remove(id)));
     });

@@ -18,6 +18,7 @@ const WHO_MAY_CALL = {
         "POST /auth/otp/verify",
         "POST /auth/refresh",
         "POST /auth/sign-out",
+        "POST /auth/was-deleted",
         "GET /auth/passkeys/domain",
         "POST /auth/passkeys/sign-in/options",
         "POST /auth/passkeys/sign-in",

@@ -28,7 +28,7 @@ const WITHOUT_USER_ID = {
         "starter_items",
         "workouts",
     ],
-    namingNobody: ["passkey_challenges"],
+    namingNobody: ["deleted_accounts", "passkey_challenges"],
     deletedByName: ["users", "sign_in_codes"],
 };
 
@@ -156,6 +156,19 @@ describe("deletion", () => {
         );
         for (const line of ["GET /me", "GET /me/export", "GET /body-entries"])
             expect((await her.call(line)).status, line).toBe(401);
+    });
+
+    const wasDeleted = async (userId) => (await server.ok("POST /auth/was-deleted", { userId })).deleted;
+
+    test("is told to a phone that asks, with no sign-in", async () => {
+        const her = await server.signIn();
+        expect(await wasDeleted(her.userId)).toBe(false);
+        await her.ok("DELETE /me");
+        expect(await wasDeleted(her.userId)).toBe(true);
+    });
+
+    test("is not claimed of an account that a restored backup merely lacks", async () => {
+        expect(await wasDeleted(randomUUID())).toBe(false);
     });
 
     test("takes her off the leaderboard at once", async () => {

@@ -40,4 +40,10 @@ export const authEndpoints = {
         body: refreshBody,
         reply: nothing,
     },
+    "POST /auth/was-deleted": {
+        summary: "Whether an account was deleted, so that a signed-out phone can erase what it holds of it",
+        access: "public",
+        body: z.object({ userId: id }),
+        reply: z.object({ deleted: z.boolean() }),
+    },
 } satisfies EndpointGroup;

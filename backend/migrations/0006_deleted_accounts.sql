@@ -1,0 +1,3 @@
+CREATE TABLE "deleted_accounts" (
+	"id_hash" text PRIMARY KEY NOT NULL
+);
