@@ -1,27 +1,14 @@
-import { PGlite } from "@electric-sql/pglite";
-import { readdirSync, readFileSync } from "node:fs";
-import { gunzipSync } from "node:zlib";
+import { readdirSync } from "node:fs";
 import { describe, expect, test } from "vitest";
-import { openEmbedded } from "../backend/database/embedded";
 import { STAND_IN_CODE } from "../backend/stand_in/codes";
+import { migrated, STORED, storedRelease } from "../backend/tests/support/releases";
 import { browserApp } from "./support/app";
-
-const STORED = new URL("releases/stored/", import.meta.url);
-
-/** Restores the dump as it was, and then opens it as today's server does, migrations and all. */
-async function migrated(dump: string) {
-    const restored = await PGlite.create();
-    await restored.exec(dump);
-    const loadDataDir = await restored.dumpDataDir("none");
-    await restored.close();
-    return openEmbedded({ loadDataDir });
-}
 
 /** A later release may add fields, and signing in touches `modifiedAt`. */
 const keeping = ({ modifiedAt, ...fields }) => expect.objectContaining(fields);
 
 describe.each(readdirSync(STORED))("what was stored by %s", async (file) => {
-    const release = JSON.parse(gunzipSync(readFileSync(new URL(file, STORED))).toString());
+    const release = storedRelease(file);
     const app = browserApp({ db: await migrated(release.database) });
 
     test("opens whole on the server and on the phone, and its unsent work arrives", async () => {

@@ -16,9 +16,12 @@ import { decimal, id, setOf, text, whole } from "./fields";
 const title = text(120);
 const published = z.boolean().default(false);
 
-/** `/media/<mediaId>` on this backend, or an https address elsewhere. Blank means none. */
+/** `/media/<mediaId>` on this backend, with any suffix after a dot, or an https address elsewhere. Blank means none. */
 const mediaUrl = text(2_000, 0)
-    .regex(/^(|\/media\/[\da-f-]{36}|https:\/\/\S+)$/, "must be an uploaded file or an https address")
+    .regex(
+        /^(|\/media\/[\da-f-]{36}(\.[\w.]+)?|https:\/\/\S+)$/,
+        "must be an uploaded file or an https address",
+    )
     .nullable()
     .overwrite((url) => url || null)
     .default(null);

@@ -1,3 +1,4 @@
+import { mediaIdIn } from "@fitness/core/content/media_address";
 import type { Kind } from "@fitness/core/contract/admin";
 import { id as uuid } from "@fitness/core/contract/fields";
 import { Refusal } from "@fitness/core/refusal";
@@ -11,13 +12,12 @@ import { favourites } from "../../models/favourites";
 import { userAchievements } from "../../models/user_achievements";
 import { findMedia } from "../media/files";
 
-const UPLOADED = "/media/";
-
 /** Each address on this backend must name content of the right type. Nobody's photo counts as content. */
 export async function assertContentMedia(context: Context, item: object): Promise<void> {
     for (const [field, address] of Object.entries(item)) {
-        if (!field.endsWith("Url") || !address?.startsWith(UPLOADED)) continue;
-        const mediaId = uuid.safeParse(address.slice(UPLOADED.length)).data;
+        const named = field.endsWith("Url") && address && mediaIdIn(address);
+        if (!named) continue;
+        const mediaId = uuid.safeParse(named).data;
         const file = mediaId ? await findMedia(context, mediaId) : undefined;
         const [type, noun] = field === "videoUrl" ? ["video/mp4", "video"] : ["image/jpeg", "picture"];
         if (file?.contentType !== type) {

@@ -18,6 +18,7 @@ import { exercises } from "../../models/exercises";
 import { programs } from "../../models/programs";
 import { recipes } from "../../models/recipes";
 import { workouts } from "../../models/workouts";
+import { withCurrentMedia } from "./starter_media";
 import { readContentVersion } from "./version";
 
 /** All content at one version, published or not, in the order it is shown. Never changed once made. */
@@ -44,7 +45,12 @@ const byTitle = (a: { title: string }, b: { title: string }) => a.title.localeCo
 
 function indexed<Row extends StoredRow>(rows: Row[], compare: (a: Row, b: Row) => number) {
     rows.sort((a, b) => compare(a, b) || a.id.localeCompare(b.id));
-    return new Map(rows.map(({ version, createdAt, modifiedAt, ...item }) => [item.id as string, item]));
+    return new Map(
+        rows.map(({ version, createdAt, modifiedAt, ...item }) => [
+            item.id as string,
+            withCurrentMedia(item),
+        ]),
+    );
 }
 
 export async function loadSnapshot(tx: Queries): Promise<ContentSnapshot> {

@@ -1,10 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { Context } from "../context";
 import { media } from "../../models/media";
-import { FIXTURES_FOLDER } from "../../settings/paths";
-import { starterMediaPaths } from "../content/fixtures";
-
-const starterPaths = starterMediaPaths(FIXTURES_FOLDER);
+import { starterFiles } from "../content/starter_media";
 
 export interface MediaFile {
     path: string;
@@ -18,7 +15,7 @@ export async function findMedia(
     id: string,
     viewerId?: string,
 ): Promise<MediaFile | undefined> {
-    const path = starterPaths.get(id);
+    const path = starterFiles.get(id)?.path;
     if (path)
         return { path, contentType: path.endsWith(".mp4") ? "video/mp4" : "image/jpeg", isPhoto: false };
 

@@ -1,10 +1,11 @@
 import { derivedId } from "@fitness/core/ids";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { contentCache } from "../../domains/content/cache";
 import { readFixtures } from "../../domains/content/fixtures";
 import { loadStarterContent } from "../../domains/content/starter";
+import { withCurrentMedia } from "../../domains/content/starter_media";
 import { bumpContentVersion } from "../../domains/content/version";
 import { achievementDefs } from "../../models/achievement_defs";
 import { exercises } from "../../models/exercises";
@@ -56,8 +57,54 @@ test("an upgrade adds new fixtures once, and keeps what editors changed or delet
 
     const after = await content.current();
     expect(after.exercises.get(squat).name).toBe("Air squat");
-    expect(after.achievementDefs).toContainEqual(added);
-    expect(after.achievementDefs).not.toContainEqual(deleted);
+    expect(after.achievementDefs).toContainEqual(withCurrentMedia(added));
+    expect(after.achievementDefs).not.toContainEqual(withCurrentMedia(deleted));
+});
+
+describe("an upgrade with changed fixtures", () => {
+    const server = testServer();
+    const changed = (kind, id, change) => ({
+        ...fixtures,
+        [kind]: fixtures[kind].map((item) => (item.id === id ? { ...item, ...change(item) } : item)),
+    });
+    async function upgrade(to) {
+        await loadStarterContent(server.context.db, to);
+        return server.context.content.current();
+    }
+    const listed = async (editor, kind, id) =>
+        (await editor.ok(`GET /admin/${kind}`)).items.find((item) => item.id === id);
+
+    test("updates an item once, however many processes start, until an editor changes it", async () => {
+        const editor = await server.signIn({ email: "editor@example.com" });
+        const named = (name) => changed("exercises", squat, () => ({ name }));
+        await Promise.all([upgrade(named("Second")), upgrade(named("Second"))]);
+        expect(await listed(editor, "exercises", squat)).toMatchObject({ name: "Second", version: 2 });
+        expect((await upgrade(named("Third"))).exercises.get(squat).name).toBe("Third");
+
+        const hers = { ...(await listed(editor, "exercises", squat)), strains: [] };
+        await editor.ok(`PUT /admin/exercises/${squat}`, hers);
+        for (const name of ["Fourth", "Fifth"])
+            expect((await upgrade(named(name))).exercises.get(squat)).toMatchObject({
+                name: "Third",
+                strains: [],
+            });
+    });
+
+    test("keeps a workout that the program has dropped, for those who have scheduled it", async () => {
+        const { workouts } = fixtures.programs.find(({ id }) => id === strongStart);
+        const after = await upgrade(
+            changed("programs", strongStart, () => ({ workouts: workouts.slice(0, -1) })),
+        );
+        expect(after.workouts.get(workouts.at(-1).id)).toEqual({ ...workouts.at(-1), published: false });
+    });
+
+    test("leaves a program as it was when its new version needs a deleted exercise", async () => {
+        const before = await upgrade(fixtures);
+        const broken = changed("programs", strongStart, ({ workouts: [first, ...rest] }) => ({
+            workouts: [{ ...first, items: [{ ...first.items[0], exerciseId: randomUUID() }] }, ...rest],
+        }));
+        expect((await upgrade(broken)).workouts).toEqual(before.workouts);
+    });
 });
 
 test("a new program that needs a deleted exercise arrives as a draft", async () => {

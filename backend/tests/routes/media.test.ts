@@ -1,3 +1,4 @@
+import { clipAddress } from "@fitness/core/content/media_address";
 import { MAX_JPEG_BYTES, MAX_MP4_BYTES } from "@fitness/core/limits";
 import { DAY_MS } from "@fitness/core/time/dates";
 import { eq } from "drizzle-orm";
@@ -7,6 +8,7 @@ import { existsSync } from "node:fs";
 import { Agent, request } from "node:http";
 import sharp from "sharp";
 import { afterEach, expect, test, vi } from "vitest";
+import { digestOf } from "../../domains/content/starter_media";
 import { mediaKeyFor } from "../../domains/media/keys";
 import { deleteUnattachedPhotos } from "../../domains/media/unattached";
 import { MAX_PHOTOS } from "../../domains/media/uploads";
@@ -106,6 +108,16 @@ test("an editor's video is served in ranges, by token or by key", async () => {
     expect(part.headers).toMatchObject({ "content-range": "bytes 4-11/5000", "content-type": "video/mp4" });
     expect((await server.call(path, undefined, { range: "bytes=9000-" })).status).toBe(416);
     expect((await server.call(path, undefined, { "if-none-match": part.headers.etag })).status).toBe(304);
+});
+
+test("a starter clip's address names its bytes and ends in .mp4, and its older addresses still open", async () => {
+    const her = await member();
+    const { videoUrl } = (await her.ok("GET /catalogue")).exercises[0];
+    const clip = await her.ok(`GET ${videoUrl}`);
+    const [plain] = videoUrl.split(".");
+    expect(videoUrl).toBe(`${plain}.${digestOf(clip)}.mp4`);
+    for (const older of [plain, clipAddress(plain), `${plain}.${digestOf("an older clip")}.mp4`])
+        expect(clip.equals(await her.ok(`GET ${older}`)), older).toBe(true);
 });
 
 test("a key is the same for a week, works for one more, and cannot be made up", async () => {

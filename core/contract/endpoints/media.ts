@@ -4,6 +4,12 @@ import { id } from "../fields";
 
 const byMediaId = z.object({ mediaId: id });
 
+/** What follows a dot is only for caches, so an address that names an older file still opens. */
+const suffixedId = z
+    .string()
+    .overwrite((name) => name.replace(/\..*/, ""))
+    .pipe(id);
+
 export const mediaEndpoints = {
     "POST /media": {
         summary: "Upload the multipart field `file`: a private photo, or content from an editor",
@@ -16,7 +22,7 @@ export const mediaEndpoints = {
         summary: "A file, for a bearer token or a signed `key`",
         // Checked by file, since a player may have a key and no token.
         access: "public",
-        params: byMediaId,
+        params: z.object({ mediaId: suffixedId }),
         query: z.object({ key: z.string().max(500).optional() }),
     },
 } satisfies EndpointGroup;

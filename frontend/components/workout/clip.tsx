@@ -1,3 +1,4 @@
+import { clipAddress } from "@fitness/core/content/media_address";
 import type { Exercise } from "@fitness/core/contract/content";
 import { Image } from "expo-image";
 import { useVideoPlayer, VideoView, type VideoPlayerStatus } from "expo-video";
@@ -12,7 +13,7 @@ type Props = { exercise: Exercise; shown: boolean; paused: boolean; mirrored: bo
 
 export function Clip({ exercise, shown, paused, mirrored, offline }: Props) {
     const { t } = useTranslation("workout");
-    const uri = useMediaUrl(exercise.videoUrl);
+    const uri = useMediaUrl(clipAddress(exercise.videoUrl));
     const poster = useMediaUrl(exercise.thumbnailUrl);
     const hasAccess = useHasAccess();
     const [status, setStatus] = useState<VideoPlayerStatus>("loading");
