@@ -46,6 +46,8 @@ const SCREENS = {
         "/progress/photos",
         "/progress/photos/[id]",
         "/progress/photos/compare",
+        "/logs/[id]",
+        "/exercises/[id]",
     ],
     open: [
         "/profile",

@@ -1,3 +1,4 @@
+import { derivedId } from "@fitness/core/ids";
 import { STRONG_START } from "../../backend/tests/support/training";
 import { MONTH_END, memberWithAMonth } from "./month";
 import { addPhoto } from "./photos";
@@ -69,7 +70,10 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
     const firstOf = async (kind: string) => (await her.call(`GET /admin/${kind}`)).items[0].id;
     const recipeId = await firstOf("recipes");
     await her.call(`PUT /favourites/${recipeId}`, { saved: true });
+    const [{ id: logId }] = (await her.call("GET /logs")).items;
     const ids = {
+        "/logs/[id]": logId,
+        "/exercises/[id]": derivedId("exercise", "goblet-squat"),
         "/train/programs/[id]": STRONG_START,
         "/train/workouts/[id]": session.workoutId,
         "/explore/recipes/[id]": recipeId,

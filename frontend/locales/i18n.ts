@@ -15,6 +15,7 @@ import passkeys from "./en/passkeys.json";
 import profile from "./en/profile.json";
 import programs from "./en/programs.json";
 import recipes from "./en/recipes.json";
+import record from "./en/record.json";
 import reminders from "./en/reminders.json";
 import sync from "./en/sync.json";
 import workout from "./en/workout.json";
@@ -35,6 +36,7 @@ const en = {
     profile,
     programs,
     recipes,
+    record,
     reminders,
     sync,
     workout,

@@ -35,6 +35,7 @@ const IMPORT_ORDER = {
     "frontend/components": [
         ["general"],
         ["achievements", "activity", "admin", "billing", "body", "crash", "leaderboard", "passkeys"],
+        ["record"],
         ["permissions", "photos", "profile", "recipes", "schedule", "sync", "workout"],
         ["gate", "library", "programs"],
         ["calendar", "celebration"],

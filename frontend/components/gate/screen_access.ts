@@ -25,6 +25,9 @@ const TABLE: [path: string, access: ScreenAccess][] = [
     ["/progress/photos", "history"],
     ["/progress/photos/[id]", "history"],
     ["/progress/photos/compare", "history"],
+    ["/logs/edit", "subscriber"],
+    ["/logs/*", "history"],
+    ["/exercises/*", "history"],
     ["/workout", "workout"],
     ["/celebration", "workout"],
 ];

@@ -1,12 +1,12 @@
 import type { Exercise, WorkoutItem } from "@fitness/core/contract/content";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { ExerciseThumbnail } from "@/components/general/exercise_thumbnail";
 import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
 import { spacing } from "@/styles/theme";
 import { describeTarget } from "./describe";
-import { Thumbnail } from "./picture";
 
 /** Unfolds to show the cues. */
 export function ExerciseRow({ item, exercise }: { item: WorkoutItem; exercise: Exercise }) {
@@ -14,7 +14,7 @@ export function ExerciseRow({ item, exercise }: { item: WorkoutItem; exercise: E
     return (
         <View>
             <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
-                <Thumbnail url={exercise.thumbnailUrl} style={styles.thumbnail} />
+                <ExerciseThumbnail exerciseId={exercise.id} width={64} />
                 <View style={styles.words}>
                     <Text>{exercise.name}</Text>
                     <Text variant="caption">{describeTarget(item, exercise)}</Text>
@@ -28,7 +28,6 @@ export function ExerciseRow({ item, exercise }: { item: WorkoutItem; exercise: E
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: 6 },
-    thumbnail: { width: 64, height: 48 },
     words: { flex: 1 },
     cues: { paddingBottom: spacing.md },
 });

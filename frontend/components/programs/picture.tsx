@@ -4,7 +4,7 @@ import { radius, useTheme } from "@/styles/theme";
 
 type Props = { url: string | null; style: ImageStyle } & Pick<ImageProps, "contentFit" | "contentPosition">;
 
-/** A cover or a thumbnail, which the words beside it name. Its ground holds the place while offline. */
+/** A cover, which the words beside it name. Its ground holds the place while offline. */
 export function Picture({ url, style, ...fit }: Props) {
     const { colors } = useTheme();
     const uri = useMediaUrl(url);
@@ -18,10 +18,4 @@ export function Picture({ url, style, ...fit }: Props) {
             style={[{ backgroundColor: colors.tint, borderRadius: radius.card }, style]}
         />
     );
-}
-
-/** Thumbnails differ in shape, so each is shown whole on the colour of its own ground. */
-export function Thumbnail({ url, style }: Pick<Props, "url" | "style">) {
-    const { colors } = useTheme();
-    return <Picture url={url} contentFit="contain" style={{ backgroundColor: colors.clip, ...style }} />;
 }

@@ -1,0 +1,10 @@
+// These screens lie over the tabs, so Back returns to wherever she was: a tab, the player or Celebration.
+import { router } from "expo-router";
+
+export function openLog(id: string): void {
+    router.push({ pathname: "/logs/[id]", params: { id } });
+}
+
+export function openExercise(id: string): void {
+    router.push({ pathname: "/exercises/[id]", params: { id } });
+}
