@@ -45,6 +45,13 @@ test("a lapsed member changes her details, goals and preferences", async () => {
     });
 });
 
+test("her sets come as a file that a spreadsheet opens", async () => {
+    const phone = await app.open(await app.member(), "/profile");
+    const [download] = await Promise.all([phone.page.waitForEvent("download"), phone.tap(/^Export my sets/)]);
+    expect(download.suggestedFilename()).toBe("womens-fitness-sets.csv");
+    expect(readFileSync(await download.path(), "utf8")).toContain('"Date","Workout","Exercise"');
+});
+
 test("she exports everything, deletes her account, and nothing of hers stays on the phone", async () => {
     const her = await app.member({ startWeightKg: 62.5 });
     const phone = await app.open(her, "/progress/photos");

@@ -14,7 +14,7 @@ interface TableDeclaration<Schema extends z.ZodObject, Field extends string> {
     key: NoInfer<Field>;
     /** The rows that a phone keeps, given its horizon. Null for a table that only the server needs. */
     onPhone: ((horizon: PlainDate) => readonly Selector<NoInfer<Field>>[]) | null;
-    /** Its name in her export. Null leaves it out. */
+    /** Its name in her export. Null for the server's bookkeeping, which is left out. */
     exportAs: string | null;
 }
 
@@ -74,15 +74,15 @@ export const MEMBER_TABLES = {
     }),
     days: table({ row: () => activityDay, key: "date", onPhone: recentRows, exportAs: "activityDays" }),
     readings: table({ row: () => dayReadings, key: "date", onPhone: recentRows, exportAs: "dayReadings" }),
-    dayRuns: table({ row: () => run, key: "first", onPhone: dayRunsFrom, exportAs: "dayRuns" }),
+    dayRuns: table({ row: () => run, key: "first", onPhone: dayRunsFrom, exportAs: null }),
     weekRuns: table({
         row: () => run,
         key: "first",
         onPhone: (horizon) => [{ where: { last: { from: addDays(horizon, -14) } } }],
-        exportAs: "weekRuns",
+        exportAs: null,
     }),
     pointsEvents: table({ row: () => pointsEvent, key: "id", onPhone: recentRows, exportAs: "pointsEvents" }),
-    scores: table({ row: () => score, key: "period", onPhone: null, exportAs: "scores" }),
+    scores: table({ row: () => score, key: "period", onPhone: null, exportAs: null }),
     achievements: table({
         row: () => userAchievement,
         key: "achievementId",
@@ -94,5 +94,5 @@ export const MEMBER_TABLES = {
     favourites: table({ row: () => favourite, key: "recipeId", onPhone: everyRow, exportAs: "favourites" }),
     collections: table({ row: () => collection, key: "id", onPhone: everyRow, exportAs: "collections" }),
     // Exports have always had this name for it.
-    lastChanges: table({ row: () => lastChange, key: "subject", onPhone: null, exportAs: "writeStamps" }),
+    lastChanges: table({ row: () => lastChange, key: "subject", onPhone: null, exportAs: null }),
 };

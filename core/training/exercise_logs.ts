@@ -14,15 +14,17 @@ export function setsOf(entries: readonly ExerciseLog[]): PerformedSet[] {
         .map(({ place: _, ...set }) => set);
 }
 
+export function entriesByLog(entries: readonly ExerciseLog[]): Map<string, [ExerciseLog, ...ExerciseLog[]]> {
+    const byLog: ReturnType<typeof entriesByLog> = new Map();
+    for (const entry of entries) byLog.set(entry.logId, [entry, ...(byLog.get(entry.logId) ?? [])]);
+    return byLog;
+}
+
 /** An exercise's history as one item for each workout, newest first. */
 export function workoutsOf(history: readonly ExerciseLog[]) {
-    const byLog = new Map<string, { date: ExerciseLog["date"]; entries: ExerciseLog[] }>();
-    for (const entry of history)
-        byLog.set(entry.logId, {
-            date: entry.date,
-            entries: [...(byLog.get(entry.logId)?.entries ?? []), entry],
-        });
-    return [...byLog].map(([logId, { date, entries }]) => ({ logId, date, sets: setsOf(entries) })).reverse();
+    return [...entriesByLog(history)]
+        .map(([logId, entries]) => ({ logId, date: entries[0].date, sets: setsOf(entries) }))
+        .reverse();
 }
 
 export function entriesOfLog(draft: DraftReader, logId: string): ExerciseLog[] {

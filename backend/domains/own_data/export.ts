@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { readFile } from "node:fs/promises";
 import { Readable } from "node:stream";
+import type { ContentSnapshot } from "../content/snapshot";
 import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { users } from "../../models/users";
@@ -18,6 +19,19 @@ function rowsOf(tx: Queries, userId: string, model: OwnedModel): Promise<Row[]> 
         .from(model)
         .where(eq(model.userId, userId))
         .orderBy(...order);
+}
+
+/** Puts a name beside each id of content, since an id tells her nothing. */
+function named(row: Row, { recipes, exercises, deletedExercises }: ContentSnapshot): Row {
+    const recipeTitle = (id: unknown) => recipes.get(String(id))?.title ?? null;
+    const exerciseName = (id: unknown) =>
+        exercises.get(String(id))?.name ?? deletedExercises.get(String(id)) ?? null;
+    return {
+        ...("exerciseId" in row && { name: exerciseName(row.exerciseId) }),
+        ...row,
+        ...("recipeId" in row && { title: recipeTitle(row.recipeId) }),
+        ...(Array.isArray(row.recipeIds) && { recipeTitles: row.recipeIds.map(recipeTitle) }),
+    };
 }
 
 async function readAllHers(tx: Queries, userId: string) {
@@ -44,10 +58,12 @@ function base64Of(path: string): Promise<string | null> {
 /** Her data as JSON text. Photos are read one at a time as the client takes them, outside the transaction. */
 export async function exportMember(context: Context, userId: string): Promise<Readable> {
     const { user, tables } = await transactionInHerTurn(context, userId, (tx) => readAllHers(tx, userId));
+    const content = await context.content.current();
 
     async function* parts() {
         yield `{"exportedAt":${JSON.stringify(context.now())},\n"user":${JSON.stringify(user)},\n`;
-        for (const [name, rows] of Object.entries(tables)) yield `"${name}":${JSON.stringify(rows)},\n`;
+        for (const [name, rows] of Object.entries(tables))
+            yield `"${name}":${JSON.stringify(rows.map((row) => named(row, content)))},\n`;
         yield `"files":[`;
         for (const [place, { id, contentType }] of (tables.media ?? []).entries()) {
             const base64 = await base64Of(context.media.pathOf(String(id)));

@@ -4,18 +4,16 @@ import { getTableColumns } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Columns } from "../../database/columns";
 import { accessPeriods } from "../../models/access_periods";
-import { appliedWrites } from "../../models/applied_writes";
 import { entitlements } from "../../models/entitlements";
 import { media } from "../../models/media";
 import { passkeys } from "../../models/passkeys";
-import { removals } from "../../models/removals";
 import { signIns } from "../../models/sign_ins";
 import { subscriptions } from "../../models/subscriptions";
 import { MODELS } from "../member/table_models";
 
 export type OwnedModel = PgTable & { userId: PgColumn };
 
-/** Every table about a member, by its name in her export. A test fails if one is missing. */
+/** Every table about a member but the bookkeeping, by its name in her export. A test fails if one is missing. */
 export const EXPORTED_TABLES: Record<string, OwnedModel> = {
     ...Object.fromEntries(
         TABLE_NAMES.flatMap((table) => {
@@ -25,11 +23,9 @@ export const EXPORTED_TABLES: Record<string, OwnedModel> = {
     ),
     // Core does not know these.
     accessPeriods,
-    appliedWrites,
     entitlements,
     media,
     passkeys,
-    removals,
     signIns,
     subscriptions,
 };
@@ -38,7 +34,7 @@ export const EXPORTED_TABLES: Record<string, OwnedModel> = {
 const SECRET = /hash|token|secret|challenge|receipt/;
 /** At Google Play these are purchase tokens. */
 const SECRET_COLUMNS: PgColumn[] = [subscriptions.id, subscriptions.replaces];
-const BOOKKEEPING = ["user_id", "revision", "nickname_key"];
+const BOOKKEEPING = ["user_id", "revision", "modified_at", "nickname_key", "changed_at", "previous", "rank"];
 
 const camelCase = (name: string) => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 

@@ -30,6 +30,7 @@ const WHO_MAY_CALL = {
         "PATCH /me",
         "GET /me/summary",
         "GET /me/export",
+        "GET /me/export/sets",
         "GET /calendar",
         "GET /points",
         "GET /body-entries",

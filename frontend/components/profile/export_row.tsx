@@ -12,10 +12,15 @@ import { download } from "@/state/downloads";
 import { useAccount } from "@/state/hooks";
 import { useTheme } from "@/styles/theme";
 
-const FILE_NAME = "womens-fitness-data.json";
+const FILES = {
+    data: { path: "/me/export", name: "womens-fitness-data.json", type: "json", icon: "file-export" },
+    sets: { path: "/me/export/sets", name: "womens-fitness-sets.csv", type: "csv", icon: "file-csv" },
+} as const;
+
+type ExportFile = keyof typeof FILES;
 
 /** The file comes from the server, so all that the phone holds is sent first. */
-async function exportData(account: Account): Promise<void> {
+async function exportData(account: Account, file: ExportFile): Promise<void> {
     const uploads = account.photoUploads;
     await uploads.send();
     // An app that is too old to sync can still fetch her data.
@@ -28,11 +33,12 @@ async function exportData(account: Account): Promise<void> {
             message: i18n.t("profile:export.unsent", { count }),
             choices: [{ label: i18n.t("profile:export.anyway"), value: true }],
         }));
+    const { path, name, type } = FILES[file];
     // The file stays until she signs out, as Android reads it after the share sheet has closed.
-    if (goOn) await privateFiles.share(await download(account.userId, "/me/export", FILE_NAME), FILE_NAME);
+    if (goOn) await privateFiles.share(await download(account.userId, path, name), name, type);
 }
 
-export function ExportRow() {
+export function ExportRow({ file }: { file: ExportFile }) {
     const { t } = useTranslation("profile");
     const { colors } = useTheme();
     const account = useAccount();
@@ -41,16 +47,16 @@ export function ExportRow() {
     async function start() {
         if (busy) return;
         setBusy(true);
-        await exportData(account).catch(showFailure);
+        await exportData(account, file).catch(showFailure);
         setBusy(false);
     }
 
     return (
         <Row
-            icon="file-export"
+            icon={FILES[file].icon}
             iconColor="primary"
-            label={t("export.label")}
-            detail={t(busy ? "export.busy" : "export.detail")}
+            label={t(`export.${file}.label`)}
+            detail={t(busy ? "export.busy" : `export.${file}.detail`)}
             right={busy ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}
             onPress={start}
         />

@@ -3,6 +3,11 @@ import { shareAsync } from "expo-sharing";
 import { downloadFailure } from "./download_failure";
 import type { Area, PrivateFiles, PrivateFolder } from "./types";
 
+const SHARED_TYPES = {
+    json: { mimeType: "application/json", UTI: "public.json" },
+    csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+};
+
 function discard(entry: File | Directory): void {
     if (entry.exists) entry.delete();
 }
@@ -48,6 +53,5 @@ export const privateFiles: PrivateFiles = {
         // Never an original in her library.
         if (uri.startsWith(Paths.cache.uri)) discard(new File(uri));
     },
-    share: (uri, name) =>
-        shareAsync(uri, { mimeType: "application/json", UTI: "public.json", dialogTitle: name }),
+    share: (uri, name, type) => shareAsync(uri, { ...SHARED_TYPES[type], dialogTitle: name }),
 };

@@ -18,6 +18,6 @@ export interface PrivateFiles {
     uploadForm(uri: string): Promise<FormData>;
     /** Lets go of a copy that the camera, the picker or the cropper made. */
     dropTemporary(uri: string): void;
-    /** Hands a JSON file to the share sheet, or to a browser's downloads. */
-    share(uri: string, name: string): Promise<void>;
+    /** Hands a file to the share sheet, or to a browser's downloads. */
+    share(uri: string, name: string, type: "json" | "csv"): Promise<void>;
 }

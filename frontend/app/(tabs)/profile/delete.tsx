@@ -53,7 +53,8 @@ export default function DeleteAccount() {
                 />
             </Card>
             <RowCard>
-                <ExportRow />
+                <ExportRow file="data" />
+                <ExportRow file="sets" />
             </RowCard>
             <Button variant="danger" label={t("delete.action")} busy={busy} onPress={deleteAccount} />
         </Screen>

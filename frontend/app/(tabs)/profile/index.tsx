@@ -54,7 +54,8 @@ export default function Profile() {
             <RowCard>
                 {passkeysOn && <Row icon="key" label={t("passkeys")} {...leadsTo("/profile/passkeys")} />}
                 <Row icon="rotate" label={t("sync")} {...leadsTo("/sync")} />
-                <ExportRow />
+                <ExportRow file="data" />
+                <ExportRow file="sets" />
                 <Row
                     icon="trash"
                     color="danger"
