@@ -8,7 +8,7 @@ import { randomUUID } from "node:crypto";
 import type { Context } from "../context";
 import { media } from "../../models/media";
 import { users } from "../../models/users";
-import { hadAccessAt, noAccess, signedOut, readAccess } from "../access";
+import { acceptsWriteFrom, noAccess, signedOut, readAccess } from "../access";
 import { admit } from "../admission";
 import { currentEntitlement } from "../billing/renewals";
 import { transactionInHerTurn } from "../turns";
@@ -42,7 +42,8 @@ export async function admitUpload(context: Context, upload: Upload): Promise<voi
     const repeated = keyedId(upload);
     if (repeated && (await context.db.$count(media, eq(media.id, repeated)))) return;
     const now = context.now();
-    if (!madeAt || madeAt >= now || !(await hadAccessAt(context.db, userId, madeAt))) throw noAccess();
+    if (!madeAt || madeAt >= now || !(await acceptsWriteFrom(context.db, userId, madeAt, now)))
+        throw noAccess();
 }
 
 async function prepare(sent: Buffer, purpose: Upload["purpose"]) {

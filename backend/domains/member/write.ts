@@ -8,12 +8,14 @@ import { earlier } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
 import { localDate } from "@fitness/core/time/zones";
 import { applyToDraft, contextOf, sliceFor, WRITE_RULES, type Write } from "@fitness/core/apply_write";
+import { notBeforeSignUp } from "@fitness/core/sync/write_order";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { randomUUID } from "node:crypto";
 import type { Context } from "../context";
 import type { Queries } from "../../database/database";
-import { hadAccessAt, noAccess } from "../access";
+import { acceptsWriteFrom, hadAccessAt, noAccess } from "../access";
 import { transactionInHerTurn } from "../turns";
+import { assertWithinAllowances } from "./allowances";
 import { lockMember, readMember } from "./read";
 import { REFERENCE_STEPS } from "./references";
 import { saveMember } from "./save";
@@ -26,7 +28,7 @@ export interface WriteRequest<R extends WriteRoute> {
     timezone?: string;
 }
 
-/** A write is accepted if she has access now, or had it when she made it. */
+/** A write is accepted if she has access now, or had it when she made it and has not been long without. */
 async function assertAccess<R extends WriteRoute>(
     tx: Queries,
     member: MemberData,
@@ -36,7 +38,7 @@ async function assertAccess<R extends WriteRoute>(
     const endpoint: Endpoint = endpoints[write.route];
     if (endpoint.access === "member" || hasAccess(member.entitlement, now)) return;
     const moment = WRITE_RULES[write.route].accessMoment?.(write.input) ?? write.madeAt;
-    if (await hadAccessAt(tx, member.user.id, earlier(moment, now))) return;
+    if (await acceptsWriteFrom(tx, member.user.id, earlier(moment, now), now)) return;
     // The leeway for an overdue renewal is kept as a period of access.
     if (!(await hadAccessAt(tx, member.user.id, now))) throw noAccess();
 }
@@ -57,7 +59,13 @@ export async function performWrite<R extends WriteRoute>(
         const content = await context.content.at(head.contentVersion, tx);
         const { user, totals, goalHistory, entitlement } = head;
         const id = key ?? randomUUID();
-        const write = { id, route, input, madeAt: madeAt ?? now, timezone: timezone ?? user.timezone };
+        const write = {
+            id,
+            route,
+            input,
+            madeAt: notBeforeSignUp(madeAt ?? now, user.createdAt, now),
+            timezone: timezone ?? user.timezone,
+        };
         const judged = contextOf(write, now, content);
         const dataOf = (rows: Changes["rows"] = {}) => ({
             user,
@@ -84,8 +92,9 @@ export async function performWrite<R extends WriteRoute>(
             await REFERENCE_STEPS[route]?.(input, { tx, content, before, discardFile });
         }
         applyToDraft(draft, write, judged);
-        const { data, changes } = draft.finish();
-        await saveMember(tx, head, data, changes, { key, route });
+        const { data, changes, overtaken } = draft.finish();
+        await assertWithinAllowances(tx, before, changes);
+        await saveMember(tx, head, data, changes, { key, route, overtaken });
         return reply();
     });
 

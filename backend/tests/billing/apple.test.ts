@@ -290,8 +290,8 @@ describe("when a renewal's notification never comes", () => {
 
     test("a write made in a renewed month is accepted after that month has ended too", async () => {
         const { her, april } = await subscriber();
-        apple.answers(april, "2027-06-01", { status: 2, ...OFF });
-        await on("2027-06-01");
+        apple.answers(april, "2027-05-25", { status: 2, ...OFF });
+        await on("2027-05-25");
         const madeOn = (date) =>
             her.call("PUT /body-entries/2027-04-20", { weightKg: 62.5 }, { "x-made-at": midnight(date) });
         expect((await madeOn("2027-04-20")).status).toBe(200);

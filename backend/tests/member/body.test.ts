@@ -28,7 +28,9 @@ test.each([
 });
 
 test("a taken date asks first, and then the write made later stands", async () => {
+    await server.setClock("2027-03-10T08:00:00Z");
     const her = await onboarded(server);
+    await server.setClock("2027-03-10T12:00:00Z");
     await her.ok(`PUT ${ENTRY}`, { weightKg: 62 }, at("09:00"));
     expect((await her.call(`PUT ${ENTRY}`, { weightKg: 63 })).status).toBe(409);
     await her.ok(`PUT ${ENTRY}`, { weightKg: 143 * 0.45359237, overwrite: true }, at("11:00"));
