@@ -26,6 +26,10 @@ export function memberRoutes(app: FastifyInstance): void {
     route(app, "GET /calendar", ({ userId, input }) => calendarOf(context, userId, input));
     route(app, "GET /points", ({ userId, input }) => pointsOf(context, userId, input));
     route(app, "GET /body-entries", ({ userId }) => bodyEntriesOf(context, userId));
-    route(app, "POST /sync", ({ userId, input }) => syncMember(context, userId, input));
+    route(app, "POST /sync", async ({ userId, input }) => ({
+        ...(await syncMember(context, userId, input)),
+        // Read last, so that it is as fresh as it can be when the phone gets it.
+        now: context.now(),
+    }));
     for (const name of Object.keys(WRITE_RULES) as WriteRoute[]) writeRoute(app, name);
 }

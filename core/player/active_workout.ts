@@ -1,6 +1,6 @@
 import type { Exercise } from "../contract/content";
 import type { Effort } from "../contract/training";
-import { msBetween, type Instant } from "../time/instants";
+import { addMs, msBetween, type Instant } from "../time/instants";
 
 const IDLE_AFTER_MS = 6 * 3_600_000;
 /** The most that one set without a timer adds to her training time. Beyond it she has walked away. */
@@ -30,7 +30,10 @@ export interface ActiveItem {
  */
 export type Phase = "ready" | "countdown" | "work" | "rest" | "review";
 
-/** A workout under way. It holds its own copy of the workout, so no edit of the content can change it. */
+/**
+ * A workout under way. It holds its own copy of the workout, so no edit of the content can change it.
+ * Its times are on the phone's own clock, so that no sync makes a timer jump.
+ */
 export interface ActiveWorkout {
     logId: string;
     workoutId: string;
@@ -38,6 +41,8 @@ export interface ActiveWorkout {
     title: string;
     timezone: string;
     startedAt: Instant;
+    /** What made `startedAt` the true time, if that was known for certain when she began. */
+    clockOffsetMs?: number;
     items: ActiveItem[];
     position: number;
     set: number;
@@ -51,6 +56,16 @@ export interface ActiveWorkout {
     /** When the screen last moved on to another step. */
     steppedAt: Instant;
     lastSetAt: Instant;
+}
+
+/** The workout with the true times of its start and its last set. `offsetNowMs` makes the phone's clock true now. */
+export function onTrueClock(active: ActiveWorkout, offsetNowMs: number): ActiveWorkout {
+    const offsetMs = active.clockOffsetMs ?? offsetNowMs;
+    return {
+        ...active,
+        startedAt: addMs(active.startedAt, offsetMs),
+        lastSetAt: addMs(active.lastSetAt, offsetMs),
+    };
 }
 
 export function itemAt(active: ActiveWorkout, position = active.position): ActiveItem {

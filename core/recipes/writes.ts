@@ -23,7 +23,8 @@ const setFavourite: WriteRule<"PUT /favourites/:recipeId"> = {
         lastChanges: [{ where: { subject: [`favourite:${recipeId}`] } }],
     }),
     apply(draft, { recipeId, saved }, context) {
-        if (!draft.claimIfLatest(`favourite:${recipeId}`, context)) return;
+        const agrees = saved === Boolean(draft.get("favourites", recipeId));
+        if (!draft.claimIfLatest(`favourite:${recipeId}`, context, { agrees })) return;
         if (!saved) draft.remove("favourites", recipeId);
         else if (!draft.get("favourites", recipeId))
             draft.put("favourites", { recipeId, createdAt: context.madeAt });
@@ -49,7 +50,7 @@ const renameCollection: WriteRule<"PATCH /collections/:id"> = {
     slice: ({ id }) => collectionSlice(id, `collection:${id}`),
     apply(draft, { id, title }, context) {
         const collection = found(draft.get("collections", id), "collection");
-        if (draft.claimIfLatest(`collection:${id}`, context))
+        if (draft.claimIfLatest(`collection:${id}`, context, { agrees: title === collection.title }))
             draft.put("collections", { ...collection, title });
     },
     reply,
@@ -68,7 +69,8 @@ const setCollectionRecipe: WriteRule<"PUT /collections/:id/recipes/:recipeId"> =
     slice: ({ id, recipeId }) => collectionSlice(id, `collection:${id}:${recipeId}`),
     apply(draft, { id, recipeId, saved }, context) {
         const collection = found(draft.get("collections", id), "collection");
-        if (!draft.claimIfLatest(`collection:${id}:${recipeId}`, context)) return;
+        const agrees = saved === collection.recipeIds.includes(recipeId);
+        if (!draft.claimIfLatest(`collection:${id}:${recipeId}`, context, { agrees })) return;
         const others = collection.recipeIds.filter((other) => other !== recipeId);
         if (saved && others.length >= MAX_RECIPES_PER_COLLECTION) {
             const message = `A collection holds up to ${MAX_RECIPES_PER_COLLECTION} recipes.`;

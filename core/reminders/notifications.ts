@@ -56,13 +56,21 @@ function sessionDays(data: MemberData, active: ActiveWorkout | null, now: Instan
         .filter(({ at }) => opensApp(lastKnownEntitlementAt(data.entitlement, at).status));
 }
 
-/** Every notification that the phone should hold. When there are too many, the furthest reminders wait. */
+/**
+ * Every notification that the phone should hold. When there are too many, the furthest reminders wait.
+ * The phone rings by its own clock, which is `offsetMs` behind the true one, so `at` is on that clock.
+ */
 export function planNotifications(
     data: MemberData,
     active: ActiveWorkout | null,
     now: Instant,
+    offsetMs = 0,
 ): PlannedNotification[] {
-    return [...timerEnds(active), ...trialEnd(data), ...sessionDays(data, active, now)]
-        .filter(({ at }) => at > now)
+    const reminders = [...trialEnd(data), ...sessionDays(data, active, now)].map((reminder) => ({
+        ...reminder,
+        at: addMs(reminder.at, -offsetMs),
+    }));
+    return [...timerEnds(active), ...reminders]
+        .filter(({ at }) => at > addMs(now, -offsetMs))
         .slice(0, MAX_NOTIFICATIONS);
 }

@@ -51,7 +51,7 @@ function end(draft: Draft, scheduleId: string, context: WriteContext): void {
     const sessions = sessionsOf(draft, scheduleId);
     const changedSince = (session: ScheduledSession) => isNewerThanWrite(session.changedAt, context);
     const upcoming = sessions.filter(
-        (session) => isUpcoming(session, context.today) && !changedSince(session),
+        (session) => isUpcoming(session, context.today) && !draft.givesWayTo(session.changedAt, context),
     );
     // She has shifted all that was left since, so the program goes on.
     if (upcoming.length === 0 && sessions.some(changedSince)) return;
@@ -117,7 +117,7 @@ const scheduleProgram: WriteRule<"POST /schedules"> = {
         if (replace) {
             draft.claimIfLatest(`replace:${programId}`, context);
             for (const old of new Set(clashing.map((session) => session.scheduleId))) {
-                if (!isNewerThanWrite(draft.get("schedules", old)?.createdAt, context))
+                if (!draft.givesWayTo(draft.get("schedules", old)?.createdAt, context))
                     end(draft, old, context);
             }
         }
@@ -186,13 +186,17 @@ const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
         const { today, madeAt } = context;
         const schedule = found(draft.get("schedules", id), "schedule");
         assertPlannable(startDate, today);
-        if (isNewerThanWrite(schedule.endedAt, context)) return;
+        if (draft.givesWayTo(schedule.endedAt, context)) return;
         const weekdays = chosen ?? schedule.weekdays;
-        if (draft.claimIfLatest(`weekdays:${id}`, context))
+        if (
+            draft.claimIfLatest(`weekdays:${id}`, context, {
+                agrees: String(weekdays) === String(schedule.weekdays),
+            })
+        )
             draft.put("schedules", { ...schedule, weekdays, endedAt: null });
         const remaining = remainingSessions(draft.rows("sessions"), id);
         for (const { entry: session, date } of layOut(remaining, { ...schedule, startDate, weekdays })) {
-            if (isNewerThanWrite(session.changedAt, context)) continue;
+            if (draft.givesWayTo(session.changedAt, context, { agrees: session.date === date })) continue;
             draft.put("sessions", { ...session, date, changedAt: madeAt, previous: null });
         }
     },

@@ -4,7 +4,6 @@ import { ownedIfThere } from "../sync/replies";
 import type { Slice } from "../sync/slice";
 import { found, Refusal } from "../refusal";
 import { assertPlannable, sessionOn } from "./sessions";
-import { isNewerThanWrite } from "../sync/write_order";
 import type { PlainDate } from "../time/dates";
 import type { Need, WriteRule, WriteRules } from "../sync/write_rule";
 
@@ -31,7 +30,10 @@ const changeSession: WriteRule<"PATCH /sessions/:id"> = {
         const { today, madeAt } = context;
         const session = unfinishedSession(draft, id);
         if (date) assertPlannable(date, today);
-        if (isNewerThanWrite(session.changedAt, context)) return;
+        const agrees = date
+            ? session.date === date && session.status === "planned"
+            : session.status === "skipped";
+        if (draft.givesWayTo(session.changedAt, context, { agrees })) return;
         draft.put("sessions", {
             ...session,
             date: date ?? session.date,
@@ -49,7 +51,7 @@ const undoSessionChange: WriteRule<"POST /sessions/:id/undo"> = {
     slice,
     apply(draft, { id }, context) {
         const session = unfinishedSession(draft, id);
-        if (!session.previous || isNewerThanWrite(session.changedAt, context)) return;
+        if (draft.givesWayTo(session.changedAt, context) || !session.previous) return;
         draft.put("sessions", { ...session, ...session.previous, changedAt: context.madeAt, previous: null });
     },
     reply,

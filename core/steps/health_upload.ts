@@ -41,6 +41,23 @@ function settledElsewhere(readings: Table<"readings">, { deviceId, timezone }: D
     return last ? dates.filter((date) => date < addDays(last, -1)) : [];
 }
 
+/**
+ * A health store dates steps by the phone's clock, so while that is ahead, today's lie on a day still to come.
+ * Nobody knows since when, so an earlier day that has been reported is left as it is.
+ */
+export function onTrueDates(
+    read: HealthDay[],
+    readings: Table<"readings">,
+    today: PlainDate,
+    daysAhead: number,
+): HealthDay[] {
+    if (daysAhead === 0) return read;
+    const on = (date: PlainDate) => read.find((day) => day.date === date && day.steps);
+    const todays = on(addDays(today, daysAhead)) ?? on(today);
+    const earlierDays = read.filter(({ date }) => date < today && !readings[date]);
+    return todays ? [...earlierDays, { ...todays, date: today }] : earlierDays;
+}
+
 /** The days of a read that the server would take and does not have from this device yet. */
 export function daysToReport(
     read: readonly HealthDay[],

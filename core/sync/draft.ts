@@ -85,7 +85,7 @@ export class Draft {
         return true;
     }
 
-    finish(): { data: MemberData; changes: Changes } {
+    finish(): { data: MemberData; changes: Changes; overtaken: boolean } {
         const rows: Partial<Record<TableName, Row<TableName>[]>> = {};
         const removals: Changes["removals"] = [];
         for (const [table, entries] of this.touched) {
@@ -95,7 +95,11 @@ export class Draft {
             }
         }
         const changes = { rows, removals } as Changes;
-        return { data: { ...this.head, tables: withChanges(this.original, changes) }, changes };
+        return {
+            data: { ...this.head, tables: withChanges(this.original, changes) },
+            changes,
+            overtaken: this.overtaken,
+        };
     }
 
     private rowsInSlice(table: TableName): Map<string, Row<TableName>> {

@@ -5,9 +5,10 @@ const RECIPES_TRIED = 3;
 
 /**
  * What a member does with a phone. Each gives a write and, in `note`, records it among the facts once
- * the phone has stored it. `data` is what that phone shows, which may be days out of date.
+ * the phone has stored it. `data` is what that phone shows, which may be days out of date, and
+ * `shownNow` is the time that the app believes. Writes are made by that time, and facts noted by the true one.
  */
-export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content) {
+export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content, shownNow = now) {
     const today = dateIn(data.user.timezone, now);
     const open = Object.values(data.tables.sessions)
         .filter((session) => session.status !== "done")
@@ -25,19 +26,20 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
 
     function train() {
         const session = chance.happens(0.7) ? someOpen() : undefined;
-        const startedAt = new Date(Date.parse(now) - (5 + chance.below(80)) * 60_000).toISOString();
+        const minutes = 5 + chance.below(80);
+        const startBy = (end) => new Date(Date.parse(end) - minutes * 60_000).toISOString();
         const input = {
             id: chance.uuid(),
             workoutId: session?.workoutId ?? chance.pick(workoutIdsOf(PROGRAM_IDS[0])),
             sessionId: session?.id,
-            startedAt,
-            endedAt: now,
+            startedAt: startBy(shownNow),
+            endedAt: shownNow,
             completedItems: chance.pick([10, 10, 9, 8, 7, 2]),
             totalItems: 10,
             timezone: phone.zone,
         };
         const known = {
-            date: dateIn(phone.zone, startedAt),
+            date: dateIn(phone.zone, startBy(now)),
             scheduleId: session?.scheduleId,
             phone: phone.name,
         };
@@ -66,6 +68,12 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
             source: "manual",
         };
         return { route: "PUT /activity", input: { days: [day] }, note: () => facts.readings.push(day) };
+    }
+
+    function typeTodaysSteps() {
+        const day = { steps: chance.pick([3000, 10000]), source: "manual" };
+        const input = { days: [{ ...day, date: dateIn(data.user.timezone, shownNow) }] };
+        return { route: "PUT /activity", input, note: () => facts.readings.push({ ...day, date: today }) };
     }
 
     const changeGoal = (field, values, history) => () => {
@@ -147,6 +155,17 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
         ]);
     }
 
+    if (shownNow !== now) {
+        // The app shows the wrong date, so she does only what needs no date of her choosing.
+        const undated = [
+            train,
+            train,
+            typeTodaysSteps,
+            heart,
+            changeGoal("stepGoal", [6000, 10000], facts.stepGoals),
+        ];
+        return { inBackground: heart, inForeground: () => chance.pick(undated)() };
+    }
     return {
         inBackground: readHealth,
         inForeground: () =>

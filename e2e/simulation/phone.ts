@@ -46,7 +46,8 @@ export function simulatedPhone(name: string, world) {
                 if (operation === "set" && key.includes(":cache:") && fault(phone.cacheFails ? 1 : 0.05))
                     throw new Error("full");
             }),
-            now: () => world.now,
+            now: () => new Date(Date.parse(world.now) + phone.clockAheadMs).toISOString(),
+            uptimeMs: () => Date.parse(world.now),
             newId: chance.uuid,
             timezone: () => phone.zone,
             onSyncFailure: (error) => error.status >= 500 && world.serverFaults.push(error),
@@ -58,6 +59,8 @@ export function simulatedPhone(name: string, world) {
         name,
         zone: "Europe/London",
         offline: false,
+        clockAheadMs: 0,
+        clockIsChecked: false,
         cacheFails: false,
         expireToken: () => (expiredToken = keychain?.token),
         damageCache: () =>

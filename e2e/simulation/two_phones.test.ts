@@ -2,6 +2,7 @@ import { tablesOf } from "@fitness/core/sync/tables";
 import { isReached } from "@fitness/core/points/achievements";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { testServer } from "../../backend/tests/support/server";
+import { changeClock } from "./clocks";
 import { doingsOf } from "./doings";
 import { EDITS, PROGRAM_IDS } from "./editor";
 import { simulatedPhone } from "./phone";
@@ -49,6 +50,8 @@ function expectOwnWorkouts({ facts }, phone, account) {
 
 async function usePhone(world, phone) {
     const { chance } = world;
+    world.visits.add(world.now);
+    if (chance.happens(0.15)) await changeClock(world, phone);
     if (chance.happens(phone.offline ? 0.25 : 0.1)) phone.offline = !phone.offline;
     if (chance.happens(0.06)) phone.zone = chance.pick(ZONES);
     if (chance.happens(0.1)) phone.expireToken();
@@ -65,7 +68,7 @@ async function usePhone(world, phone) {
         if (inForeground && chance.happens(0.3)) await account.fetchWholeCatalogue();
         const { data, content } = account.member.getState();
         if (!data || content.version === null) return;
-        const { route, input, note } = doingsOf(world, phone, data, content)[
+        const { route, input, note } = doingsOf(world, phone, data, content, account.clock.now())[
             inForeground ? "inForeground" : "inBackground"
         ]();
         await account.write(route, input);
@@ -117,6 +120,7 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
     await liveMonths(world, phones);
     const accounts = await settle(world, phones);
     expect(world.serverFaults).toEqual([]);
+    expect(world.arrivals.filter(({ madeAt }) => !world.visits.has(madeAt))).toEqual([]);
     const plan = replayPlan(world.arrivals, facts);
     expect(world.arrivals).toEqual(
         world.arrivals.map((write, place) => ({ ...write, code: plan.codes[place] })),
@@ -131,7 +135,16 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
         const { data, queue } = account.member.getState();
         const wasRefused = ({ id, state }) =>
             state === "refused" && world.arrivals.some(({ key, code }) => key === id && code);
-        expect(queue.filter((write) => !wasRefused(write))).toEqual([]);
+        const cameAfterALaterOne = ({ state, route, madeAt }) => {
+            const place = world.arrivals.findLastIndex(
+                (write) => write.madeAt === madeAt && write.route.split("/")[1] === route.split("/")[1],
+            );
+            return (
+                state === "overtaken" &&
+                world.arrivals.slice(0, Math.max(0, place)).some((write) => write.madeAt > madeAt)
+            );
+        };
+        expect(queue.filter((write) => !wasRefused(write) && !cameAfterALaterOne(write))).toEqual([]);
         // Which of several equally long old runs a phone keeps does not matter.
         const longestOnly = ({ dayRuns, ...tables }) => ({
             ...tables,

@@ -30,6 +30,8 @@ export async function newWorld(server, seed: number) {
         editor: await editorOf(server),
         chance: chanceOf(seed),
         now: START,
+        /** Every time at which she used a phone. */
+        visits: new Set(),
         faulty: true,
         serverFaults: [],
         recipeIds: [...(await server.context.content.current()).recipes.keys()],

@@ -1,6 +1,8 @@
 import type { Input } from "@fitness/core/contract/endpoints";
+import { redated } from "@fitness/core/sync/redate";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import type { Call } from "@/api/transport";
+import { createAccountClock } from "./account_clock";
 import type { withParts } from "./account_parts";
 import { createMemberStore, type PhoneFacts } from "./member_store";
 import { handlingOf, waitingAgain, type QueuedWrite } from "./queue";
@@ -23,8 +25,14 @@ export type Account = ReturnType<typeof withParts>;
 /** Her data, her queue and sync. It needs neither React nor a native module, so tests can run many at once. */
 export function openAccount(userId: string, call: Call, phone: Phone) {
     const storage = createAccountStorage(phone.keyValueStore, userId, phone.onUnreadableWork);
-    const member = createMemberStore(storage, phone);
-    const syncer = createSync(member, call, phone);
+    const clock = createAccountClock(storage, phone);
+    const member = createMemberStore(storage, phone, clock);
+    const syncer = createSync(member, clock, call, phone);
+    clock.correctAtSync(
+        () => member.store.getState().queue,
+        (write, correction) =>
+            member.update({ ...write, ...redated(write, correction), phoneTime: undefined }),
+    );
     const loaded = member.load();
     const sync = () => loaded.then(member.recoverQueue).then(syncer.sync);
 
@@ -42,12 +50,13 @@ export function openAccount(userId: string, call: Call, phone: Phone) {
 
     /** Sends a write again with her answer to its question, or unchanged to try once more. */
     async function resend(queued: QueuedWrite, answer: object = {}): Promise<void> {
-        const isNewDecision = queued.state === "question" && !handlingOf(queued.route).answerKeepsTime;
-        const madeAt = isNewDecision ? phone.now() : queued.madeAt;
+        const isNewDecision =
+            queued.state === "overtaken" ||
+            (queued.state === "question" && !handlingOf(queued.route).answerKeepsTime);
         await member.update({
             ...waitingAgain(queued),
             input: { ...(queued.input as object), ...answer },
-            madeAt,
+            ...(isNewDecision && clock.stamp()),
         });
         void sync();
     }
@@ -83,6 +92,7 @@ export function openAccount(userId: string, call: Call, phone: Phone) {
         userId,
         call,
         storage,
+        clock,
         loaded,
         member: member.store,
         network: syncer.store,

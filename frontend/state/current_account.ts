@@ -13,11 +13,12 @@ import { privateFiles } from "@/services/private_files";
 import { crashReports } from "@/services/crash_reports";
 import { openAccount, type Account, type Phone } from "./account";
 import { withParts } from "./account_parts";
-import { now } from "./clock";
+import { followClock, phoneNow } from "./clock";
 
 export const phone: Phone = {
     keyValueStore: AsyncStorage,
-    now,
+    now: phoneNow,
+    uptimeMs: () => performance.now(),
     newId: randomUUID,
     timezone: () => zoneName(getCalendars()[0].timeZone ?? ""),
     appVersion: Constants.expoConfig?.version,
@@ -44,9 +45,9 @@ session.store.subscribe(({ userId }) => {
     if (account?.userId === userId) return;
     account?.close();
     if (account) dropCache(account).catch(console.warn);
-    useCurrentAccount.setState({
-        account: userId ? withParts(openAccount(userId, session.callsFor(userId), phone), phone) : null,
-    });
+    const opened = userId ? withParts(openAccount(userId, session.callsFor(userId), phone), phone) : null;
+    followClock(opened?.clock);
+    useCurrentAccount.setState({ account: opened });
 });
 
 /** For event handlers and services. Components read through the hooks in `hooks.ts`. */

@@ -4,11 +4,12 @@ import { lastKnownEntitlementAt, opensApp } from "@fitness/core/access/entitleme
 import {
     daysToReport,
     hasSameFigures,
+    onTrueDates,
     type Device,
     type HealthDay,
     type HealthReport,
 } from "@fitness/core/steps/health_upload";
-import { addDays } from "@fitness/core/time/dates";
+import { addDays, DAY_MS } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
 import { createStore } from "zustand/vanilla";
 import type { BaseAccount, Phone } from "./account";
@@ -53,7 +54,7 @@ export function createHealthSync(account: BaseAccount, health: HealthStore, phon
 
     async function upload(read: HealthDay[], device: Device): Promise<void> {
         const { data, queue } = account.member.getState();
-        const now = phone.now();
+        const now = account.clock.now();
         if (!data || !opensApp(lastKnownEntitlementAt(data.entitlement, now).status)) return;
         // What was parked or set aside is not in her data, and must not be queued again at each launch.
         const held = queue.filter((write) => !isUnderWay(write)).flatMap((write) => daysIn(write, device));
@@ -74,11 +75,17 @@ export function createHealthSync(account: BaseAccount, health: HealthStore, phon
         const deviceId = (await connection())?.deviceId;
         const timezone = phone.timezone() ?? account.member.getState().data?.user.timezone;
         if (!deviceId || !timezone) return "off";
-        const to = localDate(phone.now(), timezone);
+        const today = localDate(account.clock.now(), timezone);
+        const daysAhead = Math.max(0, Math.round(-account.clock.offsetMs() / DAY_MS));
         // The whole window each time, since a watch can hand over a day long after it has ended.
-        const read = await health.read({ from: addDays(to, -HEALTH_STEPS.daysBack), to, timezone });
+        const read = await health.read({
+            from: addDays(today, -HEALTH_STEPS.daysBack),
+            to: addDays(today, daysAhead),
+            timezone,
+        });
         if (typeof read === "string") return read;
-        await upload(read, { deviceId, timezone });
+        const readings = account.member.getState().data?.tables.readings ?? {};
+        await upload(onTrueDates(read, readings, today, daysAhead), { deviceId, timezone });
         return read.some((day) => day.steps) ? "connected" : "empty";
     }
 

@@ -2,14 +2,14 @@ import type { Catalogue } from "@fitness/core/contract/content";
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { SyncReply } from "@fitness/core/contract/endpoints/member";
 import type { MemberData } from "@fitness/core/sync/tables";
+import { derivedId } from "@fitness/core/ids";
 import { found } from "@fitness/core/refusal";
 import { opensApp } from "@fitness/core/access/entitlement";
-import { later } from "@fitness/core/time/dates";
-import type { Instant } from "@fitness/core/time/instants";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { createStore } from "zustand/vanilla";
 import { createOfflineCopy } from "./offline_copy";
 import { withQueuedContent } from "./own_catalogue";
+import type { AccountClock, PhoneClocks } from "./account_clock";
 import { bySequence, handlingOf, QUEUE_PREFIX, queueKey, waitingAgain, type QueuedWrite } from "./queue";
 import { discardedWith } from "./queue_needs";
 import { bringsNothing, nextSnapshot, type Snapshot } from "./snapshot";
@@ -26,15 +26,14 @@ export interface MemberState {
     data: MemberData | null;
 }
 
-export interface PhoneFacts {
-    now(): Instant;
+export interface PhoneFacts extends PhoneClocks {
     newId(): string;
 }
 
 export type MemberStore = ReturnType<typeof createMemberStore>;
 
 /** One account's snapshot and queue, in memory and on the phone. It never touches the network. */
-export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
+export function createMemberStore(storage: AccountStorage, phone: PhoneFacts, clock: AccountClock) {
     const store = createStore<MemberState>(() => ({
         loaded: false,
         snapshot: null,
@@ -48,7 +47,7 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         store.setState({ ...change, data: snapshot && viewOf(snapshot, queue, content) });
     }
 
-    const offlineCopy = createOfflineCopy(storage, store.getState, phone.now);
+    const offlineCopy = createOfflineCopy(storage, store.getState, clock.now);
     let queueUnread = false;
 
     async function readQueue(): Promise<QueuedWrite[]> {
@@ -63,7 +62,11 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
 
     /** Never rejects, since the splash screen waits for it. */
     async function load(): Promise<void> {
-        const [{ snapshot, contentWith }, stored] = await Promise.all([offlineCopy.read(), readQueue()]);
+        const [{ snapshot, contentWith }, stored] = await Promise.all([
+            offlineCopy.read(),
+            readQueue(),
+            clock.load(),
+        ]);
         const isApplied = (write: QueuedWrite) => snapshot?.applied.includes(write.id);
         const queue = stored.filter((write) => !isApplied(write)).sort(bySequence);
         try {
@@ -95,18 +98,16 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
     async function append<R extends WriteRoute>(route: R, input: Input<R>): Promise<void> {
         const { queue, content, data } = store.getState();
         const before = found(data, "account");
-        const last = queue.at(-1);
         const sequences = [...offlineCopy.synced(), ...queue].map((write) => write.sequence);
         const mayLackWrites = queueUnread || storage.work.unreadable.getState().names.length > 0;
         const write: QueuedWrite = {
             id: phone.newId(),
             route,
             input: handlingOf(route).asShown?.(input, content) ?? input,
-            // A clock that was set back must not let an earlier write win.
-            madeAt: last?.state === "waiting" ? later(phone.now(), last.madeAt) : phone.now(),
+            ...clock.stamp(),
             timezone: before.user.timezone,
             // The time in milliseconds comes after the number of any write that could not be read.
-            sequence: Math.max(mayLackWrites ? Date.parse(phone.now()) : 0, ...sequences) + 1,
+            sequence: Math.max(mayLackWrites ? Date.parse(clock.now()) : 0, ...sequences) + 1,
             state: "waiting",
         };
         const after = (handlingOf(route).queuedIfRefused ? withWriteIfItFits : withWrite)(
@@ -137,8 +138,27 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts) {
         await storage.work.remove(...gone.map(queueKey));
     }
 
+    /** Keeps a copy of each write that gave way, to tell her. It has an id of its own, so that it can be sent again. */
+    async function noteOvertaken(writeIds: string[]): Promise<void> {
+        const { queue } = store.getState();
+        const copies = queue
+            .filter(
+                ({ id, route, input }) => writeIds.includes(id) && !handlingOf(route).isAutomatic?.(input),
+            )
+            .map((write): QueuedWrite => ({
+                ...write,
+                id: derivedId(write.id, "overtaken"),
+                state: "overtaken",
+            }))
+            .filter((copy) => !queue.some(({ id }) => id === copy.id));
+        if (copies.length === 0) return;
+        store.setState({ queue: [...queue, ...copies].sort(bySequence) });
+        await Promise.all(copies.map(save)).catch(console.warn);
+    }
+
     /** Swaps the snapshot and drops the writes that it includes in one step, so nothing ever counts twice. */
     async function receive(reply: SyncReply): Promise<void> {
+        await noteOvertaken(reply.overtaken);
         const previous = store.getState();
         const applied = new Set(reply.applied);
         const hasAccess = opensApp(reply.head.entitlement.status);

@@ -5,7 +5,6 @@ import { notifier } from "@/services/notifier";
 import type { ReminderText } from "@/services/notifier/notifier";
 import { formatDate } from "@/util/format";
 import type { Account } from "./account";
-import { now } from "./clock";
 import { useCurrentAccount } from "./current_account";
 
 /** Changes come in bursts, and planning must not hold up the tap that caused them. */
@@ -45,11 +44,14 @@ function wantedNow() {
     const { account } = useCurrentAccount.getState();
     const data = account?.member.getState().data;
     if (!account || !data) return [];
-    return planNotifications(data, account.player.store.getState().active, now()).map((planned) => ({
-        time: planned.at,
-        // The id holds all that it says, so a notification that is already right is left alone.
-        text: { id: JSON.stringify(planned), ...wordsOf(planned) },
-    }));
+    const { clock, player } = account;
+    return planNotifications(data, player.store.getState().active, clock.now(), clock.offsetMs()).map(
+        (planned) => ({
+            time: planned.at,
+            // The id holds all that it says, so a notification that is already right is left alone.
+            text: { id: JSON.stringify(planned), ...wordsOf(planned) },
+        }),
+    );
 }
 
 async function reconcile(): Promise<void> {
@@ -93,7 +95,9 @@ export function keepNotificationsPlanned(account: Account): () => void {
     const rebuildSoon = () => void (timer ??= setTimeout(rebuild, GATHER_MS));
 
     rebuildSoon();
-    const stops = [account.member.subscribe(rebuildSoon), account.player.store.subscribe(rebuildSoon)];
+    const stops = [account.member, account.player.store, account.clock.store].map((store) =>
+        store.subscribe(rebuildSoon),
+    );
     // Timers stop on the way out, and the permission may have changed on the way back.
     const appState = AppState.addEventListener("change", rebuild);
     return () => {

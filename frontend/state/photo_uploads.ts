@@ -1,4 +1,5 @@
 import { found, Refusal } from "@fitness/core/refusal";
+import { redatingOf } from "@fitness/core/sync/redate";
 import { byTime } from "@fitness/core/time/dates";
 import { createStore } from "zustand/vanilla";
 import { isRefused, UnreachableError } from "@/api/errors";
@@ -33,6 +34,14 @@ export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedI
         show([...without(photo.id), photo]);
     }
 
+    account.clock.correctAtSync(
+        () => store.getState().pending,
+        (photo, correction) => {
+            const date = redatingOf(photo, correction).day(photo.date);
+            return keep({ ...photo, date, madeAt: correction.trueTime, phoneTime: undefined });
+        },
+    );
+
     async function forget(id: string): Promise<void> {
         show(without(id));
         await work.remove(`${PREFIX}${id}`);
@@ -55,6 +64,12 @@ export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedI
     async function run(): Promise<void> {
         await loaded;
         for (let photo; (photo = nextDue());) {
+            if (photo.phoneTime) {
+                // A sync checks its time, which can change its date.
+                await account.sync();
+                if (nextDue() === photo) return;
+                continue;
+            }
             store.setState({ sendingId: photo.id });
             try {
                 await upload(photo);
@@ -84,7 +99,7 @@ export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedI
     ): Promise<void> {
         const id = phone.newId();
         await files.copyIn(photoFileName(id), uri);
-        await keep({ ...details, id, madeAt: phone.now() });
+        await keep({ ...details, id, ...account.clock.stamp() });
         void send();
     }
 

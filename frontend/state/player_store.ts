@@ -1,6 +1,6 @@
 import type { Workout } from "@fitness/core/contract/content";
 import { celebrationOf, logOf, type Celebration } from "@fitness/core/player/finish";
-import type { ActiveWorkout } from "@fitness/core/player/active_workout";
+import { onTrueClock, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { reduceWorkout, type PlayerAction } from "@fitness/core/player/reducer";
 import { beginWorkout } from "@fitness/core/player/start";
 import { found } from "@fitness/core/refusal";
@@ -58,12 +58,11 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
             cache.read<Celebration>(CELEBRATION),
             account.loaded,
         ]);
-        const now = phone.now();
         if (preferences) store.setState({ preferences });
-        if (celebration && msBetween(celebration.savedAt, now) < CELEBRATION_KEEPS_MS)
+        if (celebration && msBetween(celebration.savedAt, account.clock.now()) < CELEBRATION_KEEPS_MS)
             store.setState({ celebration });
         // A kill can fall between queueing the log and clearing the workout.
-        if (saved) keep(isLogged(saved) ? null : reduceWorkout(saved, { type: "restore" }, now));
+        if (saved) keep(isLogged(saved) ? null : reduceWorkout(saved, { type: "restore" }, phone.now()));
     }
 
     function keep(active: ActiveWorkout | null): void {
@@ -82,7 +81,14 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
     /** Takes the place of any workout under way. */
     function start(workout: Workout, sessionId: string | null): void {
         const { content } = account.member.getState();
-        keep(beginWorkout({ logId: phone.newId(), workout, sessionId }, memberData(), content, phone.now()));
+        const { clock } = account;
+        const begun = beginWorkout(
+            { logId: phone.newId(), workout, sessionId },
+            memberData(),
+            content,
+            phone.now(),
+        );
+        keep(clock.isSteady() ? { ...begun, clockOffsetMs: clock.offsetMs() } : begun);
         keepCelebration(null);
     }
 
@@ -101,9 +107,9 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
         store.setState({ finishing: true });
         try {
             const before = memberData();
-            const queued = account.write("POST /logs", logOf(active));
+            const queued = account.write("POST /logs", logOf(onTrueClock(active, account.clock.offsetMs())));
             if (unsavedCelebration?.logId !== active.logId)
-                unsavedCelebration = celebrationOf(active, before, memberData(), phone.now());
+                unsavedCelebration = celebrationOf(active, before, memberData(), account.clock.now());
             const achievementIds = unsavedCelebration.badges.map((badge) => badge.achievementId);
             // Marked in the same breath, before anything else announces them. If that is lost, she only hears twice.
             if (celebrate && achievementIds.length > 0)

@@ -1,8 +1,9 @@
 import { WRITE_RULES, type Write } from "@fitness/core/apply_write";
 import type { QueueHandling, WriteRoute } from "@fitness/core/sync/write_rule";
 import type { ApiError } from "@/api/errors";
+import type { Stamp } from "./account_clock";
 
-export interface QueuedWrite extends Write {
+export interface QueuedWrite extends Write, Stamp {
     sequence: number;
     /**
      * - waiting: to be sent, or sent again.
@@ -10,8 +11,9 @@ export interface QueuedWrite extends Write {
      * - parked: refused for lack of access, and sent again when access returns.
      * - question: needs her answer.
      * - refused: set aside, with its reason.
+     * - overtaken: a change that was made later stands instead. It stays until she has seen that.
      */
-    state: "waiting" | "sent" | "parked" | "question" | "refused";
+    state: "waiting" | "sent" | "parked" | "question" | "refused" | "overtaken";
     problem?: { code: string; message: string };
 }
 

@@ -3,6 +3,7 @@ import { opensApp } from "@fitness/core/access/entitlement";
 import { createStore } from "zustand/vanilla";
 import { isRefused, isUpdateRequired, SignedOutError, UnreachableError } from "@/api/errors";
 import type { Call } from "@/api/transport";
+import type { AccountClock } from "./account_clock";
 import type { MemberStore } from "./member_store";
 import { afterRefusal, handlingOf, type QueuedWrite } from "./queue";
 import { nextToSend } from "./queue_needs";
@@ -38,7 +39,12 @@ function retryDelay(failures: number): number {
 }
 
 /** Sends the queue in order, then fetches what changed. One round runs at a time, so replies cannot cross. */
-export function createSync(member: MemberStore, call: Call, { appVersion, onSyncFailure }: SyncOptions) {
+export function createSync(
+    member: MemberStore,
+    clock: AccountClock,
+    call: Call,
+    { appVersion, onSyncFailure }: SyncOptions,
+) {
     const store = createStore(() => INITIAL_SYNC_STATE);
     const dispatch = (event: SyncEvent) => store.setState((state) => reduceSync(state, event));
     const isStopped = () => store.getState().phase === "stopped";
@@ -77,8 +83,11 @@ export function createSync(member: MemberStore, call: Call, { appVersion, onSync
     }
 
     async function push(): Promise<void> {
-        for (let sent = 0, write; sent < WRITES_BETWEEN_PULLS && (write = nextWaiting()); sent++)
+        for (let sent = 0, write; sent < WRITES_BETWEEN_PULLS && (write = nextWaiting()); sent++) {
+            // The pull checks its time, and the next round sends it.
+            if (write.phoneTime) return;
             await send(write);
+        }
     }
 
     function needsCatalogue(): boolean {
@@ -97,11 +106,13 @@ export function createSync(member: MemberStore, call: Call, { appVersion, onSync
         const asked = [...queue].sort((a, b) => Number(b.state === "sent") - Number(a.state === "sent"));
         // With no revision, the server sends all that a phone keeps.
         const known = snapshot && !lacksTables(snapshot) ? snapshot : null;
-        const reply = await watchedCall("POST /sync", {
-            revision: known?.revision ?? null,
-            contentVersion: known?.contentVersion ?? null,
-            writeIds: asked.slice(0, MAX_WRITE_IDS_PER_SYNC).map((write) => write.id),
-        });
+        const reply = await clock.setBy(() =>
+            watchedCall("POST /sync", {
+                revision: known?.revision ?? null,
+                contentVersion: known?.contentVersion ?? null,
+                writeIds: asked.slice(0, MAX_WRITE_IDS_PER_SYNC).map((write) => write.id),
+            }),
+        );
         if (isStopped()) return;
         await member.receive(reply);
         if (needsCatalogue()) await member.receiveCatalogue(await watchedCall("GET /catalogue", {}));

@@ -67,6 +67,7 @@ export async function renderAsMember(
     await session.begin({ userId, token: "token", refreshToken: "refresh", expiresIn: 900 });
     const account = currentAccount();
     await account.loaded;
+    await account.clock.setBy(async () => ({ now: NOW }));
     await prepare(account);
     renderRouter("./app", { initialUrl: path });
     await act(async () => {});

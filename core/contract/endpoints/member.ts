@@ -6,7 +6,7 @@ import { bodyEntry } from "../body";
 import { achievementDef } from "../content";
 import type { EndpointGroup } from "../endpoint";
 import { entitlement } from "../entitlement";
-import { id, itemsOf, owned, plainDate } from "../fields";
+import { id, instant, itemsOf, owned, plainDate } from "../fields";
 import { memberHead, memberRows, removal } from "../member";
 import { scheduledSession, workoutLog } from "../training";
 import { profile } from "../user";
@@ -89,6 +89,9 @@ export const memberEndpoints = {
             contentVersion: z.int().nullable(),
             writeIds: z.array(id).max(MAX_WRITE_IDS_PER_SYNC),
         }),
-        reply: syncReply,
+        reply: syncReply.extend({
+            /** The true time. A phone dates what she does by it, whatever its own clock says. */
+            now: instant,
+        }),
     },
 } satisfies EndpointGroup;

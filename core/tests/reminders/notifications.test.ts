@@ -86,3 +86,15 @@ test("a year of sessions stays below iOS's 64, and crowds out neither a rest nor
     expect(MAX_NOTIFICATIONS).toBeLessThan(64);
     expect(planned.slice(0, 3).map(({ kind }) => kind)).toEqual(["rest_over", "trial", "session"]);
 });
+
+test("on a phone that is 3 minutes slow, a reminder rings at the true time and a timer at its own", () => {
+    const data = { ...scheduled().data, entitlement: { status: "active", expiresAt: null } };
+    const resting = { phase: "rest", position: 0, items: [{ exercise: { name: "Squat" } }], paused: false };
+    const active = {
+        ...resting,
+        asOf: instantOf("2027-03-08T07:57Z"),
+        timer: { totalMs: 30_000, leftMs: 30_000 },
+    };
+    const planned = planNotifications(data, active, instantOf(NOW), 180_000);
+    expect(brief(planned).slice(0, 2)).toEqual(["rest_over 08T07:57:30", "session 08T17:57:00"]);
+});

@@ -1,3 +1,4 @@
+import { WRITE_RULES } from "@fitness/core/apply_write";
 import type { Input } from "@fitness/core/contract/endpoints";
 import { nickname } from "@fitness/core/contract/user";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -24,6 +25,11 @@ export function Answers({ write }: { write: QueuedWrite }) {
 
     if (write.state === "parked")
         return <Button variant="outline" label={t("plans")} onPress={() => router.push("/paywall")} />;
+    if (write.state === "overtaken") {
+        // What it created is there, so sending it again would change nothing.
+        if (WRITE_RULES[write.route].isRepeat) return null;
+        return <Button variant="outline" label={t("answer.makeAgain")} onPress={() => answer()} />;
+    }
     switch (write.problem?.code) {
         case "already_scheduled":
             return (

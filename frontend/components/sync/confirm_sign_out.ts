@@ -8,7 +8,8 @@ import { heldIn, waitingIn } from "./unsent";
 export async function confirmSignOut(account: Account): Promise<boolean> {
     const { queue } = account.member.getState();
     const photos = account.photoUploads.store.getState().pending.length;
-    const count = waitingIn(queue).length + heldIn(queue).length + photos;
+    const count =
+        waitingIn(queue).length + heldIn(queue).filter(({ state }) => state !== "overtaken").length + photos;
     const agreed =
         count === 0 ||
         (await ask({

@@ -13,7 +13,12 @@ import { describeMoment, describeWrite } from "./describe_write";
 import type { HeldState } from "./unsent";
 
 const MOST_LISTED = 50;
-const ICONS = { question: "circle-question", refused: "triangle-exclamation", parked: "lock" } as const;
+const ICONS = {
+    question: "circle-question",
+    refused: "triangle-exclamation",
+    overtaken: "clock",
+    parked: "lock",
+} as const;
 
 function useDescribe() {
     const known = { data: useMember((data) => data), content: useContent() };
@@ -43,9 +48,17 @@ export function HeldWriteCard({ write, state }: { write: QueuedWrite; state: Hel
                 label={change}
                 detail={describeMoment(write)}
             />
-            <Text>{state === "parked" ? t("parked") : write.problem?.message}</Text>
+            <Text>{state === "parked" || state === "overtaken" ? t(state) : write.problem?.message}</Text>
             <Answers write={write} />
-            <Button variant="text" label={t("discard.action")} onPress={discard} />
+            {state === "overtaken" ? (
+                <Button
+                    variant="text"
+                    label={t("answer.keepLater")}
+                    onPress={() => account.discard(write).catch(showFailure)}
+                />
+            ) : (
+                <Button variant="text" label={t("discard.action")} onPress={discard} />
+            )}
         </Card>
     );
 }

@@ -2,14 +2,14 @@ import { timeLeftMs, type ActiveWorkout } from "@fitness/core/player/active_work
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { create } from "zustand";
-import { now } from "@/state/clock";
+import { phoneNow } from "@/state/clock";
 import { usePlayer } from "@/state/workout_under_way";
 import { onForeground } from "@/util/foreground";
 
 const TICK_MS = 100;
 
 /** The time, for the few parts that show it. They select whole seconds, so they draw once a second. */
-export const usePlayerClock = create(() => ({ now: now() }));
+export const usePlayerClock = create(() => ({ now: phoneNow() }));
 
 export function useSecondsLeft(active: ActiveWorkout): number {
     return usePlayerClock((clock) => Math.ceil(timeLeftMs(active, clock.now) / 1000));
@@ -22,7 +22,7 @@ export function useRunningPlayer(): void {
         function tick() {
             if (AppState.currentState === "background" || AppState.currentState === "inactive") return;
             player.dispatch({ type: "tick" });
-            usePlayerClock.setState({ now: now() });
+            usePlayerClock.setState({ now: phoneNow() });
         }
         const timer = setInterval(tick, TICK_MS);
         const stopWatching = onForeground(tick);

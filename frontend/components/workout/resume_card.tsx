@@ -12,7 +12,7 @@ export function ResumeCard() {
     const { t } = useTranslation("workout");
     const player = usePlayer();
     const active = usePlayerState((state) => state.active);
-    const idle = useClock(({ now }) => active !== null && isIdle(active, now));
+    const idle = useClock(({ phoneNow }) => active !== null && isIdle(active, phoneNow));
     if (!active) return null;
 
     function resume() {

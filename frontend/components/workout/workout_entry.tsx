@@ -25,7 +25,7 @@ export function WorkoutEntry({ workoutId, sessionId }: Props) {
     const content = useContent();
     const hasAccess = useHasAccess();
     const focused = useIsFocused();
-    const idle = useClock(({ now }) => active !== null && isIdle(active, now));
+    const idle = useClock(({ phoneNow }) => active !== null && isIdle(active, phoneNow));
 
     const named = workoutId ? content.workouts.get(workoutId) : undefined;
     const wanted = hasAccess && isPlayable(named, content) ? named : undefined;

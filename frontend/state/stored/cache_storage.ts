@@ -9,7 +9,7 @@ const MAX_CACHED_CHARACTERS = 3_500_000;
 const PIECE_CHARACTERS = 500_000;
 
 /** What the app cannot open offline without. These give way last, and only to work. */
-const ESSENTIAL = ["snapshot", "own_catalogue"];
+const ESSENTIAL = ["snapshot", "own_catalogue", "clock"];
 
 /** Never between the halves of an emoji, which would not survive being stored apart. */
 function piecesOf(text: string): string[] {

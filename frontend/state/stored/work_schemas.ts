@@ -28,9 +28,10 @@ export const queuedWrite = z
         route: z.custom<WriteRoute>((route) => Object.keys(writeEndpoints).includes(String(route))),
         input: z.any(),
         madeAt: instant,
+        phoneTime: z.optional(instant),
         timezone: z.string(),
         sequence: z.number(),
-        state: z.enum(["waiting", "sent", "parked", "question", "refused"]),
+        state: z.enum(["waiting", "sent", "parked", "question", "refused", "overtaken"]),
         problem,
     })
     .check(z.refine(hasShapeOfContract));
@@ -73,6 +74,7 @@ export const activeWorkout = z
         title: z.string(),
         timezone: z.string(),
         startedAt: instant,
+        clockOffsetMs: z.optional(z.number()),
         items: z.array(activeItem),
         position: z.number(),
         set: z.number(),
@@ -92,6 +94,7 @@ export const pendingPhoto = z.object({
     date: plainDate,
     pose: z.enum(POSES),
     madeAt: instant,
+    phoneTime: z.optional(instant),
     timezone: z.string(),
     problem,
 });

@@ -1,4 +1,4 @@
-import { addDays } from "@fitness/core/time/dates";
+import { addDays, DAY_MS } from "@fitness/core/time/dates";
 import { addMs } from "@fitness/core/time/instants";
 import { randomUUID } from "node:crypto";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
@@ -22,14 +22,17 @@ async function setUp({ connect = true } = {}) {
     const phone = {
         keyValueStore: memoryStore(),
         time: NOW,
+        aheadMs: 0,
         zone: "UTC",
         now: () => phone.time,
+        uptimeMs: () => Date.parse(phone.time) - phone.aheadMs,
         timezone: () => phone.zone,
         newId: randomUUID,
         onSyncFailure: vi.fn(),
     };
     const uploads = [];
     const call = (route, input, options) => {
+        server.now = addMs(phone.time, -phone.aheadMs);
         if (route === "PUT /activity") uploads.push(input);
         return server.call(route, input, options);
     };
@@ -106,12 +109,28 @@ test("days that the server would leave out are never sent", async () => {
     expect(uploads).toEqual([]);
 });
 
-test("a day that the server leaves out, because the phone's clock is ahead, starts no loop", async () => {
-    const { read, phone, uploads, state } = await setUp();
-    phone.time = "2027-03-03T08:00:00.000Z";
-    await read([{ date: "2027-03-03", steps: 100 }]);
-    await vi.advanceTimersByTimeAsync(600_000);
-    expect([uploads.length, state().queue, state().data.tables.readings]).toEqual([1, [], {}]);
+test("steps that a clock a day ahead put on tomorrow are saved once, for the true day", async () => {
+    const { account, read, phone, uploads, server } = await setUp();
+    await read([{ date: ago(1), steps: 700 }]);
+    Object.assign(phone, { time: addMs(NOW, DAY_MS), aheadMs: DAY_MS });
+    await account.sync();
+    await read([
+        { date: ago(1), steps: 5 },
+        { date: ago(-1), steps: 9000 },
+    ]);
+    await read();
+    expect(uploads).toHaveLength(2);
+    expect(Object.values(server.data.tables.days)).toMatchObject([
+        { date: ago(1), steps: 700 },
+        { date: TODAY, steps: 9000 },
+    ]);
+});
+
+test("steps read before any sync has shown the clock to be ahead also go to the true day", async () => {
+    const { read, phone, server } = await setUp();
+    Object.assign(phone, { time: addMs(NOW, DAY_MS), aheadMs: DAY_MS });
+    await read([{ date: ago(-1), steps: 9000 }]);
+    expect(Object.values(server.data.tables.days)).toMatchObject([{ date: TODAY, steps: 9000 }]);
 });
 
 test("an upload that was set aside is not queued again", async () => {
@@ -142,7 +161,7 @@ test("offline, 100 readings of a day leave two writes: the one that met the goal
     const { read, server, phone, state, launch } = await setUp();
     server.before = offline;
     for (let reading = 1; reading <= 100; reading++) {
-        phone.time = addMs(NOW, (reading - 100) * 60_000);
+        phone.time = addMs(NOW, reading * 60_000);
         await read([{ date: TODAY, steps: reading * 100 }]);
     }
     expect(state().queue.map((write) => write.input.days[0].steps)).toEqual([8000, 10_000]);
@@ -152,7 +171,7 @@ test("offline, 100 readings of a day leave two writes: the one that met the goal
     expect(server.applied).toHaveLength(2);
     expect(server.data.tables.days[TODAY]).toMatchObject({
         steps: 10_000,
-        goalMetAt: addMs(NOW, -20 * 60_000),
+        goalMetAt: addMs(NOW, 80 * 60_000),
     });
 });
 

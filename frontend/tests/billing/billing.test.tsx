@@ -76,6 +76,8 @@ function serve(account, entitlement = {}) {
             full: true,
             removals: [],
             applied,
+            overtaken: [],
+            now: new Date().toISOString(),
         };
     });
 }

@@ -31,7 +31,9 @@ export function fakeServer() {
     const head = newMember("her", "her@example.com", NOW);
     const server = {
         data: { ...head, entitlement: { ...head.entitlement, status: "active" }, tables: EMPTY_TABLES },
+        now: NOW,
         applied: [],
+        overtaken: [],
         calls: [],
         before: async (_route, _input, _headers) => {},
         after: async (_route) => {},
@@ -49,6 +51,7 @@ export function fakeServer() {
         if (route === "POST /sync") {
             const { tables, ...head } = server.data;
             return {
+                now: server.now,
                 revision: server.applied.length,
                 full: input.revision !== server.applied.length,
                 horizon: "2027-01-01",
@@ -56,6 +59,7 @@ export function fakeServer() {
                 rows: Object.fromEntries(TABLE_NAMES.map((name) => [name, Object.values(tables[name])])),
                 removals: [],
                 applied: input.writeIds.filter((id) => server.applied.includes(id)),
+                overtaken: input.writeIds.filter((id) => server.overtaken.includes(id)),
                 contentVersion: 1,
                 mediaKey: "key",
             };
@@ -68,7 +72,13 @@ export function fakeServer() {
             timezone: "UTC",
         };
         if (server.applied.includes(write.id)) return {};
-        server.data = applyWrite(server.data, write, contextOf(write, NOW, contentOf(catalogue, []))).data;
+        const { data, overtaken } = applyWrite(
+            server.data,
+            write,
+            contextOf(write, server.now, contentOf(catalogue, [])),
+        );
+        server.data = data;
+        if (overtaken) server.overtaken.push(write.id);
         server.applied.push(write.id);
         return {};
     }
@@ -76,7 +86,14 @@ export function fakeServer() {
 }
 
 export async function launch(server, keyValueStore = memoryStore(), onSyncFailure = () => {}, more = {}) {
-    const phone = { keyValueStore, now: () => NOW, newId: randomUUID, timezone: () => "UTC", onSyncFailure };
+    const phone = {
+        keyValueStore,
+        now: () => NOW,
+        uptimeMs: () => 0,
+        newId: randomUUID,
+        timezone: () => "UTC",
+        onSyncFailure,
+    };
     const account = openAccount("her", server.call, { ...phone, ...more });
     await account.sync();
     return account;

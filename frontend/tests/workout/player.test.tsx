@@ -162,8 +162,10 @@ describe("the player", () => {
         const active = playOf(account);
         const full = new Error("The disk is full");
         await pass(1000);
-        AsyncStorage.setItem.mockRejectedValueOnce(full).mockRejectedValueOnce(full);
+        const store = AsyncStorage.setItem.getMockImplementation();
+        AsyncStorage.setItem.mockRejectedValue(full);
         await act(() => expect(player.finish()).rejects.toBe(full));
+        AsyncStorage.setItem.mockImplementation(store);
         expect(playOf(account)).toEqual(active);
 
         await act(async () =>
