@@ -15,6 +15,7 @@ import type { Instant } from "./time/instants";
 import { localDate } from "./time/zones";
 import { correctionWrites } from "./training/correction_writes";
 import { logWrites } from "./training/log_writes";
+import { swapWrites } from "./training/swap_writes";
 
 export const WRITE_RULES: WriteRules = {
     ...profileWrites,
@@ -22,6 +23,7 @@ export const WRITE_RULES: WriteRules = {
     ...sessionWrites,
     ...logWrites,
     ...correctionWrites,
+    ...swapWrites,
     ...stepWrites,
     ...pointsWrites,
     ...bodyWrites,

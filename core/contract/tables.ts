@@ -5,6 +5,7 @@ import { bodyEntry, progressPhoto } from "./body";
 import { lastChange } from "./last_change";
 import { collection, favourite } from "./saved_recipes";
 import type { Selector } from "./selector";
+import { standingSwap } from "./swaps";
 import { exerciseLog, schedule, scheduledSession, workoutLog } from "./training";
 
 interface TableDeclaration<Schema extends z.ZodObject, Field extends string> {
@@ -71,6 +72,12 @@ export const MEMBER_TABLES = {
             ];
         },
         exportAs: "exerciseLogs",
+    }),
+    standingSwaps: table({
+        row: () => standingSwap,
+        key: "exerciseId",
+        onPhone: everyRow,
+        exportAs: "standingSwaps",
     }),
     days: table({ row: () => activityDay, key: "date", onPhone: recentRows, exportAs: "activityDays" }),
     readings: table({ row: () => dayReadings, key: "date", onPhone: recentRows, exportAs: "dayReadings" }),

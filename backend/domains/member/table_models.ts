@@ -14,6 +14,7 @@ import { progressPhotos } from "../../models/progress_photos";
 import { schedules } from "../../models/schedules";
 import { scores } from "../../models/scores";
 import { sessions } from "../../models/sessions";
+import { standingSwaps } from "../../models/standing_swaps";
 import { userAchievements } from "../../models/user_achievements";
 import { weekRuns } from "../../models/week_runs";
 import { workoutLogs } from "../../models/workout_logs";
@@ -28,6 +29,7 @@ export const MODELS = {
     sessions,
     logs: workoutLogs,
     exerciseLogs,
+    standingSwaps,
     days: activityDays,
     readings: dayReadings,
     dayRuns,

@@ -61,6 +61,8 @@ const WHO_MAY_CALL = {
         "PATCH /sessions/:id",
         "POST /sessions/:id/undo",
         "POST /logs",
+        "PUT /swaps/:exerciseId",
+        "DELETE /swaps/:exerciseId",
         "PUT /activity",
         "PUT /body-entries/:date",
         "POST /photos",
@@ -82,6 +84,7 @@ const BODY = {
     ...scheduleFrom(DATE),
     ...logOf({ id: ID, workoutId: ID }, `${DATE}T09:00:00Z`),
     ...{ date: DATE, days: [], weightKg: 62.5, mediaId: ID, pose: "front", saved: true, title: "Quick" },
+    replacementId: ID,
 };
 const PAGES = /^GET \/($|app|docs|legal)|\/stand-in\//;
 

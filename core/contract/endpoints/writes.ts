@@ -4,6 +4,7 @@ import { bodyWriteEndpoints } from "../body";
 import { id, instant, timezone } from "../fields";
 import { recipeWriteEndpoints } from "../saved_recipes";
 import { scheduleWriteEndpoints } from "../schedule_writes";
+import { swapWriteEndpoints } from "../swaps";
 import { trainingWriteEndpoints } from "../training";
 import { profileWriteEndpoints } from "../user";
 
@@ -19,6 +20,7 @@ export const writeEndpoints = {
     ...profileWriteEndpoints,
     ...scheduleWriteEndpoints,
     ...trainingWriteEndpoints,
+    ...swapWriteEndpoints,
     ...activityWriteEndpoints,
     ...bodyWriteEndpoints,
     ...recipeWriteEndpoints,

@@ -20,6 +20,9 @@ const programOf = (scheduleId: string, { data }: Known) =>
 const workoutOf = (sessionId: string, { data }: Known) =>
     data.tables.sessions[sessionId]?.title ?? t("unnamed.workout");
 
+const exerciseOf = (id: string, { content }: Known) =>
+    content.exercises.get(id)?.name ?? i18n.t("programs:swapWrite.unnamed");
+
 const DESCRIPTIONS: { [R in WriteRoute]: (input: Input<R>, known: Known) => string } = {
     "PATCH /me"(input) {
         const changed = (Object.keys(input) as (keyof typeof input)[]).filter(
@@ -49,6 +52,13 @@ const DESCRIPTIONS: { [R in WriteRoute]: (input: Input<R>, known: Known) => stri
     "PATCH /logs/:id": ({ id }, { data }) =>
         t("write.correctLog", { workout: data.tables.logs[id]?.title ?? t("unnamed.workout") }),
     "DELETE /logs/:id": () => t("write.deleteLog"),
+    "PUT /swaps/:exerciseId": ({ exerciseId, replacementId }, known) =>
+        i18n.t("programs:swapWrite.set", {
+            from: exerciseOf(exerciseId, known),
+            to: exerciseOf(replacementId, known),
+        }),
+    "DELETE /swaps/:exerciseId": ({ exerciseId }, known) =>
+        i18n.t("programs:swapWrite.remove", { from: exerciseOf(exerciseId, known) }),
     "PUT /activity"({ days }) {
         const date = days[0] && day(days[0].date);
         return days[0]?.source === "manual"
