@@ -1,8 +1,16 @@
 import { z } from "zod";
-import { ACTIVE_CAL_GOAL, HEIGHT_CM, NICKNAME_LENGTH, STEP_GOAL, WEEKLY_WORKOUT_GOAL } from "../limits";
+import { EQUIPMENT, GOALS, LEVELS, STRAINS } from "../content_kinds";
+import {
+    ACTIVE_CAL_GOAL,
+    HEIGHT_CM,
+    MINUTES_TO_TRAIN,
+    NICKNAME_LENGTH,
+    STEP_GOAL,
+    WEEKLY_WORKOUT_GOAL,
+} from "../limits";
 import { weightKg } from "./body";
 import type { EndpointGroup } from "./endpoint";
-import { decimal, id, instant, plainDate, text, timeOfDay, timezone, weekdays, whole } from "./fields";
+import { decimal, id, instant, plainDate, setOf, text, timeOfDay, timezone, weekdays, whole } from "./fields";
 
 export const nickname = text(NICKNAME_LENGTH.max, NICKNAME_LENGTH.min).refine(
     (name) => !/[\t\n\r\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/.test(name),
@@ -23,6 +31,14 @@ export const settings = z.object({
     preferredWeekdays: weekdays,
     /** Null turns workout reminders off. */
     reminderTime: timeOfDay.nullable(),
+    /** This and the next three are null until she says. */
+    goal: z.enum(GOALS).nullable(),
+    experience: z.enum(LEVELS).nullable(),
+    /** How long she has for a workout. */
+    minutes: whole(MINUTES_TO_TRAIN, "minutes").nullable(),
+    /** An empty list means that she has none. With null, she is taken to have everything. */
+    equipment: setOf(z.enum(EQUIPMENT)).nullable(),
+    avoid: setOf(z.enum(STRAINS)),
 });
 
 export const user = settings.extend({

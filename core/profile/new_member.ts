@@ -22,6 +22,11 @@ export function newMember(id: string, email: string, now: Instant): MemberHead {
         timezone: "UTC",
         preferredWeekdays: [1, 3, 5],
         reminderTime: null,
+        goal: null,
+        experience: null,
+        minutes: null,
+        equipment: null,
+        avoid: [],
         firstDay: localDate(now, "UTC"),
         createdAt: now,
     };

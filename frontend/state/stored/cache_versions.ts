@@ -2,6 +2,7 @@ import type { Catalogue } from "@fitness/core/contract/content";
 import type { TableName } from "@fitness/core/sync/tables";
 import type { Snapshot } from "../snapshot";
 import { catalogueWithFittingFields } from "./content_steps";
+import { withUnansweredQuestions } from "./profile_steps";
 import { withExerciseLogs } from "./record_steps";
 import { firstVersion, type Versions } from "./versions";
 
@@ -14,7 +15,8 @@ const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables
         ...stored,
         completeTables: Object.keys(stored.rows) as TableName[],
     }))
-    .next(withExerciseLogs);
+    .next(withExerciseLogs)
+    .next(withUnansweredQuestions);
 
 /** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
 const catalogue: Versions<Catalogue> = firstVersion<Catalogue>().next(catalogueWithFittingFields);
