@@ -32,8 +32,7 @@ test("a newcomer taps from Welcome to her first Celebration", async () => {
     await phone.tap("Got it, let's start");
     await train();
     await press("Finish workout");
-    for (const line of ["Done!", /^Legs and glutes · 10 of 10/, "+10", "0 → 1 day", /^New: /])
-        await phone.sees(line);
+    for (const line of ["Done!", "1 of 3", "+10 points", "0 → 1 day", /^New badge: /]) await phone.sees(line);
     await phone.tap("Continue");
     await phone.sees("Done for today");
     await phone.sees("1 day");

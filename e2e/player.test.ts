@@ -68,7 +68,13 @@ test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kil
 
     await phone.sees("Done!");
     await phone.page.reload();
-    for (const line of [/^Legs and glutes · 8 of 10 · \d+ min$/, "+10", "+5", "0 → 1 day", /^New: /])
+    for (const line of [
+        "Legs and glutes · 8 of 10 exercises",
+        "+10 points",
+        "+5 points",
+        "0 → 1 day",
+        /^New badge: /,
+    ])
         await phone.sees(line);
     await phone.sees("Next: Back and arms, Friday");
     await phone.tap("Continue");
@@ -104,7 +110,7 @@ test("acceptance 10: a strength workout done in airplane mode syncs once", async
     await phone.sees("That's every exercise. Well done.");
     await wait(1);
     await phone.control("Finish workout").dblclick();
-    await phone.sees("+10");
+    await phone.sees("+10 points");
     expect(await logsOf(her)).toEqual([]);
 
     await phone.page.context().setOffline(false);

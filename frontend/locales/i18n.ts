@@ -6,6 +6,7 @@ import auth from "./en/auth.json";
 import billing from "./en/billing.json";
 import body from "./en/body.json";
 import calendar from "./en/calendar.json";
+import celebration from "./en/celebration.json";
 import common from "./en/common.json";
 import crash from "./en/crash.json";
 import home from "./en/home.json";
@@ -27,6 +28,7 @@ const en = {
     billing,
     body,
     calendar,
+    celebration,
     common,
     crash,
     home,

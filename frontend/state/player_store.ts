@@ -1,10 +1,10 @@
 import type { Workout } from "@fitness/core/contract/content";
-import { celebrationOf, logOf, type Celebration } from "@fitness/core/player/finish";
+import { logOf } from "@fitness/core/player/finish";
 import { onTrueClock, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { reduceWorkout, type PlayerAction } from "@fitness/core/player/reducer";
 import { beginWorkout } from "@fitness/core/player/start";
 import { found } from "@fitness/core/refusal";
-import { msBetween } from "@fitness/core/time/instants";
+import { msBetween, type Instant } from "@fitness/core/time/instants";
 import { createStore } from "zustand/vanilla";
 import type { BaseAccount } from "./account";
 import type { PhoneFacts } from "./member_store";
@@ -17,6 +17,15 @@ const CELEBRATION_KEEPS_MS = 3_600_000;
 
 type Preferences = WorkValue<typeof PREFERENCES>;
 
+/** The workout that Celebration is about. Its results are read from her data, by the log's id. */
+export interface FinishedWorkout {
+    logId: string;
+    savedAt: Instant;
+    title: string;
+    completedItems: number;
+    totalItems: number;
+}
+
 export interface PlayerState {
     /** Whether the phone's storage has been read. */
     loaded: boolean;
@@ -24,7 +33,7 @@ export interface PlayerState {
     /** The phone refused to store the last step. */
     unsaved: boolean;
     finishing: boolean;
-    celebration: Celebration | null;
+    celebration: FinishedWorkout | null;
     preferences: Preferences;
 }
 
@@ -42,8 +51,6 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
         celebration: null,
         preferences: { muted: false, readSafetyNote: false },
     }));
-    /** From a finish that the phone could not store. A second try changes nothing, so it has nothing to tell. */
-    let unsavedCelebration: Celebration | undefined;
 
     function isLogged({ logId }: ActiveWorkout): boolean {
         const { data, queue } = account.member.getState();
@@ -55,7 +62,7 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
         const [saved, preferences, celebration] = await Promise.all([
             work.read(ACTIVE_WORKOUT),
             work.read(PREFERENCES),
-            cache.read<Celebration>(CELEBRATION),
+            cache.read<FinishedWorkout>(CELEBRATION),
             account.loaded,
         ]);
         if (preferences) store.setState({ preferences });
@@ -73,7 +80,7 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
         );
     }
 
-    function keepCelebration(celebration: Celebration | null): void {
+    function keepCelebration(celebration: FinishedWorkout | null): void {
         store.setState({ celebration });
         void cache.write(CELEBRATION, celebration);
     }
@@ -106,16 +113,17 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
         if (!active || finishing) return false;
         store.setState({ finishing: true });
         try {
-            const before = memberData();
-            const queued = account.write("POST /logs", logOf(onTrueClock(active, account.clock.offsetMs())));
-            if (unsavedCelebration?.logId !== active.logId)
-                unsavedCelebration = celebrationOf(active, before, memberData(), account.clock.now());
-            const achievementIds = unsavedCelebration.badges.map((badge) => badge.achievementId);
-            // Marked in the same breath, before anything else announces them. If that is lost, she only hears twice.
-            if (celebrate && achievementIds.length > 0)
-                account.write("POST /achievements/announced", { achievementIds }).catch(console.warn);
-            await queued;
-            if (celebrate) keepCelebration(unsavedCelebration);
+            const log = logOf(onTrueClock(active, account.clock.offsetMs()));
+            await account.write("POST /logs", log);
+            const { id: logId, completedItems, totalItems } = log;
+            if (celebrate)
+                keepCelebration({
+                    logId,
+                    savedAt: account.clock.now(),
+                    title: active.title,
+                    completedItems,
+                    totalItems,
+                });
             keep(null);
             return true;
         } finally {

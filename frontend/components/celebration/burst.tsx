@@ -8,11 +8,11 @@ import Animated, {
     withTiming,
     type SharedValue,
 } from "react-native-reanimated";
-import { Icon } from "@/components/general/icon";
+import { Icon, type IconName } from "@/components/general/icon";
 import { radius, useTheme, type ColorName } from "@/styles/theme";
 import { useReducedMotion } from "@/util/use_reduced_motion";
 
-const DISC = 108;
+const DISC = 88;
 const COLORS: readonly ColorName[] = ["primary", "button", "accent"];
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
@@ -21,14 +21,14 @@ const PIECES = Array.from({ length: 36 }, (_, index) => {
     const reach = 0.5 + 0.5 * Math.sqrt(index / 36);
     return {
         x: Math.cos(index * GOLDEN_ANGLE) * reach * 175,
-        y: Math.sin(index * GOLDEN_ANGLE) * reach * 84,
+        y: Math.sin(index * GOLDEN_ANGLE) * reach * 54,
         turn: 180 + ((index * 67) % 360),
         color: COLORS[index % COLORS.length] ?? "primary",
     };
 });
 
-/** The tick grows in, and for a workout that counts, confetti flies out from behind it and stays. */
-export function Burst({ done }: { done: boolean }) {
+/** The disc grows in, and unless it is `quiet`, confetti flies out from behind it and stays. */
+export function Burst({ icon, quiet }: { icon: IconName; quiet?: boolean }) {
     const { colors } = useTheme();
     const still = useReducedMotion();
     const progress = useSharedValue(0);
@@ -41,15 +41,11 @@ export function Burst({ done }: { done: boolean }) {
 
     return (
         <View aria-hidden style={styles.burst}>
-            {done && PIECES.map((piece, index) => <Piece key={index} {...piece} progress={progress} />)}
+            {!quiet && PIECES.map((piece, index) => <Piece key={index} {...piece} progress={progress} />)}
             <Animated.View
-                style={[styles.disc, { backgroundColor: done ? colors.primary : colors.tint }, grow]}
+                style={[styles.disc, { backgroundColor: quiet ? colors.tint : colors.primary }, grow]}
             >
-                <Icon
-                    name={done ? "check" : "bookmark"}
-                    size={done ? 60 : 44}
-                    color={done ? "onPrimary" : "onTint"}
-                />
+                <Icon name={icon} size={40} color={quiet ? "onTint" : "onPrimary"} />
             </Animated.View>
         </View>
     );
@@ -69,9 +65,7 @@ function Piece({ x, y, turn, color, progress }: (typeof PIECES)[number] & { prog
 
 const styles = StyleSheet.create({
     burst: {
-        flexGrow: 1,
-        minHeight: 160,
-        maxHeight: 220,
+        height: 112,
         alignItems: "center",
         justifyContent: "center",
     },

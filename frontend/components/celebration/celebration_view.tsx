@@ -1,109 +1,87 @@
-import type { Celebration } from "@fitness/core/player/finish";
+import type { Celebration } from "@fitness/core/player/celebration";
 import { itemsNeeded, MAX_PAID_WORKOUTS_A_DAY } from "@fitness/core/training/completion";
-import * as Haptics from "expo-haptics";
+import { trainedMinutes } from "@fitness/core/training/sets";
+import { fromStored } from "@fitness/core/units";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
-import { Icon } from "@/components/general/icon";
-import { Row, Rows } from "@/components/general/row";
+import { FiguresCard } from "@/components/general/figures_card";
 import { Screen } from "@/components/general/screen";
 import { Text } from "@/components/general/text";
-import { effortText, useWeightUnit } from "@/components/workout/words";
-import { usePlayer } from "@/state/workout_under_way";
-import { spacing } from "@/styles/theme";
-import { Burst } from "./burst";
-import { ContinueButton } from "./continue_button";
+import { openLog } from "@/components/record/links";
+import { useWeightUnit } from "@/components/workout/words";
+import { useAccount, useHasAccess } from "@/state/hooks";
+import { formatNumber } from "@/util/format";
+import { DoubleTapSafeFooter } from "./double_tap_safe_footer";
+import { FeelingCard } from "./feeling_card";
 import { NextSession } from "./next_session";
+import { Results } from "./results";
+import { WorkoutHeading } from "./workout_heading";
 
 type Props = { celebration: Celebration; onContinue: () => void };
 
 export function CelebrationView({ celebration, onContinue }: Props) {
-    const { t } = useTranslation(["workout", "common"]);
-    const player = usePlayer();
-    const unit = useWeightUnit();
-    const { title, completedItems, totalItems, activeSeconds, outcome, points, streak, badges, bests } =
-        celebration;
-    const done = outcome !== "partial";
-    const minutes = Math.max(1, Math.round(activeSeconds / 60));
-    const days = t("common:days", { count: streak.after });
+    const { t } = useTranslation(["celebration", "common"]);
+    const { log, sets } = celebration;
+    const hasAccess = useHasAccess();
+    useMarkAnnounced(celebration.badges);
 
-    useEffect(() => {
-        if (!player.store.getState().preferences.muted)
-            void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    }, [player]);
-
+    const footer = (
+        <DoubleTapSafeFooter>
+            <Button label={t("common:continue")} onPress={onContinue} />
+            {sets > 0 && <Button variant="text" label={t("seeSets")} onPress={() => openLog(log.id)} />}
+        </DoubleTapSafeFooter>
+    );
     return (
-        <Screen banner={null} footer={<ContinueButton onPress={onContinue} />}>
-            <Burst done={done} />
-            <View>
-                <Text variant="display" center>
-                    {t(done ? "celebration.done" : "celebration.saved")}
-                </Text>
-                <Text variant="caption" center>
-                    {t("celebration.summary", { title, completedItems, totalItems, minutes })}
-                </Text>
-            </View>
-            <Card>
-                {outcome !== "paid" && (
+        <Screen banner={null} footer={footer}>
+            <WorkoutHeading workout={log} />
+            <Figures {...celebration} />
+            {log.outcome !== "paid" && (
+                <Card>
                     <Text>
-                        {t(`celebration.why.${outcome}`, {
-                            needed: itemsNeeded(totalItems),
+                        {t(`why.${log.outcome}`, {
+                            needed: itemsNeeded(log.totalItems),
                             limit: MAX_PAID_WORKOUTS_A_DAY,
                         })}
                     </Text>
-                )}
-                <Rows>
-                    {points.map(({ reason, amount }) => (
-                        <Row
-                            key={reason}
-                            label={t(`celebration.reason.${reason}`, { count: badges.length })}
-                            value={`+${amount}`}
-                        />
-                    ))}
-                    {streak.after > 0 && (
-                        <Row
-                            icon="fire"
-                            label={t("celebration.streak")}
-                            value={
-                                streak.after > streak.before
-                                    ? t("celebration.streakRose", { before: streak.before, after: days })
-                                    : days
-                            }
-                        />
-                    )}
-                </Rows>
-            </Card>
-            {badges.map((badge) => (
-                <Card key={badge.achievementId} style={styles.badge}>
-                    <Icon name="medal" size={38} color="medal" />
-                    <View style={styles.words}>
-                        <Text variant="subheading">{t("celebration.newBadge", { title: badge.title })}</Text>
-                        <Text variant="caption">{badge.description}</Text>
-                    </View>
-                </Card>
-            ))}
-            {bests.length > 0 && (
-                <Card title={t("celebration.bests", { count: bests.length })}>
-                    <Rows>
-                        {bests.map(({ name, effort }, index) => (
-                            <Row
-                                key={index}
-                                icon="trophy"
-                                iconColor="medal"
-                                label={name}
-                                value={effortText(effort, unit)}
-                            />
-                        ))}
-                    </Rows>
                 </Card>
             )}
+            <Results {...celebration} />
+            {hasAccess && <FeelingCard log={log} />}
             <NextSession />
         </Screen>
     );
 }
 
-const styles = StyleSheet.create({
-    badge: { flexDirection: "row", alignItems: "center", gap: spacing.card },
-    words: { flex: 1 },
-});
+/** She sees her new badges here, so no toast repeats them. If the write is lost, she only hears twice. */
+function useMarkAnnounced(badges: Celebration["badges"]): void {
+    const account = useAccount();
+    const fresh = badges.flatMap(({ announced, achievementId }) => (announced ? [] : [achievementId])).join();
+    useEffect(() => {
+        if (!fresh) return;
+        account
+            .write("POST /achievements/announced", { achievementIds: fresh.split(",") })
+            .catch(console.warn);
+    }, [account, fresh]);
+}
+
+/** A workout with no weights shows its exercises in their place. */
+function Figures({ log, sets, weightLiftedKg }: Celebration) {
+    const { t } = useTranslation("celebration");
+    const unit = useWeightUnit();
+    const minutes = trainedMinutes(log.activeSeconds);
+    const lifted = fromStored(weightLiftedKg, unit, 0);
+    const exercises = log.completedItems;
+    return (
+        <FiguresCard
+            figures={[
+                { value: formatNumber(minutes), label: t("figure.minutes", { count: minutes }) },
+                { value: formatNumber(sets), label: t("figure.sets", { count: sets }) },
+                lifted > 0
+                    ? { value: formatNumber(lifted), label: t("figure.lifted", { unit: unit.symbol }) }
+                    : { value: formatNumber(exercises), label: t("figure.exercises", { count: exercises }) },
+            ]}
+        />
+    );
+}

@@ -6,7 +6,7 @@ import { useRows, useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
 
 export function NextSession() {
-    const { t } = useTranslation("workout");
+    const { t } = useTranslation("celebration");
     const today = useToday();
     const [next] = useRows("sessions")
         .filter((session) => isUpcoming(session, today))
@@ -15,11 +15,11 @@ export function NextSession() {
     const away = daysBetween(today, next.date);
     const day =
         away < 2
-            ? t(away === 0 ? "celebration.today" : "celebration.tomorrow")
+            ? t(away === 0 ? "today" : "tomorrow")
             : formatDate(next.date, away < 7 ? "weekday" : "long");
     return (
-        <Text color="muted" center>
-            {t("celebration.next", { title: next.title, day })}
+        <Text variant="caption" center style={{ marginTop: "auto" }}>
+            {t("next", { title: next.title, day })}
         </Text>
     );
 }
