@@ -6,7 +6,7 @@ import { deletableSlice, deleteForGood } from "../sync/deletions";
 import type { Draft } from "../sync/draft";
 import { ownedIfThere } from "../sync/replies";
 import { joinSlices } from "../sync/slice";
-import { noReply, type WriteContext, type WriteRule, type WriteRules } from "../sync/write_rule";
+import { noReply, type Need, type WriteContext, type WriteRule, type WriteRules } from "../sync/write_rule";
 import { byTime } from "../time/dates";
 import { finishedItsSession, judgeLog } from "./completion";
 import { entriesOfLog, putSets, setsOf } from "./exercise_logs";
@@ -15,6 +15,8 @@ import { finishSession, logsOn, payForLog, recountDay, trainingDaySlice } from "
 const CORRECTED_FIELDS = ["sets", "activeSeconds", "note", "feeling"] as const;
 
 const subjectOf = (logId: string, field: string) => `log:${logId}:${field}`;
+
+const theLog = ({ id }: { id: string }): Need[] => [`log:${id}`];
 
 const correctLog: WriteRule<"PATCH /logs/:id"> = {
     lookUp: ({ id }) => ({ logs: [{ where: { id: [id] } }] }),
@@ -56,6 +58,7 @@ const correctLog: WriteRule<"PATCH /logs/:id"> = {
         const log = draft.get("logs", id);
         return ownedIfThere(draft.head.user.id, log && { ...log, sets: setsOf(entriesOfLog(draft, id)) });
     },
+    queue: { needs: theLog },
 };
 
 function reopenSession(draft: Draft, log: WorkoutLog): void {
@@ -129,7 +132,7 @@ const deleteLog: WriteRule<"DELETE /logs/:id"> = {
     },
 
     reply: noReply,
-    queue: { doneIfNotFound: true },
+    queue: { doneIfNotFound: true, needs: theLog },
 };
 
 export const correctionWrites = {

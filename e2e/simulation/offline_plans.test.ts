@@ -112,6 +112,14 @@ describe("behind a schedule that awaits her answer", () => {
         expect(shown("logs")).toMatchObject([{ pointsAwarded: 10 }]);
     });
 
+    test("deleting a workout that waits is not lost on the way", async () => {
+        await planAndTrain();
+        await account.write("DELETE /logs/:id", { id: shown("logs")[0].id });
+        await reconnect();
+        await answerReplace();
+        expect((await calendar()).logs).toEqual([]);
+    });
+
     test("a write that does not need it goes at once", async () => {
         await planAndTrain();
         await account.write("PATCH /me", { stepGoal: 9000 });

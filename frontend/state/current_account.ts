@@ -14,6 +14,7 @@ import { crashReports } from "@/services/crash_reports";
 import { openAccount, type Account, type Phone } from "./account";
 import { withParts } from "./account_parts";
 import { followClock, phoneNow } from "./clock";
+import { eraseDeletedAccounts } from "./deleted_accounts";
 
 export const phone: Phone = {
     keyValueStore: AsyncStorage,
@@ -48,6 +49,9 @@ session.store.subscribe(({ userId }) => {
     const opened = userId ? withParts(openAccount(userId, session.callsFor(userId), phone), phone) : null;
     followClock(opened?.clock);
     useCurrentAccount.setState({ account: opened });
+    eraseDeletedAccounts(publicCall, { store: AsyncStorage, files: privateFiles }, userId).catch(
+        console.warn,
+    );
 });
 
 /** For event handlers and services. Components read through the hooks in `hooks.ts`. */

@@ -118,7 +118,7 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts, cl
         store.setState({ queue: [...queue, write], data: after });
         await save(write);
         // It may bring a program onto her calendar, or have taken the room of the snapshot.
-        void offlineCopy.save();
+        await offlineCopy.save();
     }
 
     /** Not saved: after a kill it is sent again, which does no harm. */

@@ -6,13 +6,15 @@ type NeedsOf = (write: QueuedWrite) => Need[];
 const needed: NeedsOf = ({ route, input }) => handlingOf(route).needs?.(input) ?? [];
 const followed: NeedsOf = ({ route, input }) => handlingOf(route).follows?.(input) ?? [];
 
+const isOnServer = ({ state }: QueuedWrite) => state === "sent" || state === "overtaken";
+
 /** The writes that rely on an earlier one that `isRoot`, at first hand or through others. */
 function relyingOn(queue: readonly QueuedWrite[], isRoot: (write: QueuedWrite) => boolean, needsOf: NeedsOf) {
     const missing = new Set<Need>();
     const relying: QueuedWrite[] = [];
     for (const write of queue) {
         const relies =
-            missing.size > 0 && write.state !== "sent" && needsOf(write).some((need) => missing.has(need));
+            missing.size > 0 && !isOnServer(write) && needsOf(write).some((need) => missing.has(need));
         if (relies) relying.push(write);
         if (relies || isRoot(write))
             handlingOf(write.route)
@@ -35,5 +37,5 @@ export function nextToSend(queue: readonly QueuedWrite[]): QueuedWrite | undefin
 
 /** The writes that would mean nothing without this one. */
 export function discardedWith(queue: readonly QueuedWrite[], { id }: QueuedWrite): QueuedWrite[] {
-    return relyingOn(queue, (write) => write.id === id, needed);
+    return relyingOn(queue, (write) => write.id === id && !isOnServer(write), needed);
 }

@@ -8,7 +8,7 @@ import { memoryStore } from "../memory_store";
 
 export const NOW = "2027-03-01T08:00:00.000Z";
 
-const catalogue = {
+const ONE_WORKOUT = {
     version: 1,
     programs: [],
     exercises: [],
@@ -27,7 +27,7 @@ export const newLog = () => ({
 });
 
 /** The least of a server that the queue needs. `before` and `after` run round each call, and can throw. */
-export function fakeServer() {
+export function fakeServer(catalogue = ONE_WORKOUT) {
     const head = newMember("her", "her@example.com", NOW);
     const server = {
         data: { ...head, entitlement: { ...head.entitlement, status: "active" }, tables: EMPTY_TABLES },
