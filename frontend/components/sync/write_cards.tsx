@@ -5,8 +5,9 @@ import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";
 import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
-import { useAccount, useContent, useMember } from "@/state/hooks";
+import { useAccount, useContent, useMember, useMemberState } from "@/state/hooks";
 import type { QueuedWrite } from "@/state/queue";
+import { discardedWith, waitingWithHeld } from "@/state/queue_needs";
 import { spacing } from "@/styles/theme";
 import { Answers } from "./answers";
 import { describeMoment, describeWrite } from "./describe_write";
@@ -31,9 +32,11 @@ export function HeldWriteCard({ write, state }: { write: QueuedWrite; state: Hel
     const change = useDescribe()(write);
 
     async function discard() {
+        const count = discardedWith(account.member.getState().queue, write).length;
         const agreed = await ask({
             title: t("discard.title"),
-            message: t("discard.message", { change }),
+            message:
+                count > 0 ? t("discard.withOthers", { change, count }) : t("discard.message", { change }),
             choices: [{ label: t("discard.action"), value: true, variant: "danger" }],
             cancel: t("discard.keep"),
         });
@@ -66,6 +69,7 @@ export function HeldWriteCard({ write, state }: { write: QueuedWrite; state: Hel
 export function WaitingCard({ writes }: { writes: QueuedWrite[] }) {
     const { t } = useTranslation("sync");
     const describe = useDescribe();
+    const withHeld = waitingWithHeld(useMemberState(({ queue }) => queue));
     return (
         <Card title={t("waitingTitle")}>
             <Rows>
@@ -75,7 +79,7 @@ export function WaitingCard({ writes }: { writes: QueuedWrite[] }) {
                         icon="clock"
                         iconColor="muted"
                         label={describe(write)}
-                        detail={describeMoment(write)}
+                        detail={withHeld.has(write) ? t("waitsWithHeld") : describeMoment(write)}
                     />
                 ))}
             </Rows>
