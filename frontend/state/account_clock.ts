@@ -5,6 +5,7 @@ import {
     readingAt,
     readingFromServer,
     trueTimesOf,
+    type Reading,
     type Readings,
 } from "@fitness/core/time/true_time";
 import { createStore } from "zustand/vanilla";
@@ -29,10 +30,6 @@ export interface Stamp {
     phoneTime?: Instant;
 }
 
-interface UncheckedItem extends Required<Stamp> {
-    correct(correction: Correction): Promise<void>;
-}
-
 const isLongAgo = (then: Instant, now: Instant) => Math.abs(msBetween(then, now)) >= SAVE_EVERY_MS;
 
 export type AccountClock = ReturnType<typeof createAccountClock>;
@@ -46,7 +43,7 @@ export function createAccountClock({ cache }: AccountStorage, phone: PhoneClocks
     /** When the app started, by the phone's clock at the last sync. It moves if that clock is changed. */
     let launchMsAtSync: number | undefined;
     const launchMs = () => Date.parse(phone.now()) - phone.uptimeMs();
-    const holders: (() => UncheckedItem[])[] = [];
+    const correctors: ((before: Reading | null, after: Reading) => Promise<void>[])[] = [];
     /** Changes when her time may have jumped. */
     const store = createStore(() => ({ offsetMs: 0 }));
 
@@ -86,32 +83,31 @@ export function createAccountClock({ cache }: AccountStorage, phone: PhoneClocks
         return isSteady() ? { madeAt } : { madeAt, phoneTime };
     }
 
-    /** Each sync hands `correct` the items that have a `phoneTime`, to store with their true time and without it. */
+    /**
+     * Each sync hands `correct` the items that have a `phoneTime`, to store with their true time and without it.
+     * `list` gives them in the order that she made them, which their estimated times may not show.
+     */
     function correctAtSync<Item extends Stamp>(
         list: () => readonly Item[],
         correct: (item: Item, correction: Correction) => Promise<void>,
     ): void {
-        holders.push(() =>
-            list().flatMap((item) => {
-                const { madeAt, phoneTime } = item;
-                return phoneTime
-                    ? [{ madeAt, phoneTime, correct: (to: Correction) => correct(item, to) }]
-                    : [];
-            }),
-        );
+        correctors.push((before, after) => {
+            const unchecked = list().flatMap((item) =>
+                item.phoneTime ? [{ item, phoneTime: item.phoneTime, trueTime: item.madeAt }] : [],
+            );
+            const [times, rightUntil] = [trueTimesOf(unchecked, before, after), before?.trueTime ?? null];
+            return unchecked.map(({ item }, index) =>
+                correct(item, { trueTime: times[index] ?? item.madeAt, rightUntil }).catch(console.warn),
+            );
+        });
     }
 
     /** Makes a call that answers with the server's time, then sets the clock and all that waited to be checked. */
     async function setBy<Reply extends { now: Instant }>(ask: () => Promise<Reply>): Promise<Reply> {
         const [askedAt, launchMsWhenAsked] = [phone.now(), launchMs()];
         const reply = await ask();
-        const items = holders.flatMap((holder) => holder());
-        items.sort((a, b) => msBetween(b.madeAt, a.madeAt));
-
         const before = readings.checked;
         const after = readingFromServer(reply.now, { askedAt, answeredAt: phone.now() }, before);
-        const estimates = items.map(({ phoneTime, madeAt }) => ({ phoneTime, trueTime: madeAt }));
-        const times = trueTimesOf(estimates, before, after);
         const isNews =
             !before ||
             [before, readings.latest].some(
@@ -121,12 +117,7 @@ export function createAccountClock({ cache }: AccountStorage, phone: PhoneClocks
         launchMsAtSync = launchMsWhenAsked;
         // The new readings are stored last, since after a kill the items still to correct need the old ones.
         savedAt = undefined;
-        const rightUntil = before?.trueTime ?? null;
-        await Promise.all(
-            items.map((item, index) =>
-                item.correct({ trueTime: times[index] ?? item.madeAt, rightUntil }).catch(console.warn),
-            ),
-        );
+        await Promise.all(correctors.flatMap((correct) => correct(before, after)));
         savedAt = after.phoneTime;
         if (isNews || saveFailed) await save();
         announce();

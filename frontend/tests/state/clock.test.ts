@@ -16,7 +16,7 @@ const [MINUTE_MS, HOUR_MS, YEAR_MS] = [60_000, 3_600_000, 365 * DAY_MS];
 /** A phone whose clock is `aheadMs` ahead of the server's. `open` launches the app, and `pass` lets time go by. */
 async function setUp(aheadMs = 0) {
     const [server, disk] = [fakeServer(), memoryStore()];
-    const phone = { server, aheadMs, offline: false, account: undefined };
+    const phone = { server, disk, aheadMs, offline: false, account: undefined };
     server.before = async () => {
         if (phone.offline) throw new UnreachableError();
     };
@@ -107,6 +107,20 @@ test.each([-YEAR_MS, YEAR_MS])(
         expect(phone.logDates()).toEqual(["2027-03-02", "2027-03-03", "2027-03-04", "2027-03-05"]);
     },
 );
+
+test("workouts get their true days though the clock's last reading was not stored", async () => {
+    const phone = await setUp();
+    const stored = phone.disk.values.get("her:cache:clock");
+    await phone.open({ offline: true, aheadMs: -YEAR_MS });
+    phone.pass(DAY_MS);
+    await phone.train();
+    phone.disk.values.set("her:cache:clock", stored);
+    phone.pass(DAY_MS);
+    await phone.open();
+    await phone.train();
+    await phone.open({ offline: false });
+    expect(phone.logDates()).toEqual(["2027-03-02", "2027-03-03"]);
+});
 
 test("a clock that is changed while the app is open is found out before anything is sent", async () => {
     const phone = await setUp();
