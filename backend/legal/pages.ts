@@ -58,6 +58,7 @@ function privacy(operator: Operator): LegalPage {
                 "What we hold, and why",
                 "To sign you in: your e-mail address, and the public key of any passkey that you add.",
                 "To provide the app: your name, nickname, height, goals, time zone and settings, your schedule, workouts, points and saved recipes, and the measurements, notes and photos that you choose to add.",
+                "To fit workouts to you, if you answer: your goal, such as rebuilding after a birth, your experience and equipment, and the movements that you leave out.",
                 "To show your activity, if you allow it: daily totals of steps, distance and active calories from Apple Health or Health Connect. You can withdraw that permission in your phone's settings.",
                 "To give you access: the state of your subscription and the store's identifiers for it. We never see your payment details.",
             ],
@@ -70,6 +71,7 @@ function privacy(operator: Operator): LegalPage {
             [
                 "How long we keep it",
                 "Until you delete it or your account. It is gone from our backups within 30 days after that.",
+                "Of a deleted account we keep only a one-way code made from its random id, so that your other phones know to erase what they hold.",
             ],
             [
                 "Your choices",
