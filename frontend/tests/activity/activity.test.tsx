@@ -226,6 +226,7 @@ test("a new badge is announced once, never on the way in, and its points are exp
 test("held writes show their reasons, and each can be answered, tried again or discarded", async () => {
     const account = await renderAsMember("/sync", {
         async prepare(her) {
+            await train(her);
             await her.write("POST /schedules", {
                 id: randomUUID(),
                 programId: PROGRAM_ID,
@@ -233,7 +234,6 @@ test("held writes show their reasons, and each can be answered, tried again or d
                 weekdays: [1],
             });
             await her.write("PATCH /me", { nickname: "bea", stepGoal: 9000 });
-            await train(her);
             await her.write("POST /collections", { id: randomUUID(), title: "Soups" });
         },
     });
