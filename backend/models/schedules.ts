@@ -14,6 +14,7 @@ export const schedules = pgTable(
         weekdays: jsonb("weekdays").$type<Row<"schedules">["weekdays"]>().notNull(),
         sessionsPerWeek: integer("sessions_per_week").notNull(),
         totalSessions: integer("total_sessions").notNull(),
+        removedSessions: integer("removed_sessions").notNull().default(0),
         endedAt: instant("ended_at"),
     },
     (table) => syncedBy(table, table.id),

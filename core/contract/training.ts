@@ -34,6 +34,8 @@ export const schedule = z.object({
     sessionsPerWeek: z.int(),
     /** Without those that ending it removed. */
     totalSessions: z.int(),
+    /** Those that ending it removed. They still count towards its length. */
+    removedSessions: z.int(),
     createdAt: instant,
     /** Set when she ended or replaced it. */
     endedAt: instant.nullable(),

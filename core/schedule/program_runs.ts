@@ -10,6 +10,8 @@ export interface ProgramRun {
     schedule: Schedule;
     state: "running" | "finished" | "ended";
     done: number;
+    /** Its full length, also when she ended it early. */
+    total: number;
     /** Planned and missed, in program order. */
     remaining: ScheduledSession[];
     next: ScheduledSession | undefined;
@@ -18,6 +20,8 @@ export interface ProgramRun {
     /** Undefined also when that is further back than the phone holds. */
     lastDoneOn: PlainDate | undefined;
 }
+
+export const fullLength = ({ totalSessions, removedSessions }: Schedule) => totalSessions + removedSessions;
 
 /** Whether she did its last session, leaving aside those that she skipped. */
 function reachedTheEnd({ totalSessions }: Schedule, open: readonly ScheduledSession[]): boolean {
@@ -37,6 +41,7 @@ function runOf(
     // Old done sessions leave the phone but open ones never do, so the count comes from those.
     const open = sessions.filter((session) => session.status !== "done");
     const done = schedule.totalSessions - open.length;
+    const total = fullLength(schedule);
     const remaining = remainingSessions(open, schedule.id);
     const next = open.find((session) => isUpcoming(session, today));
     const lastDoneOn = sessions.filter((session) => session.status === "done").at(-1)?.date;
@@ -44,14 +49,15 @@ function runOf(
     function state(): ProgramRun["state"] {
         if (schedule.endedAt) return "ended";
         if (next) return "running";
-        // A few misses along the way do not take the finish from her.
-        if (done > remaining.length && reachedTheEnd(schedule, open)) return "finished";
+        // A few misses or skips along the way do not take the finish from her.
+        if (done >= total / 2 && reachedTheEnd(schedule, open)) return "finished";
         return remaining.length === 0 || takenUpAgain ? "ended" : "running";
     }
     return {
         schedule,
         state: state(),
         done,
+        total,
         remaining,
         next,
         missedInARow: open.filter(
@@ -102,9 +108,10 @@ export function runToCelebrate(runs: readonly ProgramRun[], today: PlainDate): P
 }
 
 /** The program week of a session, from 1, wherever it has been moved to. */
-export function weekOf({ position }: ScheduledSession, { sessionsPerWeek, totalSessions }: Schedule) {
+export function weekOf({ position }: ScheduledSession, schedule: Schedule) {
+    const { sessionsPerWeek } = schedule;
     const week = Math.floor(position / sessionsPerWeek) + 1;
-    return { week, weeks: Math.max(week, Math.ceil(totalSessions / sessionsPerWeek)) };
+    return { week, weeks: Math.max(week, Math.ceil(fullLength(schedule) / sessionsPerWeek)) };
 }
 
 /** The session that a workout counts as when she starts it from its program: today's, or else its first open one. */

@@ -59,6 +59,7 @@ function end(draft: Draft, scheduleId: string, context: WriteContext): void {
     draft.put("schedules", {
         ...schedule,
         totalSessions: schedule.totalSessions - upcoming.length,
+        removedSessions: schedule.removedSessions + upcoming.length,
         endedAt: later(schedule.endedAt ?? context.madeAt, context.madeAt),
     });
 }
@@ -134,6 +135,7 @@ const scheduleProgram: WriteRule<"POST /schedules"> = {
             weekdays,
             sessionsPerWeek,
             totalSessions: workouts.length,
+            removedSessions: 0,
             createdAt: madeAt,
             endedAt: null,
         });

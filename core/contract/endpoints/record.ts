@@ -33,4 +33,11 @@ export const recordEndpoints = {
             items: z.array(z.object({ logId: id, date: plainDate, sets: z.array(performedSet) })),
         }),
     },
+    "GET /schedules/:id/record": {
+        summary:
+            "The logs of one run through a program, her counted sets of those dates, and her bests before them",
+        access: "member",
+        params: byId,
+        reply: z.object({ logs: z.array(workoutLog), exercises: z.array(exerciseLog) }),
+    },
 } satisfies EndpointGroup;

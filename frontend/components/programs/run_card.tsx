@@ -15,13 +15,13 @@ import { previewWorkout } from "./links";
 export function RunCard({ run }: { run: ProgramRun }) {
     const { t } = useTranslation(["programs", "calendar"]);
     const [shifting, setShifting] = useState(false);
-    const { schedule, state, done, next } = run;
-    const progress = t("run.done", { done, total: schedule.totalSessions });
+    const { schedule, state, done, total, next } = run;
+    const progress = t("run.done", { done, total });
     if (state === "ended" && done === 0) return null;
     return (
         <Card title={t(`run.${state}`)}>
             <Text>{progress}</Text>
-            <ProgressBar progress={done / schedule.totalSessions} label={progress} />
+            <ProgressBar progress={done / total} label={progress} />
             {next && (
                 <Row
                     label={t("run.next", { title: next.title })}

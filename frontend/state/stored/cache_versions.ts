@@ -4,6 +4,7 @@ import type { Snapshot } from "../snapshot";
 import { catalogueWithFittingFields } from "./content_steps";
 import { withUnansweredQuestions } from "./profile_steps";
 import { withExerciseLogs } from "./record_steps";
+import { withRemovedSessions } from "./schedule_steps";
 import { firstVersion, type Versions } from "./versions";
 
 /**
@@ -16,7 +17,8 @@ const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables
         completeTables: Object.keys(stored.rows) as TableName[],
     }))
     .next(withExerciseLogs)
-    .next(withUnansweredQuestions);
+    .next(withUnansweredQuestions)
+    .next(withRemovedSessions);
 
 /** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
 const catalogue: Versions<Catalogue> = firstVersion<Catalogue>().next(catalogueWithFittingFields);
