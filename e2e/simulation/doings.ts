@@ -1,7 +1,9 @@
+import { derivedId } from "@fitness/core/ids";
 import { PROGRAM_IDS, workoutIdsOf } from "./editor";
 import { dateIn, plusDays } from "./recount";
 
 const RECIPES_TRIED = 3;
+const EXERCISE_IDS = ["goblet-squat", "bent-over-row"].map((slug) => derivedId("exercise", slug));
 
 /**
  * What a member does with a phone. Each gives a write and, in `note`, records it among the facts once
@@ -24,6 +26,13 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
             [1, 2, 3, 4, 5, 6, 7],
         ]);
 
+    const someSets = () =>
+        Array.from({ length: chance.below(3) }, () => ({
+            exerciseId: chance.pick(EXERCISE_IDS),
+            reps: chance.pick([8, 10, null]),
+            weightKg: 4 + chance.below(8),
+        }));
+
     function train() {
         const session = chance.happens(0.7) ? someOpen() : undefined;
         const minutes = 5 + chance.below(80);
@@ -36,15 +45,39 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
             endedAt: shownNow,
             completedItems: chance.pick([10, 10, 9, 8, 7, 2]),
             totalItems: 10,
+            sets: someSets(),
             timezone: phone.zone,
         };
         const known = {
             date: dateIn(phone.zone, startBy(now)),
+            trueStart: startBy(now),
             scheduleId: session?.scheduleId,
             phone: phone.name,
         };
         const note = () => facts.logs.set(input.id, { ...input, ...known });
         return { route: "POST /logs", input, note };
+    }
+
+    /** Mostly one of her last few workouts, and now and then any that the phone holds. */
+    function changeLog() {
+        const logs = Object.values(data.tables.logs).sort((a, b) => a.id.localeCompare(b.id));
+        if (logs.length === 0) return train();
+        const { id } = chance.pick(chance.happens(0.7) ? logs.slice(-3) : logs);
+        if (chance.happens(0.5))
+            return { route: "PATCH /logs/:id", input: { id, note: now, sets: someSets() } };
+        return { route: "DELETE /logs/:id", input: { id }, note: () => facts.deletedLogs.add(id) };
+    }
+
+    function swap() {
+        const [exerciseId, replacementId] = chance.happens(0.5) ? EXERCISE_IDS : EXERCISE_IDS.toReversed();
+        if (chance.happens(0.3))
+            return {
+                route: "DELETE /swaps/:exerciseId",
+                input: { exerciseId },
+                note: () => facts.swaps.delete(exerciseId),
+            };
+        const note = () => facts.swaps.set(exerciseId, replacementId);
+        return { route: "PUT /swaps/:exerciseId", input: { exerciseId, replacementId }, note };
     }
 
     function readHealth() {
@@ -181,6 +214,9 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
                     schedule,
                     changePlan,
                     changePlan,
+                    changeLog,
+                    changeLog,
+                    swap,
                     weighIn,
                     heart,
                 ],

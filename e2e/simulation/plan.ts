@@ -41,6 +41,23 @@ const onSession = (change) => (plan, input, write) => {
 const onSchedule = (change) => (plan, input, write) =>
     plan.schedules.has(input.id) ? change(plan, input, write) : "sent before its schedule";
 
+const onLog = (change) => (plan, input, write) => {
+    const log = plan.logs.find(({ id }) => id === input.id);
+    if (!log) return plan.removed.has(input.id) ? "not_found" : "sent before its log";
+    change(plan, log, input, write);
+};
+
+const sameThatDay = (plan, log) =>
+    plan.logs.filter((other) => other.date === log.date && other.workoutId === log.workoutId);
+
+/** A done log earns if it finishes a session or, with none, if that workout has not earned that day. */
+function earnIfDue(plan, log, session) {
+    log.earns = session ? session.status !== "done" : !sameThatDay(plan, log).some((other) => other.earns);
+    if (!session || !log.earns) return;
+    log.sessionId = session.id;
+    Object.assign(session, { status: "done", date: log.date, previous: undefined });
+}
+
 /** What each write does to her calendar. One that is to be refused gives the code instead. */
 const EFFECTS = {
     "POST /schedules"(plan, { id, programId, startDate, weekdays, replace }, write, facts) {
@@ -100,15 +117,34 @@ const EFFECTS = {
                 .sort((a, b) => (a.id < b.id ? -1 : 1))
                 .find((each) => each.status === status);
         const session = plan.sessions.get(log.sessionId) ?? thatDay("planned") ?? thatDay("skipped");
-        if (session && session.status !== "done" && isDone(log))
-            Object.assign(session, { status: "done", date: log.date });
-        plan.logs.push({ ...log, sessionId: session?.id ?? null });
+        const arrived = { ...log, sessionId: session?.id ?? null, note: null, correctedAt: "" };
+        if (isDone(log)) earnIfDue(plan, arrived, session);
+        plan.logs.push(arrived);
     },
+
+    "PATCH /logs/:id": onLog((_, log, { note, sets }, { madeAt }) => {
+        if (log.correctedAt <= madeAt) Object.assign(log, { note, sets, correctedAt: madeAt });
+    }),
+
+    "DELETE /logs/:id": onLog((plan, log) => {
+        plan.logs = plan.logs.filter((other) => other !== log);
+        plan.removed.add(log.id);
+        if (!log.earns) return;
+        const session = plan.sessions.get(log.sessionId);
+        if (session) session.status = "planned";
+        const repeats = sameThatDay(plan, log).filter((other) => isDone(other) && !other.earns);
+        for (const repeat of repeats.sort((a, b) => a.trueStart.localeCompare(b.trueStart))) {
+            const takesSession =
+                session?.status === "planned" && (repeat.sessionId ?? session.id) === session.id;
+            if (takesSession || !repeat.sessionId)
+                earnIfDue(plan, repeat, takesSession ? session : undefined);
+        }
+    }),
 };
 
 /**
  * Her calendar after the writes, taken in the order in which they reached the server. It gives the logs in that
- * order too, each with its session, and the code that each write was to get: undefined for one that is accepted.
+ * order too, each with its session and whether it earns, and the code that each write was to get: undefined for one that is accepted.
  */
 export function replayPlan(arrivals, facts) {
     const plan = {

@@ -33,18 +33,18 @@ function runEnding(met: Set<string>, lastThatCounts: string, step: number) {
     return Math.max(0, ...[...met].filter((date) => date >= lastThatCounts).map(lengthBack));
 }
 
-/** `logs` come from `replayPlan`: in the order they arrived, each with its session. */
+/** `logs` come from `replayPlan`: in the order they arrived, each saying whether it earns. */
 export function recount({ logs, readings, stepGoals, weekGoals, firstDay }, today: string) {
-    const [finishedSessions, paid, counted, done] = [new Set(), [], [], []];
-    for (const log of logs.filter(isDone)) {
-        const same = (other) => other.date === log.date && other.workoutId === log.workoutId;
-        const finishes = log.sessionId && !finishedSessions.has(log.sessionId);
-        const due = log.sessionId ? finishes : !paid.some(same);
-        if (due && paid.filter((other) => other.date === log.date).length < 5) paid.push(log);
-        if (finishes || !done.some(same)) counted.push(log);
-        finishedSessions.add(log.sessionId);
-        done.push(log);
-    }
+    const done = logs.filter(isDone);
+    const earning = done.filter((log) => log.earns);
+    const paid = earning.filter(
+        (log, place) => earning.slice(0, place).filter(({ date }) => date === log.date).length < 5,
+    );
+    // A workout that earned nothing that day, as a repeat of an earlier day's session, still counts once.
+    const counted = done.filter((log) => {
+        const same = done.filter((other) => other.date === log.date && other.workoutId === log.workoutId);
+        return log.earns || (log === same[0] && !same.some((other) => other.earns));
+    });
 
     const dates = [...new Set([...done, ...readings].map(({ date }) => date))].filter(
         (date) => date >= firstDay,

@@ -44,6 +44,7 @@ function expectOwnWorkouts({ facts }, phone, account) {
     if (!data) return;
     const lost = [...facts.logs.values()]
         .filter((log) => log.phone === phone.name && log.date >= snapshot.horizon)
+        .filter(({ id }) => !facts.deletedLogs.has(id))
         .filter(({ id }) => !data.tables.logs[id] && !queue.some(({ input }) => input.id === id));
     expect(lost).toEqual([]);
 }
@@ -168,9 +169,15 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
         status: status.replace("missed", "planned"),
     });
     expect(byId(calendar.sessions, asPlanned)).toEqual(byId(plan.sessions, asPlanned));
-    expect(byId(calendar.logs, (log) => log.sessionId)).toEqual(byId(plan.logs, (log) => log.sessionId));
-    expect(calendar.logs.map(({ id, date }) => id + date).sort()).toEqual(
-        [...facts.logs.values()].map(({ id, date }) => id + date).sort(),
+    const asLogged = ({ sessionId, date, note, sets }) => ({ sessionId, date, note, sets });
+    const stored = [];
+    for (const { id } of calendar.logs) stored.push(await her.ok(`GET /logs/${id}`));
+    expect(byId(stored, asLogged)).toEqual(byId(plan.logs, asLogged));
+    expect(stored.map(({ id }) => id).sort()).toEqual(
+        [...facts.logs.keys()].filter((id) => !facts.deletedLogs.has(id)).sort(),
+    );
+    expect(new Map(rows.standingSwaps.map((swap) => [swap.exerciseId, swap.replacementId]))).toEqual(
+        facts.swaps,
     );
     const weights = (await her.ok("GET /body-entries")).items.map(({ date, weightKg }) => [date, weightKg]);
     expect(new Map(weights)).toEqual(facts.weights);
@@ -191,5 +198,5 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
     expect(events.reduce((sum, event) => sum + event.amount, 0)).toBe(summary.points);
     const due = achievementDefs.filter((badge) => isReached(badge, head.totals)).map((badge) => badge.id);
     expect(rows.achievements.map((badge) => badge.achievementId)).toEqual(expect.arrayContaining(due));
-    expect(logs.length).toBeGreaterThan(5);
+    expect(facts.logs.size).toBeGreaterThan(5);
 });

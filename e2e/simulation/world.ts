@@ -40,6 +40,7 @@ export async function newWorld(server, seed: number) {
         facts: {
             firstDay: FIRST_DAY,
             logs: new Map(),
+            deletedLogs: new Set(),
             /** By the id of each schedule: the workouts that her phone showed for it. */
             shown: new Map(),
             /** The ids of the schedules that she discarded. */
@@ -49,6 +50,7 @@ export async function newWorld(server, seed: number) {
             weekGoals: [{ date: FIRST_DAY, value: 3 }],
             weights: new Map(),
             favourites: new Set(),
+            swaps: new Map(),
         },
         signIn: () => server.ok("POST /auth/otp/verify", { email: her.email, code: "123456" }),
         async deliver(request) {
