@@ -28,6 +28,7 @@ const TABLE: [path: string, access: ScreenAccess][] = [
     ["/logs/edit", "subscriber"],
     ["/logs/*", "history"],
     ["/exercises/*", "history"],
+    ["/recap/[id]", "history"],
     ["/workout", "workout"],
     ["/celebration", "workout"],
 ];
