@@ -30,6 +30,7 @@ const SCREENS = {
         "/explore/favourites",
         "/explore/recipes/[id]",
         "/progress/leaderboard",
+        "/logs/edit",
         "/progress/body/entry",
         "/progress/photos/add",
         // With no workout to celebrate, these two lead to Home.
@@ -46,7 +47,9 @@ const SCREENS = {
         "/progress/photos",
         "/progress/photos/[id]",
         "/progress/photos/compare",
+        "/logs",
         "/logs/[id]",
+        "/exercises",
         "/exercises/[id]",
     ],
     open: [

@@ -27,10 +27,11 @@ const STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100];
 const MAX_SECTIONS = 5;
 
 /** Round marks, lowest first, with every value strictly between the ends. They don't start at 0, which would flatten the line. */
-export function axisMarks(values: readonly number[]): number[] {
+export function axisMarks(values: readonly number[], smallestStep = 0): number[] {
     const [low, high] = [Math.min(...values), Math.max(...values)];
     const ends = (step: number) => [Math.ceil(low / step) - 1, Math.floor(high / step) + 1] as const;
-    const step = STEPS.find((each) => ends(each)[1] - ends(each)[0] <= MAX_SECTIONS) ?? 200;
+    const step =
+        STEPS.find((each) => each >= smallestStep && ends(each)[1] - ends(each)[0] <= MAX_SECTIONS) ?? 200;
     const [bottom, top] = ends(step);
     return Array.from({ length: top - bottom + 1 }, (_, place) => (bottom + place) * step);
 }

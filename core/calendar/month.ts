@@ -1,4 +1,5 @@
 import { addDays, startOfMonth, startOfWeek, type PlainDate, type Weekday } from "../time/dates";
+import { trainedMinutes } from "../training/sets";
 import type { CalendarDay } from "./day";
 
 const MOST_WEEKS = 6;
@@ -22,7 +23,7 @@ export function monthTotals(days: readonly CalendarDay[]) {
     const seconds = days.flatMap((day) => day.logs).reduce((sum, log) => sum + log.activeSeconds, 0);
     return {
         workouts: days.reduce((sum, day) => sum + (day.activity?.workouts ?? 0), 0),
-        minutes: Math.round(seconds / 60),
+        minutes: trainedMinutes(seconds),
         planned: days.flatMap((day) => day.sessions).filter(({ status }) => status === "planned").length,
         goalDays: days.filter((day) => day.activity?.goalMet).length,
     };

@@ -85,7 +85,7 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
     for (const route of ROUTES.filter((each) => !seen.has(each) && !inTheWorkout.includes(each))) {
         const address = route.replace("[section]", "recipes").replace("[id]", ids[route] ?? "[id]");
         if (address.includes("[")) throw new Error(`The tour needs an id for ${route}.`);
-        await phone.go(address);
+        await phone.go(route === "/logs/edit" ? `${address}?id=${logId}` : address);
         await stop(route);
     }
 

@@ -5,6 +5,7 @@ import { ProgramNews } from "@/components/home/program_news";
 import { StepsCard } from "@/components/home/steps_card";
 import { TrainingToday } from "@/components/home/training_today";
 import { WeekCard } from "@/components/home/week_card";
+import { TodaysLogs } from "@/components/record/todays_logs";
 import { ResumeCard } from "@/components/workout/resume_card";
 import { useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
@@ -16,6 +17,7 @@ export default function Home() {
             <ResumeCard />
             <ProgramNews />
             <TrainingToday />
+            <TodaysLogs />
             <StepsCard />
             <WeekCard />
             <NextBadgeCard />

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
-import { Screen } from "@/components/general/screen";
-import { useContent } from "@/state/hooks";
+import { ExercisePage } from "@/components/record/exercise_page";
 
 export default function Exercise() {
     const { id } = useLocalSearchParams<{ id: string }>();
-    return <Screen back="/progress" title={useContent().exercises.get(id)?.name} />;
+    return <ExercisePage id={id} />;
 }

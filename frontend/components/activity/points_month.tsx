@@ -9,8 +9,8 @@ import { Card } from "@/components/general/card";
 import { Loading } from "@/components/general/loading";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
-import { useMember, useMemberState, useRows, useTable } from "@/state/hooks";
-import { useRead } from "@/state/reads/use_read";
+import { useMember, useRows, useTable } from "@/state/hooks";
+import { useHistoryRead, useHorizon } from "@/state/reads/use_history_read";
 import { formatDate, formatNumber } from "@/util/format";
 
 const ICONS = { workout: "dumbbell", goal: "fire", achievement: "medal" } as const;
@@ -25,11 +25,8 @@ const signed = (amount: number) => (amount < 0 ? "−" : "+") + formatNumber(Mat
 /** One month of her points: from the phone if it holds that month, and otherwise from the server. */
 export function PointsMonth({ month }: { month: PlainDate }) {
     const { t } = useTranslation(["activity", "common"]);
-    const isHeld = useMemberState(({ snapshot }) => month >= (snapshot?.horizon ?? month));
-    // An old month changes only through a late write, which changes her total too.
-    const version = useMemberState(({ snapshot }) => snapshot?.head.totals.points);
-    const range = { from: month, to: endOfMonth(month) };
-    const older = useRead("GET /points", range, { enabled: !isHeld, version });
+    const isHeld = month >= useHorizon();
+    const older = useHistoryRead("GET /points", { from: month, to: endOfMonth(month) }, !isHeld);
     const held = useRows("pointsEvents").filter((event) => startOfMonth(event.date) === month);
     const events = isHeld ? held : older.value?.items;
 
@@ -86,7 +83,7 @@ function EventRow({ event: { reason, amount, title, date } }: { event: PointsEve
     const stepGoal = useMember((data) => stepGoalOn(data.goalHistory, date));
 
     function why(): string {
-        if (isTakenBack) return t("points.reason.takenBack");
+        if (isTakenBack) return t(reason === "workout" ? "points.reason.deleted" : "points.reason.takenBack");
         if (reason !== "goal" || !day?.goalMet) return t(`points.reason.${reason}`);
         return day.steps >= stepGoal
             ? t("points.reason.steps", { steps: day.steps })

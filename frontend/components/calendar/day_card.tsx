@@ -8,6 +8,7 @@ import {
 import { pointsByReason } from "@fitness/core/points/by_reason";
 import type { ActivityDay } from "@fitness/core/contract/activity";
 import type { WorkoutLog } from "@fitness/core/contract/training";
+import { trainedMinutes } from "@fitness/core/training/sets";
 import { unitOf, type UnitSystem } from "@fitness/core/units";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -16,6 +17,7 @@ import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
 import { factLine } from "@/components/programs/describe";
 import { previewWorkout } from "@/components/programs/links";
+import { openLog } from "@/components/record/links";
 import { i18n } from "@/locales/i18n";
 import { useHasAccess, useMember, useTable, useToday, useUser } from "@/state/hooks";
 import { formatDate, formatNumber, formatQuantity } from "@/util/format";
@@ -25,7 +27,7 @@ import { usePointsOn } from "./use_month";
 function describeLog({ completedItems, totalItems, activeSeconds }: WorkoutLog): string {
     return factLine(
         i18n.t("calendar:day.log", { completedItems, totalItems }),
-        i18n.t("programs:minutes", { count: Math.round(activeSeconds / 60) }),
+        i18n.t("programs:minutes", { count: trainedMinutes(activeSeconds) }),
     );
 }
 
@@ -53,17 +55,16 @@ export function DayCard({ day, complete, ...moves }: SessionMoves & { day: Calen
             <Rows>
                 {day.sessions.map((session) => {
                     const log = finishingLog(day, session);
+                    const preview = hasAccess
+                        ? () => previewWorkout(session.workoutId, session.id)
+                        : undefined;
                     return (
                         <View key={session.id}>
                             <Row
                                 label={session.title}
                                 detail={log ? describeLog(log) : schedules[session.scheduleId]?.programTitle}
                                 value={t(`status.${session.status}`)}
-                                onPress={
-                                    hasAccess
-                                        ? () => previewWorkout(session.workoutId, session.id)
-                                        : undefined
-                                }
+                                onPress={log ? () => openLog(log.id) : preview}
                             />
                             {hasAccess && session.status !== "done" && (
                                 <SessionMenu session={session} {...moves} />
@@ -77,6 +78,7 @@ export function DayCard({ day, complete, ...moves }: SessionMoves & { day: Calen
                         label={log.title}
                         detail={describeLog(log)}
                         value={t(`status.${markOfLog(log)}`)}
+                        onPress={() => openLog(log.id)}
                     />
                 ))}
                 {day.date >= today && day.sessions.length + day.logs.length === 0 && (

@@ -3,15 +3,15 @@ import { monthSlots } from "@fitness/core/calendar/month";
 import type { Input } from "@fitness/core/contract/endpoints";
 import { endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
 import { useMemo } from "react";
-import { useMemberState, useRows, useTable, useToday } from "@/state/hooks";
-import { useRead } from "@/state/reads/use_read";
+import { useRows, useTable, useToday } from "@/state/hooks";
+import { useHistoryRead, useHorizon } from "@/state/reads/use_history_read";
 import { firstWeekday } from "@/util/first_weekday";
 
 /** A read of the date's month, made only when that is older than what the phone holds. */
 function useOlderMonth<R extends "GET /calendar" | "GET /points">(route: R, date: PlainDate) {
-    const older = useMemberState(({ snapshot }) => date < (snapshot?.horizon ?? date));
+    const older = date < useHorizon();
     const range = { from: startOfMonth(date), to: endOfMonth(date) };
-    const { value, error, refresh } = useRead<R>(route, range as Input<R>, { enabled: older });
+    const { value, error, refresh } = useHistoryRead<R>(route, range as Input<R>, older);
     const state = !older || value ? "ready" : error ? "failed" : "loading";
     return { value: older ? value : undefined, state, refresh } as const;
 }

@@ -8,3 +8,15 @@ export function openLog(id: string): void {
 export function openExercise(id: string): void {
     router.push({ pathname: "/exercises/[id]", params: { id } });
 }
+
+export function openLogs(): void {
+    router.push("/logs");
+}
+
+export function editLog(id: string): void {
+    router.push({ pathname: "/logs/edit", params: { id } });
+}
+
+export function openExercises(): void {
+    router.push("/exercises");
+}

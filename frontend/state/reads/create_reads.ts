@@ -1,5 +1,14 @@
 import type { Input, Reply, Route } from "@fitness/core/contract/endpoints";
-import { noop, QueryClient, queryOptions, type QueryKey } from "@tanstack/react-query";
+import type { PlainDate } from "@fitness/core/time/dates";
+import {
+    infiniteQueryOptions,
+    noop,
+    QueryClient,
+    queryOptions,
+    type InfiniteData,
+    type QueryKey,
+    type QueryPersister,
+} from "@tanstack/react-query";
 import type { BaseAccount } from "@/state/account";
 import { createStoredReplies, type Version, type Versioned } from "./stored_replies";
 
@@ -48,6 +57,23 @@ export function createReads({ call, storage }: Pick<BaseAccount, "call" | "stora
         });
     }
 
+    /** Her logs, a page at a time. Each page carries the version at which it was fetched. */
+    function logPagesOptions(version: Version) {
+        type Page = Versioned<Reply<"GET /logs">>;
+        return infiniteQueryOptions<Page, Error, InfiniteData<Page>, QueryKey, PlainDate | null>({
+            queryKey: ["GET /logs", "pages"],
+            queryFn: async ({ pageParam: to }) => ({
+                value: await call("GET /logs", { to: to ?? undefined }),
+                version,
+            }),
+            initialPageParam: null,
+            getNextPageParam: ({ value }) => value.next,
+            staleTime: Infinity,
+            // It is typed for single queries. A paged one hands it a function that fetches all the pages.
+            persister: persister.persisterFn as QueryPersister<Page, QueryKey, PlainDate | null>,
+        });
+    }
+
     /** Brings this version into memory, from the phone if it is there. Those who ask at once share a request. */
     async function load<R extends Route>(route: R, input: Input<R>, version: Version): Promise<void> {
         const query = () => client.query(optionsFor(route, input, version)).catch(noop);
@@ -68,5 +94,5 @@ export function createReads({ call, storage }: Pick<BaseAccount, "call" | "stora
         await client.query(options).catch(noop);
     }
 
-    return { client, optionsFor, load, prefetch, refetch };
+    return { client, optionsFor, logPagesOptions, load, prefetch, refetch };
 }

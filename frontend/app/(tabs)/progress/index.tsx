@@ -1,12 +1,16 @@
+import { seriesOf } from "@fitness/core/body/measures";
 import { streakOn } from "@fitness/core/points/streak";
 import { router } from "expo-router";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { BodySummary } from "@/components/body/body_summary";
 import { Row } from "@/components/general/row";
 import { Screen } from "@/components/general/screen";
 import { RowCard } from "@/components/general/row_card";
+import { useWeightUnit } from "@/components/record/hooks";
+import { StrongerCard } from "@/components/record/stronger_card";
+import { TrainingCard } from "@/components/record/training_card";
 import { useMember, useRows, useToday } from "@/state/hooks";
-import { formatNumber } from "@/util/format";
+import { formatNumber, formatQuantity } from "@/util/format";
 
 export default function Progress() {
     const { t } = useTranslation(["body", "common"]);
@@ -15,12 +19,24 @@ export default function Progress() {
     const streak = useMember((data) => streakOn(data, today).current);
     const points = useMember((data) => data.totals.points);
     const listed = useMember((data) => data.user.leaderboardOptIn);
+    const unit = useWeightUnit();
+    const entries = useRows("bodyEntries");
+    const weight = useMemo(() => seriesOf(entries, "weightKg").at(-1), [entries]);
     const photos = useRows("photos").length;
     const badges = useRows("achievements").length;
     return (
         <Screen title={t("common:tabs.progress")}>
-            <BodySummary />
+            <TrainingCard />
+            <StrongerCard />
             <RowCard>
+                <Row
+                    icon="weight-scale"
+                    iconColor="primary"
+                    label={t("title")}
+                    detail={entries.length === 0 ? t("empty.title") : undefined}
+                    value={weight && formatQuantity(weight.value, unit)}
+                    onPress={() => router.push("/progress/body")}
+                />
                 <Row
                     icon="camera"
                     iconColor="primary"
@@ -29,8 +45,6 @@ export default function Progress() {
                     value={photos > 0 ? formatNumber(photos) : undefined}
                     onPress={() => router.push("/progress/photos")}
                 />
-            </RowCard>
-            <RowCard>
                 <Row
                     icon="shoe-prints"
                     iconColor="primary"
