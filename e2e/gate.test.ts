@@ -49,6 +49,7 @@ const SCREENS = {
         "/progress/photos/compare",
         "/logs",
         "/logs/[id]",
+        "/recap/[id]",
         "/exercises",
         "/exercises/[id]",
     ],

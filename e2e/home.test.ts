@@ -41,9 +41,9 @@ test("a finished program is celebrated, and the next is a tap away", async () =>
     const phone = await app.open(her);
     await phone.sees("You finished Strong Start!");
     await phone.sees("Done for today");
-    await phone.tap("Up next: Build and Lift");
-    await phone.sees("Strength · intermediate · 8 weeks · 3 a week");
-    await phone.control("Schedule").waitFor();
+    await phone.tap("See my recap and what's next");
+    await phone.sees("12 of 12");
+    await phone.control("Schedule Build and Lift").waitFor();
 });
 
 test("back from a lapse that cost one session, she is offered to carry on, and Not now is remembered", async () => {

@@ -3,3 +3,6 @@ export const mediaIdIn = (address: string) => /^\/media\/([^.]+)/.exec(address)?
 
 /** iOS caches a clip only when its address has an extension, and an upload's has none. */
 export const clipAddress = (address: string | null) => address?.replace(/^\/media\/[^.]+$/, "$&.mp4");
+
+/** A starter file's address goes on after its id, and an upload's does not. */
+export const isStarterMedia = (address: string) => /^\/media\/[^.]+\./.test(address);

@@ -1,5 +1,6 @@
 import { derivedId } from "@fitness/core/ids";
 import { STRONG_START } from "../../backend/tests/support/training";
+import { finish, scheduled } from "./calendar";
 import { MONTH_END, memberWithAMonth } from "./month";
 import { addPhoto } from "./photos";
 import { ROUTES } from "./screens";
@@ -73,6 +74,7 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
     const [{ id: logId }] = (await her.call("GET /logs")).items;
     const ids = {
         "/logs/[id]": logId,
+        "/recap/[id]": session.scheduleId,
         "/exercises/[id]": derivedId("exercise", "goblet-squat"),
         "/train/programs/[id]": STRONG_START,
         "/train/workouts/[id]": session.workoutId,
@@ -121,4 +123,11 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
     await stop("review");
     await press("Finish workout");
     await stopAt("/celebration");
+
+    const shown = { sessionsPerWeek: 1, workoutIds: [session.workoutId] };
+    const [onlySession] = await scheduled(her, MONTH_END, { shown, replace: false });
+    await finish(her, onlySession);
+    await phone.go(`/recap/${onlySession.scheduleId}`);
+    await phone.sees("1 of 1");
+    await stop("recap");
 }

@@ -7,8 +7,16 @@ import type { Account } from "@/state/account";
 import { useAccount, useRows } from "@/state/hooks";
 import { onForeground } from "@/util/foreground";
 
-/** Celebration announces a workout's badges itself, and the way into the app is no place for news. */
-const QUIET_PATHS = ["/workout", "/celebration", "/welcome", "/onboarding", "/permissions", "/paywall"];
+/** Celebration announces a workout's badges itself, and a recap or the way into the app is no place for news. */
+const QUIET_PATHS = [
+    "/workout",
+    "/celebration",
+    "/recap",
+    "/welcome",
+    "/onboarding",
+    "/permissions",
+    "/paywall",
+];
 /** Lets the screen that earned it show its own message first. */
 const PAUSE_MS = 800;
 const MOST_TITLES = 3;
@@ -30,7 +38,8 @@ function announce(account: Account, badges: UserAchievement[]): void {
 export function AchievementAnnouncer() {
     const account = useAccount();
     const earned = useRows("achievements");
-    const isQuiet = QUIET_PATHS.includes(usePathname());
+    const pathname = usePathname();
+    const isQuiet = QUIET_PATHS.some((path) => `${pathname}/`.startsWith(`${path}/`));
     const isToasting = useToast((state) => state.current !== undefined);
 
     useEffect(() => {

@@ -1,7 +1,8 @@
 import type { Celebration } from "@fitness/core/player/celebration";
-import { itemsNeeded, MAX_PAID_WORKOUTS_A_DAY } from "@fitness/core/training/completion";
+import { finishedItsSession, itemsNeeded, MAX_PAID_WORKOUTS_A_DAY } from "@fitness/core/training/completion";
 import { trainedMinutes } from "@fitness/core/training/sets";
 import { fromStored } from "@fitness/core/units";
+import { router } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
@@ -10,8 +11,10 @@ import { FiguresCard } from "@/components/general/figures_card";
 import { Screen } from "@/components/general/screen";
 import { Text } from "@/components/general/text";
 import { openLog } from "@/components/record/links";
+import { recapAddress } from "@/components/schedule/recap_address";
+import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { useWeightUnit } from "@/components/workout/words";
-import { useAccount, useHasAccess } from "@/state/hooks";
+import { useAccount, useHasAccess, useTable } from "@/state/hooks";
 import { formatNumber } from "@/util/format";
 import { DoubleTapSafeFooter } from "./double_tap_safe_footer";
 import { FeelingCard } from "./feeling_card";
@@ -25,11 +28,17 @@ export function CelebrationView({ celebration, onContinue }: Props) {
     const { t } = useTranslation(["celebration", "common"]);
     const { log, sets } = celebration;
     const hasAccess = useHasAccess();
+    const finishedRun = useRunFinishedBy(log);
     useMarkAnnounced(celebration.badges);
 
     const footer = (
         <DoubleTapSafeFooter>
-            <Button label={t("common:continue")} onPress={onContinue} />
+            <Button
+                label={t("common:continue")}
+                onPress={
+                    finishedRun ? () => router.replace(recapAddress(finishedRun.schedule.id)) : onContinue
+                }
+            />
             {sets > 0 && <Button variant="text" label={t("seeSets")} onPress={() => openLog(log.id)} />}
         </DoubleTapSafeFooter>
     );
@@ -49,9 +58,15 @@ export function CelebrationView({ celebration, onContinue }: Props) {
             )}
             <Results {...celebration} />
             {hasAccess && <FeelingCard log={log} />}
-            <NextSession />
+            <NextSession finishedRun={finishedRun} />
         </Screen>
     );
+}
+
+function useRunFinishedBy(log: Celebration["log"]) {
+    const session = useTable("sessions")[log.sessionId ?? ""];
+    const run = useProgramRuns().find(({ schedule }) => schedule.id === session?.scheduleId);
+    return finishedItsSession(log) && run?.state === "finished" ? run : undefined;
 }
 
 /** She sees her new badges here, so no toast repeats them. If the write is lost, she only hears twice. */

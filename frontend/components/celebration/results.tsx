@@ -24,12 +24,15 @@ export function Results({ log, goalPoints, streak, week, badges, bests }: Celebr
     return (
         <RowCard>
             {log.pointsAwarded > 0 && (
-                <Row icon="star" label={t("workout")} value={points(log.pointsAwarded)} />
+                <Row icon="star" iconColor="primary" label={t("workout")} value={points(log.pointsAwarded)} />
             )}
-            {goalPoints > 0 && <Row icon="bullseye" label={t("dayGoal")} value={points(goalPoints)} />}
+            {goalPoints > 0 && (
+                <Row icon="bullseye" iconColor="primary" label={t("dayGoal")} value={points(goalPoints)} />
+            )}
             {streak.after > 0 && (
                 <Row
                     icon="fire"
+                    iconColor="primary"
                     label={t("streak")}
                     value={
                         streak.after > streak.before
@@ -41,6 +44,7 @@ export function Results({ log, goalPoints, streak, week, badges, bests }: Celebr
             {(counts || week.workouts > 0) && (
                 <Row
                     icon="calendar-check"
+                    iconColor="primary"
                     label={t(week.isOver ? "thatWeek" : "thisWeek")}
                     detail={week.workouts >= week.goal ? t("weekGoalMet") : undefined}
                     value={t("of", { done: week.workouts, total: week.goal })}

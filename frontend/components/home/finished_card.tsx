@@ -1,5 +1,5 @@
 import type { ProgramRun } from "@fitness/core/schedule/program_runs";
-import { programAfter } from "@fitness/core/content/programs";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/general/button";
@@ -7,9 +7,7 @@ import { Card } from "@/components/general/card";
 import { Icon } from "@/components/general/icon";
 import { IconButton } from "@/components/general/icon_button";
 import { Text } from "@/components/general/text";
-import { describeProgram } from "@/components/programs/describe";
-import { openProgram, openPrograms } from "@/components/programs/links";
-import { useContent, useRows } from "@/state/hooks";
+import { recapAddress } from "@/components/schedule/recap_address";
 import { spacing } from "@/styles/theme";
 
 export function FinishedCard({
@@ -19,10 +17,7 @@ export function FinishedCard({
     run: ProgramRun;
     onDismiss: () => void;
 }) {
-    const { t } = useTranslation(["home", "programs", "common"]);
-    const { programs } = useContent();
-    const tried = useRows("schedules").map(({ programId }) => programId);
-    const next = programAfter(programs.get(schedule.programId), programs.values(), tried);
+    const { t } = useTranslation(["home", "common"]);
     return (
         <Card>
             <View style={styles.trophy}>
@@ -35,15 +30,10 @@ export function FinishedCard({
             </Text>
             <Text center>{t("finished.message", { count: done })}</Text>
             <Button
-                label={next ? t("finished.next", { title: next.title }) : t("programs:browse")}
-                onPress={() => (next ? openProgram(next.id) : openPrograms())}
+                label={t("finished.seeRecap")}
+                onPress={() => router.push(recapAddress(schedule.id))}
                 style={{ marginTop: spacing.xs }}
             />
-            {next && (
-                <Text variant="caption" center>
-                    {describeProgram(next)}
-                </Text>
-            )}
             <View style={styles.close}>
                 <IconButton icon="xmark" color="muted" label={t("common:close")} onPress={onDismiss} />
             </View>

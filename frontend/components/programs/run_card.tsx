@@ -1,7 +1,9 @@
 import type { ProgramRun } from "@fitness/core/schedule/program_runs";
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { endProgram } from "@/components/schedule/actions";
+import { recapAddress } from "@/components/schedule/recap_address";
 import { ShiftSheet } from "@/components/schedule/shift_sheet";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Card } from "@/components/general/card";
@@ -13,7 +15,7 @@ import { previewWorkout } from "./links";
 
 /** Her progress through a program, and the ways to change its plan. */
 export function RunCard({ run }: { run: ProgramRun }) {
-    const { t } = useTranslation(["programs", "calendar"]);
+    const { t } = useTranslation(["programs", "calendar", "celebration"]);
     const [shifting, setShifting] = useState(false);
     const { schedule, state, done, total, next } = run;
     const progress = t("run.done", { done, total });
@@ -27,6 +29,13 @@ export function RunCard({ run }: { run: ProgramRun }) {
                     label={t("run.next", { title: next.title })}
                     value={formatDate(next.date, "short")}
                     onPress={() => previewWorkout(next.workoutId, next.id)}
+                />
+            )}
+            {state === "finished" && (
+                <Button
+                    variant="outline"
+                    label={t("celebration:recap.open")}
+                    onPress={() => router.push(recapAddress(schedule.id))}
                 />
             )}
             {state === "running" && (

@@ -1,0 +1,85 @@
+import { isStarterMedia } from "@fitness/core/content/media_address";
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useMediaUrl } from "@/state/hooks";
+
+import { lightTheme, radius, spacing, useTheme } from "@/styles/theme";
+import { Card } from "./card";
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+type Props = {
+    coverUrl: string | null;
+    /** A short line above the title. */
+    lead?: string;
+    title: string;
+    detail?: string;
+    /** Not together with children, which may hold buttons of their own. */
+    onPress?: () => void;
+    /** Drawn on the card, below the picture. */
+    children?: ReactNode;
+};
+
+/** A wide card with its words on the left of a cover and the cover's figure on the right. */
+export function PictureCard({ coverUrl, lead, title, detail, onPress, children }: Props) {
+    const { colors } = useTheme();
+    const uri = useMediaUrl(coverUrl);
+    return (
+        <Card onPress={onPress} style={styles.card}>
+            <View style={[styles.picture, { backgroundColor: colors.clip }, children ? styles.onTop : null]}>
+                {/* It shows until the cover has loaded, as when she is offline. */}
+                <View style={[StyleSheet.absoluteFill, styles.besideWords, styles.standIn]}>
+                    <Icon name="dumbbell" size={56} color="primary" />
+                </View>
+                {coverUrl && (
+                    <Image
+                        accessible={false}
+                        accessibilityLabel=""
+                        contentPosition="right"
+                        // The address carries a key that changes, which must not empty the cache.
+                        source={{ uri, cacheKey: coverUrl }}
+                        // Only a starter cover is known to leave its left half plain for the words.
+                        style={[StyleSheet.absoluteFill, !isStarterMedia(coverUrl) && styles.besideWords]}
+                    />
+                )}
+                <View style={styles.words}>
+                    {lead ? (
+                        <Text variant="caption" style={styles.line}>
+                            {lead}
+                        </Text>
+                    ) : null}
+                    <Text
+                        variant="figure"
+                        style={styles.title}
+                        role={onPress ? "none" : "heading"}
+                        aria-level={onPress ? undefined : 2}
+                    >
+                        {title}
+                    </Text>
+                    {detail ? (
+                        <Text variant="caption" style={styles.line}>
+                            {detail}
+                        </Text>
+                    ) : null}
+                </View>
+            </View>
+            {children ? <View style={styles.below}>{children}</View> : null}
+        </Card>
+    );
+}
+
+const WORDS_WIDTH = "58%";
+
+const styles = StyleSheet.create({
+    card: { padding: 0, gap: 0 },
+    picture: { minHeight: 150, borderRadius: radius.card, overflow: "hidden" },
+    onTop: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+    besideWords: { left: WORDS_WIDTH },
+    standIn: { alignItems: "center", justifyContent: "center", opacity: 0.35 },
+    words: { width: WORDS_WIDTH, padding: spacing.card, paddingRight: spacing.xs, gap: spacing.xs },
+    // Covers are light in both themes.
+    title: { color: lightTheme.colors.onTint },
+    line: { color: lightTheme.colors.text },
+    below: { padding: spacing.card, gap: 6 },
+});
