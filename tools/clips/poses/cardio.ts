@@ -3,7 +3,7 @@ import type { Pose } from "../figure/pose";
 import { radians } from "../figure/vector";
 import { SQUAT } from "./legs";
 import { alternate, flipped, foot, free, loop, otherSide, palm, STRAIGHT, to, toes, via } from "./notation";
-import { facingFoot, FRONT, HIGH_PLANK, PLANK_FEET, PLANK_HANDS, STANDING } from "./positions";
+import { FACING, facingFoot, FRONT, HIGH_PLANK, PLANK_FEET, PLANK_HANDS, STANDING } from "./positions";
 
 const PUMPING = [free(218, 130), free(145, 50)] as const;
 const MARCH: Pose = { hip: [1, 89], arms: PUMPING, legs: [foot(30, { y: 42, end: 105 }), foot(0)] };
@@ -32,6 +32,12 @@ function circling(angle: number): Pose {
 const JACK_CLOSED: Pose = { hip: [0, 86], arms: free(168, 172), legs: facingFoot(9) };
 const JACK_AIR: Pose = { hip: [0, 96], arms: free(92, 80), legs: facingFoot(25, { y: 17 }) };
 const JACK_OPEN: Pose = { hip: [0, 80], arms: free(28, 5), legs: facingFoot(40, { turn: 50 }) };
+
+const STEP_JACK: Pose = {
+    hip: [0, 84],
+    arms: JACK_OPEN.arms,
+    legs: [facingFoot(50, { y: 12.5, end: 120, turn: 40, flare: 110 }), facingFoot(10)],
+};
 
 const SKATE: Pose = {
     hip: [42, 70],
@@ -135,6 +141,7 @@ export const CARDIO: Record<string, Exercise> = {
         [to(JACK_CLOSED, 0.27, 0.04), via(JACK_AIR, 0.27), to(JACK_OPEN, 0.27, 0.04), via(JACK_AIR, 0.27)],
         FRONT,
     ),
+    "step-jack": alternate(FACING, STEP_JACK, flipped(STEP_JACK), 0.6, FRONT),
     "high-knees": running(HIGH_KNEE),
     "butt-kicks": running(BUTT_KICK),
     "skater-hop": loop(

@@ -1,7 +1,11 @@
 import type { Exercise } from "../exercise";
+import { BALANCE } from "./balance";
+import { BANDS } from "./bands";
 import { CARDIO } from "./cardio";
+import { GYM } from "./gym";
 import { LEGS } from "./legs";
 import { MOBILITY } from "./mobility";
+import { PELVIC_FLOOR } from "./pelvic_floor";
 import { TRUNK } from "./trunk";
 import { UPPER_BODY } from "./upper_body";
 import { YOGA } from "./yoga";
@@ -13,6 +17,10 @@ export const EXERCISES: Record<string, Exercise> = {
     ...TRUNK,
     ...YOGA,
     ...MOBILITY,
+    ...PELVIC_FLOOR,
+    ...BALANCE,
+    ...BANDS,
+    ...GYM,
 };
 
 export function exerciseNamed(slug: string): Exercise {

@@ -1,15 +1,18 @@
 import type { Exercise } from "../exercise";
 import type { Pose } from "../figure/pose";
-import { foot, free, hold, knee, loop, palm, reach, rep, STRAIGHT, to } from "./notation";
+import { foot, free, hold, knee, loop, palm, reach, rep, STRAIGHT, to, toes, touch } from "./notation";
 import {
     ALL_FOURS,
     AT_HEART,
     FACING,
     facingFoot,
     FRONT,
+    handOnHip,
     HANGING,
     LONG_ON_FLOOR,
+    ON_CHAIR,
     ON_HIPS,
+    SITTING,
     STANDING,
     SUPINE,
 } from "./positions";
@@ -24,11 +27,15 @@ const AT_WALL: Pose = {
     legs: [foot(-42, STRAIGHT), foot(20)],
 };
 
-const handOnHip = (x: number, y: number) => reach(x, y, { z: 4, flare: 165, end: 215 });
-
 const SQUAT_FEET = facingFoot(25, { z: 17, turn: 50, flare: 38 });
 
 const ON_KNEE = reach(33, 54.5, { end: 100 });
+
+const SEATED_COW: Pose = { ...SITTING, lean: 8, curl: -36, nod: -10 };
+const SEATED_CAT: Pose = { ...SITTING, lean: 3, curl: 52, nod: 22 };
+
+const SHORT_STRIDE = [toes(-42, 30, STRAIGHT), foot(14)] as const;
+const HEEL_AHEAD = [foot(32, { y: 7.8, end: 50, straight: true }), foot(0)] as const;
 
 export const MOBILITY: Record<string, Exercise> = {
     "standing-side-bend": hold(
@@ -95,4 +102,23 @@ export const MOBILITY: Record<string, Exercise> = {
         arms: palm(86),
         legs: knee(0),
     }),
+    "wall-dog": hold(
+        STANDING,
+        { hip: [-6, 87], lean: 88, nod: 4, arms: free(84, 84, { end: 50 }), legs: foot(0) },
+        { furniture: { kind: "wall", x: 104, behind: 1 } },
+    ),
+    "seated-cat-cow": loop(SEATED_CAT, [to(SEATED_COW, 2.2, 0.6), to(SEATED_CAT, 2.2, 0.6)], ON_CHAIR),
+    "standing-hip-stretch": hold(
+        { hip: [-8, 86], lean: 2, arms: [HANGING, ON_HIPS], legs: SHORT_STRIDE },
+        { hip: [0, 84], lean: -3, curl: -6, nod: 4, arms: [free(-19, -22), ON_HIPS], legs: SHORT_STRIDE },
+    ),
+    "standing-hamstring-stretch": hold(
+        { hip: [0, 82], arms: ON_HIPS, legs: HEEL_AHEAD },
+        { hip: [-12, 76], lean: 52, nod: -6, arms: ON_HIPS, legs: HEEL_AHEAD },
+    ),
+    "chest-opener": hold(
+        { ...STANDING, arms: touch(-14, -46, { z: -12 }) },
+        { ...STANDING, lean: 1, curl: -16, nod: -3, arms: free(217, 217, { upperOut: -14, lowerOut: -14 }) },
+        { fists: true },
+    ),
 };

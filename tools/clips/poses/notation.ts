@@ -48,6 +48,10 @@ export function palm(
     return { ...limb, at: move([x, y + RESTING_HEIGHT.wrist, z], tipOffset("arm", limb.end, limb.turn)) };
 }
 
+/** A hand placed by its wrist. It goes straight from one such place to the next, as a bar does. */
+export const grip = (x: number, y: number, options: Options<PlantedLimb> & { z?: number } = {}) =>
+    palm(x, { end: 0, slides: true, ...options, y: y - RESTING_HEIGHT.wrist });
+
 /** A knee on the floor, with the shin and the instep flat behind it. */
 export function knee(x: number, options: Options<ProppedLimb> = {}): ProppedLimb {
     return {

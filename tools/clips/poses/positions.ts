@@ -1,6 +1,7 @@
+import { SEAT_HEIGHT, type Staging } from "../exercise";
 import type { Pose } from "../figure/pose";
 import { direction, type Point } from "../figure/vector";
-import { foot, free, knee, palm, STRAIGHT, toes, touch } from "./notation";
+import { foot, free, knee, palm, reach, STRAIGHT, toes, touch } from "./notation";
 
 export const FRONT = { view: "front" } as const;
 
@@ -13,8 +14,18 @@ export const STANDING: Pose = { hip: [1, 89], arms: HANGING, legs: foot(0) };
 export const facingFoot: typeof foot = (x, options) => foot(x, { turn: 70, flare: 65, ...options });
 const FRONT_HANGING = free(171, 176);
 
+export const handOnHip = (x: number, y: number) => reach(x, y, { z: 4, flare: 165, end: 215 });
 export const AT_HEART = touch(3, -17, { z: 17, flare: 150, end: -6 });
 export const FACING: Pose = { hip: [0, 89], arms: FRONT_HANGING, legs: facingFoot(10) };
+
+/** She stands behind a chair, with her fingertips on its back. */
+export const BEHIND_CHAIR: Staging = { furniture: { kind: "chair", x: 79, back: -1 } };
+export const ON_CHAIR_BACK = palm(25, { y: 93, end: 120 });
+
+/** She sits toward the front of a chair. */
+export const ON_CHAIR: Staging = { furniture: { kind: "chair", x: -17, back: -1 } };
+export const ON_THIGHS = palm(-9, { y: 56, end: 103 });
+export const SITTING: Pose = { hip: [-35, SEAT_HEIGHT + 8], arms: ON_THIGHS, legs: foot(2) };
 
 export const ALL_FOURS: Pose = { hip: [0, 46], lean: 79, nod: 6, arms: palm(47, STRAIGHT), legs: knee(0) };
 export const KNEELING: Pose = { hip: [0, 46], arms: HANGING, legs: knee(0) };

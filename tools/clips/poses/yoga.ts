@@ -1,6 +1,6 @@
 import type { Exercise } from "../exercise";
 import type { Pose } from "../figure/pose";
-import { foot, free, hold, knee, loop, palm, pointed, reach, STRAIGHT, to, toes } from "./notation";
+import { elbow, foot, free, hold, knee, loop, palm, pointed, reach, STRAIGHT, to, toes } from "./notation";
 import {
     ALL_FOURS,
     FACING,
@@ -129,4 +129,12 @@ export const YOGA: Record<string, Exercise> = {
         arms: reach(-13, 58, { flare: 25, end: 160 }),
     }),
     "resting-pose": hold(SUPINE, { ...SUPINE, legs: foot(80.9, { y: 7, end: 30 }) }),
+    sphinx: hold(
+        { ...PRONE, lean: 66, curl: -20, nod: 32, arms: elbow(43) },
+        { ...PRONE, lean: 60, curl: -46, nod: -8, arms: elbow(43) },
+    ),
+    dolphin: hold(
+        { hip: [17, 47], lean: 108, nod: -12, arms: elbow(62), legs: toes(-35, 62) },
+        { hip: [24, 70], lean: 139, curl: -8, nod: -14, arms: elbow(62), legs: toes(-35, 22, STRAIGHT) },
+    ),
 };

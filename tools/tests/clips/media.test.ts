@@ -31,11 +31,15 @@ describe("the committed media", () => {
 
     it("shows the equipment that each exercise lists", () => {
         for (const { slug, equipment } of exercises) {
-            const { dumbbells, furniture } = EXERCISES[slug];
-            const drawn = [dumbbells && "dumbbells", furniture?.kind.replace("backdrop", "wall")].filter(
-                Boolean,
-            );
-            expect(drawn, slug).toEqual(equipment.filter((item) => item !== "mat"));
+            const { dumbbells, furniture, gear = [] } = EXERCISES[slug];
+            const pieces = gear.map(({ kind }) => kind);
+            const drawn = [
+                dumbbells && "dumbbells",
+                furniture?.kind.replace("backdrop", "wall"),
+                // A cable machine's seat is part of it.
+                ...(pieces.includes("cable machine") ? ["cable machine"] : pieces),
+            ].filter(Boolean);
+            expect(drawn.sort(), slug).toEqual(equipment.filter((item) => item !== "mat").sort());
         }
     });
 
@@ -85,6 +89,7 @@ describe("the committed media", () => {
         expect(stderr.match(/\[(error|fatal)\].*/g)).toBeNull();
         expect(status).toBe(0);
         expect(stderr.match(/Video: h264 .* yuv420p/g)).toHaveLength(videos.length);
+        expect(stderr.match(/Video: h264 .* 720x720/g)).toHaveLength(clips.length);
         expect(stderr).not.toContain("Audio:");
     });
 

@@ -1,5 +1,8 @@
 import { describe, expect, it } from "vitest";
+import { FIGURES } from "../../clips/drawing/figures";
+import { handsOf } from "../../clips/drawing/props";
 import { motionOf } from "../../clips/drawing/stage";
+import { trunkEdges } from "../../clips/drawing/trunk";
 import { outlineOf } from "../../clips/drawing/woman";
 import { BONES } from "../../clips/figure/body";
 import { sample, staysPut } from "../../clips/figure/motion";
@@ -97,11 +100,22 @@ describe.each([...Object.entries(EXERCISES), ...LESSON_SCENES])("%s", (_slug, ex
         expect([...new Set(strained)].join(", ")).toBe("");
     });
 
-    it("stays above the floor, and touches it", () => {
+    it("stays above the floor, and rests on it or on a bench", () => {
         const lowest = Math.min(
             ...skeletons.flatMap(outlineOf).map(([centre, radius]) => centre[1] - radius),
         );
-        expect(Math.abs(lowest)).toBeLessThan(GIVE);
+        // With her feet on a cable machine's plate, only the bench carries her.
+        const [bench, machine] = ["bench", "cable machine"].map((kind) =>
+            exercise.gear?.find((piece) => piece.kind === kind),
+        );
+        const seat = Math.min(
+            ...skeletons
+                .flatMap((skeleton) => trunkEdges(skeleton, "hips", FIGURES.young.build))
+                .flat()
+                .map(([, y]) => y),
+        );
+        expect(lowest).toBeGreaterThan(-GIVE);
+        expect(Math.abs(machine?.brace === "feet" ? seat - bench.height : lowest)).toBeLessThan(GIVE);
     });
 
     it("leaves planted hands, feet, knees and elbows where they are", () => {
@@ -132,5 +146,23 @@ describe.each([...Object.entries(EXERCISES), ...LESSON_SCENES])("%s", (_slug, ex
             });
         });
         expect(Math.max(...jumps)).toBeLessThan(1);
+    });
+});
+
+describe("the barbell", () => {
+    /** The middle of the bar at each moment of a lift seen from the side. */
+    const barPath = (slug) =>
+        sample(motionOf(EXERCISES[slug]), 42).map(({ skeleton }) => handsOf(skeleton)[0]);
+
+    it.each(["barbell-squat", "deadlift"])("stays over her feet in %s", (slug) => {
+        const [heel, ball] = [-2.5, 13];
+        const xs = barPath(slug).map(([x]) => x);
+        expect(Math.min(...xs)).toBeGreaterThan(heel);
+        expect(Math.max(...xs)).toBeLessThan(ball);
+    });
+
+    it("comes to rest with its plates on the floor in the deadlift", () => {
+        const lowest = Math.min(...barPath("deadlift").map(([, y]) => y));
+        expect(lowest).toBeCloseTo(EXERCISES.deadlift.gear[0].plateRadius, 0);
     });
 });
