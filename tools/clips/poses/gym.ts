@@ -25,7 +25,7 @@ const BAR_AT_KNEES: Pose = { ...BAR_ON_FLOOR, hip: [-27, 76], lean: 54, arms: fr
 const LOCKED_OUT: Pose = { ...STANDING, arms: free(171) };
 
 const ON_BENCH = { hip: [0, 50], lean: -92, shoulders: [-47, 48.8], nod: 8, legs: foot(36) } as const;
-const AT_LOW_PULLEY = { hip: [0, 38], legs: foot(72, { y: 24, end: 20 }) } as const;
+const AT_LOW_PULLEY = { hip: [0, 39], legs: foot(72, { y: 24, end: 20 }) } as const;
 const UNDER_PULLEY = { hip: [0, 48], legs: foot(40) } as const;
 const AT_HIGH_PULLEY = { hip: [-4, 87], lean: 10, legs: foot(0) } as const;
 
