@@ -24,21 +24,6 @@ export function listPrograms(programs: Iterable<Program>, { type, level }: Progr
         .sort(gentlestFirst);
 }
 
-/** One that she has not tried: the next step up in the same type, or else another at the nearest level. */
-export function programAfter(
-    finished: Program | undefined,
-    programs: Iterable<Program>,
-    triedIds: readonly string[],
-): Program | undefined {
-    const untried = listPrograms(programs).filter(({ id }) => !triedIds.includes(id));
-    if (!finished) return untried[0];
-    const rise = (program: Program) => levelOf(program) - levelOf(finished);
-    return (
-        untried.find((program) => program.type === finished.type && rise(program) === 1) ??
-        untried.sort((a, b) => Math.abs(rise(a)) - Math.abs(rise(b)))[0]
-    );
-}
-
 export function equipmentFor(
     workouts: readonly Workout[],
     exercises: ReadonlyMap<string, Exercise>,

@@ -49,6 +49,11 @@ test("a program that an editor changed keeps her change, and gains its goals and
     expect(content.workouts.get(FIRST_DAY)).toEqual({ ...workouts[0], title: "Her day" });
 });
 
+test("the other workouts of a program that an editor changed keep their exercises", () => {
+    const { items } = content.workouts.get(derivedId("workout", "all-out", 1));
+    expect(items.map((item) => item.exerciseId)).toContain(derivedId("exercise", "bent-over-row"));
+});
+
 test("what an editor deleted stays deleted", () => {
     expect(content.recipes.has(RECIPE.id)).toBe(false);
 });
