@@ -24,12 +24,12 @@ export const COVERS: Record<string, Cover> = {
     "first-rounds": ["circuit", "march-in-place", "older"],
     "pick-up-the-pace": ["circuit", "jumping-jack", "strong"],
     "all-out": ["circuit", "skater-hop", "young"],
-    "after-a-birth": ["strength", "bird-dog", "full"],
-    "strong-bones": ["strength", "step-up", "older"],
+    "after-a-birth": ["strength", "belly-breathing", "full"],
+    "strong-bones": ["strength", "dumbbell-step-up", "older"],
     "strength-in-15": ["strength", "squat", "strong"],
-    "easy-days": ["mobility", "childs-pose", "young"],
-    "gym-foundations": ["strength", "bent-over-row", "full"],
-    "gym-strength": ["strength", "overhead-press", "strong"],
+    "easy-days": ["mobility", "standing-hip-stretch", "young"],
+    "gym-foundations": ["strength", "deadlift", "young"],
+    "gym-strength": ["strength", "barbell-press", "full"],
 };
 
 /** The left half stays empty for the title that the app draws. */
