@@ -1,6 +1,7 @@
+import { derivedId } from "@fitness/core/ids";
 import { expect, test } from "vitest";
 import { browserApp } from "./support/app";
-import { firstSession, trainingOn, workoutPath } from "./support/training";
+import { END_REST, firstSession, trainingOn, workoutPath } from "./support/training";
 
 const app = browserApp();
 
@@ -34,11 +35,11 @@ test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kil
     await expect.poll(() => nextClip.evaluate((element) => element.readyState)).toBeGreaterThan(1);
 
     await train(2);
-    await press("Skip rest");
-    await phone.sees("Strength · Set 1 of 2");
+    await press("Start set 1");
+    await phone.sees("Set 1 of 2");
     await wait(30);
     await phone.control("Set done").dblclick();
-    await phone.sees("Up next: Squat");
+    await phone.sees("Next: Squat");
     await press("Rest 15 seconds longer");
     await phone.sees("1:14");
     expect((await saved()).items[2].setsDone).toBe(1);
@@ -51,12 +52,13 @@ test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kil
     await press("End");
     await phone.sees(/One more exercise and this counts/);
     await phone.tap("Keep going");
-    await press("Skip rest");
+    await press(END_REST);
     await press("Set done");
     await phone.page.reload();
     await phone.sees(/Set 2 of 2/);
+    await press("Resume");
+    await press(END_REST);
     await seesClipPlay(phone, "Side-lying leg lift");
-    await press("Skip rest");
     await press("Left side. Show the other side");
     const clip = phone.control("Video of Side-lying leg lift", "img");
     await expect
@@ -146,10 +148,82 @@ test("a mobility workout plays to its end, past a clip that fails to load", asyn
     await phone.tap("Got it, let's start");
     await phone.sees("This video didn't load");
     await training.train(1);
+    await training.press(END_REST);
     await phone.sees("This video didn't load");
     await phone.page.unroute("**/media/*");
     await phone.tap("Try again");
     const { items, position } = await training.saved();
     await seesClipPlay(phone, items[position].exercise.name);
     await playsToItsEnd(her, { phone, ...training });
+});
+
+test("a member who avoids her wrists and kneeling does Strong Start's first week in full, without a skip", async () => {
+    const her = await app.member({ avoid: ["wrists", "knees"] });
+    await firstSession(her);
+    const phone = await app.open(her, "/");
+    for (const date of ["2027-01-06", "2027-01-08", "2027-01-11"]) {
+        const { press, train, saved } = await trainingOn(app, phone, `${date}T09:00:00Z`);
+        await phone.go("/");
+        await phone.tap("Start workout");
+        if (date === "2027-01-06") await phone.tap("Got it, let's start");
+        await train();
+        const strains = (await saved()).items.flatMap((item) => item.exercise.strains);
+        expect(strains.filter((strain) => her.avoid.includes(strain))).toEqual([]);
+        await press("Finish workout");
+        await phone.sees("+10 points");
+        await phone.tap("Continue");
+        await phone.synced();
+    }
+    const { logs } = await her.call("GET /calendar?from=2027-01-06&to=2027-01-11");
+    expect(logs.map((log) => log.pointsAwarded)).toEqual([10, 10, 10]);
+    for (const log of logs) expect(log.completedItems).toBe(log.totalItems);
+});
+
+test("she learns a move, swaps it for always, and is told the next weight in the short version", async () => {
+    const her = await app.member();
+    const { phone, wait, press, saved } = await begin(her, workoutPath("strong-start"));
+    await press("How to");
+    const lesson = phone.control("March in place", "dialog");
+    await lesson.getByText("Set-up", { exact: true }).waitFor();
+    await expect.poll(() => lesson.locator("video").evaluate((video) => video.playbackRate)).toBe(0.5);
+    await phone.tap("Next step");
+    await phone.sees("The movement");
+    await wait(60);
+    await phone.tap("Got it");
+    expect(await saved()).toMatchObject({ phase: "countdown", paused: false });
+
+    await press("All exercises");
+    await phone.tap(/^Squat/);
+    await press("Set done");
+    await press("Swap");
+    await phone.tap(/^Glute bridge/, "radio");
+    await phone.tap("Always swap it");
+    await press("Start set 2");
+    await phone.tap("Add kg");
+    await phone.type("Weight (kg)", "8");
+    await phone.page.reload();
+    await press("Resume");
+    await phone.control("8 kg. Change").waitFor();
+    await press("Set done");
+    await press("End");
+    await phone.tap("Save and end");
+    await phone.sees("Saved");
+    await phone.synced();
+    const [squat, bridge] = ["squat", "glute-bridge"].map((slug) => derivedId("exercise", slug));
+    expect((await her.call(`GET /logs/${(await logsOf(her))[0].id}`)).sets).toMatchObject([
+        { exerciseId: squat, weightKg: null },
+        { exerciseId: bridge, inPlaceOf: squat, weightKg: 8 },
+    ]);
+    expect((await her.call("GET /me/export")).standingSwaps).toMatchObject([
+        { exerciseId: squat, replacementId: bridge },
+    ]);
+
+    await phone.go(`${workoutPath("strong-start")}&short=1`);
+    await press("All exercises");
+    await phone.tap(/^Glute bridge.*in place of Squat/);
+    await phone.sees("You made every rep at 8 kg last time.");
+    await press("Try 9 kg");
+    await press("Set done");
+    await phone.sees("Your best so far");
+    await phone.sees("Next: Good morning");
 });

@@ -1,9 +1,10 @@
-import { instantOf } from "@fitness/core/time/instants";
+import { addMs, instantOf } from "@fitness/core/time/instants";
 import { readdirSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { STAND_IN_CODE } from "../backend/stand_in/codes";
 import { migrated, STORED, storedRelease } from "../backend/tests/support/releases";
 import { browserApp } from "./support/app";
+import { trainingOn } from "./support/training";
 
 /** A later release may add fields, and signing in touches `modifiedAt`. */
 const keeping = ({ modifiedAt, ...fields }) => expect.objectContaining(fields);
@@ -55,5 +56,11 @@ describe.each(readdirSync(STORED))("what was stored by %s", async (file) => {
             `GET /calendar?from=${release.now.slice(0, 10)}&to=${release.now.slice(0, 10)}`,
         );
         expect(logs).toMatchObject([{ outcome: "partial" }]);
+
+        const { press, train } = await trainingOn(app, phone, addMs(release.now, 3_600_000));
+        await phone.tap("Resume workout");
+        await train();
+        await press("Finish workout");
+        await phone.sees("+10 points");
     });
 });

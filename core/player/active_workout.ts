@@ -1,25 +1,13 @@
-import type { Exercise } from "../contract/content";
-import type { Effort } from "../contract/training";
+import type { Goal } from "../content_kinds";
+import type { TodaysChoices } from "../training/her_version";
+import { addDays, later } from "../time/dates";
 import { addMs, msBetween, type Instant } from "../time/instants";
+import { localDate, startOfDay } from "../time/zones";
+import { countDone, isComplete, type ActiveItem } from "./active_item";
 
-const IDLE_AFTER_MS = 6 * 3_600_000;
+const RESUMABLE_MS = 6 * 3_600_000;
 /** The most that one set without a timer adds to her training time. Beyond it she has walked away. */
 const LONGEST_UNTIMED_MS = 5 * 60_000;
-
-export interface ActiveItem {
-    exercise: Exercise;
-    sets: number;
-    reps: number | null;
-    seconds: number | null;
-    restSeconds: number;
-    block: string | null;
-    /** For each set, what she did last time, if anything. */
-    lastTime: (Effort | null)[];
-    /** For each set, what will be logged. */
-    efforts: Effort[];
-    /** Sets are done in order, so these are the first ones. */
-    setsDone: number;
-}
 
 /**
  * - ready: a timed set waits for her.
@@ -43,11 +31,19 @@ export interface ActiveWorkout {
     startedAt: Instant;
     /** What made `startedAt` the true time, if that was known for certain when she began. */
     clockOffsetMs?: number;
+    choices: TodaysChoices;
+    /** Its program's goals, whose limits hold for a swap too. */
+    goals: Goal[];
+    /** Its counted moves can all take a weight, and not only those that usually have one. */
+    strength: boolean;
+    lighterWeek: boolean;
     items: ActiveItem[];
     position: number;
     set: number;
     side: "left" | "right";
     phase: Phase;
+    /** The item whose set brought her to this step. Null when she got here in another way. */
+    justDone: number | null;
     paused: boolean;
     /** Nothing ticks: `timer` and `activeMs` are as they stood at this instant. */
     asOf: Instant;
@@ -74,20 +70,12 @@ export function itemAt(active: ActiveWorkout, position = active.position): Activ
     return item;
 }
 
-export function effortOf(item: ActiveItem, set: number): Effort {
-    return item.efforts[set] ?? { reps: null, weightKg: null };
-}
-
-export function isComplete(item: ActiveItem): boolean {
-    return item.setsDone === item.sets;
-}
-
 export function countsOf({ items }: ActiveWorkout): { completedItems: number; totalItems: number } {
     return { completedItems: items.filter(isComplete).length, totalItems: items.length };
 }
 
 export function hasProgress({ items }: ActiveWorkout): boolean {
-    return items.some((item) => item.setsDone > 0);
+    return items.some((item) => countDone(item) > 0);
 }
 
 /** The first exercise after the current one that is still to do. */
@@ -109,9 +97,26 @@ export function activeMsAt(active: ActiveWorkout, now: Instant): number {
     return active.activeMs + Math.min(runningMs(active, now), limit);
 }
 
-/** Left for so long that it cannot go on: it is saved as it stands, or started again. */
-export function isIdle(active: ActiveWorkout, now: Instant): boolean {
-    return msBetween(active.asOf, now) >= IDLE_AFTER_MS;
+/** On the phone's clock: the end of the date on which it began, or six hours after her last step if that is later. */
+export function resumableUntil({
+    startedAt,
+    steppedAt,
+    timezone,
+    clockOffsetMs = 0,
+}: ActiveWorkout): Instant {
+    const dayAfter = addDays(localDate(addMs(startedAt, clockOffsetMs), timezone), 1);
+    return later(addMs(startOfDay(dayAfter, timezone), -clockOffsetMs), addMs(steppedAt, RESUMABLE_MS));
+}
+
+/** It cannot go on, and is to be saved as it stands. */
+export function isExpired(active: ActiveWorkout, now: Instant): boolean {
+    // The first test spares nearly every tap the work with time zones.
+    return msBetween(active.steppedAt, now) >= RESUMABLE_MS && now >= resumableUntil(active);
+}
+
+/** Nothing is left but to tap Finish. */
+export function isFinished({ phase, items }: ActiveWorkout): boolean {
+    return phase === "review" && items.every(isComplete);
 }
 
 /** Whether a request to start this workout means the one that is under way. */

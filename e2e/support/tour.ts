@@ -113,7 +113,7 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
     await phone.tap("Got it, let's start");
     await train(2);
     await stop("rest");
-    await press("Skip rest");
+    await press("Start set 1");
     await stopAt("/workout");
     await press("End");
     await phone.control("End this workout?", "dialog").waitFor();

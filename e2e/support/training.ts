@@ -4,6 +4,9 @@ import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
 import { START } from "./app";
 
+/** The main button in a rest. */
+export const END_REST = /^Start (set \d+|now)$/;
+
 export const workoutPath = (program: string, order = 0) =>
     `/workout?workoutId=${derivedId("workout", program, order)}`;
 
@@ -42,11 +45,16 @@ export async function trainingOn(app, phone, from = START) {
     async function train(exercises = Infinity) {
         await expect.poll(saved).toBeTruthy();
         for (let taps = 0; ;) {
-            const { items, phase, timer, steppedAt } = await saved();
+            const { items, phase, timer, paused, steppedAt } = await saved();
             if (phase === "review" || items.filter((item) => item.setsDone === item.sets).length >= exercises)
                 return taps;
-            await wait(timer ? timer.leftMs / 1000 : 30);
-            if (!timer) await phone.tap("Set done").then(() => taps++);
+            if (paused) await press("Resume");
+            else if (phase === "ready") await press("Start timer");
+            else if (timer) await wait(timer.leftMs / 1000);
+            else
+                await wait(30)
+                    .then(() => phone.tap("Set done"))
+                    .then(() => taps++);
             await expect.poll(async () => (await saved()).steppedAt, { interval: 10 }).not.toBe(steppedAt);
         }
     }

@@ -1,11 +1,21 @@
 import { useLocalSearchParams } from "expo-router";
+import { useMemo } from "react";
 import { useCelebrationWarmUp } from "@/components/celebration/use_warm_up";
+import { choicesFrom, type ChoiceParams } from "@/components/workout/choice_params";
 import { WorkoutEntry } from "@/components/workout/workout_entry";
 
+type Params = ChoiceParams & { workoutId?: string; sessionId?: string };
+
 export default function WorkoutScreen() {
-    const { workoutId, sessionId } = useLocalSearchParams<{ workoutId?: string; sessionId?: string }>();
+    const { workoutId, sessionId, short, swaps } = useLocalSearchParams<Params>();
+    const choices = useMemo(() => choicesFrom({ short, swaps }), [short, swaps]);
     useCelebrationWarmUp();
     return (
-        <WorkoutEntry key={`${workoutId} ${sessionId}`} workoutId={workoutId} sessionId={sessionId || null} />
+        <WorkoutEntry
+            key={`${workoutId} ${sessionId}`}
+            workoutId={workoutId}
+            sessionId={sessionId || null}
+            choices={choices}
+        />
     );
 }

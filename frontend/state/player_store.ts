@@ -1,10 +1,13 @@
-import type { Workout } from "@fitness/core/contract/content";
+import type { Exercise, Workout } from "@fitness/core/contract/content";
 import { logOf } from "@fitness/core/player/finish";
 import { onTrueClock, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import { pastOf } from "@fitness/core/player/prefill";
 import { reduceWorkout, type PlayerAction } from "@fitness/core/player/reducer";
 import { beginWorkout } from "@fitness/core/player/start";
 import { found } from "@fitness/core/refusal";
 import { msBetween, type Instant } from "@fitness/core/time/instants";
+import { localDate } from "@fitness/core/time/zones";
+import { NO_CHOICES } from "@fitness/core/training/her_version";
 import { createStore } from "zustand/vanilla";
 import type { BaseAccount } from "./account";
 import type { PhoneFacts } from "./member_store";
@@ -43,6 +46,7 @@ export type PlayerStore = ReturnType<typeof createPlayerStore>;
 export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
     const { work, cache } = account.storage;
     const memberData = () => found(account.member.getState().data, "account");
+    const today = () => localDate(account.clock.now(), memberData().user.timezone);
     const store = createStore<PlayerState>(() => ({
         loaded: false,
         active: null,
@@ -86,11 +90,11 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
     }
 
     /** Takes the place of any workout under way. */
-    function start(workout: Workout, sessionId: string | null): void {
+    function start(workout: Workout, sessionId: string | null, choices = NO_CHOICES): void {
         const { content } = account.member.getState();
         const { clock } = account;
         const begun = beginWorkout(
-            { logId: phone.newId(), workout, sessionId },
+            { logId: phone.newId(), workout, sessionId, choices, today: today() },
             memberData(),
             content,
             phone.now(),
@@ -104,6 +108,16 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
         if (!active || finishing) return;
         const next = reduceWorkout(active, action, phone.now());
         if (next !== active) keep(next);
+    }
+
+    /** For today, in every set of the workout's own exercise that is still to do. */
+    function swap(writtenId: string, to: Exercise): void {
+        dispatch({ type: "swap", writtenId, to, past: pastOf(memberData(), today()) });
+    }
+
+    /** Undoes a discard, unless she has begun another workout since. */
+    function putBack(discarded: ActiveWorkout): void {
+        if (!store.getState().active) keep(discarded);
     }
 
     /** Queues the log, and resolves to whether this call did. If it rejects, the workout is still under way. */
@@ -144,9 +158,11 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
             .then(() => store.setState({ loaded: true })),
         start,
         dispatch,
+        swap,
         finish,
         prefer,
         discard: () => keep(null),
+        putBack,
         endCelebration: () => keepCelebration(null),
     };
 }

@@ -5,6 +5,7 @@ import { BillingService } from "@/components/billing/billing_service";
 import { PublishedPrefetch } from "@/components/recipes/published";
 import { PhotoService } from "@/components/photos/photo_service";
 import { NotificationService } from "@/components/workout/notification_service";
+import { WorkoutSaver } from "@/components/workout/workout_saver";
 import { LapseWatch } from "@/components/home/lapse_watch";
 import { useAccount } from "@/state/hooks";
 import { useRetryFailedReads } from "@/state/reads/use_retry_failed_reads";
@@ -13,6 +14,7 @@ import { useRetryFailedReads } from "@/state/reads/use_retry_failed_reads";
 const SERVICES: Record<string, ComponentType> = {
     LapseWatch,
     NotificationService,
+    WorkoutSaver,
     PhotoService,
     BillingService,
     HealthService,

@@ -10,10 +10,19 @@ type Props = {
     size?: number;
     thickness?: number;
     color?: ColorName;
+    track?: ColorName;
     children?: ReactNode;
 };
 
-export function Ring({ progress, label, size = 116, thickness = 11, color = "primary", children }: Props) {
+export function Ring({
+    progress,
+    label,
+    size = 116,
+    thickness = 11,
+    color = "primary",
+    track = "hairline",
+    children,
+}: Props) {
     const { colors } = useTheme();
     const share = clampShare(progress);
     const middle = size / 2;
@@ -32,7 +41,7 @@ export function Ring({ progress, label, size = 116, thickness = 11, color = "pri
         >
             <View style={styles.drawing}>
                 <Svg width={size} height={size}>
-                    <Circle {...circle} stroke={colors.hairline} />
+                    <Circle {...circle} stroke={colors[track]} />
                     {share > 0 && (
                         <Circle
                             {...circle}

@@ -5,7 +5,7 @@ import { createContext, use, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { sizes, spacing, useTheme } from "@/styles/theme";
+import { sizes, spacing, useTheme, type ColorName } from "@/styles/theme";
 import { IconButton } from "./icon_button";
 import { Text } from "./text";
 import { ToastFloor } from "./toast_floor";
@@ -24,6 +24,7 @@ type HeaderProps = {
 type Props = HeaderProps & {
     /** Turn it off when the screen holds a list that scrolls by itself. */
     scroll?: boolean;
+    ground?: ColorName;
     banner?: ReactNode;
     /** Stays in view under the content and above the keyboard. */
     footer?: ReactNode;
@@ -35,6 +36,7 @@ type Props = HeaderProps & {
 
 export function Screen({
     scroll = true,
+    ground = "ground",
     banner,
     footer,
     onRefresh,
@@ -62,7 +64,7 @@ export function Screen({
         <KeyboardAvoidingView
             behavior="padding"
             testID={testID}
-            style={[styles.fill, { backgroundColor: colors.ground, paddingTop: insets.top }]}
+            style={[styles.fill, { backgroundColor: colors[ground], paddingTop: insets.top }]}
         >
             {scroll ? (
                 <ScrollView

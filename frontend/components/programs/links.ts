@@ -1,4 +1,6 @@
+import type { TodaysChoices } from "@fitness/core/training/her_version";
 import { router } from "expo-router";
+import { paramsFor } from "@/components/workout/choice_params";
 
 // From another tab, this puts the calendar beneath the screen for Back to land on.
 const OVER_CALENDAR = { withAnchor: true };
@@ -18,6 +20,13 @@ export function previewWorkout(id: string, sessionId?: string): void {
     );
 }
 
-export function startWorkout(workoutId: string, sessionId?: string): void {
-    router.push({ pathname: "/workout", params: { workoutId, ...(sessionId && { sessionId }) } });
+export function startWorkout(
+    workoutId: string,
+    sessionId?: string,
+    choices: Partial<TodaysChoices> = {},
+): void {
+    router.push({
+        pathname: "/workout",
+        params: { workoutId, ...(sessionId && { sessionId }), ...paramsFor(choices) },
+    });
 }

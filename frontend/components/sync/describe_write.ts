@@ -21,7 +21,7 @@ const workoutOf = (sessionId: string, { data }: Known) =>
     data.tables.sessions[sessionId]?.title ?? t("unnamed.workout");
 
 const exerciseOf = (id: string, { content }: Known) =>
-    content.exercises.get(id)?.name ?? i18n.t("programs:swapWrite.unnamed");
+    content.exercises.get(id)?.name ?? t("unnamed.exercise");
 
 const DESCRIPTIONS: { [R in WriteRoute]: (input: Input<R>, known: Known) => string } = {
     "PATCH /me"(input) {
@@ -53,12 +53,12 @@ const DESCRIPTIONS: { [R in WriteRoute]: (input: Input<R>, known: Known) => stri
         t("write.correctLog", { workout: data.tables.logs[id]?.title ?? t("unnamed.workout") }),
     "DELETE /logs/:id": () => t("write.deleteLog"),
     "PUT /swaps/:exerciseId": ({ exerciseId, replacementId }, known) =>
-        i18n.t("programs:swapWrite.set", {
+        t("write.swap", {
             from: exerciseOf(exerciseId, known),
             to: exerciseOf(replacementId, known),
         }),
     "DELETE /swaps/:exerciseId": ({ exerciseId }, known) =>
-        i18n.t("programs:swapWrite.remove", { from: exerciseOf(exerciseId, known) }),
+        t("write.removeSwap", { from: exerciseOf(exerciseId, known) }),
     "PUT /activity"({ days }) {
         const date = days[0] && day(days[0].date);
         return days[0]?.source === "manual"

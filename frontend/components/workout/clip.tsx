@@ -1,20 +1,46 @@
 import { clipAddress } from "@fitness/core/content/media_address";
 import type { Exercise } from "@fitness/core/contract/content";
 import { Image } from "expo-image";
+import { useNetworkState } from "expo-network";
 import { useVideoPlayer, VideoView, type VideoPlayerStatus } from "expo-video";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useHasAccess, useMediaUrl } from "@/state/hooks";
+import { useStore } from "zustand";
+import { useAccount, useHasAccess, useMediaUrl } from "@/state/hooks";
 import { onForeground } from "@/util/foreground";
 import { ClipNotice } from "./clip_notice";
 
-type Props = { exercise: Exercise; shown: boolean; paused: boolean; mirrored: boolean; offline: boolean };
+type Props = {
+    exercise: Exercise;
+    /** While false it loads unseen. */
+    shown?: boolean;
+    paused?: boolean;
+    mirrored?: boolean;
+    /** 1 is its own pace. */
+    speed?: number;
+    /** When it cannot play, the picture stays, and no notice with the cues takes its place. */
+    quiet?: boolean;
+};
 
-export function Clip({ exercise, shown, paused, mirrored, offline }: Props) {
+function useIsOffline(): boolean {
+    const unreachable = useStore(useAccount().network, (network) => network.connection === "unreachable");
+    return useNetworkState().isConnected === false || unreachable;
+}
+
+/** An exercise's loop, which fills its parent. */
+export function Clip({
+    exercise,
+    shown = true,
+    paused = false,
+    mirrored = false,
+    speed = 1,
+    quiet = false,
+}: Props) {
     const { t } = useTranslation("workout");
     const uri = useMediaUrl(clipAddress(exercise.videoUrl));
     const poster = useMediaUrl(exercise.thumbnailUrl);
+    const offline = useIsOffline();
     const hasAccess = useHasAccess();
     const [status, setStatus] = useState<VideoPlayerStatus>("loading");
     const [attempt, setAttempt] = useState(0);
@@ -54,10 +80,16 @@ export function Clip({ exercise, shown, paused, mirrored, offline }: Props) {
                     />
                 )}
                 {uri && (
-                    <Loop key={attempt} uri={uri} playing={shown && ready && !paused} onStatus={setStatus} />
+                    <Loop
+                        key={attempt}
+                        uri={uri}
+                        speed={speed}
+                        playing={shown && ready && !paused}
+                        onStatus={setStatus}
+                    />
                 )}
             </View>
-            {shown && problem && (
+            {shown && problem && !quiet && (
                 <ClipNotice
                     title={t(`clip.${problem}`)}
                     cues={exercise.cues}
@@ -68,12 +100,18 @@ export function Clip({ exercise, shown, paused, mirrored, offline }: Props) {
     );
 }
 
-type LoopProps = { uri: string; playing: boolean; onStatus: (status: VideoPlayerStatus) => void };
+type LoopProps = {
+    uri: string;
+    speed: number;
+    playing: boolean;
+    onStatus: (status: VideoPlayerStatus) => void;
+};
 
-function Loop({ uri, playing, onStatus }: LoopProps) {
+function Loop({ uri, speed, playing, onStatus }: LoopProps) {
     const player = useVideoPlayer({ uri, useCaching: true }, (created) => {
         created.loop = true;
         created.muted = true;
+        created.playbackRate = speed;
         // Without it iOS stops her music, even for a muted clip.
         created.audioMixingMode = "mixWithOthers";
     });

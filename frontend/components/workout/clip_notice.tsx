@@ -1,11 +1,10 @@
+import { cuesOf } from "@fitness/core/content/cues";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/general/button";
 import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { sizes, spacing, useTheme } from "@/styles/theme";
-import { Cue } from "./cue";
-import { cueLines } from "./words";
 
 type Props = { title: string; cues: string; onRetry?: () => void };
 
@@ -22,10 +21,13 @@ export function ClipNotice({ title, cues, onRetry }: Props) {
                         {title}
                     </Text>
                 </View>
-                {cueLines(cues)
+                {cuesOf(cues)
                     .slice(1)
-                    .map((line, index) => (
-                        <Cue key={index} line={line} />
+                    .map(({ label, text }, index) => (
+                        <Text key={index}>
+                            {label && <Text bold>{label}: </Text>}
+                            {text}
+                        </Text>
                     ))}
                 {onRetry && <Button variant="text" label={t("retry")} onPress={onRetry} />}
             </ScrollView>

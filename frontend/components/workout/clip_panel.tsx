@@ -1,63 +1,88 @@
-import { itemAt, nextPosition, type ActiveWorkout } from "@fitness/core/player/active_workout";
-import { useNetworkState } from "expo-network";
+import type { Exercise } from "@fitness/core/contract/content";
+import type { ActiveWorkout } from "@fitness/core/player/active_workout";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
+import { Icon } from "@/components/general/icon";
 import { IconButton } from "@/components/general/icon_button";
-import { useAccount } from "@/state/hooks";
+import { Text } from "@/components/general/text";
+import { Touchable } from "@/components/general/touchable";
 import { usePlayer } from "@/state/workout_under_way";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import { Clip } from "./clip";
+import { SideLabel } from "./side_label";
+import { useShortScreen } from "./use_short_screen";
+
+type Props = Pick<ActiveWorkout, "side" | "paused"> & {
+    exercise: Exercise;
+    upcoming: Exercise;
+    timed: boolean;
+    /** It stays mounted through a rest, so that the clip is ready when the set begins. */
+    hidden: boolean;
+    back: "undo" | "back" | null;
+    onHowTo: () => void;
+};
 
 /** The clip, with the next one loading unseen, and the controls that lie over it. */
-export function ClipPanel({ active, onDetails }: { active: ActiveWorkout; onDetails: () => void }) {
+export const ClipPanel = memo(function ClipPanel(props: Props) {
+    const { exercise, upcoming, side, paused, timed, hidden, back, onHowTo } = props;
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
     const player = usePlayer();
-    const unreachable = useStore(useAccount().network, (network) => network.connection === "unreachable");
-    const offline = useNetworkState().isConnected === false || unreachable;
-    const { exercise } = itemAt(active);
-    const upcoming = itemAt(active, nextPosition(active)).exercise;
-    const disc = [styles.disc, { backgroundColor: colors.card }];
-    const atStart = active.position === 0 && active.set === 0;
+    // On a small clip, a button with words would cover her head.
+    const short = useShortScreen();
+    const pill = [styles.pill, { backgroundColor: colors.card }];
 
     return (
-        <View style={[styles.panel, { backgroundColor: colors.clip }]}>
+        <View style={[styles.panel, { backgroundColor: colors.clip }, hidden && styles.hidden]}>
             {(upcoming.id === exercise.id ? [exercise] : [exercise, upcoming]).map((each) => (
                 <Clip
                     key={each.id}
                     exercise={each}
                     shown={each === exercise}
-                    paused={active.paused}
-                    mirrored={active.side === "right"}
-                    offline={offline}
+                    paused={paused || hidden}
+                    mirrored={side === "right"}
                 />
             ))}
-            <View style={styles.tools}>
-                <View style={disc}>
-                    {!atStart && (
-                        <IconButton
-                            icon="backward-step"
-                            label={t("player.back")}
-                            onPress={() => player.dispatch({ type: "back" })}
-                        />
-                    )}
+            {!hidden && (
+                <View style={styles.tools}>
+                    <View style={styles.start}>
+                        {back && (
+                            <View style={pill}>
+                                <IconButton
+                                    icon="backward-step"
+                                    label={t(`player.${back}`)}
+                                    onPress={() => player.dispatch({ type: "back" })}
+                                />
+                            </View>
+                        )}
+                        {exercise.sided && <SideLabel side={side} timed={timed} />}
+                    </View>
+                    <Touchable aria-label={t("howTo.open")} onPress={onHowTo} style={[pill, styles.howTo]}>
+                        <Icon name="circle-play" size={18} color="primary" />
+                        {!short && (
+                            <Text variant="strong" color="primary" maxFontSizeMultiplier={1.3}>
+                                {t("howTo.open")}
+                            </Text>
+                        )}
+                    </Touchable>
                 </View>
-                <View style={disc}>
-                    <IconButton icon="circle-info" label={t("player.details")} onPress={onDetails} />
-                </View>
-            </View>
+            )}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     panel: { flexGrow: 1, minHeight: 150, borderRadius: radius.card, overflow: "hidden" },
-    tools: {
+    hidden: { display: "none" },
+    tools: { flexDirection: "row", alignItems: "flex-start", padding: spacing.sm, pointerEvents: "box-none" },
+    start: { flex: 1, alignItems: "flex-start", gap: spacing.xs, pointerEvents: "box-none" },
+    pill: { borderRadius: radius.round },
+    howTo: {
         flexDirection: "row",
-        justifyContent: "space-between",
-        padding: spacing.sm,
-        pointerEvents: "box-none",
+        justifyContent: "center",
+        alignItems: "center",
+        gap: 6,
+        paddingHorizontal: 12,
     },
-    disc: { borderRadius: radius.round },
 });

@@ -1,9 +1,11 @@
-import { effortOf, itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import { effortOf } from "@fitness/core/player/active_item";
+import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import * as Haptics from "expo-haptics";
 import * as Speech from "expo-speech";
 import { useEffect, useEffectEvent } from "react";
 import { i18n } from "@/locales/i18n";
 import { useSecondsLeft } from "./player_clock";
+import { say } from "./say";
 import { setTargetText } from "./words";
 
 const COUNT_FROM = 3;
@@ -33,15 +35,9 @@ function announcement(active: ActiveWorkout): string | undefined {
     }
 }
 
-function say(words: string): void {
-    // In a session of its own, iOS lowers her music for the voice and does not stop it.
-    Speech.speak(words, { language: i18n.language, useApplicationAudioSession: false });
-}
-
 /** The voice and the haptics, which let her leave the phone on the floor. Muting unmounts it. */
 export function Coach({ active }: { active: ActiveWorkout }) {
-    const secondsLeft = useSecondsLeft(active);
-    const step = `${active.position} ${active.set} ${active.phase}`;
+    const step = `${active.position} ${active.set} ${active.phase} ${itemAt(active).exercise.id}`;
 
     const announce = useEffectEvent(() => {
         const words = active.paused ? undefined : announcement(active);
@@ -54,6 +50,7 @@ export function Coach({ active }: { active: ActiveWorkout }) {
         return () => void Speech.stop();
     }, [step]);
 
+    const secondsLeft = useSecondsLeft(active);
     const count = active.timer && !active.paused && secondsLeft <= COUNT_FROM ? secondsLeft : 0;
     useEffect(() => {
         if (count === 0) return;

@@ -1,67 +1,110 @@
-import { countsOf, hasProgress, itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
-import { isDone } from "@fitness/core/training/completion";
+import { effortOf, needsQuery } from "@fitness/core/player/active_item";
+import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import type { Instant } from "@fitness/core/time/instants";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { ask } from "@/util/ask";
-import { Button, ButtonRow } from "@/components/general/button";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/general/button";
+import { Icon, type IconName } from "@/components/general/icon";
+import { Text } from "@/components/general/text";
+import { Touchable } from "@/components/general/touchable";
 import { usePlayer } from "@/state/workout_under_way";
-import { leavePlayer } from "./leave";
+import { radius, spacing, type ColorName } from "@/styles/theme";
+import { ask } from "@/util/ask";
 import { DoubleTapGuard } from "./double_tap_guard";
-import { useEndWorkoutAction } from "./use_end_workout_action";
-import { completionText } from "./words";
+import { askHowToEnd } from "./endings";
+import { skipWithUndo } from "./skip";
+import { useWeightUnit, weightQuery } from "./words";
 
-function mainAction(active: ActiveWorkout) {
-    const { exercise, seconds } = itemAt(active);
+export function mainActionOf(active: ActiveWorkout) {
+    const item = itemAt(active);
     if (active.paused) return "resume";
     if (active.phase === "ready") return "start";
-    if (active.phase === "countdown") return "startNow";
-    if (active.phase === "rest") return "skipRest";
-    return exercise.sided && seconds !== null && active.side === "left" ? "switchSides" : "setDone";
+    if (active.phase === "rest" && item.sets > 1) return "startSet";
+    if (active.phase !== "work") return "startNow";
+    if (item.exercise.sided && item.seconds !== null && active.side === "left") return "switchSides";
+    return effortOf(item, active.set).reps === 0 ? "leaveOut" : "setDone";
 }
 
-export function Controls({ active }: { active: ActiveWorkout }) {
-    const { t } = useTranslation("workout");
-    const { dispatch } = usePlayer();
-    const ending = useEndWorkoutAction(active);
+type Props = {
+    main: ReturnType<typeof mainActionOf>;
+    set: number;
+    resting: boolean;
+    steppedAt: Instant;
+    /** Undefined on an exercise whose sets are all done. */
+    onSwap: (() => void) | undefined;
+};
 
-    async function end() {
-        dispatch({ type: "pause" });
-        const counts = countsOf(active);
-        const answer = await ask({
-            title: t("end.title"),
-            message: hasProgress(active)
-                ? `${t("doneCount", counts)}. ${completionText(active)}`
-                : t("end.nothing"),
-            choices: [
-                { label: ending.label, value: "end", variant: isDone(counts) ? "primary" : "outline" },
-                { label: t("end.later"), value: "later" },
-            ],
-            cancel: t("end.keepGoing"),
-        });
-        if (answer === "end") ending.onPress();
-        else if (answer === "later") leavePlayer();
-        else if (!active.paused) dispatch({ type: "resume" });
+export const Controls = memo(function Controls({ main, set, resting, steppedAt, onSwap }: Props) {
+    const { t } = useTranslation("workout");
+    const player = usePlayer();
+    const unit = useWeightUnit();
+    const paused = main === "resume";
+    const color = resting ? "onRest" : "primary";
+
+    async function advance() {
+        const { active } = player.store.getState();
+        const item = active && itemAt(active);
+        const weightKg = item && effortOf(item, set).weightKg;
+        // The sheet asks about a weight that she types. This catches one that a kill or the plus button left.
+        if (main === "setDone" && item?.seconds === null && weightKg && needsQuery(item, weightKg)) {
+            const { title, message, confirm } = weightQuery(weightKg, item.best, unit);
+            const choices = [{ label: confirm, value: true }];
+            if (!(await ask({ title, message, choices, cancel: t("query.change") }))) return;
+            player.dispatch({ type: "trust_weight", exerciseId: item.exercise.id, weightKg });
+        }
+        player.dispatch({ type: "advance" });
     }
 
     return (
-        <DoubleTapGuard active={active}>
-            <Button
-                label={t(`player.main.${mainAction(active)}`)}
-                onPress={() => dispatch({ type: "advance" })}
-            />
-            <ButtonRow>
-                <Button
-                    variant="outline"
-                    label={t(active.paused ? "player.paused" : "player.pause")}
-                    disabled={active.paused}
-                    onPress={() => dispatch({ type: "pause" })}
+        <DoubleTapGuard steppedAt={steppedAt}>
+            <Button label={t(`player.main.${main}`, { set: set + 1 })} onPress={advance} />
+            <View style={styles.tools}>
+                <Tool
+                    icon="pause"
+                    color={color}
+                    label={t(paused ? "player.paused" : "player.pause")}
+                    onPress={paused ? undefined : () => player.dispatch({ type: "pause" })}
                 />
-                <Button
-                    variant="outline"
+                <Tool icon="right-left" color={color} label={t("player.swap")} onPress={onSwap} />
+                <Tool
+                    icon="forward-step"
+                    color={color}
                     label={t("player.skip")}
-                    onPress={() => dispatch({ type: "skip" })}
+                    onPress={() => skipWithUndo(player)}
                 />
-                <Button variant="outline" label={t("player.end")} onPress={end} />
-            </ButtonRow>
+                <Tool icon="stop" color={color} label={t("player.end")} onPress={() => askHowToEnd(player)} />
+            </View>
         </DoubleTapGuard>
     );
+});
+
+type ToolProps = { icon: IconName; color: ColorName; label: string; onPress: (() => void) | undefined };
+
+function Tool({ icon, color, label, onPress }: ToolProps) {
+    return (
+        <Touchable
+            disabled={!onPress}
+            onPress={() => onPress?.()}
+            style={[styles.tool, !onPress && styles.disabled]}
+        >
+            <Icon name={icon} color={color} />
+            <Text variant="caption" bold color={color} maxFontSizeMultiplier={1.4}>
+                {label}
+            </Text>
+        </Touchable>
+    );
 }
+
+const styles = StyleSheet.create({
+    tools: { flexDirection: "row", marginBottom: -spacing.sm },
+    tool: {
+        flex: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        gap: 2,
+        paddingVertical: spacing.xs,
+        borderRadius: radius.card,
+    },
+    disabled: { opacity: 0.45 },
+});

@@ -1,107 +1,122 @@
-import type { Effort } from "@fitness/core/contract/training";
-import { SET_REPS, SET_WEIGHT_KG, type Range } from "@fitness/core/limits";
-import { effortOf, type ActiveItem } from "@fitness/core/player/active_workout";
-import { parseDecimal } from "@fitness/core/typed_numbers";
-import { fromStored, rangeIn } from "@fitness/core/units";
-import { useState } from "react";
+import { SET_REPS, SET_WEIGHT_KG } from "@fitness/core/limits";
+import { effortOf, moveOf, needsQuery, type ActiveItem } from "@fitness/core/player/active_item";
+import { stepAbove, stepBelow } from "@fitness/core/training/weight_steps";
+import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ask } from "@/util/ask";
+import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
 import { Field } from "@/components/general/field";
 import { IconButton } from "@/components/general/icon_button";
 import { Sheet } from "@/components/general/sheet";
 import { Text } from "@/components/general/text";
 import { TextField } from "@/components/general/text_field";
+import { toast } from "@/components/general/toast";
+import { usePlayer } from "@/state/workout_under_way";
 import { spacing } from "@/styles/theme";
-import { countField, quantityField } from "@/util/typed_fields";
-import { useWeightUnit } from "./words";
+import { countField, quantityField, quantityText } from "@/util/typed_fields";
+import { useWeightUnit, weightQuery } from "./words";
 
-type Props = {
-    open: boolean;
-    onClose: () => void;
-    item: ActiveItem;
-    set: number;
-    onSave: (effort: Effort) => void;
-};
+type Props = { open: boolean; onClose: () => void; item: ActiveItem; position: number; set: number };
 
 const repsField = countField(SET_REPS);
 
-/** Closing it in any way keeps what she entered. */
-export function EffortSheet({ open, onClose, item, set, onSave }: Props) {
-    const { t } = useTranslation(["workout", "common"]);
+/** Each number is stored as she types it, so neither closing the sheet nor a kill loses it. */
+export function EffortSheet({ open, onClose, item, position, set }: Props) {
+    const { t } = useTranslation("workout");
+    const player = usePlayer();
     const unit = useWeightUnit();
-    const before = effortOf(item, set);
-    const weightBefore = before.weightKg === null ? "" : String(fromStored(before.weightKg, unit));
-    const [repsText, setRepsText] = useState(String(before.reps ?? ""));
-    const [weightText, setWeightText] = useState(weightBefore);
-    const reps = repsText.trim() === "" ? undefined : repsField.safeParse(repsText);
-    const weight = quantityField(SET_WEIGHT_KG, unit).safeParse(weightText);
-    const valid = !reps?.error && !weight.error;
+    const { exercise, seconds } = moveOf(item, set);
+    const effort = effortOf(item, set);
+    const [opened] = useState(effort);
+    const [repsText, setRepsText] = useState(String(opened.reps ?? ""));
+    const [weightText, setWeightText] = useState(quantityText(opened.weightKg, unit));
+    const [queriedKg, setQueriedKg] = useState<number>();
+    const weightField = quantityField(SET_WEIGHT_KG, unit, opened.weightKg);
+    const repsError =
+        repsText === "" && opened.reps === null ? undefined : repsField.safeParse(repsText).error;
+    const weightError = weightField.safeParse(weightText).error;
+    const rack = { weightStep: exercise.weightStep, unit };
+    const query = queriedKg === effort.weightKg && weightQuery(queriedKg, item.best, unit);
 
-    function save() {
-        // A weight shown in the other unit is rounded, and must not come back as a heavier one.
-        const weightKg = weightText === weightBefore ? before.weightKg : (weight.data ?? null);
-        onSave({ reps: reps?.data ?? null, weightKg });
-        onClose();
+    // While a field cannot be read, the set keeps the number that it had when the sheet opened.
+    function typeReps(text: string) {
+        setRepsText(text);
+        const reps = repsField.safeParse(text).data ?? opened.reps;
+        player.dispatch({ type: "adjust", position, set, effort: { ...effort, reps } });
     }
 
-    async function close() {
-        if (valid) return save();
-        const choices = [{ label: t("effort.discard"), value: true }];
-        if (await ask({ title: t("effort.discardTitle"), choices })) onClose();
+    function typeWeight(text: string) {
+        setWeightText(text);
+        const { data: weightKg = opened.weightKg } = weightField.safeParse(text);
+        player.dispatch({ type: "adjust", position, set, effort: { ...effort, weightKg } });
+    }
+
+    // The query is in the sheet, since iOS can freeze on a dialog over one.
+    function close() {
+        const { weightKg } = effort;
+        if (weightKg !== null && needsQuery(item, weightKg)) {
+            if (!query) return setQueriedKg(weightKg);
+            player.dispatch({ type: "trust_weight", exerciseId: exercise.id, weightKg });
+        }
+        if (repsError || weightError) toast(t("effort.notSaved"), { tone: "danger" });
+        onClose();
     }
 
     return (
         <Sheet
             open={open}
             onClose={close}
-            title={item.exercise.name}
-            footer={<Button label={t("common:save")} disabled={!valid} onPress={save} />}
+            title={exercise.name}
+            footer={
+                query ? (
+                    <>
+                        <Banner tone="danger" message={`${query.title} ${query.message}`} />
+                        <Button variant="outline" label={query.confirm} onPress={close} />
+                        {/* It lies where Done was, so that a double tap confirms nothing. */}
+                        <Button label={t("query.change")} onPress={() => setQueriedKg(undefined)} />
+                    </>
+                ) : (
+                    <Button
+                        label={t("effort.done")}
+                        disabled={Boolean(repsError ?? weightError)}
+                        onPress={close}
+                    />
+                )
+            }
         >
-            {item.seconds === null && (
+            {seconds === null && (
                 <Stepper
-                    label={t(item.exercise.sided ? "effort.repsEachSideLabel" : "effort.repsLabel")}
+                    label={t(exercise.sided ? "effort.repsEachSideLabel" : "effort.repsLabel")}
                     keypad="number"
-                    range={SET_REPS}
                     value={repsText}
-                    onChangeText={setRepsText}
-                    error={reps?.error?.issues[0]?.message}
+                    onChangeText={typeReps}
+                    onLess={() => typeReps(String(Math.max(SET_REPS.min, (effort.reps ?? 0) - 1)))}
+                    onMore={() => typeReps(String(Math.min(SET_REPS.max, (effort.reps ?? 0) + 1)))}
+                    error={repsError?.issues[0]?.message}
                 />
             )}
-            {item.exercise.weighted && (
-                <Stepper
-                    label={t("effort.weightLabel", { unit: unit.symbol })}
-                    keypad="decimal"
-                    range={rangeIn(SET_WEIGHT_KG, unit)}
-                    value={weightText}
-                    onChangeText={setWeightText}
-                    error={weight.error?.issues[0]?.message}
-                />
-            )}
-            <Text variant="caption">{t("effort.hint")}</Text>
+            <Stepper
+                label={t("effort.weightLabel", { unit: unit.symbol })}
+                keypad="decimal"
+                value={weightText}
+                onChangeText={typeWeight}
+                onLess={() => typeWeight(quantityText(stepBelow(effort.weightKg, rack), unit))}
+                onMore={() =>
+                    typeWeight(quantityText(stepAbove(effort.weightKg, rack) ?? effort.weightKg, unit))
+                }
+                error={weightError?.issues[0]?.message}
+            />
+            <Text variant="caption">{t("effort.hint", { set: set + 1, sets: item.sets })}</Text>
         </Sheet>
     );
 }
 
-type StepperProps = {
-    label: string;
-    keypad: "number" | "decimal";
-    range: Range;
-    value: string;
-    onChangeText: (text: string) => void;
-    error: string | undefined;
-};
+type StepperProps = ComponentProps<typeof TextField> & { onLess: () => void; onMore: () => void };
 
-function Stepper({ range, error, ...field }: StepperProps) {
+function Stepper({ onLess, onMore, error, ...field }: StepperProps) {
     const { t } = useTranslation("workout");
-    const { label, value, onChangeText } = field;
-
-    function step(by: number) {
-        const stepped = Math.min(range.max, Math.max(range.min, (parseDecimal(value) ?? 0) + by));
-        onChangeText(String(Number(stepped.toFixed(2))));
-    }
-
+    const { label } = field;
     return (
         <Field label={label} error={error}>
             <View style={styles.stepper}>
@@ -109,7 +124,7 @@ function Stepper({ range, error, ...field }: StepperProps) {
                     icon="circle-minus"
                     size={30}
                     label={t("effort.less", { label })}
-                    onPress={() => step(-1)}
+                    onPress={onLess}
                 />
                 <View style={styles.input}>
                     <TextField hideLabel {...field} />
@@ -118,7 +133,7 @@ function Stepper({ range, error, ...field }: StepperProps) {
                     icon="circle-plus"
                     size={30}
                     label={t("effort.more", { label })}
-                    onPress={() => step(1)}
+                    onPress={onMore}
                 />
             </View>
         </Field>

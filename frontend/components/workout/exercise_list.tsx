@@ -1,4 +1,5 @@
-import { isComplete, type ActiveWorkout, type ActiveItem } from "@fitness/core/player/active_workout";
+import { countDone, isComplete, type ActiveItem } from "@fitness/core/player/active_item";
+import type { ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useTranslation } from "react-i18next";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
@@ -12,9 +13,18 @@ export function ExerciseList({ active, onChoose }: Props) {
 
     function detailOf(item: ActiveItem): string {
         const planned = [item.sets > 1 && item.sets, setTargetText(item)].filter(Boolean).join(" × ");
-        const logged = item.setsDone > 0 && (item.seconds === null || item.exercise.weighted);
-        const sets = logged ? setsText(item.efforts.slice(0, item.setsDone), unit) : planned;
-        return [item.block, sets].filter(Boolean).join(" · ");
+        const done = item.efforts
+            .slice(item.beforeSwap.length, item.setsDone)
+            .filter(({ reps }) => reps !== 0);
+        const hasFigures = done.some(({ reps, weightKg }) => reps ?? weightKg);
+        const written = item.written?.exercise;
+        return [
+            item.block,
+            hasFigures ? setsText(done, unit) : planned,
+            written && written.id !== item.exercise.id && t("list.inPlaceOf", { name: written.name }),
+        ]
+            .filter(Boolean)
+            .join(" · ");
     }
 
     return (
@@ -23,7 +33,9 @@ export function ExerciseList({ active, onChoose }: Props) {
                 const now = position === active.position && active.phase !== "review";
                 const done = isComplete(item);
                 const some =
-                    item.setsDone > 0 ? t("list.some", { done: item.setsDone, sets: item.sets }) : undefined;
+                    countDone(item) > 0
+                        ? t("list.some", { done: countDone(item), sets: item.sets })
+                        : undefined;
                 return (
                     <Row
                         key={position}

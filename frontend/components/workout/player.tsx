@@ -1,24 +1,23 @@
+import { hasSetsLeft } from "@fitness/core/player/active_item";
 import { itemAt, nextPosition, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import { backStepOf } from "@fitness/core/player/reducer";
 import { useKeepAwake } from "expo-keep-awake";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/general/banner";
 import { Screen } from "@/components/general/screen";
-import { Sheet } from "@/components/general/sheet";
-import { Text } from "@/components/general/text";
 import { usePlayer, usePlayerState } from "@/state/workout_under_way";
-import { useRunningPlayer } from "./player_clock";
-import { Coach } from "./coach";
-import { Controls } from "./controls";
-import { EffortSheet } from "./effort_sheet";
-import { ExerciseDetails } from "./exercise_details";
-import { ExerciseList } from "./exercise_list";
-import { PlayerHeader } from "./player_header";
-import { Review } from "./review";
+import { Advice } from "./advice";
 import { ClipPanel } from "./clip_panel";
+import { Coach } from "./coach";
+import { Controls, mainActionOf } from "./controls";
+import { useRunningPlayer } from "./player_clock";
+import { PlayerHeader } from "./player_header";
+import { PlayerSheet, type SheetRequest } from "./player_sheet";
+import { Rest } from "./rest";
+import { Review } from "./review";
 import { StepWords } from "./step_words";
 import { Tiles } from "./tiles";
-import { useShortScreen } from "./use_short_screen";
 
 export function Player({ active }: { active: ActiveWorkout }) {
     const muted = usePlayerState((state) => state.preferences.muted);
@@ -32,69 +31,96 @@ export function Player({ active }: { active: ActiveWorkout }) {
     );
 }
 
-type SheetName = "list" | "details" | "effort";
+type SheetState = SheetRequest & { open: boolean; opening: number; hasPaused: boolean };
+
+/** The functions in `show` never change, so the parts that take them are not drawn again on each tap. */
+function useSheets() {
+    const player = usePlayer();
+    const [sheet, setSheet] = useState<SheetState>();
+
+    const show = useMemo(() => {
+        function open(name: SheetRequest["name"], at?: { position: number; set: number }) {
+            const { active } = player.store.getState();
+            if (!active) return;
+            const { position, set } = at ?? active;
+            // The workout waits while she learns or picks an exercise. A rest runs on.
+            const hasPaused =
+                (name === "howTo" || name === "swap") && !active.paused && active.phase !== "rest";
+            if (hasPaused) player.dispatch({ type: "pause" });
+            setSheet((last) => ({
+                name,
+                position,
+                set,
+                hasPaused,
+                open: true,
+                opening: (last?.opening ?? 0) + 1,
+            }));
+        }
+        return {
+            list: () => open("list"),
+            howTo: () => open("howTo"),
+            swap: () => open("swap"),
+            effort: () => open("effort"),
+            effortAt: (position: number, set: number) => open("effort", { position, set }),
+        };
+    }, [player]);
+
+    function close() {
+        if (sheet?.hasPaused) player.dispatch({ type: "resume" });
+        setSheet(sheet && { ...sheet, open: false });
+    }
+
+    return { sheet, show, close };
+}
 
 function Step({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
-    const player = usePlayer();
     const unsaved = usePlayerState((state) => state.unsaved);
-    const short = useShortScreen();
-    const [open, setOpen] = useState<SheetName>();
-    // A sheet stays on the set that it was opened for, while timers run on beneath it.
-    const [about, setAbout] = useState({ position: 0, set: 0, visit: 0 });
-    const close = () => setOpen(undefined);
-    const next = nextPosition(active);
-    const { exercise } = itemAt(active, about.position);
-
-    function show(sheet: SheetName) {
-        setAbout({ position: active.position, set: active.set, visit: about.visit + 1 });
-        setOpen(sheet);
-    }
-
-    function choose(position: number) {
-        close();
-        if (position !== active.position) player.dispatch({ type: "choose", position });
-    }
+    const { sheet, show, close } = useSheets();
+    const item = itemAt(active);
+    const resting = active.phase === "rest";
+    const back = backStepOf(active);
 
     return (
         <Screen
+            ground={resting ? "rest" : "ground"}
             banner={unsaved ? <Banner tone="danger" message={t("player.unsaved")} /> : null}
             footer={
-                <>
-                    <Controls active={active} />
-                    {!short && (
-                        <Text variant="caption" center>
-                            {next === undefined
-                                ? t("player.last")
-                                : t(active.phase === "rest" ? "player.then" : "player.next", {
-                                      name: itemAt(active, next).exercise.name,
-                                  })}
-                        </Text>
-                    )}
-                </>
+                <Controls
+                    main={mainActionOf(active)}
+                    set={active.set}
+                    resting={resting}
+                    steppedAt={active.steppedAt}
+                    onSwap={hasSetsLeft(item) ? show.swap : undefined}
+                />
             }
         >
-            <PlayerHeader active={active} onList={() => show("list")} />
-            <ClipPanel active={active} onDetails={() => show("details")} />
-            <StepWords active={active} />
-            <Tiles active={active} onChange={() => show("effort")} />
-
-            <Sheet open={open === "list"} onClose={close} title={t("list.title")}>
-                <ExerciseList active={active} onChoose={choose} />
-            </Sheet>
-            <Sheet open={open === "details"} onClose={close} title={exercise.name}>
-                <ExerciseDetails exercise={exercise} />
-            </Sheet>
-            <EffortSheet
-                key={about.visit}
-                open={open === "effort"}
-                onClose={close}
-                item={itemAt(active, about.position)}
-                set={about.set}
-                onSave={(effort) =>
-                    player.dispatch({ type: "adjust", position: about.position, set: about.set, effort })
-                }
+            <PlayerHeader active={active} onList={show.list} />
+            <ClipPanel
+                exercise={item.exercise}
+                upcoming={itemAt(active, nextPosition(active)).exercise}
+                side={active.side}
+                paused={active.paused}
+                timed={item.seconds !== null}
+                hidden={resting}
+                back={back ? (back.undoesSet ? "undo" : "back") : null}
+                onHowTo={show.howTo}
             />
+            {resting ? (
+                <Rest active={active} onChange={show.effortAt} />
+            ) : (
+                <>
+                    <StepWords
+                        exercise={item.exercise}
+                        set={active.set}
+                        sets={item.sets}
+                        block={item.block}
+                    />
+                    <Tiles active={active} onType={show.effort} />
+                </>
+            )}
+            <Advice active={active} onSwap={show.swap} />
+            {sheet && <PlayerSheet key={sheet.opening} {...sheet} active={active} onClose={close} />}
         </Screen>
     );
 }

@@ -1,50 +1,97 @@
-import { activeMsAt, isComplete, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import { isComplete } from "@fitness/core/player/active_item";
+import { activeMsAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/general/icon_button";
 import { Text } from "@/components/general/text";
 import { usePlayer, usePlayerState } from "@/state/workout_under_way";
-import { radius, spacing, useTheme } from "@/styles/theme";
+import { radius, spacing, useTheme, type ColorName } from "@/styles/theme";
 import { usePlayerClock } from "./player_clock";
 import { clockText } from "./words";
 
+const INKS = {
+    work: {
+        words: "text",
+        time: "muted",
+        icons: "primary",
+        now: "button",
+        done: "primary",
+        toDo: "hairline",
+    },
+    rest: {
+        words: "onRest",
+        time: "onRest",
+        icons: "onRest",
+        now: "restTimer",
+        done: "onRest",
+        toDo: "restTrack",
+    },
+} as const;
+
 export function PlayerHeader({ active, onList }: { active: ActiveWorkout; onList: () => void }) {
     const { t } = useTranslation("workout");
-    const { colors } = useTheme();
-    const player = usePlayer();
-    const muted = usePlayerState((state) => state.preferences.muted);
-    const time = clockText(usePlayerClock(({ now }) => Math.floor(activeMsAt(active, now) / 1000)));
+    const ink = INKS[active.phase === "rest" ? "rest" : "work"];
     const total = active.items.length;
     return (
         <View style={styles.header}>
             <View style={styles.line}>
-                <Text variant="strong" style={styles.fill}>
+                <Text variant="strong" color={ink.words} maxFontSizeMultiplier={1.4} style={styles.fill}>
                     {t("player.position", { position: active.position + 1, total })}
                 </Text>
-                <Text color="muted" aria-label={t("player.elapsed", { time })} style={styles.time}>
-                    {time}
-                </Text>
-                <View style={[styles.line, styles.fill, styles.tools]}>
-                    <IconButton
-                        icon={muted ? "volume-xmark" : "volume-high"}
-                        label={t(muted ? "player.unmute" : "player.mute")}
-                        onPress={() => player.prefer({ muted: !muted })}
-                    />
-                    <IconButton icon="list-ul" label={t("player.list")} onPress={onList} />
-                </View>
+                <Elapsed active={active} color={ink.time} />
+                <Tools color={ink.icons} onList={onList} />
             </View>
             <View aria-hidden style={[styles.line, { gap: Math.min(spacing.xs, 60 / total) }]}>
-                {active.items.map((item, position) => {
-                    const color =
-                        position === active.position ? "button" : isComplete(item) ? "primary" : "hairline";
-                    return (
-                        <View key={position} style={[styles.segment, { backgroundColor: colors[color] }]} />
-                    );
-                })}
+                {active.items.map((item, position) => (
+                    <Segment
+                        key={position}
+                        color={
+                            position === active.position ? ink.now : isComplete(item) ? ink.done : ink.toDo
+                        }
+                    />
+                ))}
             </View>
         </View>
     );
 }
+
+function Elapsed({ active, color }: { active: ActiveWorkout; color: ColorName }) {
+    const { t } = useTranslation("workout");
+    const time = clockText(usePlayerClock(({ now }) => Math.floor(activeMsAt(active, now) / 1000)));
+    return (
+        <Text
+            color={color}
+            aria-label={t("player.elapsed", { time })}
+            maxFontSizeMultiplier={1.4}
+            style={styles.time}
+        >
+            {time}
+        </Text>
+    );
+}
+
+const Tools = memo(function Tools({ color, onList }: { color: ColorName; onList: () => void }) {
+    const { t } = useTranslation("workout");
+    const player = usePlayer();
+    const muted = usePlayerState((state) => state.preferences.muted);
+    return (
+        <View style={[styles.line, styles.fill, styles.tools]}>
+            <IconButton
+                icon={muted ? "volume-xmark" : "volume-high"}
+                color={color}
+                label={t(muted ? "player.unmute" : "player.mute")}
+                onPress={() => player.prefer({ muted: !muted })}
+            />
+            <IconButton icon="list-ul" color={color} label={t("player.list")} onPress={onList} />
+        </View>
+    );
+});
+
+const Segment = memo(function Segment({ color }: { color: ColorName }) {
+    const { colors } = useTheme();
+    return <View style={[styles.segment, { backgroundColor: colors[color] }]} />;
+});
 
 const styles = StyleSheet.create({
     header: { marginTop: -spacing.md },

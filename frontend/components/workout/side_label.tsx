@@ -1,4 +1,4 @@
-import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import type { ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/general/icon";
@@ -8,26 +8,26 @@ import { usePlayer } from "@/state/workout_under_way";
 import { radius, sizes, spacing, useTheme } from "@/styles/theme";
 
 /** A timer changes sides by itself. In a counted set she can turn the clip round. */
-export function SideLabel({ active }: { active: ActiveWorkout }) {
+export function SideLabel({ side, timed }: { side: ActiveWorkout["side"]; timed: boolean }) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
     const player = usePlayer();
-    const side = t(`player.${active.side}`);
-    const look = [styles.label, { backgroundColor: colors.tint }];
+    const name = t(`player.${side}`);
+    const look = [styles.label, { backgroundColor: colors.card }];
     const words = (
-        <Text variant="strong" color="onTint">
-            {side}
+        <Text variant="strong" color="primary">
+            {name}
         </Text>
     );
-    if (itemAt(active).seconds !== null) return <View style={look}>{words}</View>;
+    if (timed) return <View style={look}>{words}</View>;
     return (
         <Touchable
-            aria-label={t("player.showOtherSide", { side })}
-            onPress={() => player.dispatch({ type: "swap_side" })}
+            aria-label={t("player.showOtherSide", { side: name })}
+            onPress={() => player.dispatch({ type: "switch_side" })}
             style={look}
         >
             {words}
-            <Icon name="right-left" color="onTint" />
+            <Icon name="right-left" color="primary" />
         </Touchable>
     );
 }

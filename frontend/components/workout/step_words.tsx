@@ -1,49 +1,74 @@
-import { effortOf, itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import { cuesOf } from "@fitness/core/content/cues";
+import type { Exercise } from "@fitness/core/contract/content";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
-import { spacing, typeScale } from "@/styles/theme";
-import { SideLabel } from "./side_label";
-import { cueLines, setTargetText, effortText, useWeightUnit } from "./words";
+import { Touchable } from "@/components/general/touchable";
+import { openExercise } from "@/components/record/links";
+import { radius, spacing, typeScale, useTheme } from "@/styles/theme";
+import { useShortScreen } from "./use_short_screen";
 
-export function StepWords({ active }: { active: ActiveWorkout }) {
+const MOST_DOTS = 6;
+
+type Props = { exercise: Exercise; set: number; sets: number; block: string | null };
+
+/** The exercise's name, which opens its page, the set that she is on, and the first cue. */
+export const StepWords = memo(function StepWords({ exercise, set, sets, block }: Props) {
     const { t } = useTranslation("workout");
-    const unit = useWeightUnit();
-    const item = itemAt(active);
-    const { name, cues, sided } = item.exercise;
-    const resting = active.phase === "rest";
-    const last = item.lastTime[active.set];
-    const lastTime = last && effortText(last, unit);
-    const offTarget =
-        item.reps !== null && item.seconds === null && effortOf(item, active.set).reps !== item.reps;
-    const facts = [
-        item.block,
-        item.sets > 1 && t("player.set", { set: active.set + 1, sets: item.sets }),
-        !resting && item.seconds !== null && setTargetText(item),
-        !resting && offTarget && t("player.aim", { reps: item.reps }),
-        lastTime && t("player.lastTime", { effort: lastTime }),
-    ];
+    const { colors } = useTheme();
+    const short = useShortScreen();
+    const dotColor = (index: number) =>
+        colors[index < set ? "primary" : index === set ? "button" : "hairline"];
     return (
         <View aria-live="polite" style={styles.words}>
             <View style={styles.title}>
-                <Text variant="heading" style={styles.name}>
-                    {resting ? t("player.rest") : name}
-                </Text>
-                {sided && !resting && <SideLabel active={active} />}
+                <Touchable
+                    aria-label={t("player.history", { name: exercise.name })}
+                    onPress={() => openExercise(exercise.id)}
+                    style={styles.name}
+                >
+                    <Text
+                        variant={short ? "figure" : "heading"}
+                        color="primary"
+                        role="none"
+                        style={styles.shrink}
+                    >
+                        {exercise.name}
+                    </Text>
+                    <Icon name="chevron-right" size={12} color="muted" />
+                </Touchable>
+                <View style={styles.sets}>
+                    <Text variant="subheading" role="none" color={sets > 1 ? "text" : "muted"}>
+                        {sets > 1 ? t("player.set", { set: set + 1, sets }) : block}
+                    </Text>
+                    {sets > 1 &&
+                        sets <= MOST_DOTS &&
+                        !short &&
+                        Array.from({ length: sets }, (_, index) => (
+                            <View key={index} style={[styles.dot, { backgroundColor: dotColor(index) }]} />
+                        ))}
+                </View>
             </View>
-            <View style={styles.cue}>
-                {resting && <Text bold>{t("player.upNext", { name })}</Text>}
-                <Text>{resting ? setTargetText(item) : cueLines(cues)[0]}</Text>
-            </View>
-            <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
+            {!short && <Text style={styles.cue}>{cuesOf(exercise.cues)[0]?.text}</Text>}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
-    words: { gap: 2 },
-    title: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    name: { flex: 1 },
+    words: { marginTop: -spacing.xs },
+    title: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "space-between",
+        columnGap: spacing.sm,
+    },
+    name: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 6, borderRadius: radius.card },
+    shrink: { flexShrink: 1 },
+    sets: { flexDirection: "row", alignItems: "center", gap: 5 },
+    dot: { width: 11, height: 11, borderRadius: radius.round },
     // Room for two lines, so that the clip keeps its size from step to step.
     cue: { minHeight: 2 * typeScale.body.lineHeight },
 });

@@ -1,5 +1,13 @@
 import type { Effort } from "@fitness/core/contract/training";
-import { countsOf, type ActiveWorkout, type ActiveItem } from "@fitness/core/player/active_workout";
+import type { Move } from "@fitness/core/player/active_item";
+import {
+    countsOf,
+    hasProgress,
+    resumableUntil,
+    type ActiveWorkout,
+} from "@fitness/core/player/active_workout";
+import { addMs } from "@fitness/core/time/instants";
+import { localTime } from "@fitness/core/time/zones";
 import { itemsNeeded } from "@fitness/core/training/completion";
 import { unitOf, type Unit } from "@fitness/core/units";
 import { i18n } from "@/locales/i18n";
@@ -36,7 +44,7 @@ export function setsText(efforts: readonly Effort[], unit: Unit): string {
 }
 
 /** What one set asks for, such as "10 reps each side". */
-export function setTargetText({ exercise, seconds, reps }: ActiveItem): string {
+export function setTargetText({ exercise, seconds, reps }: Move): string {
     if (seconds === null && reps === null) return "";
     const dose = seconds === null ? t("effort.reps", { count: reps ?? 0 }) : t("effort.seconds", { seconds });
     return exercise.sided ? t("effort.eachSide", { dose }) : dose;
@@ -49,9 +57,22 @@ export function completionText(active: ActiveWorkout): string {
     return t(completedItems === totalItems ? "completion.all" : "completion.counts");
 }
 
-export function cueLines(cues: string): string[] {
-    return cues
-        .split("\n")
-        .map((line) => line.trim())
-        .filter(Boolean);
+/** Says until when she can come back to it, and what happens then. */
+export function resumableText(active: ActiveWorkout): string {
+    const time = localTime(addMs(resumableUntil(active), active.clockOffsetMs ?? 0), active.timezone);
+    const until = time === "00:00" ? t("underWay.untilMidnight") : t("underWay.until", { time });
+    return hasProgress(active) ? `${until} ${t("underWay.thenSaved")}` : until;
+}
+
+/** "0:42", as a timer shows it. */
+export const timerText = (seconds: number) => clockText(seconds).replace(/^0/, "");
+
+/** The question about a weight that looks like a slip of the finger. */
+export function weightQuery(weightKg: number, best: Effort | null, unit: Unit) {
+    const weight = formatQuantity(weightKg, unit);
+    return {
+        title: t("query.title", { weight }),
+        message: best ? t("query.aboveBest", { best: effortText(best, unit) }) : t("query.noBest"),
+        confirm: t("query.confirm", { weight }),
+    };
 }

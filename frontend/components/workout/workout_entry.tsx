@@ -1,59 +1,89 @@
-import { hasProgress, isIdle, isSameWorkout } from "@fitness/core/player/active_workout";
-import { isPlayable } from "@fitness/core/player/start";
+import {
+    hasProgress,
+    isExpired,
+    isSameWorkout,
+    type ActiveWorkout,
+} from "@fitness/core/player/active_workout";
+import { isPlayable, startNoteFor } from "@fitness/core/player/start";
+import type { TodaysChoices } from "@fitness/core/training/her_version";
 import { Redirect, router, useFocusEffect, useIsFocused } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/general/empty_state";
 import { Screen } from "@/components/general/screen";
+import { showFailure } from "@/components/general/show_failure";
 import { useClock } from "@/state/clock";
-import { useContent, useHasAccess } from "@/state/hooks";
+import { useContent, useHasAccess, useMember } from "@/state/hooks";
 import { usePlayer, usePlayerState } from "@/state/workout_under_way";
 import { AnotherWorkout } from "./another_workout";
-import { IdleChoices } from "./idle_choices";
+import { BeforeYouStart } from "./before_you_start";
+import { endAction, saveQuietly } from "./endings";
 import { leavePlayer } from "./leave";
 import { Player } from "./player";
-import { SafetyNote } from "./safety_note";
-import { UnderWayCard } from "./under_way_card";
+import { ResumeCard } from "./resume_card";
 
-type Props = { workoutId: string | undefined; sessionId: string | null };
+type Props = { workoutId: string | undefined; sessionId: string | null; choices: TodaysChoices };
+
+/** Until her first set, she can still change to the short version, or to other swaps. */
+const canGoOnAs = (active: ActiveWorkout, choices: TodaysChoices) =>
+    hasProgress(active) || JSON.stringify(active.choices) === JSON.stringify(choices);
 
 /** Decides between starting the workout that the address names and going on with the one under way. */
-export function WorkoutEntry({ workoutId, sessionId }: Props) {
+export function WorkoutEntry({ workoutId, sessionId, choices }: Props) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
-    const { loaded, active, celebration, preferences } = usePlayerState((state) => state);
+    const loaded = usePlayerState((state) => state.loaded);
+    const active = usePlayerState((state) => state.active);
+    const celebration = usePlayerState((state) => state.celebration);
+    const readSafetyNote = usePlayerState((state) => state.preferences.readSafetyNote);
     const content = useContent();
     const hasAccess = useHasAccess();
     const focused = useIsFocused();
-    const idle = useClock(({ phoneNow }) => active !== null && isIdle(active, phoneNow));
+    const expired = useClock(({ phoneNow }) => active !== null && isExpired(active, phoneNow));
 
     const named = workoutId ? content.workouts.get(workoutId) : undefined;
     const wanted = hasAccess && isPlayable(named, content) ? named : undefined;
-    const wantsAnother = wanted && active && !isSameWorkout(active, wanted.id, sessionId);
+    const wantsAnother =
+        wanted &&
+        active &&
+        (expired || !isSameWorkout(active, wanted.id, sessionId) || !canGoOnAs(active, choices));
 
     // A screen plays one workout. When that is over, its address must not start it again.
     const [hasPlayed, setHasPlayed] = useState(false);
     if (active && !wantsAnother && !hasPlayed) setHasPlayed(true);
 
+    const saveExpired = useEffectEvent(() => {
+        if (active && hasPlayed) endAction(player, active).onPress();
+        else saveQuietly(player).catch(showFailure);
+    });
+    useEffect(() => {
+        if (expired && focused) saveExpired();
+    }, [expired, focused]);
+
     const inTheWay = active && wantsAnother && hasProgress(active);
     const starting = loaded && !hasPlayed && !inTheWay && (!active || wantsAnother) ? wanted : undefined;
+    const startNote = useMember((data) => (starting ? startNoteFor(starting, data, content) : null));
+    const [confirmedNote, setConfirmedNote] = useState(false);
+    const informed = readSafetyNote && (startNote === null || confirmedNote);
     useEffect(() => {
-        if (starting && focused && preferences.readSafetyNote) player.start(starting, sessionId);
-    }, [starting, focused, preferences.readSafetyNote, player, sessionId]);
+        if (starting && focused && informed) player.start(starting, sessionId, choices);
+    }, [starting, focused, informed, player, sessionId, choices]);
+
+    function confirm() {
+        setConfirmedNote(true);
+        player.prefer({ readSafetyNote: true });
+    }
 
     if (!loaded) return null;
-    if (starting) return preferences.readSafetyNote ? null : <SafetyNote />;
-    if (inTheWay && wanted && !hasPlayed)
-        return <AnotherWorkout active={active} idle={idle} wanted={wanted} />;
-    if (active && idle) {
+    if (starting) return informed ? null : <BeforeYouStart startNote={startNote} onConfirm={confirm} />;
+    if (expired) {
         return (
-            <Screen title={t("idle.title")} back>
-                <UnderWayCard active={active} idle>
-                    <IdleChoices active={active} />
-                </UnderWayCard>
+            <Screen back>
+                <ResumeCard />
             </Screen>
         );
     }
+    if (inTheWay && wanted && !hasPlayed) return <AnotherWorkout active={active} wanted={wanted} />;
     if (active) return focused ? <Player active={active} /> : null;
     if (hasPlayed) return celebration ? <Redirect href="/celebration" /> : <Leave />;
 

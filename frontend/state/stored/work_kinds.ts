@@ -2,6 +2,7 @@ import type { ActiveWorkout } from "@fitness/core/player/active_workout";
 import type { z } from "zod/mini";
 import type { QueuedWrite } from "../queue";
 import { withFittingFields } from "./content_steps";
+import { withSwapsAndSuggestions } from "./player_steps";
 import { firstVersion, type Versions } from "./versions";
 import {
     activeWorkout,
@@ -30,10 +31,12 @@ export const WORK_KINDS = {
     "queue:": format(firstVersion<QueuedWrite>(), () => queuedWrite),
     "photo:": format(firstVersion<z.infer<typeof pendingPhoto>>(), () => pendingPhoto),
     workout: format(
-        firstVersion<ActiveWorkout>().next((active) => ({
-            ...active,
-            items: active.items.map((item) => ({ ...item, exercise: withFittingFields(item.exercise) })),
-        })),
+        firstVersion<ActiveWorkout>()
+            .next((active) => ({
+                ...active,
+                items: active.items.map((item) => ({ ...item, exercise: withFittingFields(item.exercise) })),
+            }))
+            .next(withSwapsAndSuggestions),
         () => activeWorkout,
     ),
     player_preferences: format(firstVersion<z.infer<typeof playerPreferences>>(), () => playerPreferences),

@@ -1,9 +1,10 @@
-import { POSES, STRAINS, WEIGHT_STEPS } from "@fitness/core/content_kinds";
+import { GOALS, POSES, STRAINS, WEIGHT_STEPS } from "@fitness/core/content_kinds";
 import type { Endpoint } from "@fitness/core/contract/endpoint";
 import { writeEndpoints } from "@fitness/core/contract/endpoints/writes";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import type { PlainDate } from "@fitness/core/time/dates";
 import type { Instant } from "@fitness/core/time/instants";
+import { SUGGESTION_REASONS } from "@fitness/core/training/next_weight";
 import { z } from "zod/mini";
 
 // These check shapes and not limits, so that a limit tightened later cannot make her work unreadable.
@@ -38,7 +39,7 @@ export const queuedWrite = z
 
 const effort = z.object({ reps: numberOrNull, weightKg: numberOrNull });
 
-const activeItem = z.object({
+const move = z.object({
     exercise: z.object({
         id: z.string(),
         name: z.string(),
@@ -56,12 +57,28 @@ const activeItem = z.object({
         usualSeconds: numberOrNull,
         published: z.boolean(),
     }),
-    sets: z.number(),
     reps: numberOrNull,
     seconds: numberOrNull,
+});
+
+const suggestion = z.extend(effort, {
+    reason: z.enum(SUGGESTION_REASONS),
+    last: z.nullable(z.object({ reps: z.number(), weightKg: numberOrNull })),
+});
+
+const activeItem = z.extend(move, {
+    sets: z.number(),
+    addedSets: z.number(),
     restSeconds: z.number(),
     block: textOrNull,
+    round: numberOrNull,
+    written: z.nullable(move),
+    beforeSwap: z.array(move),
+    fits: z.boolean(),
     lastTime: z.array(z.nullable(effort)),
+    best: z.nullable(effort),
+    suggestion: z.nullable(suggestion),
+    trustedKg: numberOrNull,
     efforts: z.array(effort),
     setsDone: z.number(),
 });
@@ -75,11 +92,16 @@ export const activeWorkout = z
         timezone: z.string(),
         startedAt: instant,
         clockOffsetMs: z.optional(z.number()),
+        choices: z.object({ short: z.boolean(), swaps: z.record(z.string(), z.string()) }),
+        goals: z.array(z.enum(GOALS)),
+        strength: z.boolean(),
+        lighterWeek: z.boolean(),
         items: z.array(activeItem),
         position: z.number(),
         set: z.number(),
         side: z.enum(["left", "right"]),
         phase: z.enum(["ready", "countdown", "work", "rest", "review"]),
+        justDone: numberOrNull,
         paused: z.boolean(),
         asOf: instant,
         timer: z.nullable(z.object({ totalMs: z.number(), leftMs: z.number() })),

@@ -20,6 +20,7 @@ const INKS_BY_GROUND = {
     tint: ["text", "muted", "onTint"],
     dangerTint: ["text", "danger"],
     primary: ["onPrimary"],
+    rest: ["onRest"],
     button: ["onButton"],
 };
 

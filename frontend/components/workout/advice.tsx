@@ -1,0 +1,126 @@
+import type { Effort } from "@fitness/core/contract/training";
+import { effortOf, openSuggestion } from "@fitness/core/player/active_item";
+import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
+import { compareWeights } from "@fitness/core/training/sets";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Action } from "@/components/general/button";
+import { Icon, type IconName } from "@/components/general/icon";
+import { Text } from "@/components/general/text";
+import { Touchable } from "@/components/general/touchable";
+import { usePlayer } from "@/state/workout_under_way";
+import { radius, sizes, spacing, useTheme } from "@/styles/theme";
+import { formatQuantity } from "@/util/format";
+import { effortText, useWeightUnit } from "./words";
+
+/** The line under the tiles: the next weight with its reason, or else what she did last time. */
+export function Advice({ active, onSwap }: { active: ActiveWorkout; onSwap: () => void }) {
+    const { t } = useTranslation("workout");
+    const player = usePlayer();
+    const unit = useWeightUnit();
+    const { position, set } = active;
+    const item = itemAt(active);
+    const effort = effortOf(item, set);
+    const suggestion = openSuggestion(item, set);
+
+    if (!item.fits) {
+        const swap = { label: t("advice.swap"), onPress: onSwap };
+        return <Strip icon="triangle-exclamation" message={t("advice.notFitting")} actions={[swap]} />;
+    }
+
+    if (suggestion) {
+        const { reason, weightKg, reps, last } = suggestion;
+        const accept = (label: string, change: Partial<Effort>) => ({
+            label: t("advice.try", { what: label }),
+            onPress: () =>
+                player.dispatch({ type: "adjust", position, set, effort: { ...effort, ...change } }),
+        });
+        const isLighter = weightKg !== null && compareWeights(weightKg, effort.weightKg) < 0;
+        const message = t(`advice.${reason}`, {
+            last: last && effortText(last, unit),
+            weight: formatQuantity(last?.weightKg ?? 0, unit),
+            reps: item.reps,
+        });
+        return (
+            <Strip
+                icon={!last ? "lightbulb" : isLighter ? "arrow-trend-down" : "arrow-trend-up"}
+                message={message}
+                actions={[
+                    ...(weightKg === null ? [] : [accept(formatQuantity(weightKg, unit), { weightKg })]),
+                    ...(reps === null ? [] : [accept(t("effort.reps", { count: reps }), { reps })]),
+                ]}
+            />
+        );
+    }
+    if (active.phase === "rest") return null;
+
+    const last = item.lastTime[set];
+    const lastTime = last && effortText(last, unit);
+    const isLowered = last && compareWeights(effort.weightKg, last.weightKg) < 0;
+    const whyLower = active.lighterWeek
+        ? "lighterWeek"
+        : item.suggestion?.reason === "otherReps" && "moreReps";
+    const facts = [
+        isLowered && whyLower && t(`advice.${whyLower}`),
+        lastTime && t("advice.lastTime", { effort: lastTime }),
+        item.seconds === null &&
+            item.reps !== null &&
+            effort.reps !== item.reps &&
+            t("advice.aim", { reps: item.reps }),
+    ].filter(Boolean);
+    if (item.seconds !== null && facts.length === 0) return null;
+    // It keeps the strip's height, so that nothing moves under her finger when she accepts.
+    return (
+        <View style={styles.facts}>
+            <Text variant="caption" center>
+                {facts.join(" ")}
+            </Text>
+        </View>
+    );
+}
+
+function Strip({ icon, message, actions }: { icon: IconName; message: string; actions: Action[] }) {
+    const { colors } = useTheme();
+    return (
+        <View style={[styles.strip, { backgroundColor: colors.tint }]}>
+            <View style={[styles.reason, actions.length > 1 && styles.wide]}>
+                <Icon name={icon} color="onTint" />
+                <Text variant="caption" color="onTint" style={styles.message}>
+                    {message}
+                </Text>
+            </View>
+            {actions.map(({ label, onPress }) => (
+                <Touchable key={label} onPress={onPress} style={styles.action}>
+                    <Text variant="strong" color="onTint">
+                        {label}
+                    </Text>
+                </Touchable>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    facts: { minHeight: sizes.control, justifyContent: "center" },
+    strip: {
+        minHeight: sizes.control,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "flex-end",
+        paddingLeft: 12,
+        paddingRight: spacing.xs,
+        borderRadius: radius.card,
+    },
+    reason: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: 160,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+    },
+    wide: { flexBasis: "100%", marginBottom: -spacing.sm },
+    message: { flex: 1, paddingVertical: 6 },
+    action: { justifyContent: "center", paddingHorizontal: spacing.sm, borderRadius: radius.card },
+});
