@@ -7,6 +7,7 @@ export const STEP_GOAL = { min: 1_000, max: 50_000, default: 8_000 };
 export const ACTIVE_CAL_GOAL = { min: 50, max: 3_000, default: 400 };
 export const WEEKLY_WORKOUT_GOAL = { min: 1, max: 7, default: 3 };
 export const MINUTES_TO_TRAIN = { min: 5, max: 180 };
+export const SIGN_IN_CODE_MINUTES = 10;
 export const NICKNAME_LENGTH = { min: 3, max: 20 };
 export const HEIGHT_CM = { min: 100, max: 250 };
 

@@ -12,6 +12,7 @@ test("a newcomer taps from Welcome to her first Celebration", async () => {
     await phone.type("Name", "Maya");
     await phone.type("Nickname", "maya");
     await phone.tap("Continue");
+    await phone.tap("Skip");
     await phone.tap("Connect the simulated store");
     await phone.tap("Allow");
     await phone.tap("Turn on reminders");

@@ -79,6 +79,6 @@ test("a refused photo waits with its reason; her other phone compares offline, d
     expect((await her.call("GET /me/export")).files).toHaveLength(1);
     await other.tab("Profile");
     await other.tap("Sign out");
-    await other.sees("Welcome");
+    await other.sees("Send code");
     await expect.poll(() => filesOn(other), SOON).toEqual([]);
 });

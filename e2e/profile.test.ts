@@ -78,7 +78,7 @@ test("she exports everything, deletes her account, and nothing of hers stays on 
     await phone.tap("Delete my account");
     await phone.tap("Delete for good");
     await phone.sees("Your account has been deleted.");
-    await phone.sees("Welcome");
+    await phone.sees("Send code");
     expect(await phone.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(her.id);
     expect(await filesOn(phone)).toEqual([]);
     await expect(her.call("GET /me")).rejects.toThrow(/401/);

@@ -72,7 +72,7 @@ test("signed out with a queue: nothing reaches the next account, and all of it r
     await phone.control("Train", "tab").waitFor();
     await phone.tab("Profile");
     await phone.tap("Sign out");
-    await phone.sees("Welcome");
+    await phone.sees("Send code");
     expect(sent).toEqual([]);
 
     await phone.signIn(her.email);

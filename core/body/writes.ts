@@ -18,7 +18,7 @@ export const NO_METRICS: BodyMetrics = {
     note: null,
 };
 
-const entrySlice = (date: PlainDate): Slice => ({
+export const bodyEntrySlice = (date: PlainDate): Slice => ({
     bodyEntries: [{ where: { date: [date] } }],
     lastChanges: [{ where: { subject: [`body:${date}`] } }],
 });
@@ -41,8 +41,13 @@ export function putBodyEntry(
     grantAchievements(draft, context, context.today, context.madeAt);
 }
 
+export function removeBodyEntry(draft: Draft, date: PlainDate): void {
+    draft.addToTotal("weighIns", -weighIns(draft.get("bodyEntries", date)));
+    draft.remove("bodyEntries", date);
+}
+
 const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
-    slice: ({ date }, { today }) => joinSlices(pointsSlice(today), entrySlice(date)),
+    slice: ({ date }, { today }) => joinSlices(pointsSlice(today), bodyEntrySlice(date)),
     apply(draft, { date, overwrite, note, ...figures }, context) {
         const taken = draft.get("bodyEntries", date) !== undefined;
         // After a flight west, an entry of hers can lie on a day that has not begun.
@@ -60,12 +65,11 @@ const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
 };
 
 const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
-    slice: ({ date }) => entrySlice(date),
+    slice: ({ date }) => bodyEntrySlice(date),
     apply(draft, { date }, context) {
         if (!draft.claimIfLatest(`body:${date}`, context, { agrees: !draft.get("bodyEntries", date) }))
             return;
-        draft.addToTotal("weighIns", -weighIns(draft.get("bodyEntries", date)));
-        draft.remove("bodyEntries", date);
+        removeBodyEntry(draft, date);
     },
     reply: noReply,
 };

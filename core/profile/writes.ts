@@ -8,9 +8,9 @@ import { joinSlices } from "../sync/slice";
 import { Refusal } from "../refusal";
 import { freshGoalHistory, JUDGED_GOALS, withGoalChange } from "../points/goals";
 import { streakSlice } from "../points/streak";
-import { earlier, later, startOfWeek } from "../time/dates";
+import { addDays, earlier, later, startOfWeek, type PlainDate } from "../time/dates";
 import { localDate } from "../time/zones";
-import { NO_METRICS, putBodyEntry } from "../body/writes";
+import { bodyEntrySlice, NO_METRICS, putBodyEntry, removeBodyEntry } from "../body/writes";
 import type { WriteContext, WriteRule, WriteRules } from "../sync/write_rule";
 
 /** A change of zone moves the write into that zone. */
@@ -45,7 +45,7 @@ function changeGoals(draft: Draft, settings: Partial<Settings>, context: WriteCo
     if (draft.head.totals !== totalsBefore) grantAchievements(draft, context, today, madeAt);
 }
 
-function setFirstDay(draft: Draft, firstDay: WriteContext["today"]): void {
+function setFirstDay(draft: Draft, firstDay: PlainDate): void {
     draft.head = { ...draft.head, user: { ...draft.head.user, firstDay } };
 }
 
@@ -57,24 +57,41 @@ export function openDaysBeforeOnboarding(draft: Draft, { now, timezone }: WriteC
     if (today < firstDay) setFirstDay(draft, today);
 }
 
-function onboard(draft: Draft, startWeightKg: number | null | undefined, context: WriteContext): void {
+function onboard(
+    draft: Draft,
+    { preferredWeekdays, workoutGoalPerWeek }: Partial<Settings>,
+    isFirst: boolean,
+    context: WriteContext,
+): void {
+    if (preferredWeekdays && !workoutGoalPerWeek) {
+        draft.head = {
+            ...draft.head,
+            user: { ...draft.head.user, workoutGoalPerWeek: preferredWeekdays.length },
+        };
+    }
     // Only a client that skips the app's order has earned anything by now, and it keeps those days.
     if (draft.head.totals.points === 0) {
-        setFirstDay(draft, context.today);
+        if (isFirst) setFirstDay(draft, context.today);
         draft.head = { ...draft.head, goalHistory: freshGoalHistory(draft.head.user, context.madeAt) };
     }
-    if (startWeightKg && !draft.get("bodyEntries", context.today)) {
-        putBodyEntry(draft, context, context.today, { ...NO_METRICS, weightKg: startWeightKg });
-    }
 }
+
+/** A start weight never replaces an entry that she made herself. */
+function setStartWeight(draft: Draft, date: PlainDate, weightKg: number | null, context: WriteContext): void {
+    if (draft.get("lastChanges", `body:${date}`)) return;
+    if (weightKg) putBodyEntry(draft, context, date, { ...NO_METRICS, weightKg });
+    else if (draft.get("bodyEntries", date)) removeBodyEntry(draft, date);
+}
+
+const daysToCorrect = (today: PlainDate) => [addDays(today, -1), today];
 
 const changeSettings: WriteRule<"PATCH /me"> = {
     slice(input, context) {
         const { today } = inNewZone(context, input.timezone);
-        return joinSlices(pointsSlice(today), streakSlice(today), {
+        const startWeight = input.nickname ? daysToCorrect(today).map(bodyEntrySlice) : [];
+        return joinSlices(pointsSlice(today), streakSlice(today), ...startWeight, {
             dayRuns: dayRunsFrom(today),
             days: [{ where: { date: { from: startOfWeek(today) } } }],
-            bodyEntries: [{ where: { date: [today] } }],
             lastChanges: [{ where: { subject: Object.keys(input).map((field) => `user:${field}`) } }],
         });
     },
@@ -88,9 +105,20 @@ const changeSettings: WriteRule<"PATCH /me"> = {
                 "A start weight goes with Onboarding. Add a body entry instead.",
             );
         }
-        const isOnboarding = draft.head.user.nickname === null && settings.nickname !== undefined;
+        const isFirst = draft.head.user.nickname === null;
+        // She can send Onboarding again to correct it, even if midnight has passed meanwhile.
+        const isCorrection =
+            startWeightKg !== undefined && daysToCorrect(context.today).includes(draft.head.user.firstDay);
         applyLatest(draft, settings, context);
-        if (isOnboarding) onboard(draft, startWeightKg, context);
+        if (settings.nickname && (isFirst || isCorrection)) {
+            onboard(draft, settings, isFirst, context);
+            setStartWeight(
+                draft,
+                isFirst ? context.today : draft.head.user.firstDay,
+                startWeightKg ?? null,
+                context,
+            );
+        }
         // Flying west on her first day must not land her on a date that cannot earn.
         const { firstDay, createdAt } = draft.head.user;
         if (settings.timezone && context.madeAt >= createdAt) {

@@ -15,6 +15,16 @@ export class UnreachableError extends Error {
     override name = "UnreachableError";
 }
 
+/** A proxy answered that the server behind it is failing, so her own connection is fine. */
+export class ServerDownError extends UnreachableError {
+    override name = "ServerDownError";
+}
+
+/** Whether her connection may be the cause. */
+export function isOffline(error: unknown): boolean {
+    return error instanceof UnreachableError && !(error instanceof ServerDownError);
+}
+
 /** The account that a call was made for is not the one signed in. */
 export class SignedOutError extends Error {
     override name = "SignedOutError";

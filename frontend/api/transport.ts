@@ -1,8 +1,9 @@
 import type { Input, Reply, Route } from "@fitness/core/contract/endpoints";
 import { create, type AxiosRequestConfig, type CreateAxiosDefaults } from "axios";
-import { ApiError, UnreachableError } from "./errors";
+import { ApiError, ServerDownError, UnreachableError } from "./errors";
 
 const TIMEOUT_MS = 20_000;
+const WIFI_NEEDS_SIGN_IN = 511;
 
 export type RequestOptions = Pick<AxiosRequestConfig, "data" | "params" | "timeout" | "responseType"> & {
     headers?: Record<string, string>;
@@ -39,6 +40,9 @@ export function createTransport(defaults: CreateAxiosDefaults): Call {
         if (status < 300 && typeof data === "object") return data;
         const error: { code?: string; message?: string } | undefined = data?.error;
         if (error?.code && error.message) throw new ApiError(status, error.code, error.message);
-        throw new UnreachableError(`Unexpected reply with status ${status}`);
+        const message = `Unexpected reply with status ${status}`;
+        throw status >= 500 && status !== WIFI_NEEDS_SIGN_IN
+            ? new ServerDownError(message)
+            : new UnreachableError(message);
     };
 }

@@ -5,6 +5,7 @@ import { FailedApp, FailedScreen } from "@/components/crash/failed_screen";
 import { MemberServices } from "@/components/entry/member_services";
 import { StageGuard } from "@/components/entry/stage_guard";
 import { AppFrame } from "@/components/general/app_frame";
+import { dismissOverlays } from "@/components/general/overlays";
 import { ScreenBanner } from "@/components/general/screen";
 import { SyncBanner } from "@/components/sync/sync_banner";
 import { crashReports } from "@/services/crash_reports";
@@ -18,6 +19,8 @@ import { untilForeground } from "@/util/foreground";
 // Begun before the first render, so that storage is read while the first screen's code loads.
 void session.restoreOrWelcome(untilForeground);
 crashReports.start();
+// A toast or a question, and what its button would do, belong to the member who was signed in.
+session.store.subscribe(({ userId }, before) => userId !== before.userId && dismissOverlays());
 
 export const ErrorBoundary = FailedApp;
 export const unstable_settings = { screenErrorBoundary: FailedScreen };
@@ -25,7 +28,7 @@ export const unstable_settings = { screenErrorBoundary: FailedScreen };
 export default function RootLayout() {
     const { account } = useCurrentAccount();
     const stage = useStage(account);
-    const member = stage === "member" ? account : null;
+    const member = stage === "member" || stage === "permissions" ? account : null;
     useEffect(() => runClock(), []);
     useForegroundSync(account);
 

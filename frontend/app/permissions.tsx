@@ -1,13 +1,22 @@
 import { Redirect } from "expo-router";
 import { useState } from "react";
+import { useStore } from "zustand";
 import { HealthStep } from "@/components/permissions/health_step";
 import { RemindersStep } from "@/components/permissions/reminders_step";
-import { useHasAccess } from "@/state/hooks";
+import { useAccount, useHasAccess } from "@/state/hooks";
 
 export default function Permissions() {
-    const [step, setStep] = useState<"health" | "reminders" | "done">("health");
+    const { store, goTo } = useAccount().firstSteps;
+    const step = useStore(store, (state) => state.step);
+    const [answered, setAnswered] = useState(false);
     const hasAccess = useHasAccess();
-    if (step === "health") return <HealthStep onDone={() => setStep("reminders")} />;
-    if (step === "reminders") return <RemindersStep onDone={() => setStep("done")} />;
-    return <Redirect href={hasAccess ? "/" : "/paywall"} />;
+
+    function finish() {
+        setAnswered(true);
+        void goTo("done");
+    }
+
+    if (answered) return <Redirect href={hasAccess ? "/" : "/paywall"} />;
+    if (step === "reminders") return <RemindersStep onDone={finish} />;
+    return <HealthStep onDone={() => goTo("reminders")} />;
 }

@@ -1,5 +1,6 @@
 import { healthStore } from "@/services/health";
 import type { BaseAccount, Phone } from "./account";
+import { createFirstSteps } from "./first_steps";
 import { createHealthSync } from "./health_sync";
 import { createHomeNotes } from "./home_notes";
 import { createPhotoUploads } from "./photo_uploads";
@@ -16,6 +17,7 @@ export function withParts(account: BaseAccount, phone: Phone) {
         healthSync: createHealthSync(account, healthStore, phone),
         reads: createReads(account),
         homeNotes: createHomeNotes(account.storage),
+        firstSteps: createFirstSteps(account.storage),
         close(): void {
             open = false;
             close();

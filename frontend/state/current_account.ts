@@ -15,6 +15,7 @@ import { openAccount, type Account, type Phone } from "./account";
 import { withParts } from "./account_parts";
 import { followClock, phoneNow } from "./clock";
 import { eraseDeletedAccounts } from "./deleted_accounts";
+import { forgetSentCode } from "./sent_code";
 
 export const phone: Phone = {
     keyValueStore: AsyncStorage,
@@ -46,6 +47,7 @@ session.store.subscribe(({ userId }) => {
     if (account?.userId === userId) return;
     account?.close();
     if (account) dropCache(account).catch(console.warn);
+    if (userId) forgetSentCode();
     const opened = userId ? withParts(openAccount(userId, session.callsFor(userId), phone), phone) : null;
     followClock(opened?.clock);
     useCurrentAccount.setState({ account: opened });

@@ -1,7 +1,7 @@
 import { MAX_WRITE_IDS_PER_SYNC } from "@fitness/core/limits";
 import { opensApp } from "@fitness/core/access/entitlement";
 import { createStore } from "zustand/vanilla";
-import { isRefused, isUpdateRequired, SignedOutError, UnreachableError } from "@/api/errors";
+import { isOffline, isRefused, isUpdateRequired, SignedOutError, UnreachableError } from "@/api/errors";
 import type { Call } from "@/api/transport";
 import type { AccountClock } from "./account_clock";
 import type { MemberStore } from "./member_store";
@@ -139,7 +139,8 @@ export function createSync(
             return true;
         } catch (error) {
             if (error instanceof SignedOutError) dispatch("signedOut");
-            else dispatch(isUpdateRequired(error) ? "versionRefused" : "failed");
+            else if (isUpdateRequired(error)) dispatch("versionRefused");
+            else dispatch(isOffline(error) ? "failed" : "serverFailed");
             const { phase, failures } = store.getState();
             if (phase === "waitingToRetry") retryTimer = setTimeout(sync, retryDelay(failures));
             return false;

@@ -1,4 +1,7 @@
-export type Connection = "fine" | "slow" | "unreachable";
+/** With "failing", the server answers but sync does not get through, so she is not offline. */
+export type Connection = "fine" | "slow" | "unreachable" | "failing";
+
+export const isDown = (connection: Connection) => connection === "unreachable" || connection === "failing";
 
 export interface SyncState {
     /**
@@ -23,6 +26,7 @@ export type SyncEvent =
     | "callTookLong"
     | "succeeded"
     | "failed"
+    | "serverFailed"
     | "versionRefused"
     | "signedOut"
     | "stopped";
@@ -47,11 +51,12 @@ export function reduceSync(state: SyncState, event: SyncEvent): SyncState {
         case "succeeded":
             return INITIAL_SYNC_STATE;
         case "failed":
+        case "serverFailed":
             return {
                 ...state,
                 phase: "waitingToRetry",
                 failures: state.failures + 1,
-                connection: "unreachable",
+                connection: event === "failed" ? "unreachable" : "failing",
             };
         case "versionRefused":
             return { ...INITIAL_SYNC_STATE, updateRequired: true };

@@ -1,3 +1,4 @@
+import { SIGN_IN_CODE_MINUTES } from "@fitness/core/limits";
 import { Refusal } from "@fitness/core/refusal";
 import { DAY_MS } from "@fitness/core/time/dates";
 import { addMs, msBetween, type Instant } from "@fitness/core/time/instants";
@@ -8,7 +9,7 @@ import type { Queries } from "../../database/database";
 import { signInCodes } from "../../models/sign_in_codes";
 import { signature } from "../signatures";
 
-const CODE_LIMITS = { minutes: 10, tries: 5, perHour: 5, perDay: 15 };
+const CODE_LIMITS = { minutes: SIGN_IN_CODE_MINUTES, tries: 5, perHour: 5, perDay: 15 };
 const HOUR_MS = 3_600_000;
 
 export const wrongCode = () =>

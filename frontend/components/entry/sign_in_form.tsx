@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ButtonRow } from "@/components/general/button";
 import { Text } from "@/components/general/text";
 import { TextField } from "@/components/general/text_field";
 import { toast } from "@/components/general/toast";
 import { publicCall, session } from "@/state/current_account";
+import { addressAwaitingCode, forgetSentCode, rememberSentCode } from "@/state/sent_code";
 import { codeOf, messageOf } from "@/util/failure";
 
 export function SignInForm() {
@@ -14,6 +15,14 @@ export function SignInForm() {
     const [codeSent, setCodeSent] = useState(false);
     const [busy, setBusy] = useState(false);
     const [error, setError] = useState<string>();
+
+    useEffect(() => {
+        void addressAwaitingCode().then((address) => {
+            if (!address) return;
+            setEmail(address);
+            setCodeSent(true);
+        });
+    }, []);
 
     async function attempt(action: () => Promise<void>, ifMalformed: string) {
         if (busy) return;
@@ -28,6 +37,7 @@ export function SignInForm() {
     const requestCode = () =>
         attempt(async () => {
             await publicCall("POST /auth/otp/request", { email });
+            rememberSentCode(email);
             if (codeSent) toast(t("welcome.sentAgain"));
             setCodeSent(true);
         }, t("welcome.badEmail"));
@@ -39,6 +49,7 @@ export function SignInForm() {
         );
 
     function changeEmail() {
+        forgetSentCode();
         setCodeSent(false);
         setCode("");
         setError(undefined);
@@ -54,7 +65,6 @@ export function SignInForm() {
                     onChangeText={setEmail}
                     onSubmitEditing={requestCode}
                     error={error}
-                    hint={t("welcome.emailHint")}
                 />
                 <Button label={t("welcome.sendCode")} busy={busy} onPress={requestCode} />
             </>

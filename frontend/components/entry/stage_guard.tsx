@@ -21,6 +21,7 @@ export function StageGuard({ route, children }: Props) {
     if (!account) return route === "welcome" ? children : <Redirect href="/welcome" />;
     if (stage === "fetching") return <FirstSync account={account} />;
     if (stage === "onboarding" && route !== "onboarding") return <Redirect href="/onboarding" />;
+    if (stage === "permissions" && route !== "permissions") return <Redirect href="/permissions" />;
     if (stage === "member" && route === "onboarding") return <Redirect href="/permissions" />;
     if (route === "welcome") return <Redirect href="/" />;
     return (

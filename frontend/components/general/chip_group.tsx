@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { radius, sizes, useTheme } from "@/styles/theme";
 import { Field } from "./field";
+import { Icon } from "./icon";
 import type { Option } from "./option";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -13,6 +14,9 @@ type Props<Value extends string | number> = {
     options: readonly Option<Value>[];
     /** `fill` shares the width evenly, as for weekdays. `scroll` keeps the chips on one line. */
     layout?: "wrap" | "fill" | "scroll";
+    /** Shown as chosen whatever the value, and cannot be pressed. Say why in `hint`. */
+    locked?: readonly Value[];
+    hint?: string;
     error?: string;
 };
 
@@ -22,7 +26,7 @@ type Many<Value> = { multiple: true; value: readonly Value[]; onChange: (values:
 export function ChipGroup<Value extends string | number>(props: Props<Value> & Many<Value>): ReactNode;
 export function ChipGroup<Value extends string | number>(props: Props<Value> & One<Value>): ReactNode;
 export function ChipGroup<Value extends string | number>(props: Props<Value> & (One<Value> | Many<Value>)) {
-    const { label, showLabel, options, layout = "wrap", error } = props;
+    const { label, showLabel, options, layout = "wrap", locked, hint, error } = props;
     const { colors } = useTheme();
     const { fontScale } = useWindowDimensions();
     const [room, setRoom] = useState(0);
@@ -48,16 +52,24 @@ export function ChipGroup<Value extends string | number>(props: Props<Value> & (
             style={[styles.group, layout !== "scroll" && styles.wrap, fill && { gap: FILL_GAP }]}
         >
             {options.map((option) => {
-                const on = isOn(option.value);
+                const isLocked = locked?.includes(option.value);
+                const on = isLocked || isOn(option.value);
                 return (
                     <Touchable
                         key={option.value}
                         role={props.multiple ? "checkbox" : "radio"}
                         aria-checked={on}
                         aria-label={option.spoken}
+                        disabled={isLocked}
                         onPress={() => press(option.value)}
-                        style={[styles.chip, fill, { backgroundColor: on ? colors.primary : colors.fill }]}
+                        style={[
+                            styles.chip,
+                            fill,
+                            isLocked && styles.locked,
+                            { backgroundColor: on ? colors.primary : colors.fill },
+                        ]}
                     >
+                        {isLocked && <Icon name="lock" size={11} color="onPrimary" />}
                         <Text variant="caption" bold={on} color={on ? "onPrimary" : "text"}>
                             {option.label}
                         </Text>
@@ -67,7 +79,7 @@ export function ChipGroup<Value extends string | number>(props: Props<Value> & (
         </View>
     );
     return (
-        <Field label={showLabel ? label : undefined} error={error}>
+        <Field label={showLabel ? label : undefined} hint={hint} error={error}>
             {layout === "scroll" ? (
                 <ScrollView
                     horizontal
@@ -102,5 +114,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: 14,
         borderRadius: radius.card,
     },
+    locked: { flexDirection: "row", gap: 6 },
     fill: { paddingHorizontal: 0 },
 });

@@ -7,6 +7,11 @@ import { ToastView } from "./toast_view";
 
 const useSheetHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
+export function dismissOverlays(): void {
+    useToast.setState({ current: undefined });
+    for (const question of useQuestions.getState().waiting) question.settle();
+}
+
 /**
  * Draws `ask` and `toast`, whose code first runs when one is called. An open sheet covers the app's
  * own host, so each sheet has one too and the topmost draws.

@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import { EmptyState } from "@/components/general/empty_state";
 import { useAccount, useMediaUrl } from "@/state/hooks";
 import { radius, spacing, useTheme } from "@/styles/theme";
+import { isDown } from "@/state/sync_state";
 
 function Player({ url, onFailure }: { url: string; onFailure: () => void }) {
     // The address is held, so that a new media key does not start the video again.
@@ -45,8 +46,7 @@ export function ArticleVideo({ url }: { url: string }) {
     useEffect(
         () =>
             account.network.subscribe(
-                (now, before) =>
-                    before.connection === "unreachable" && now.connection === "fine" && setFailed(false),
+                (now, before) => isDown(before.connection) && now.connection === "fine" && setFailed(false),
             ),
         [account],
     );

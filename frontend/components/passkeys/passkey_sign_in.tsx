@@ -27,7 +27,7 @@ export function PasskeySignIn() {
 
     return (
         <Field error={error}>
-            <Button variant="outline" icon="key" label={t("signIn")} busy={busy} onPress={signIn} />
+            <Button variant="text" label={t("signIn")} busy={busy} onPress={signIn} />
         </Field>
     );
 }

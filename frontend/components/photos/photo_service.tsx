@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 import { useAccount, useHasAccess } from "@/state/hooks";
 import { dropDeletedPhotos } from "@/state/photo_files";
 import { onForeground } from "@/util/foreground";
+import { isDown } from "@/state/sync_state";
 
 const RETRY_MS = 60_000;
 
@@ -12,7 +13,7 @@ export function PhotoService() {
     const uploads = account.photoUploads;
     const hasAccess = useHasAccess();
     const waiting = useStore(uploads.store, () => uploads.nextDue() !== undefined);
-    const reachable = useStore(account.network, ({ connection }) => connection !== "unreachable");
+    const reachable = useStore(account.network, ({ connection }) => !isDown(connection));
 
     useEffect(() => dropDeletedPhotos(account), [account]);
 

@@ -4,7 +4,7 @@ import type { Settings, User } from "@fitness/core/contract/user";
 export function changedSettings(opened: User, values: Partial<Settings>): Partial<Settings> {
     return Object.fromEntries(
         Object.entries(values).filter(
-            ([name, value]) => String(value) !== String(opened[name as keyof Settings]),
+            ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name as keyof Settings]),
         ),
     );
 }

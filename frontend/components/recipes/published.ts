@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import type { Account } from "@/state/account";
 import { useAccount, useHasAccess, useMemberState } from "@/state/hooks";
 import { useRead } from "@/state/reads/use_read";
+import { isDown } from "@/state/sync_state";
 
 // What editors publish for the Explore tab. It changes only with the content's version.
 
@@ -43,7 +44,7 @@ export function usePublishedRefresh() {
 export function PublishedPrefetch() {
     const account = useAccount();
     const version = useContentVersion();
-    const online = useStore(account.network, (network) => network.connection !== "unreachable");
+    const online = useStore(account.network, (network) => !isDown(network.connection));
     const wanted = useHasAccess() && online;
     useEffect(() => {
         if (!wanted || version === undefined) return;

@@ -54,7 +54,7 @@ export function ConnectionBanner() {
     return (
         <Banner
             icon="cloud"
-            message={`${t(connection)} ${count > 0 ? waiting : t("carryOn")}`}
+            message={`${t(connection === "failing" ? "common:failure.serverBrief" : connection)} ${count > 0 ? waiting : t("carryOn")}`}
             action={{ label: t(trying ? "trying" : "common:retry"), onPress: retry }}
         />
     );

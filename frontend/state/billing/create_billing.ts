@@ -10,6 +10,7 @@ import type { Account } from "@/state/account";
 import { now } from "@/state/clock";
 import { onForeground } from "@/util/foreground";
 import type { Plan, Storefront, StorePurchase } from "@/services/billing/types";
+import { isDown } from "@/state/sync_state";
 import type { Billing } from "./types";
 
 const storedIn = (account: Account) => account.member.getState().data?.entitlement ?? NO_ENTITLEMENT;
@@ -96,8 +97,7 @@ export function createBilling(store: Storefront, currentAccount: () => Account):
                 store.onPurchase(complete),
                 onForeground(completeUnfinished),
                 account.network.subscribe(({ connection }, before) => {
-                    if (connection === "fine" && before.connection === "unreachable")
-                        void completeUnfinished();
+                    if (connection === "fine" && isDown(before.connection)) void completeUnfinished();
                 }),
             ];
             return () => stops.forEach((stop) => stop());

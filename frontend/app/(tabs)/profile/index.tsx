@@ -34,6 +34,12 @@ export default function Profile() {
                     {...leadsTo("/profile/details")}
                 />
                 <Row
+                    icon="dumbbell"
+                    label={t("training.title")}
+                    value={user.goal ? t(`training.goal.${user.goal}`) : undefined}
+                    {...leadsTo("/profile/training")}
+                />
+                <Row
                     icon="bullseye"
                     label={t("goals.title")}
                     value={t("goals.summary", { steps: user.stepGoal })}

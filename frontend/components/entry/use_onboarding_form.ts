@@ -1,0 +1,77 @@
+import { HEIGHT_CM, WEIGHT_KG } from "@fitness/core/limits";
+import { unitOf, type UnitSystem } from "@fitness/core/units";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import { ServerDownError, UnreachableError } from "@/api/errors";
+import { detailRules, trainingRules } from "@/components/profile/profile_fields";
+import { phone } from "@/state/current_account";
+import { useAccount, useUser } from "@/state/hooks";
+import { codeOf, messageOf } from "@/util/failure";
+import { quantityField, quantityText } from "@/util/typed_fields";
+
+const MEASURES = [
+    { name: "heightCm", quantity: "length", range: HEIGHT_CM },
+    { name: "startWeightKg", quantity: "weight", range: WEIGHT_KG },
+] as const;
+
+/** The exact figures behind those that a change of units rounded for display. */
+type Converted = Partial<Record<(typeof MEASURES)[number]["name"], number | null>>;
+
+function formSchema(system: UnitSystem, converted: Converted) {
+    return z.object({
+        ...detailRules(system, converted.heightCm),
+        ...trainingRules(),
+        leaderboardOptIn: z.boolean(),
+        startWeightKg: quantityField(WEIGHT_KG, unitOf("weight", system), converted.startWeightKg),
+    });
+}
+
+export function useOnboardingForm(onSaved: () => void) {
+    const account = useAccount();
+    const user = useUser();
+    const [unitSystem, setUnitSystem] = useState(user.unitSystem);
+    const [converted, setConverted] = useState<Converted>({});
+    const form = useForm({
+        resolver: zodResolver(formSchema(unitSystem, converted)),
+        defaultValues: {
+            displayName: user.displayName,
+            nickname: "",
+            leaderboardOptIn: false,
+            heightCm: "",
+            startWeightKg: "",
+            stepGoal: String(user.stepGoal),
+            preferredWeekdays: user.preferredWeekdays,
+        },
+    });
+
+    /** A figure that makes no sense in the old unit stays as typed, since she probably meant the new one. */
+    function changeUnits(next: UnitSystem) {
+        const exact: Converted = {};
+        for (const { name, quantity, range } of MEASURES) {
+            const field = quantityField(range, unitOf(quantity, unitSystem), converted[name]);
+            exact[name] = field.safeParse(form.getValues(name)).data;
+            if (exact[name]) form.setValue(name, quantityText(exact[name], unitOf(quantity, next)));
+            form.clearErrors(name);
+        }
+        setConverted(exact);
+        setUnitSystem(next);
+    }
+
+    // Not queued: the nickname must be hers before she goes on.
+    const submit = form.handleSubmit(async (values) => {
+        try {
+            await account.firstSteps.goTo("training");
+            await account.call("PATCH /me", { ...values, unitSystem, timezone: phone.timezone() });
+            if (await account.sync()) return onSaved();
+            const { connection } = account.network.getState();
+            throw connection === "unreachable" ? new UnreachableError() : new ServerDownError();
+        } catch (error) {
+            const field = codeOf(error) === "nickname_taken" ? "nickname" : "root";
+            form.setError(field, { message: messageOf(error) }, { shouldFocus: true });
+        }
+    });
+
+    return { form, unitSystem, changeUnits, submit };
+}
