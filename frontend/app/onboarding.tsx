@@ -13,13 +13,14 @@ import { useUser } from "@/state/hooks";
 export default function Onboarding() {
     const { t } = useTranslation("auth");
     const user = useUser();
+    const [beganOnDetails] = useState(user.nickname === null);
     // Only Continue moves her on. A sync that gets through late must not take the form from under her.
-    const [onDetails, setOnDetails] = useState(user.nickname === null);
+    const [onDetails, setOnDetails] = useState(beganOnDetails);
     const details = useOnboardingForm(() => setOnDetails(false));
     const [answers, setAnswers] = useState(answersOf(user));
 
     if (!onDetails) {
-        const onBack = details.form.formState.isSubmitted ? () => setOnDetails(true) : undefined;
+        const onBack = beganOnDetails ? () => setOnDetails(true) : undefined;
         return <TrainingStep answers={answers} onChange={setAnswers} onBack={onBack} />;
     }
     return (
