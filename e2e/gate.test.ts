@@ -60,6 +60,7 @@ const SCREENS = {
         "/profile/goals",
         "/profile/passkeys",
         "/profile/subscription",
+        "/profile/training",
         "/paywall",
         "/simulated_store",
         "/permissions",

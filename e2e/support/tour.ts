@@ -54,6 +54,9 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
     await phone.type("Name", "Maya");
     await phone.type("Nickname", "maya");
     await phone.tap("Continue");
+    await phone.sees("Your training");
+    await stop("your training");
+    await phone.tap("Skip");
     await stopAt("/permissions");
     await phone.tap("Not now");
     await stop("reminders");

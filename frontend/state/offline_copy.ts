@@ -2,7 +2,7 @@ import type { AchievementDef, Catalogue } from "@fitness/core/contract/content";
 import type { Instant } from "@fitness/core/time/instants";
 import { localDate } from "@fitness/core/time/zones";
 import type { MemberState } from "./member_store";
-import { ownCatalogue, ownProgramIds } from "./own_catalogue";
+import { ownCatalogue, ownProgramIds, swappedExerciseIds } from "./own_catalogue";
 import { queueKey, type QueuedWrite } from "./queue";
 import { isWhole, type Snapshot } from "./snapshot";
 import type { AccountStorage } from "./storage";
@@ -17,7 +17,7 @@ export function createOfflineCopy(
     /** Writes that the server has applied and that are still stored. They stand in for a snapshot that is not. */
     let synced: QueuedWrite[] = [];
     let storedSnapshot: Snapshot | null = null;
-    let storedOwn: { workouts?: Content["workouts"]; programIds: string[] } = { programIds: [] };
+    let storedOwn: { workouts?: Content["workouts"]; ids: string[] } = { ids: [] };
     let lastSave = Promise.resolve();
 
     async function read() {
@@ -33,7 +33,8 @@ export function createOfflineCopy(
             const hasWhole = whole !== undefined && (!own || own.version === whole.version);
             const content = { ...contentOf(hasWhole ? whole : own, achievementDefs), isWhole: hasWhole };
             const programIds = own?.workouts.map((workout) => workout.programId) ?? [];
-            storedOwn = { workouts: own && content.workouts, programIds };
+            const exerciseIds = own?.exercises.map((exercise) => exercise.id) ?? [];
+            storedOwn = { workouts: own && content.workouts, ids: [...programIds, ...exerciseIds] };
             return content;
         }
         return { snapshot: storedSnapshot, contentWith };
@@ -56,13 +57,17 @@ export function createOfflineCopy(
         const { data, queue, content } = getState();
         if (!data || content.version === null) return;
         const programIds = ownProgramIds(data, queue, content, localDate(now(), data.user.timezone));
+        const swappedIds = swappedExerciseIds(data).filter((id) => content.exercises.has(id));
+        const ids = [...programIds, ...swappedIds];
         const isStored =
             storedOwn.workouts === content.workouts &&
-            programIds.every((id) => storedOwn.programIds.includes(id)) &&
+            ids.every((id) => storedOwn.ids.includes(id)) &&
             !cache.wasDropped("own_catalogue");
         if (isStored) return;
-        if (await cache.write("own_catalogue", ownCatalogue(content, content.version, programIds)))
-            storedOwn = { workouts: content.workouts, programIds };
+        if (
+            await cache.write("own_catalogue", ownCatalogue(content, content.version, programIds, swappedIds))
+        )
+            storedOwn = { workouts: content.workouts, ids };
     }
 
     /** Stores whatever is behind, one save at a time. It never rejects: the next one tries again. */

@@ -12,9 +12,12 @@ const queuedWorkoutIds = (queue: readonly QueuedWrite[]) =>
     queue.flatMap(({ route, input }) => handlingOf(route).workoutIds?.(input) ?? []);
 
 /** With their alternatives, so that she can swap offline. */
-function exercisesOf(workouts: Workout[], { exercises }: Content) {
+function exercisesOf(workouts: Workout[], { exercises }: Content, swappedIds: readonly string[] = []) {
     const listed = (ids: string[]) => [...new Set(ids)].flatMap((id) => exercises.get(id) ?? []);
-    const used = listed(workouts.flatMap(({ items }) => items.map((item) => item.exerciseId)));
+    const used = listed([
+        ...workouts.flatMap(({ items }) => items.map((item) => item.exerciseId)),
+        ...swappedIds,
+    ]);
     return listed(used.flatMap(({ id, alternatives }) => [id, ...alternatives]));
 }
 
@@ -42,8 +45,18 @@ export function ownProgramIds(
     ];
 }
 
+/** Both sides of each standing swap. A replacement need not be among the alternatives that are kept anyway. */
+export function swappedExerciseIds({ tables }: MemberData): string[] {
+    return Object.values(tables.standingSwaps).flatMap((swap) => [swap.exerciseId, swap.replacementId]);
+}
+
 /** Every program, but only the workouts of these. A program has all its workouts or none. */
-export function ownCatalogue(content: Content, version: number, programIds: readonly string[]): Catalogue {
+export function ownCatalogue(
+    content: Content,
+    version: number,
+    programIds: readonly string[],
+    swappedIds: readonly string[],
+): Catalogue {
     const all = [...content.workouts.values()];
     const workouts: Workout[] = [];
     let characters = 0;
@@ -54,7 +67,7 @@ export function ownCatalogue(content: Content, version: number, programIds: read
         workouts.push(...ofProgram);
     }
     const programs = [...content.programs.values()];
-    return { version, programs, workouts, exercises: exercisesOf(workouts, content) };
+    return { version, programs, workouts, exercises: exercisesOf(workouts, content, swappedIds) };
 }
 
 /** A new catalogue, with what queued writes name and an editor has withdrawn carried over, unpublished. */
