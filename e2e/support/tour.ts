@@ -118,6 +118,12 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
     await stop("rest");
     await press("Start set 1");
     await stopAt("/workout");
+    for (const sheet of ["Swap", "How to"]) {
+        await press(sheet);
+        await phone.control("Close").waitFor();
+        await stop(`${sheet} sheet`);
+        await phone.tap("Close");
+    }
     await press("End");
     await phone.control("End this workout?", "dialog").waitFor();
     await stop("end dialog");
