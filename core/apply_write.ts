@@ -5,6 +5,7 @@ import { openDaysBeforeOnboarding, profileWrites } from "./profile/writes";
 import { recipeWrites } from "./recipes/writes";
 import { programWrites } from "./schedule/program_writes";
 import { sessionWrites } from "./schedule/session_writes";
+import { shiftWrites } from "./schedule/shift_writes";
 import { stepWrites } from "./steps/writes";
 import { Draft } from "./sync/draft";
 import { joinSlices, type Slice } from "./sync/slice";
@@ -15,14 +16,17 @@ import type { Instant } from "./time/instants";
 import { localDate } from "./time/zones";
 import { correctionWrites } from "./training/correction_writes";
 import { logWrites } from "./training/log_writes";
+import { outsideWorkoutWrites } from "./training/outside_writes";
 import { swapWrites } from "./training/swap_writes";
 
 export const WRITE_RULES: WriteRules = {
     ...profileWrites,
     ...programWrites,
+    ...shiftWrites,
     ...sessionWrites,
     ...logWrites,
     ...correctionWrites,
+    ...outsideWorkoutWrites,
     ...swapWrites,
     ...stepWrites,
     ...pointsWrites,

@@ -20,3 +20,5 @@ export type Goal = (typeof GOALS)[number];
 export type Strain = (typeof STRAINS)[number];
 export type Equipment = (typeof EQUIPMENT)[number];
 export type LeaderboardPeriod = (typeof LEADERBOARD_PERIODS)[number];
+
+export const OUTSIDE_KINDS = ["run", "walk", "cycle", "swim", "class", "sport", "other"] as const;

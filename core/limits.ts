@@ -26,6 +26,11 @@ export const MAX_LOGS_A_DAY = 50;
 export const MAX_SETS_A_DAY = 2_000;
 export const MAX_EXERCISES_A_DAY = 600;
 
+export const OUTSIDE_MINUTES = { min: 10, max: 600 };
+export const MAX_OUTSIDE_WORKOUTS_A_DAY = 5;
+/** How far back she can add an outside workout, or say that she did a session. */
+export const DAYS_TO_RECORD_LATE = 7;
+
 export const MANUAL_STEPS = { max: 100_000, daysBack: 7 };
 export const HEALTH_STEPS = { max: 200_000, daysBack: 30 };
 export const MAX_DAYS_PER_UPLOAD = 400;

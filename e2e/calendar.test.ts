@@ -78,8 +78,8 @@ test("moves queued offline sync in order, and one that meets a session finished 
     await phone.sees("Legs and glutes is already done, so it stays where it is.");
 });
 
-test("on a Sunday-first phone in another zone, old months keep their dates, and stay readable offline", async () => {
-    const her = await app.member({ timezone: "Pacific/Honolulu" });
+test("with Sunday-first weeks and a phone in another zone, old months keep their dates, and stay readable offline", async () => {
+    const her = await app.member({ timezone: "Pacific/Honolulu", weekStartsOn: 7 });
     const [first] = await scheduled(her);
     await app.setTime("2027-01-07T09:00:00Z");
     await finish(her, first, { startedAt: "2027-01-07T08:00:00Z", endedAt: "2027-01-07T08:25:00Z" });

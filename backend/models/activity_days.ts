@@ -14,6 +14,7 @@ export const activityDays = pgTable(
         source: text("source").$type<Row<"days">["source"]>(),
         syncedAt: instant("synced_at"),
         workouts: integer("workouts").notNull(),
+        outsideWorkouts: integer("outside_workouts").notNull().default(0),
         goalMet: boolean("goal_met").notNull(),
         goalMetAt: instant("goal_met_at"),
     },

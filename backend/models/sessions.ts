@@ -8,7 +8,7 @@ export const sessions = pgTable(
     {
         ...memberColumns(),
         id: uuid("id").notNull(),
-        scheduleId: uuid("schedule_id").notNull(),
+        scheduleId: uuid("schedule_id"),
         programId: uuid("program_id").notNull(),
         workoutId: uuid("workout_id").notNull(),
         title: text("title").notNull(),

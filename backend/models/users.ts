@@ -18,6 +18,7 @@ export const users = pgTable("users", {
     leaderboardOptIn: boolean("leaderboard_opt_in").notNull(),
     timezone: text("timezone").notNull(),
     preferredWeekdays: jsonb("preferred_weekdays").$type<User["preferredWeekdays"]>().notNull(),
+    weekStartsOn: integer("week_starts_on").$type<User["weekStartsOn"]>().notNull().default(1),
     reminderTime: text("reminder_time"),
     goal: text("goal").$type<User["goal"]>(),
     experience: text("experience").$type<User["experience"]>(),

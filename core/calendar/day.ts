@@ -1,7 +1,9 @@
 import type { ActivityDay } from "../contract/activity";
 import type { Calendar } from "../contract/endpoints/member";
+import type { OutsideWorkout } from "../contract/outside_workouts";
 import type { ScheduledSession, SessionStatus, WorkoutLog } from "../contract/training";
 import type { GoalHistory } from "../contract/user";
+import { workoutsOn } from "../points/goal_days";
 import { stepGoalOn } from "../points/goals";
 import { inDateOrder, sessionOn } from "../schedule/sessions";
 import { byTime, type PlainDate } from "../time/dates";
@@ -11,11 +13,12 @@ export interface CalendarDay {
     /** With "missed" worked out. */
     sessions: ScheduledSession[];
     logs: WorkoutLog[];
+    outsideWorkouts: OutsideWorkout[];
     activity: ActivityDay | undefined;
 }
 
-/** "extra" is a workout done outside the calendar, or done again. */
-export type Mark = SessionStatus | "partial" | "extra";
+/** "extra" is a workout done outside the calendar, or done again. "outside" is a run, a class or the like. */
+export type Mark = SessionStatus | "partial" | "extra" | "outside";
 
 export type ByDate<Row> = ReadonlyMap<PlainDate, readonly Row[]>;
 
@@ -29,6 +32,7 @@ export function groupByDate<Row extends { date: PlainDate }>(rows: readonly Row[
 export interface HeldRows {
     sessions: ByDate<ScheduledSession>;
     logs: ByDate<WorkoutLog>;
+    outsideWorkouts: ByDate<OutsideWorkout>;
     days: Readonly<Record<string, ActivityDay>>;
 }
 
@@ -55,6 +59,11 @@ export function calendarDay(
         logs: mergedById(fetched?.logs.filter(thatDay) ?? [], held.logs.get(date) ?? []).sort(
             byTime((log) => log.startedAt),
         ),
+        // A month that an earlier version of the app fetched and stored has no such list.
+        outsideWorkouts: mergedById(
+            fetched?.outsideWorkouts?.filter(thatDay) ?? [],
+            held.outsideWorkouts.get(date) ?? [],
+        ).sort(byTime((workout) => workout.createdAt)),
         activity: held.days[date] ?? fetched?.days.find(thatDay),
     };
 }
@@ -75,12 +84,14 @@ export function markOfLog(log: WorkoutLog): Mark {
 }
 
 /** What she can still act on comes first, since a day has room for few. */
-export const MARKS: readonly Mark[] = ["planned", "done", "missed", "extra", "partial", "skipped"];
+export const MARKS: readonly Mark[] = ["planned", "done", "missed", "extra", "outside", "partial", "skipped"];
 
 export function marksOf(day: CalendarDay): Mark[] {
-    return [...day.sessions.map((session) => session.status), ...looseLogs(day).map(markOfLog)].sort(
-        (a, b) => MARKS.indexOf(a) - MARKS.indexOf(b),
-    );
+    return [
+        ...day.sessions.map((session) => session.status),
+        ...looseLogs(day).map(markOfLog),
+        ...day.outsideWorkouts.map(() => "outside" as const),
+    ].sort((a, b) => MARKS.indexOf(a) - MARKS.indexOf(b));
 }
 
 /** The session that a long press on the day lifts. */
@@ -105,7 +116,7 @@ export function goalVerdict(
 
     function reason(): GoalVerdict["reason"] {
         if (activity?.goalMet)
-            return activity.workouts === 0 ? "steps" : stepsLeft === 0 ? "both" : "workout";
+            return workoutsOn(activity) === 0 ? "steps" : stepsLeft === 0 ? "both" : "workout";
         if (date < her.firstDay) return "beforeFirstDay";
         if (date >= her.today) return date === her.today ? "open" : "ahead";
         return activity?.source ? "short" : "noData";

@@ -1,3 +1,4 @@
+import { workoutsOn } from "../points/goal_days";
 import { addDays, startOfMonth, startOfWeek, type PlainDate, type Weekday } from "../time/dates";
 import { trainedMinutes } from "../training/sets";
 import type { CalendarDay } from "./day";
@@ -18,12 +19,15 @@ export function weeksUsed(slots: readonly unknown[]): number {
     return new Set(slots.flatMap((day, slot) => (day ? Math.floor(slot / 7) : []))).size;
 }
 
-/** Workouts count as they do for her goals. Minutes include partial workouts and repeats. */
+/** Workouts count as they do for her goals. Minutes include partial workouts, repeats and every outside workout. */
 export function monthTotals(days: readonly CalendarDay[]) {
+    const outsideMinutes = days
+        .flatMap((day) => day.outsideWorkouts)
+        .reduce((sum, { minutes }) => sum + minutes, 0);
     const seconds = days.flatMap((day) => day.logs).reduce((sum, log) => sum + log.activeSeconds, 0);
     return {
-        workouts: days.reduce((sum, day) => sum + (day.activity?.workouts ?? 0), 0),
-        minutes: trainedMinutes(seconds),
+        workouts: days.reduce((sum, day) => sum + workoutsOn(day.activity), 0),
+        minutes: trainedMinutes(seconds) + outsideMinutes,
         planned: days.flatMap((day) => day.sessions).filter(({ status }) => status === "planned").length,
         goalDays: days.filter((day) => day.activity?.goalMet).length,
     };

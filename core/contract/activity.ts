@@ -14,6 +14,8 @@ export const activityDay = movement.extend({
     syncedAt: instant.nullable(),
     /** Done workouts, without repeats of the same one. */
     workouts: z.int(),
+    /** Her runs, classes and the like. Neither count includes a day before her first. */
+    outsideWorkouts: z.int(),
     goalMet: z.boolean(),
     goalMetAt: instant.nullable(),
 });
@@ -23,7 +25,7 @@ const reading = movement.extend({ origin: z.string(), source: activitySource, ma
 /** The latest reading of a day from each device and zone, and her latest manual entry. */
 export const dayReadings = z.object({ date: plainDate, readings: z.array(reading) });
 
-/** Consecutive goal days, or consecutive goal weeks named by their Mondays. */
+/** Consecutive goal days, or consecutive goal weeks named by their first days. */
 export const run = z.object({ first: plainDate, last: plainDate, length: z.int() });
 
 export const pointsEvent = z.object({

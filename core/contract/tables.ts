@@ -3,6 +3,7 @@ import { addDays, type PlainDate } from "../time/dates";
 import { activityDay, dayReadings, pointsEvent, run, score, userAchievement } from "./activity";
 import { bodyEntry, progressPhoto } from "./body";
 import { lastChange } from "./last_change";
+import { outsideWorkout } from "./outside_workouts";
 import { collection, favourite } from "./saved_recipes";
 import type { Selector } from "./selector";
 import { standingSwap } from "./swaps";
@@ -72,6 +73,12 @@ export const MEMBER_TABLES = {
             ];
         },
         exportAs: "exerciseLogs",
+    }),
+    outsideWorkouts: table({
+        row: () => outsideWorkout,
+        key: "id",
+        onPhone: recentRows,
+        exportAs: "outsideWorkouts",
     }),
     standingSwaps: table({
         row: () => standingSwap,

@@ -46,7 +46,8 @@ const status = z.enum(["planned", "done", "missed", "skipped"]);
 
 export const scheduledSession = z.object({
     id,
-    scheduleId: id,
+    /** Null for a workout that she planned by itself. */
+    scheduleId: id.nullable(),
     programId: id,
     workoutId: id,
     title: z.string(),

@@ -8,6 +8,7 @@ import {
     STEP_GOAL,
     WEEKLY_WORKOUT_GOAL,
 } from "../limits";
+import { WEEK_STARTS } from "../time/dates";
 import { weightKg } from "./body";
 import type { EndpointGroup } from "./endpoint";
 import { decimal, id, instant, plainDate, setOf, text, timeOfDay, timezone, weekdays, whole } from "./fields";
@@ -29,6 +30,7 @@ export const settings = z.object({
     leaderboardOptIn: z.boolean(),
     timezone,
     preferredWeekdays: weekdays,
+    weekStartsOn: z.literal(WEEK_STARTS, "must be 1 (Monday), 6 (Saturday) or 7 (Sunday)"),
     /** Null turns workout reminders off. */
     reminderTime: timeOfDay.nullable(),
     /** This and the next three are null until she says. */

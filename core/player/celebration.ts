@@ -43,14 +43,14 @@ function streakAround(data: MemberData, date: PlainDate, today: PlainDate) {
 
 /** Undefined when her data holds no such log. */
 export function celebrationOf(logId: string, data: MemberData, today: PlainDate): Celebration | undefined {
-    const { tables, goalHistory } = data;
+    const { tables, goalHistory, user } = data;
     const log = tables.logs[logId];
     if (!log) return undefined;
     const entries = Object.values(tables.exerciseLogs);
     const sets = entries.flatMap((entry) => (entry.logId === logId ? entry.sets : []));
     const metGoal = logThatMetGoal(data, log.date) === log;
     const { before, after } = streakAround(data, log.date, today);
-    const weekStart = startOfWeek(log.date);
+    const weekStart = startOfWeek(log.date, user.weekStartsOn);
     return {
         log,
         sets: countDoneSets(sets),
@@ -60,7 +60,7 @@ export function celebrationOf(logId: string, data: MemberData, today: PlainDate)
         week: {
             workouts: workoutsInWeek((date) => tables.days[date], weekStart),
             goal: workoutGoalInWeek(goalHistory, weekStart),
-            isOver: weekStart < startOfWeek(today),
+            isOver: weekStart < startOfWeek(today, user.weekStartsOn),
         },
         // A workout's badges are dated by its start.
         badges: Object.values(tables.achievements).filter(({ earnedAt }) => earnedAt === log.startedAt),

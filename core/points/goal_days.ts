@@ -1,13 +1,15 @@
 import type { ActivityDay } from "../contract/activity";
 import type { Draft } from "../sync/draft";
+import { joinSlices, type Slice } from "../sync/slice";
 import { stepGoalOn, workoutGoalInWeek } from "./goals";
 import { leaderboardWeek } from "./leaderboard";
-import { addDays, datesBetween, earlier, type PlainDate } from "../time/dates";
+import { addDays, datesBetween, earlier, startOfWeek, type PlainDate } from "../time/dates";
 import type { Instant } from "../time/instants";
 import { endOfDay } from "../time/zones";
 import type { WriteContext } from "../sync/write_rule";
-import { pay } from "./ledger";
+import { pay, pointsSlice } from "./ledger";
 import { setInRuns } from "./runs";
+import { streakSlice } from "./streak";
 
 export const DAY_GOAL_POINTS = 5;
 
@@ -20,9 +22,15 @@ export function blankDay(date: PlainDate): ActivityDay {
         source: null,
         syncedAt: null,
         workouts: 0,
+        outsideWorkouts: 0,
         goalMet: false,
         goalMetAt: null,
     };
+}
+
+/** What a day adds to her weekly goal. Its outside workouts count once, however many there are. */
+export function workoutsOn(day: ActivityDay | undefined): number {
+    return day ? day.workouts + Number(day.outsideWorkouts > 0) : 0;
 }
 
 const goalEvent = (date: PlainDate, amount: number, createdAt: Instant) =>
@@ -35,7 +43,7 @@ const goalEvent = (date: PlainDate, amount: number, createdAt: Instant) =>
 export function judgeDay(draft: Draft, context: WriteContext, day: ActivityDay, moment: Instant): void {
     const { user, goalHistory } = draft.head;
     const { date } = day;
-    const met = date >= user.firstDay && (day.workouts > 0 || day.steps >= stepGoalOn(goalHistory, date));
+    const met = date >= user.firstDay && (workoutsOn(day) > 0 || day.steps >= stepGoalOn(goalHistory, date));
     if (met === day.goalMet) return;
 
     // Points that are taken back count in the week where they were given.
@@ -61,15 +69,32 @@ export function backdateGoal(draft: Draft, context: WriteContext, date: PlainDat
 
 export function workoutsInWeek(
     dayOn: (date: PlainDate) => ActivityDay | undefined,
-    monday: PlainDate,
+    weekStart: PlainDate,
 ): number {
-    return datesBetween(monday, addDays(monday, 6)).reduce(
-        (sum, date) => sum + (dayOn(date)?.workouts ?? 0),
+    return datesBetween(weekStart, addDays(weekStart, 6)).reduce(
+        (sum, date) => sum + workoutsOn(dayOn(date)),
         0,
     );
 }
 
-export function judgeWeek(draft: Draft, monday: PlainDate): void {
-    const done = workoutsInWeek((date) => draft.get("days", date), monday);
-    setInRuns(draft, "weekRuns", monday, done >= workoutGoalInWeek(draft.head.goalHistory, monday));
+/** The rows that judging a day and its week needs, whichever day her week starts on. */
+export function judgedDaySlice(date: PlainDate): Slice {
+    return joinSlices(pointsSlice(date), streakSlice(date), {
+        days: [{ where: { date: { from: addDays(date, -6), to: addDays(date, 6) } } }],
+    });
+}
+
+/** Brings the weekly streak in line with her week that holds this date. */
+export function judgeWeek(draft: Draft, date: PlainDate): void {
+    const { user, goalHistory } = draft.head;
+    const weekStart = startOfWeek(date, user.weekStartsOn);
+    const done = workoutsInWeek((day) => draft.get("days", day), weekStart);
+    setInRuns(draft, "weekRuns", weekStart, done >= workoutGoalInWeek(goalHistory, weekStart));
+}
+
+/** Judges each week that holds any of these days, once. */
+export function judgeWeeks(draft: Draft, days: readonly ActivityDay[]): void {
+    const { weekStartsOn } = draft.head.user;
+    for (const weekStart of new Set(days.map(({ date }) => startOfWeek(date, weekStartsOn))))
+        judgeWeek(draft, weekStart);
 }

@@ -39,8 +39,8 @@ export function stepGoalOn(history: GoalHistory, date: PlainDate): number {
     return lowestInForce(history.stepGoal, date, date);
 }
 
-export function workoutGoalInWeek(history: GoalHistory, monday: PlainDate): number {
-    return lowestInForce(history.workoutGoalPerWeek, monday, addDays(monday, 6));
+export function workoutGoalInWeek(history: GoalHistory, weekStart: PlainDate): number {
+    return lowestInForce(history.workoutGoalPerWeek, weekStart, addDays(weekStart, 6));
 }
 
 export function distanceGoalM(stepGoal: number, heightCm: number | null): number {

@@ -1,4 +1,4 @@
-import { DAY_MS, startOfWeek, utcDateOf, type PlainDate } from "../time/dates";
+import { DAY_MS, MONDAY, startOfWeek, utcDateOf, type PlainDate } from "../time/dates";
 import { instantOf, type Instant } from "../time/instants";
 
 export const ALL_TIME = "all";
@@ -6,7 +6,7 @@ export const LEADERBOARD_ROWS = 50;
 
 /** The Monday of the UTC week that holds an instant. */
 export function leaderboardWeek(instant: Instant): PlainDate {
-    return startOfWeek(utcDateOf(Date.parse(instant)));
+    return startOfWeek(utcDateOf(Date.parse(instant)), MONDAY);
 }
 
 /** The last moment of the UTC week that holds an instant. */

@@ -4,14 +4,14 @@ import type { Draft } from "../sync/draft";
 import { ALL, type Slice } from "../sync/slice";
 import { isReached } from "./achievements";
 import { ALL_TIME, leaderboardWeek } from "./leaderboard";
-import { addDays, later, startOfWeek, type PlainDate } from "../time/dates";
+import { addDays, later, MONDAY, startOfWeek, type PlainDate } from "../time/dates";
 import type { Instant } from "../time/instants";
 import type { WriteContext } from "../sync/write_rule";
 
 /** The rows that paying needs, for points earned on `date` or later. */
 export function pointsSlice(date: PlainDate): Slice {
     // Two days cover the gap between any local date and UTC's.
-    const weeks = { period: { from: startOfWeek(addDays(date, -2)), to: "2999" } };
+    const weeks = { period: { from: startOfWeek(addDays(date, -2), MONDAY), to: "2999" } };
     return { scores: [{ where: { period: [ALL_TIME] } }, { where: weeks }], achievements: ALL };
 }
 

@@ -15,11 +15,11 @@ function lengthOfRunReaching(runs: Readonly<Record<string, Run>>, date: PlainDat
 }
 
 /** An unfinished today, or an open week, breaks nothing. */
-export function streakOn({ tables, totals }: MemberData, today: PlainDate): Streak {
+export function streakOn({ tables, totals, user }: MemberData, today: PlainDate): Streak {
     return {
         current: lengthOfRunReaching(tables.dayRuns, addDays(today, -1)),
         longest: totals.longestStreak,
-        weeks: lengthOfRunReaching(tables.weekRuns, addDays(startOfWeek(today), -7)),
+        weeks: lengthOfRunReaching(tables.weekRuns, addDays(startOfWeek(today, user.weekStartsOn), -7)),
     };
 }
 
@@ -27,6 +27,7 @@ export function streakOn({ tables, totals }: MemberData, today: PlainDate): Stre
 export function streakSlice(date: PlainDate): Slice {
     return {
         dayRuns: [{ where: { last: { from: addDays(date, -1) } } }],
-        weekRuns: [{ where: { last: { from: addDays(startOfWeek(date), -7) } } }],
+        // Last week began up to 13 days ago.
+        weekRuns: [{ where: { last: { from: addDays(date, -13) } } }],
     };
 }

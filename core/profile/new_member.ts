@@ -2,6 +2,7 @@ import type { MemberHead } from "../contract/member";
 import { ACTIVE_CAL_GOAL, STEP_GOAL, WEEKLY_WORKOUT_GOAL } from "../limits";
 import { NO_ENTITLEMENT } from "../access/entitlement";
 import { freshGoalHistory } from "../points/goals";
+import { MONDAY } from "../time/dates";
 import type { Instant } from "../time/instants";
 import { localDate } from "../time/zones";
 
@@ -21,6 +22,7 @@ export function newMember(id: string, email: string, now: Instant): MemberHead {
         leaderboardOptIn: false,
         timezone: "UTC",
         preferredWeekdays: [1, 3, 5],
+        weekStartsOn: MONDAY,
         reminderTime: null,
         goal: null,
         experience: null,

@@ -1,10 +1,10 @@
 import { dayRunsFrom } from "../contract/tables";
 import type { Settings } from "../contract/user";
-import { judgeDay, judgeWeek } from "../points/goal_days";
+import { judgeDay, judgeWeeks } from "../points/goal_days";
 import { grantAchievements, pointsSlice } from "../points/ledger";
 import type { Draft } from "../sync/draft";
 import { profileReply } from "../sync/replies";
-import { joinSlices } from "../sync/slice";
+import { ALL, joinSlices } from "../sync/slice";
 import { Refusal } from "../refusal";
 import { freshGoalHistory, JUDGED_GOALS, withGoalChange } from "../points/goals";
 import { streakSlice } from "../points/streak";
@@ -37,12 +37,18 @@ function changeGoals(draft: Draft, settings: Partial<Settings>, context: WriteCo
     draft.head = { ...draft.head, goalHistory };
 
     const totalsBefore = draft.head.totals;
-    const days = draft.rows("days").filter((day) => day.date >= startOfWeek(today));
+    const weekStart = startOfWeek(today, draft.head.user.weekStartsOn);
+    const days = draft.rows("days").filter((day) => day.date >= weekStart);
     for (const day of days.filter(({ date }) => date >= today)) {
         judgeDay(draft, context, day, later(madeAt, day.syncedAt ?? madeAt));
     }
-    for (const monday of new Set(days.map((day) => startOfWeek(day.date)))) judgeWeek(draft, monday);
+    judgeWeeks(draft, days);
     if (draft.head.totals !== totalsBefore) grantAchievements(draft, context, today, madeAt);
+}
+
+function judgeAllWeeksAgain(draft: Draft): void {
+    for (const { first } of draft.rows("weekRuns")) draft.remove("weekRuns", first);
+    judgeWeeks(draft, draft.rows("days"));
 }
 
 function setFirstDay(draft: Draft, firstDay: PlainDate): void {
@@ -88,10 +94,12 @@ const daysToCorrect = (today: PlainDate) => [addDays(today, -1), today];
 const changeSettings: WriteRule<"PATCH /me"> = {
     slice(input, context) {
         const { today } = inNewZone(context, input.timezone);
+        // No phone holds all her weeks, so the app sends this change straight to the server.
+        const allWeeks = input.weekStartsOn ? { days: ALL, weekRuns: ALL } : {};
         const startWeight = input.nickname ? daysToCorrect(today).map(bodyEntrySlice) : [];
-        return joinSlices(pointsSlice(today), streakSlice(today), ...startWeight, {
+        return joinSlices(pointsSlice(today), streakSlice(today), allWeeks, ...startWeight, {
             dayRuns: dayRunsFrom(today),
-            days: [{ where: { date: { from: startOfWeek(today) } } }],
+            days: [{ where: { date: { from: addDays(today, -6) } } }],
             lastChanges: [{ where: { subject: Object.keys(input).map((field) => `user:${field}`) } }],
         });
     },
@@ -109,7 +117,9 @@ const changeSettings: WriteRule<"PATCH /me"> = {
         // She can send Onboarding again to correct it, even if midnight has passed meanwhile.
         const isCorrection =
             startWeightKg !== undefined && daysToCorrect(context.today).includes(draft.head.user.firstDay);
+        const { weekStartsOn } = draft.head.user;
         applyLatest(draft, settings, context);
+        if (draft.head.user.weekStartsOn !== weekStartsOn) judgeAllWeeksAgain(draft);
         if (settings.nickname && (isFirst || isCorrection)) {
             onboard(draft, settings, isFirst, context);
             setStartWeight(

@@ -1,6 +1,6 @@
 import type { ScheduledSession } from "../contract/training";
 import { MAX_DAYS_AHEAD } from "../limits";
-import { layOut, type Layout } from "./sessions";
+import { clashingScheduleIds, isOpenAhead, layOut, type Layout } from "./sessions";
 import { addDays, daysBetween, type PlainDate } from "../time/dates";
 
 /** The days that `assertPlannable` accepts. */
@@ -11,6 +11,18 @@ export function plannableDays(today: PlainDate): { min: PlainDate; max: PlainDat
 /** The day's sessions that a new one would share it with. */
 export function sessionsTaking(sessions: readonly ScheduledSession[], date: PlainDate): ScheduledSession[] {
     return sessions.filter((session) => session.date === date && session.status !== "skipped");
+}
+
+/** Her calendar without what Replace would take off it. */
+export function keptByReplace(
+    sessions: readonly ScheduledSession[],
+    programId: string,
+    today: PlainDate,
+): ScheduledSession[] {
+    const replaced = clashingScheduleIds(sessions, programId, today);
+    return sessions.filter(
+        (session) => !(replaced.has(session.scheduleId ?? "") && isOpenAhead(session, today)),
+    );
 }
 
 /** What saving this layout would put on a calendar that holds `others`. Undefined when that is nothing. */

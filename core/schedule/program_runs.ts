@@ -15,7 +15,7 @@ export interface ProgramRun {
     /** Planned and missed, in program order. */
     remaining: ScheduledSession[];
     next: ScheduledSession | undefined;
-    /** Those missed since she last trained, oldest first. */
+    /** Its misses, oldest first, without any lone one that she has trained since. */
     missedInARow: ScheduledSession[];
     /** Undefined also when that is further back than the phone holds. */
     lastDoneOn: PlainDate | undefined;
@@ -29,6 +29,26 @@ function reachedTheEnd({ totalSessions }: Schedule, open: readonly ScheduledSess
     let position = totalSessions - 1;
     while (statusAt.get(position) === "skipped") position--;
     return !statusAt.has(position);
+}
+
+/** Training again makes up for one miss, but not for several in a row. */
+function missesToMakeUp(
+    open: readonly ScheduledSession[],
+    lastDoneOn: PlainDate | undefined,
+    today: PlainDate,
+) {
+    const openAt = new Map(open.map((session) => [session.position, session]));
+    const isMissed = (session?: ScheduledSession) => session && sessionStatus(session, today) === "missed";
+    function neighbour({ position }: ScheduledSession, step: number) {
+        do position += step;
+        while (openAt.get(position)?.status === "skipped");
+        return openAt.get(position);
+    }
+    return open.filter(
+        (session) =>
+            isMissed(session) &&
+            (session.date > (lastDoneOn ?? "") || [-1, 1].some((step) => isMissed(neighbour(session, step)))),
+    );
 }
 
 function runOf(
@@ -60,9 +80,7 @@ function runOf(
         total,
         remaining,
         next,
-        missedInARow: open.filter(
-            (session) => sessionStatus(session, today) === "missed" && session.date > (lastDoneOn ?? ""),
-        ),
+        missedInARow: missesToMakeUp(open, lastDoneOn, today),
         lastDoneOn,
     };
 }

@@ -1,23 +1,21 @@
 import type { Input } from "../contract/endpoints";
-import type { ScheduledSession } from "../contract/training";
 import { derivedId } from "../ids";
-import { MAX_SESSIONS_PER_PROGRAM, MAX_UPCOMING_SESSIONS } from "../limits";
+import { MAX_SESSIONS_PER_PROGRAM } from "../limits";
 import type { Draft, DraftReader } from "../sync/draft";
-import { ownedBy } from "../sync/replies";
-import { joinSlices, type Slice } from "../sync/slice";
 import { found, Refusal } from "../refusal";
+import { schedulesSlice, sessionsReply, theSchedule } from "./schedule_parts";
 import {
     assertPlannable,
-    inDateOrder,
+    assertRoomFor,
+    clashingScheduleIds,
+    isOpenAhead,
     isUpcoming,
     layOut,
-    remainingSessions,
-    sessionOn,
+    newSession,
     workoutSequence,
 } from "./sessions";
 import { isNewerThanWrite } from "../sync/write_order";
-import { later, type PlainDate } from "../time/dates";
-import { instantOf } from "../time/instants";
+import { earlier, later } from "../time/dates";
 import { localDate } from "../time/zones";
 import {
     noReply,
@@ -28,39 +26,28 @@ import {
     type WriteRules,
 } from "../sync/write_rule";
 
-/** Laying a session out is no change to it, so a move from a phone whose clock is behind still counts. */
-const NEVER_CHANGED = instantOf(0);
-
-const scheduleSlice = ({ id }: { id: string }): Slice => ({
-    schedules: [{ where: { id: [id] } }],
-    sessions: [{ where: { scheduleId: [id] } }],
-});
-
-function sessionsReply({ head: { user } }: DraftReader, sessions: ScheduledSession[], today: PlainDate) {
-    return {
-        sessions: sessions.map((session) => ownedBy(user.id, sessionOn(session, today))).sort(inDateOrder),
-    };
-}
-
 const sessionsOf = (draft: DraftReader, scheduleId: string) =>
     draft.rows("sessions").filter((session) => session.scheduleId === scheduleId);
 
-/** Done, missed and skipped sessions stay as her history, and so do those that she moved afterwards. */
+/** What is done or past stays as her history, and so do the sessions that she moved afterwards. */
 function end(draft: Draft, scheduleId: string, context: WriteContext): void {
+    const { today, madeAt } = context;
     const schedule = found(draft.get("schedules", scheduleId), "schedule");
     const sessions = sessionsOf(draft, scheduleId);
-    const changedSince = (session: ScheduledSession) => isNewerThanWrite(session.changedAt, context);
-    const upcoming = sessions.filter(
-        (session) => isUpcoming(session, context.today) && !draft.givesWayTo(session.changedAt, context),
+    const removed = sessions.filter(
+        (session) =>
+            isOpenAhead(session, today) &&
+            (session.status === "skipped" || !draft.givesWayTo(session.changedAt, context)),
     );
+    const changedSince = sessions.some((session) => isNewerThanWrite(session.changedAt, context));
     // She has shifted all that was left since, so the program goes on.
-    if (upcoming.length === 0 && sessions.some(changedSince)) return;
-    for (const session of upcoming) draft.remove("sessions", session.id);
+    if (changedSince && !removed.some((session) => isUpcoming(session, today))) return;
+    for (const session of removed) draft.remove("sessions", session.id);
     draft.put("schedules", {
         ...schedule,
-        totalSessions: schedule.totalSessions - upcoming.length,
-        removedSessions: schedule.removedSessions + upcoming.length,
-        endedAt: later(schedule.endedAt ?? context.madeAt, context.madeAt),
+        totalSessions: schedule.totalSessions - removed.length,
+        removedSessions: schedule.removedSessions + removed.length,
+        endedAt: later(schedule.endedAt ?? madeAt, madeAt),
     });
 }
 
@@ -82,13 +69,24 @@ function madeBy({ id, programId, shown }: NewSchedule): Need[] {
     const length = shown?.workoutIds.length ?? MAX_SESSIONS_PER_PROGRAM;
     return [
         `schedule:${id}`,
+        "schedule:any",
         `plannedProgram:${programId}`,
         ...Array.from({ length }, (_, position) => `session:${derivedId(id, position)}` as const),
         ...(shown?.workoutIds ?? []).map((workoutId) => `plannedWorkout:${workoutId}` as const),
     ];
 }
 
-const needsSchedule = { needs: ({ id }: { id: string }): Need[] => [`schedule:${id}`] };
+/** Ends the runs that she had when she chose Replace, which may be well after she made the write. */
+function replaceRuns(draft: Draft, { programId, answeredAt }: NewSchedule, context: WriteContext): void {
+    const { madeAt, now, today } = context;
+    const decision = { ...context, madeAt: later(madeAt, earlier(answeredAt ?? madeAt, now)) };
+    const subject = `replace:${programId}`;
+    // The record keeps the write's own time, so a Replace that waited behind this one is still the later.
+    if (!draft.givesWayTo(draft.get("lastChanges", subject)?.madeAt, decision))
+        draft.put("lastChanges", { subject, madeAt });
+    for (const id of clashingScheduleIds(draft.rows("sessions"), programId, today))
+        if (!draft.givesWayTo(draft.get("schedules", id)?.createdAt, decision)) end(draft, id, decision);
+}
 
 const scheduleProgram: WriteRule<"POST /schedules"> = {
     slice: ({ id, programId }, { today }) => ({
@@ -109,22 +107,12 @@ const scheduleProgram: WriteRule<"POST /schedules"> = {
             return found(workout?.programId === programId ? workout : undefined, "workout");
         });
 
-        const upcoming = () => draft.rows("sessions").filter((session) => isUpcoming(session, today));
-        const clashing = upcoming().filter((session) => session.programId === programId);
-        if (clashing.length > 0 && replace === undefined) {
+        if (replace === undefined && clashingScheduleIds(draft.rows("sessions"), programId, today).size > 0) {
             const message = `${program.title} is already on your calendar. Replace its planned sessions, or keep both?`;
             throw new Refusal(409, "already_scheduled", message);
         }
-        if (replace) {
-            draft.claimIfLatest(`replace:${programId}`, context);
-            for (const old of new Set(clashing.map((session) => session.scheduleId))) {
-                if (!draft.givesWayTo(draft.get("schedules", old)?.createdAt, context))
-                    end(draft, old, context);
-            }
-        }
-        if (upcoming().length + workouts.length > MAX_UPCOMING_SESSIONS) {
-            throw new Refusal(422, "calendar_full", "Your calendar is full. End a program to make room.");
-        }
+        if (replace) replaceRuns(draft, input, context);
+        assertRoomFor(workouts.length, draft.rows("sessions"), today);
 
         const { sessionsPerWeek } = shown;
         draft.put("schedules", {
@@ -141,19 +129,10 @@ const scheduleProgram: WriteRule<"POST /schedules"> = {
         });
         layOut(workouts, { startDate, weekdays, sessionsPerWeek }).forEach(
             ({ entry: workout, date }, position) =>
-                draft.put("sessions", {
-                    id: derivedId(id, position),
-                    scheduleId: id,
-                    programId,
-                    workoutId: workout.id,
-                    title: workout.title,
-                    position,
-                    date,
-                    status: "planned",
-                    completedAt: null,
-                    changedAt: NEVER_CHANGED,
-                    previous: null,
-                }),
+                draft.put(
+                    "sessions",
+                    newSession(workout, { id: derivedId(id, position), scheduleId: id, position, date }),
+                ),
         );
 
         // A Replace that was made later and got here first takes this schedule's place too.
@@ -178,45 +157,14 @@ const scheduleProgram: WriteRule<"POST /schedules"> = {
     },
 };
 
-const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
-    slice: (input) =>
-        joinSlices(scheduleSlice(input), {
-            lastChanges: [{ where: { subject: [`weekdays:${input.id}`] } }],
-        }),
-
-    apply(draft, { id, startDate, weekdays: chosen }, context) {
-        const { today, madeAt } = context;
-        const schedule = found(draft.get("schedules", id), "schedule");
-        assertPlannable(startDate, today);
-        if (draft.givesWayTo(schedule.endedAt, context)) return;
-        const weekdays = chosen ?? schedule.weekdays;
-        if (
-            draft.claimIfLatest(`weekdays:${id}`, context, {
-                agrees: String(weekdays) === String(schedule.weekdays),
-            })
-        )
-            draft.put("schedules", { ...schedule, weekdays, endedAt: null });
-        const remaining = remainingSessions(draft.rows("sessions"), id);
-        for (const { entry: session, date } of layOut(remaining, { ...schedule, startDate, weekdays })) {
-            if (draft.givesWayTo(session.changedAt, context, { agrees: session.date === date })) continue;
-            draft.put("sessions", { ...session, date, changedAt: madeAt, previous: null });
-        }
-    },
-
-    reply: (draft, { id }, today) =>
-        sessionsReply(draft, remainingSessions(draft.rows("sessions"), id), today),
-    queue: needsSchedule,
-};
-
 const endSchedule: WriteRule<"POST /schedules/:id/end"> = {
-    slice: scheduleSlice,
+    slice: ({ id }) => schedulesSlice([id]),
     apply: (draft, { id }, context) => end(draft, id, context),
     reply: noReply,
-    queue: needsSchedule,
+    queue: { needs: theSchedule },
 };
 
 export const programWrites = {
     "POST /schedules": scheduleProgram,
-    "POST /schedules/:id/shift": shiftSchedule,
     "POST /schedules/:id/end": endSchedule,
 } satisfies Partial<WriteRules>;

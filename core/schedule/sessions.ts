@@ -1,8 +1,9 @@
 import type { Program, Workout } from "../contract/content";
 import type { ScheduledSession, SessionStatus } from "../contract/training";
-import { MAX_DAYS_AHEAD } from "../limits";
+import { MAX_DAYS_AHEAD, MAX_UPCOMING_SESSIONS } from "../limits";
 import { Refusal } from "../refusal";
 import { addDays, daysBetween, later, weekdayOf, type PlainDate, type Weekday } from "../time/dates";
+import { instantOf } from "../time/instants";
 
 export interface Layout {
     startDate: PlainDate;
@@ -42,6 +43,24 @@ export function workoutSequence(program: Program, workouts: Iterable<Workout>): 
     return Array.from({ length: count }, (_, position) => cycle[position % cycle.length] ?? []).flat();
 }
 
+export function newSession(
+    { id: workoutId, programId, title }: Workout,
+    place: Pick<ScheduledSession, "id" | "scheduleId" | "position" | "date">,
+): ScheduledSession {
+    // Planning a session is no change to it, so a move from a phone whose clock is behind still counts.
+    const changedAt = instantOf(0);
+    return {
+        ...place,
+        programId,
+        workoutId,
+        title,
+        status: "planned",
+        completedAt: null,
+        changedAt,
+        previous: null,
+    };
+}
+
 export function sessionStatus(session: ScheduledSession, today: PlainDate): SessionStatus {
     return session.status === "planned" && session.date < today ? "missed" : session.status;
 }
@@ -52,8 +71,30 @@ export function sessionOn(session: ScheduledSession, today: PlainDate): Schedule
     return status === session.status ? session : { ...session, status };
 }
 
+/** Planned by itself, and so no part of any run through its program. */
+export function isSingle({ scheduleId }: ScheduledSession): boolean {
+    return scheduleId === null;
+}
+
 export function isUpcoming(session: ScheduledSession, today: PlainDate): boolean {
     return sessionStatus(session, today) === "planned";
+}
+
+/** What ending its program takes off her calendar. */
+export function isOpenAhead({ status, date }: ScheduledSession, today: PlainDate): boolean {
+    return status !== "done" && date >= today;
+}
+
+/** The runs of a program that Replace would end. */
+export function clashingScheduleIds(
+    sessions: readonly ScheduledSession[],
+    programId: string,
+    today: PlainDate,
+): Set<string> {
+    const upcoming = sessions.filter(
+        (session) => session.programId === programId && isUpcoming(session, today),
+    );
+    return new Set(upcoming.flatMap((session) => session.scheduleId ?? []));
 }
 
 /** A schedule's planned and missed sessions, in program order. */
@@ -80,4 +121,9 @@ export function assertPlannable(date: PlainDate, today: PlainDate): void {
             "That is too far ahead. Choose a day within the next two years.",
         );
     }
+}
+
+export function assertRoomFor(count: number, sessions: readonly ScheduledSession[], today: PlainDate): void {
+    if (sessions.filter((session) => isUpcoming(session, today)).length + count > MAX_UPCOMING_SESSIONS)
+        throw new Refusal(422, "calendar_full", "Your calendar is full. End a program to make room.");
 }

@@ -3,7 +3,7 @@ import type { Draft, DraftReader } from "./draft";
 import type { Slice } from "./slice";
 
 // Rows that she names and can delete. A record of the deletion outlives each, so that a repeated create cannot bring it back.
-type Deletable = "collections" | "logs" | "photos";
+type Deletable = "collections" | "logs" | "outsideWorkouts" | "photos" | "sessions";
 
 const subjectOf = (table: Deletable, id: string) => `deleted:${table}:${id}`;
 

@@ -24,6 +24,7 @@ export function redatingOf(made: Made, { trueTime, rightUntil }: Correction) {
     const day = (date: PlainDate) => (date === shownToday ? today : date);
     return {
         wasAhead: shiftMs < 0,
+        wasShownToday: (time: Instant) => localDate(time, made.timezone) === shownToday,
         day,
         plannedDay: (date: PlainDate) => (today > shownToday ? later(date, today) : day(date)),
         instant: (time: Instant) =>
@@ -35,10 +36,15 @@ type Redating = ReturnType<typeof redatingOf>;
 
 /** Every write whose input holds a time or a date that came from the phone's idea of now. */
 const REDATED_FIELDS: { [R in WriteRoute]?: (input: Input<R>, to: Redating) => Partial<Input<R>> } = {
-    "POST /logs": ({ startedAt, endedAt }, to) => ({
-        startedAt: to.instant(startedAt),
-        endedAt: later(to.instant(startedAt), to.instant(endedAt)),
-    }),
+    "POST /logs"({ startedAt, endedAt, sets }, to) {
+        // "I did this" gives no sets, and for an earlier day its times come from that day's name.
+        if (!sets && !to.wasShownToday(startedAt)) return {};
+        return {
+            startedAt: to.instant(startedAt),
+            endedAt: later(to.instant(startedAt), to.instant(endedAt)),
+        };
+    },
+    "POST /outside-workouts": ({ date }, to) => ({ date: to.day(date) }),
     "PUT /activity": ({ days }, to) => ({
         // A clock that is behind adds today's steps to an earlier day's in the health store, past telling apart.
         days: days.map((day) =>
@@ -52,6 +58,8 @@ const REDATED_FIELDS: { [R in WriteRoute]?: (input: Input<R>, to: Redating) => P
     "DELETE /body-entries/:date": ({ date }, to) => ({ date: to.wasAhead ? to.day(date) : date }),
     "POST /schedules": ({ startDate }, to) => ({ startDate: to.plannedDay(startDate) }),
     "POST /schedules/:id/shift": ({ startDate }, to) => ({ startDate: to.plannedDay(startDate) }),
+    "POST /breaks": ({ backOn }, to) => ({ backOn: to.plannedDay(backOn) }),
+    "POST /sessions": ({ date }, to) => ({ date: to.plannedDay(date) }),
     "PATCH /sessions/:id": ({ date }, to) => (date ? { date: to.plannedDay(date) } : {}),
 };
 

@@ -34,7 +34,7 @@ export type Need = `${string}:${string}`;
 export interface QueueHandling<R extends WriteRoute> {
     /** Queued even when the rule refuses it on the phone, because the server may know more. */
     queuedIfRefused?: boolean;
-    /** Her answer to its question is judged from when she first made it. Other answers are new decisions. */
+    /** Her answer keeps the time when she first made it, and adds `answeredAt`. Other answers are new decisions. */
     answerKeepsTime?: boolean;
     /** A 404 means that what she wanted gone is gone, so there is nothing to tell her. */
     doneIfNotFound?: boolean;

@@ -5,6 +5,12 @@ export type PlainDate = `${number}-${number}-${number}`;
 export type Weekday = 1 | 2 | 3 | 4 | 5 | 6 | 7;
 
 export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
+export const MONDAY = 1;
+
+/** The days that her week can start on: Monday, Saturday and Sunday. */
+export const WEEK_STARTS = [1, 6, 7] as const;
+export type WeekStart = (typeof WEEK_STARTS)[number];
+
 export const DAY_MS = 86_400_000;
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
@@ -27,7 +33,7 @@ export function weekdayOf(date: PlainDate): Weekday {
     return (new Date(date).getUTCDay() || 7) as Weekday;
 }
 
-export function startOfWeek(date: PlainDate, firstWeekday: Weekday = 1): PlainDate {
+export function startOfWeek(date: PlainDate, firstWeekday: Weekday): PlainDate {
     return addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
 }
 

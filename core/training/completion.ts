@@ -1,4 +1,5 @@
 import type { ScheduledSession, WorkoutLog } from "../contract/training";
+import { isSingle } from "../schedule/sessions";
 import type { PlainDate } from "../time/dates";
 
 export const MAX_PAID_WORKOUTS_A_DAY = 5;
@@ -28,7 +29,8 @@ export function sessionFor(
     const ofWorkout = sessions.filter((session) => session.workoutId === attempt.workoutId);
     const thatDay = ofWorkout
         .filter((session) => session.date === attempt.date)
-        .sort((a, b) => (a.id < b.id ? -1 : 1));
+        // A program's session goes before one planned by itself, so that the program moves on.
+        .sort((a, b) => Number(isSingle(a)) - Number(isSingle(b)) || (a.id < b.id ? -1 : 1));
     return (
         ofWorkout.find((session) => session.id === attempt.sessionId) ??
         thatDay.find((session) => session.status === "planned") ??
@@ -52,7 +54,10 @@ export function judgeLog(
 
     const sameWorkout = logsThatDay.filter((log) => log.workoutId === attempt.workoutId && isDone(log));
     const finishesSession = session !== undefined && session.status !== "done";
-    const alreadyPaid = session ? !finishesSession : sameWorkout.some((log) => log.outcome === "paid");
+    // She can plan a workout by itself any number of times, so that must not earn more than doing it unplanned.
+    const alreadyPaid = session
+        ? !finishesSession || (isSingle(session) && sameWorkout.some(countsByItself))
+        : sameWorkout.some((log) => log.outcome === "paid");
     const atLimit = logsThatDay.filter((log) => log.outcome === "paid").length >= MAX_PAID_WORKOUTS_A_DAY;
     return {
         outcome: alreadyPaid ? "repeat" : atLimit ? "daily_limit" : "paid",
@@ -60,17 +65,21 @@ export function judgeLog(
     };
 }
 
+/** False for a repeat, though one can still close a session that was planned by itself. */
 export function finishedItsSession({ sessionId, outcome }: WorkoutLog): boolean {
     return sessionId !== null && (outcome === "paid" || outcome === "daily_limit");
 }
 
-/** What a day's logs add to her count of workouts. Doing one again counts only if that finishes a session. */
+/** Whether a log counts as a workout even when she has done the same one that day. */
+export function countsByItself(log: WorkoutLog): boolean {
+    return log.outcome === "paid" || finishedItsSession(log);
+}
+
+/** What a day's logs add to her count of workouts. Doing one again counts only if that finishes a program's session. */
 export function countWorkouts(logsThatDay: readonly WorkoutLog[]): number {
     const done = logsThatDay.filter(({ outcome }) => outcome !== "partial" && outcome !== "before_first_day");
     return [...new Set(done.map((log) => log.workoutId))].reduce((count, workoutId) => {
-        const distinct = done.filter(
-            (log) => log.workoutId === workoutId && (log.outcome === "paid" || finishedItsSession(log)),
-        );
+        const distinct = done.filter((log) => log.workoutId === workoutId && countsByItself(log));
         return count + Math.max(1, distinct.length);
     }, 0);
 }

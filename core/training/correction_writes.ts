@@ -2,13 +2,14 @@ import { dayRunsFrom } from "../contract/tables";
 import type { ScheduledSession, WorkoutLog } from "../contract/training";
 import { grantAchievements } from "../points/ledger";
 import { found } from "../refusal";
+import { isSingle } from "../schedule/sessions";
 import { deletableSlice, deleteForGood } from "../sync/deletions";
 import type { Draft } from "../sync/draft";
 import { ownedIfThere } from "../sync/replies";
 import { joinSlices } from "../sync/slice";
 import { noReply, type Need, type WriteContext, type WriteRule, type WriteRules } from "../sync/write_rule";
 import { byTime } from "../time/dates";
-import { finishedItsSession, judgeLog } from "./completion";
+import { countsByItself, isDone, judgeLog } from "./completion";
 import { entriesOfLog, putSets, setsOf } from "./exercise_logs";
 import { finishSession, logsOn, payForLog, recountDay, trainingDaySlice } from "./log_effects";
 
@@ -61,17 +62,23 @@ const correctLog: WriteRule<"PATCH /logs/:id"> = {
     queue: { needs: theLog },
 };
 
-function reopenSession(draft: Draft, log: WorkoutLog): void {
-    const session = draft.rows("sessions").find(({ id }) => id === log.sessionId);
-    if (session && finishedItsSession(log))
+/** Whether the session is done because of this log. A repeat can finish one that was planned by itself. */
+function holdsDone(log: WorkoutLog, session: ScheduledSession): boolean {
+    if (log.sessionId !== session.id || session.status !== "done") return false;
+    return isSingle(session) ? isDone(log) : countsByItself(log);
+}
+
+function reopenSession(draft: Draft, deleted: WorkoutLog): void {
+    const session = draft.rows("sessions").find((each) => holdsDone(deleted, each));
+    if (session && !logsOn(draft, deleted.date).some((log) => holdsDone(log, session)))
         draft.put("sessions", { ...session, status: "planned", completedAt: null });
 }
 
 /** The session that an unpaid log could now finish: its own, or the one that the deleted log left open. */
 function sessionLeftFor(draft: Draft, log: WorkoutLog, deleted: WorkoutLog): ScheduledSession | undefined {
     const sessions = draft.rows("sessions");
-    const own = sessions.find(({ id }) => id === log.sessionId);
-    if (own && finishedItsSession(log)) return { ...own, status: "planned" };
+    const own = sessions.find((session) => holdsDone(log, session));
+    if (own) return { ...own, status: "planned" };
     return sessions.find(
         ({ id, workoutId, status }) =>
             id === deleted.sessionId &&
@@ -96,7 +103,7 @@ function payInItsPlace(draft: Draft, deleted: WorkoutLog, context: WriteContext)
         const { outcome, finishesSession } = judgeLog(
             log,
             session,
-            logsOn(draft, log.date),
+            logsOn(draft, log.date).filter(({ id }) => id !== log.id),
             draft.head.user.firstDay,
         );
         const value = context.content.workouts.get(log.workoutId)?.pointsValue ?? deleted.pointsAwarded;
@@ -126,7 +133,7 @@ const deleteLog: WriteRule<"DELETE /logs/:id"> = {
         for (const entry of entriesOfLog(draft, id)) draft.remove("exerciseLogs", entry.id);
         payForLog(draft, context, log, -log.pointsAwarded);
         reopenSession(draft, log);
-        if (log.outcome === "paid" || finishedItsSession(log)) payInItsPlace(draft, log, context);
+        if (countsByItself(log)) payInItsPlace(draft, log, context);
         recountDay(draft, context, log.date, context.madeAt);
         grantAchievements(draft, context, log.date, log.startedAt);
     },

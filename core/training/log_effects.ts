@@ -1,25 +1,18 @@
 // What a log does to her session, her points and her day, whether it is new or takes a deleted one's place.
 import type { ScheduledSession, WorkoutLog } from "../contract/training";
-import { blankDay, judgeDay, judgeWeek } from "../points/goal_days";
-import { pay, pointsSlice } from "../points/ledger";
-import { streakSlice } from "../points/streak";
+import { blankDay, judgeDay, judgedDaySlice, judgeWeek } from "../points/goal_days";
+import { pay } from "../points/ledger";
 import type { Draft, DraftReader } from "../sync/draft";
 import { joinSlices, type Slice } from "../sync/slice";
 import type { WriteContext } from "../sync/write_rule";
-import { addDays, startOfWeek, type PlainDate } from "../time/dates";
+import type { PlainDate } from "../time/dates";
 import type { Instant } from "../time/instants";
 import { countWorkouts } from "./completion";
 
 /** The rows that judging one day's workouts needs. */
 export function trainingDaySlice(date: PlainDate): Slice {
-    const monday = startOfWeek(date);
     const thatDay = [{ where: { date: [date] } }];
-    return joinSlices(pointsSlice(date), streakSlice(date), {
-        logs: thatDay,
-        exerciseLogs: thatDay,
-        sessions: thatDay,
-        days: [{ where: { date: { from: monday, to: addDays(monday, 6) } } }],
-    });
+    return joinSlices(judgedDaySlice(date), { logs: thatDay, exerciseLogs: thatDay, sessions: thatDay });
 }
 
 export function logsOn(draft: DraftReader, date: PlainDate): WorkoutLog[] {
@@ -44,6 +37,6 @@ export function recountDay(draft: Draft, context: WriteContext, date: PlainDate,
     draft.put("days", day);
     draft.addToTotal("workouts", day.workouts - before.workouts);
     judgeDay(draft, context, day, moment);
-    judgeWeek(draft, startOfWeek(date));
+    judgeWeek(draft, date);
     return true;
 }

@@ -2,16 +2,17 @@
 import type { ActivityDay } from "../contract/activity";
 import type { ExerciseLog, PerformedSet } from "../contract/training";
 import type { GoalHistory } from "../contract/user";
+import { workoutsInWeek } from "../points/goal_days";
 import { workoutGoalInWeek } from "../points/goals";
-import { addDays, datesBetween, later, startOfWeek, type PlainDate } from "../time/dates";
+import { addDays, later, startOfWeek, type PlainDate, type WeekStart } from "../time/dates";
 import { bestOf, historiesOf, topSets } from "./records";
 import { compareWeights, measureOf, topSet } from "./sets";
 
 const WEEKS_SHOWN = 10;
 
 /** The first days of her last ten weeks. Until she has had ten, they run on past today. */
-export function shownWeeks(firstDay: PlainDate, today: PlainDate): PlainDate[] {
-    const first = startOfWeek(later(firstDay, addDays(today, -7 * (WEEKS_SHOWN - 1))));
+export function shownWeeks(firstDay: PlainDate, today: PlainDate, weekStartsOn: WeekStart): PlainDate[] {
+    const first = startOfWeek(later(firstDay, addDays(today, -7 * (WEEKS_SHOWN - 1))), weekStartsOn);
     return Array.from({ length: WEEKS_SHOWN }, (_, week) => addDays(first, 7 * week));
 }
 
@@ -27,8 +28,7 @@ export function trainingWeek(
     days: Readonly<Record<string, ActivityDay>>,
     goalHistory: GoalHistory,
 ): TrainingWeek {
-    const dates = datesBetween(start, addDays(start, 6));
-    const workouts = dates.reduce((count, date) => count + (days[date]?.workouts ?? 0), 0);
+    const workouts = workoutsInWeek((date) => days[date], start);
     return { start, workouts, goal: workoutGoalInWeek(goalHistory, start) };
 }
 

@@ -58,6 +58,41 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
         return { route: "POST /logs", input, note };
     }
 
+    /** As "I did this" does, on the day of a session that she missed. */
+    function recordMissed() {
+        const session = open.findLast(({ date }) => date < today && date >= plusDays(today, -7));
+        if (!session) return train();
+        const startedAt = `${session.date}T12:00:00.000Z`;
+        const { id: sessionId, workoutId, scheduleId, date } = session;
+        const input = {
+            id: chance.uuid(),
+            workoutId,
+            sessionId,
+            startedAt: [startedAt, now].sort()[0],
+            endedAt: now,
+            completedItems: 10,
+            totalItems: 10,
+            timezone: "UTC",
+        };
+        const known = { date, trueStart: input.startedAt, scheduleId, phone: phone.name, sets: [] };
+        return { route: "POST /logs", input, note: () => facts.logs.set(input.id, { ...input, ...known }) };
+    }
+
+    const outside = Object.values(data.tables.outsideWorkouts).sort((a, b) => a.id.localeCompare(b.id));
+
+    function trainOutside(daysAgo = 0) {
+        const date = plusDays(dateIn(data.user.timezone, shownNow), -daysAgo);
+        if (outside.filter((each) => each.date === date).length === 5) return train();
+        const input = { id: chance.uuid(), date, kind: "class", minutes: 40 };
+        const note = () => facts.outsideDates.set(input.id, plusDays(today, -daysAgo));
+        return { route: "POST /outside-workouts", input, note };
+    }
+
+    function changeOutside() {
+        if (outside.length === 0 || chance.happens(0.7)) return trainOutside(chance.below(8));
+        return { route: "DELETE /outside-workouts/:id", input: { id: chance.pick(outside).id } };
+    }
+
     /** Mostly one of her last few workouts, and now and then any that the phone holds. */
     function changeLog() {
         const logs = Object.values(data.tables.logs).sort((a, b) => a.id.localeCompare(b.id));
@@ -175,16 +210,58 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
         };
     }
 
+    /** Often a workout that she has done today, which must not pay again. */
+    function planSingle() {
+        const done = Object.values(data.tables.logs).flatMap((log) =>
+            log.date === today ? log.workoutId : [],
+        );
+        const workoutId = chance.pick([...done.sort(), chance.pick(workoutIdsOf(PROGRAM_IDS[0]))]);
+        if (!content.workouts.has(workoutId)) return train();
+        const date = plusDays(today, chance.pick([0, 0, 1, 3]));
+        return { route: "POST /sessions", input: { id: chance.uuid(), workoutId, date } };
+    }
+
+    /** A shift or a break, after which the phone offers to put these schedules back as they are now. */
+    function withUndo(route, input, scheduleIds) {
+        const plans = [...new Set(scheduleIds)].map((id) => {
+            const { startDate, weekdays } = data.tables.schedules[id];
+            const rest = open.filter((each) => each.scheduleId === id && each.status === "planned");
+            return { id, startDate, weekdays, sessions: rest.map(({ id, date }) => ({ id, date })) };
+        });
+        return { route, input, note: () => (phone.plansToUndo = plans) };
+    }
+
+    function takeBreak() {
+        if (phone.plansToUndo.length > 0 && chance.happens(0.6))
+            return { route: "POST /shifts/undo", input: { plans: phone.plansToUndo.splice(0) } };
+        const backOn = plusDays(today, 1 + chance.below(10));
+        const inTheWay = open.filter((each) => each.scheduleId && each.date < backOn);
+        return withUndo(
+            "POST /breaks",
+            { backOn },
+            inTheWay.map((each) => each.scheduleId),
+        );
+    }
+
     function changePlan() {
         const session = someOpen();
         if (!session) return schedule();
+        const { id, scheduleId, previous } = session;
         const date = plusDays(today, chance.below(4));
+        const shift = { id: scheduleId, startDate: date, weekdays: chance.pick([undefined, someDays()]) };
         return chance.pick([
-            { route: "PATCH /sessions/:id", input: { id: session.id, date } },
-            { route: "PATCH /sessions/:id", input: { id: session.id, status: "skipped" } },
-            { route: "POST /sessions/:id/undo", input: { id: session.id } },
-            { route: "POST /schedules/:id/shift", input: { id: session.scheduleId, startDate: date } },
-            { route: "POST /schedules/:id/end", input: { id: session.scheduleId } },
+            { route: "PATCH /sessions/:id", input: { id, date } },
+            { route: "PATCH /sessions/:id", input: { id, status: "skipped" } },
+            {
+                route: "POST /sessions/:id/undo",
+                input: { id, to: chance.pick([undefined, previous ?? undefined]) },
+            },
+            ...(scheduleId
+                ? [
+                      withUndo("POST /schedules/:id/shift", shift, [scheduleId]),
+                      { route: "POST /schedules/:id/end", input: { id: scheduleId } },
+                  ]
+                : [{ route: "DELETE /sessions/:id", input: { id } }]),
         ]);
     }
 
@@ -194,6 +271,7 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
             train,
             train,
             typeTodaysSteps,
+            trainOutside,
             heart,
             changeGoal("stepGoal", [6000, 10000], facts.stepGoals),
         ];
@@ -214,6 +292,13 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
                     schedule,
                     changePlan,
                     changePlan,
+                    changePlan,
+                    planSingle,
+                    planSingle,
+                    takeBreak,
+                    recordMissed,
+                    changeOutside,
+                    changeOutside,
                     changeLog,
                     changeLog,
                     swap,

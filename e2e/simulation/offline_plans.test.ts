@@ -147,3 +147,13 @@ test("writes behind a schedule that awaits access wait with it, and go when it r
     await account.sync();
     expect(planOf((await calendar()).sessions)).toEqual(seen);
 });
+
+test("her answer of Replace ends a run that her other phone scheduled after she did", async () => {
+    const seen = await planAndTrain();
+    await server.setClock((world.now = START.replace("T12", "T13")));
+    await world.her.ok("POST /schedules", newSchedule());
+    await server.setClock((world.now = START.replace("T12", "T14")));
+    await reconnect();
+    await answerReplace();
+    expect(planOf((await calendar()).sessions)).toEqual(seen);
+});

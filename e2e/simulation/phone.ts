@@ -62,6 +62,7 @@ export function simulatedPhone(name: string, world) {
         clockAheadMs: 0,
         clockIsChecked: false,
         cacheFails: false,
+        plansToUndo: [],
         expireToken: () => (expiredToken = keychain?.token),
         damageCache: () =>
             disk.set(

@@ -9,7 +9,7 @@ export function dateIn(zone: string, time: string): string {
 }
 
 export const plusDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
-const mondayOf = (date) => plusDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
 
 export const isDone = (log) => log.completedItems * 5 >= log.totalItems * 4;
 
@@ -34,7 +34,12 @@ function runEnding(met: Set<string>, lastThatCounts: string, step: number) {
 }
 
 /** `logs` come from `replayPlan`: in the order they arrived, each saying whether it earns. */
-export function recount({ logs, readings, stepGoals, weekGoals, firstDay }, today: string) {
+export function recount(
+    { logs, outsideDates, readings, stepGoals, weekGoals, firstDay, weekStartsOn },
+    today: string,
+) {
+    const weekOf = (date) => (weekdayOf(date) === weekStartsOn ? date : weekOf(plusDays(date, -1)));
+    const outsideDays = [...new Set(outsideDates.values())].filter((date) => date >= firstDay);
     const done = logs.filter(isDone);
     const earning = done.filter((log) => log.earns);
     const paid = earning.filter(
@@ -46,21 +51,24 @@ export function recount({ logs, readings, stepGoals, weekGoals, firstDay }, toda
         return log.earns || (log === same[0] && !same.some((other) => other.earns));
     });
 
-    const dates = [...new Set([...done, ...readings].map(({ date }) => date))].filter(
+    const dates = [...new Set([...outsideDays, ...[...done, ...readings].map(({ date }) => date)])].filter(
         (date) => date >= firstDay,
     );
     const goalDays = new Set(
         dates.filter(
             (date) =>
+                outsideDays.includes(date) ||
                 done.some((log) => log.date === date) ||
                 stepsOn(readings, date) >= lowestGoal(stepGoals, date, date),
         ),
     );
+    const weekOfEach = [...outsideDays, ...counted.map((log) => log.date)].map(weekOf);
     const goalWeeks = new Set(
-        dates.map(mondayOf).filter((monday) => {
-            const workouts = counted.filter((log) => mondayOf(log.date) === monday).length;
-            return workouts >= lowestGoal(weekGoals, monday, plusDays(monday, 6));
-        }),
+        weekOfEach.filter(
+            (week) =>
+                weekOfEach.filter((each) => each === week).length >=
+                lowestGoal(weekGoals, week, plusDays(week, 6)),
+        ),
     );
     return {
         points: 10 * paid.length + 5 * goalDays.size,
@@ -69,7 +77,7 @@ export function recount({ logs, readings, stepGoals, weekGoals, firstDay }, toda
         streak: {
             current: runEnding(goalDays, plusDays(today, -1), 1),
             longest: runEnding(goalDays, "", 1),
-            weeks: runEnding(goalWeeks, plusDays(mondayOf(today), -7), 7),
+            weeks: runEnding(goalWeeks, plusDays(weekOf(today), -7), 7),
         },
     };
 }

@@ -75,6 +75,9 @@ async function usePhone(world, phone) {
         await account.write(route, input);
         note?.();
         await account.sync();
+        // Offline this fails, and changes nothing.
+        if (chance.happens(0.04))
+            await Promise.allSettled([account.call("PATCH /me", { weekStartsOn: chance.pick([1, 6, 7]) })]);
         if (chance.happens(0.5)) await answerQuestions(world, account);
     });
     await account.sync();
@@ -169,6 +172,7 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
         status: status.replace("missed", "planned"),
     });
     expect(byId(calendar.sessions, asPlanned)).toEqual(byId(plan.sessions, asPlanned));
+    expect(byId(calendar.outsideWorkouts, ({ date }) => date)).toEqual(plan.outsideDates);
     const asLogged = ({ sessionId, date, note, sets }) => ({ sessionId, date, note, sets });
     const stored = [];
     for (const { id } of calendar.logs) stored.push(await her.ok(`GET /logs/${id}`));
@@ -183,8 +187,8 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
     expect(new Map(weights)).toEqual(facts.weights);
     expect(new Set(rows.favourites.map(({ recipeId }) => recipeId))).toEqual(facts.favourites);
 
-    const { logs } = plan;
-    const expected = recount({ ...facts, logs }, dateIn(head.user.timezone, world.now));
+    const { logs, outsideDates } = plan;
+    const expected = recount({ ...facts, logs, outsideDates }, dateIn(head.user.timezone, world.now));
     const rewards = rows.achievements.reduce((sum, badge) => sum + badge.rewardPoints, 0);
     const summary = await her.ok("GET /me/summary");
     expect({

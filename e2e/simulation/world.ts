@@ -13,6 +13,7 @@ function arrivalOf({ method, url, payload, headers }, reply, now) {
         route: `${method.toUpperCase()} ${url.replace(UUID, ":id")}`,
         input: { id: url.match(UUID)?.[0], ...JSON.parse(payload ?? "{}") },
         madeAt: [headers["X-Made-At"], now].sort()[0],
+        arrivedAt: now,
         zone: headers["X-Time-Zone"],
         code: reply.statusCode === 200 ? undefined : reply.json().error.code,
     };
@@ -45,6 +46,9 @@ export async function newWorld(server, seed: number) {
             shown: new Map(),
             /** The ids of the schedules that she discarded. */
             discarded: new Set(),
+            /** The date of each outside workout, by its id. */
+            outsideDates: new Map(),
+            weekStartsOn: 1,
             readings: [],
             stepGoals: [{ date: FIRST_DAY, value: 8000 }],
             weekGoals: [{ date: FIRST_DAY, value: 3 }],
@@ -59,6 +63,9 @@ export async function newWorld(server, seed: number) {
             const isRepeat = world.arrivals.some((write) => write.key === key && !write.code);
             if (key && !isRepeat && ![401, 402].includes(reply.statusCode))
                 world.arrivals.push(arrivalOf(request, reply, world.now));
+            // This change is not queued, so it happened if the server took it, whatever the phone heard.
+            if (request.payload?.includes("weekStartsOn") && reply.statusCode === 200)
+                world.facts.weekStartsOn = JSON.parse(request.payload).weekStartsOn;
             return reply;
         },
     };

@@ -50,12 +50,11 @@ export function openAccount(userId: string, call: Call, phone: Phone) {
 
     /** Sends a write again with her answer to its question, or unchanged to try once more. */
     async function resend(queued: QueuedWrite, answer: object = {}): Promise<void> {
-        const isNewDecision =
-            queued.state === "overtaken" ||
-            (queued.state === "question" && !handlingOf(queued.route).answerKeepsTime);
+        const keepsTime = queued.state === "question" && handlingOf(queued.route).answerKeepsTime;
+        const isNewDecision = queued.state === "overtaken" || (queued.state === "question" && !keepsTime);
         await member.update({
             ...waitingAgain(queued),
-            input: { ...(queued.input as object), ...answer },
+            input: { ...(queued.input as object), ...answer, ...(keepsTime && { answeredAt: clock.now() }) },
             ...(isNewDecision && clock.stamp()),
         });
         void sync();

@@ -12,7 +12,7 @@ import { signedOut } from "../access";
 import type { Context } from "../context";
 import { MODELS, rowColumns } from "./table_models";
 
-type DatedTable = "sessions" | "logs" | "days";
+type DatedTable = "sessions" | "logs" | "outsideWorkouts" | "days";
 
 // A month is the largest common read, so it has its own query, which also puts the rows in order.
 const calendarQuery = prepared((db) => {
@@ -35,6 +35,7 @@ const calendarQuery = prepared((db) => {
             timezone: users.timezone,
             sessions: inRange("sessions", MODELS.sessions.position),
             logs: inRange("logs", MODELS.logs.startedAt),
+            outsideWorkouts: inRange("outsideWorkouts", MODELS.outsideWorkouts.createdAt),
             days: inRange("days"),
         })
         .from(users)
@@ -54,6 +55,7 @@ export async function calendarOf(
     return {
         sessions: found.sessions.map((session) => hers(sessionOn(session, today))),
         logs: found.logs.map(hers),
+        outsideWorkouts: found.outsideWorkouts.map(hers),
         days: found.days.map(hers),
     };
 }

@@ -33,15 +33,18 @@ function assertRecipe(
     if (saved) found(content.recipes.get(recipeId), "recipe");
 }
 
+/** What she was shown may have been withdrawn since, but it cannot be a draft. */
+async function assertOnceOffered(workoutIds: string[], { tx, content }: ReferenceContext): Promise<void> {
+    const withdrawn = [...new Set(workoutIds)].filter((id) => !isOnOffer(content, id));
+    if (withdrawn.length === 0) return;
+    const released = await tx.$count(releasedWorkouts, inArray(releasedWorkouts.id, withdrawn));
+    found(released === withdrawn.length || null, "workout");
+}
+
 /** What a write must check or do outside her own rows, where core cannot see. */
 export const REFERENCE_STEPS: { [R in WriteRoute]?: Step<R> } = {
-    /** What she was shown may have been withdrawn since, but it cannot be a draft. */
-    async "POST /schedules"({ shown }, { tx, content }) {
-        const withdrawn = [...new Set(shown?.workoutIds)].filter((id) => !isOnOffer(content, id));
-        if (withdrawn.length === 0) return;
-        const released = await tx.$count(releasedWorkouts, inArray(releasedWorkouts.id, withdrawn));
-        found(released === withdrawn.length || null, "workout");
-    },
+    "POST /schedules": ({ shown }, context) => assertOnceOffered(shown?.workoutIds ?? [], context),
+    "POST /sessions": ({ workoutId }, context) => assertOnceOffered([workoutId], context),
 
     "PUT /favourites/:recipeId": assertRecipe,
     "POST /collections": assertOwnCollection,

@@ -9,6 +9,7 @@ import { dayReadings } from "../../models/day_readings";
 import { dayRuns } from "../../models/day_runs";
 import { exerciseLogs } from "../../models/exercise_logs";
 import { favourites } from "../../models/favourites";
+import { outsideWorkouts } from "../../models/outside_workouts";
 import { pointsEvents } from "../../models/points_events";
 import { progressPhotos } from "../../models/progress_photos";
 import { schedules } from "../../models/schedules";
@@ -29,6 +30,7 @@ export const MODELS = {
     sessions,
     logs: workoutLogs,
     exerciseLogs,
+    outsideWorkouts,
     standingSwaps,
     days: activityDays,
     readings: dayReadings,

@@ -8,6 +8,7 @@ import type { EndpointGroup } from "../endpoint";
 import { entitlement } from "../entitlement";
 import { id, instant, itemsOf, owned, plainDate } from "../fields";
 import { memberHead, memberRows, removal } from "../member";
+import { outsideWorkout } from "../outside_workouts";
 import { scheduledSession, workoutLog } from "../training";
 import { profile } from "../user";
 
@@ -22,6 +23,7 @@ const dateRange = z
 const calendar = z.object({
     sessions: z.array(owned(scheduledSession)),
     logs: z.array(owned(workoutLog)),
+    outsideWorkouts: z.array(owned(outsideWorkout)),
     days: z.array(owned(activityDay)),
 });
 
@@ -61,7 +63,7 @@ export const memberEndpoints = {
         }),
     },
     "GET /calendar": {
-        summary: "Sessions, logs and activity days, each in date order",
+        summary: "Sessions, logs, outside workouts and activity days, each in date order",
         access: "member",
         query: dateRange,
         reply: calendar,

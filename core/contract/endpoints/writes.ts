@@ -2,6 +2,7 @@ import { z } from "zod";
 import { activityWriteEndpoints } from "../activity";
 import { bodyWriteEndpoints } from "../body";
 import { id, instant, timezone } from "../fields";
+import { outsideWorkoutEndpoints } from "../outside_workouts";
 import { recipeWriteEndpoints } from "../saved_recipes";
 import { scheduleWriteEndpoints } from "../schedule_writes";
 import { swapWriteEndpoints } from "../swaps";
@@ -20,6 +21,7 @@ export const writeEndpoints = {
     ...profileWriteEndpoints,
     ...scheduleWriteEndpoints,
     ...trainingWriteEndpoints,
+    ...outsideWorkoutEndpoints,
     ...swapWriteEndpoints,
     ...activityWriteEndpoints,
     ...bodyWriteEndpoints,

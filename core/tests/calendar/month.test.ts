@@ -11,6 +11,7 @@ import { member } from "../support/member";
 const heldBy = (her) => ({
     sessions: groupByDate(her.rows("sessions")),
     logs: groupByDate(her.rows("logs")),
+    outsideWorkouts: groupByDate(her.rows("outsideWorkouts")),
     days: her.data.tables.days,
 });
 const dayOf = (her, date) => calendarDay(date, her.today, heldBy(her));
@@ -101,6 +102,7 @@ describe("a day", () => {
         const held = {
             sessions: groupByDate(her.rows("sessions").filter(({ status }) => status !== "done")),
             logs: new Map(),
+            outsideWorkouts: new Map(),
             days: {},
         };
         const [done, vacated] = [first, second].map(({ date }) =>

@@ -17,13 +17,13 @@ const squats = (...workouts) => historyOf(afterWorkouts(...workouts).rows("exerc
 
 describe("weeks against her goal", () => {
     test("a long-standing member's ten weeks end with this one", () => {
-        const weeks = shownWeeks("2020-01-01", "2027-03-10");
+        const weeks = shownWeeks("2020-01-01", "2027-03-10", 1);
         expect(weeks).toHaveLength(10);
         expect(weeks.at(-1)).toBe("2027-03-08");
     });
 
     test("a new member's ten weeks begin with her first", () => {
-        expect(shownWeeks("2027-03-03", "2027-03-10")[0]).toBe("2027-03-01");
+        expect(shownWeeks("2027-03-03", "2027-03-10", 1)[0]).toBe("2027-03-01");
     });
 
     test("a week keeps the goal that it was judged by", () => {

@@ -62,7 +62,9 @@ export function DayCard({ day, complete, ...moves }: SessionMoves & { day: Calen
                         <View key={session.id}>
                             <Row
                                 label={session.title}
-                                detail={log ? describeLog(log) : schedules[session.scheduleId]?.programTitle}
+                                detail={
+                                    log ? describeLog(log) : schedules[session.scheduleId ?? ""]?.programTitle
+                                }
                                 value={t(`status.${session.status}`)}
                                 onPress={log ? () => openLog(log.id) : preview}
                             />

@@ -7,9 +7,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { Text } from "@/components/general/text";
-import { useToday } from "@/state/hooks";
+import { useToday, useUser } from "@/state/hooks";
 import { sizes, spacing, useTheme } from "@/styles/theme";
-import { firstWeekday } from "@/util/first_weekday";
 import { weekdayName } from "@/util/format";
 import { DayCell } from "./day_cell";
 import { DragLayer } from "./drag_layer";
@@ -74,7 +73,7 @@ export function MonthGrid(props: GridProps) {
 }
 
 function WeekdayLetters() {
-    const first = firstWeekday();
+    const first = useUser().weekStartsOn;
     return (
         <View aria-hidden testID="weekday-letters" style={styles.week}>
             {WEEKDAYS.map((column) => (

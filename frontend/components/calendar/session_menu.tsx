@@ -48,7 +48,7 @@ export function SessionMenu({
                             ? t("session.undoSkip")
                             : t("session.undoMove", { date: formatDate(previous.date, "short") })
                     }
-                    onPress={() => undoChange(session, previous.date)}
+                    onPress={() => undoChange(session, previous)}
                     style={{ marginBottom: -spacing.md }}
                 />
             )}

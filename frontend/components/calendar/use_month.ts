@@ -3,9 +3,8 @@ import { monthSlots } from "@fitness/core/calendar/month";
 import type { Input } from "@fitness/core/contract/endpoints";
 import { endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
 import { useMemo } from "react";
-import { useRows, useTable, useToday } from "@/state/hooks";
+import { useRows, useTable, useToday, useUser } from "@/state/hooks";
 import { useHistoryRead, useHorizon } from "@/state/reads/use_history_read";
-import { firstWeekday } from "@/util/first_weekday";
 
 /** A read of the date's month, made only when that is older than what the phone holds. */
 function useOlderMonth<R extends "GET /calendar" | "GET /points">(route: R, date: PlainDate) {
@@ -21,15 +20,22 @@ export function useMonth(month: PlainDate) {
     const today = useToday();
     const sessions = useRows("sessions");
     const logs = useRows("logs");
+    const outside = useRows("outsideWorkouts");
+    const { weekStartsOn } = useUser();
     const days = useTable("days");
     const held = useMemo(
-        () => ({ sessions: groupByDate(sessions), logs: groupByDate(logs), days }),
-        [sessions, logs, days],
+        () => ({
+            sessions: groupByDate(sessions),
+            logs: groupByDate(logs),
+            outsideWorkouts: groupByDate(outside),
+            days,
+        }),
+        [sessions, logs, outside, days],
     );
     const { value, state, refresh } = useOlderMonth("GET /calendar", month);
     const slots = useMemo(
-        () => monthSlots(month, firstWeekday()).map((date) => date && calendarDay(date, today, held, value)),
-        [month, today, held, value],
+        () => monthSlots(month, weekStartsOn).map((date) => date && calendarDay(date, today, held, value)),
+        [month, weekStartsOn, today, held, value],
     );
     return { slots, state, refresh };
 }

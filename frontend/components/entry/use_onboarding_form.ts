@@ -9,6 +9,7 @@ import { detailRules, trainingRules } from "@/components/profile/profile_fields"
 import { phone } from "@/state/current_account";
 import { useAccount, useUser } from "@/state/hooks";
 import { codeOf, messageOf } from "@/util/failure";
+import { phoneWeekStart } from "@/util/phone_week_start";
 import { quantityField, quantityText } from "@/util/typed_fields";
 
 const MEASURES = [
@@ -63,7 +64,12 @@ export function useOnboardingForm(onSaved: () => void) {
     const submit = form.handleSubmit(async (values) => {
         try {
             await account.firstSteps.goTo("training");
-            await account.call("PATCH /me", { ...values, unitSystem, timezone: phone.timezone() });
+            await account.call("PATCH /me", {
+                ...values,
+                unitSystem,
+                timezone: phone.timezone(),
+                weekStartsOn: phoneWeekStart(),
+            });
             if (await account.sync()) return onSaved();
             const { connection } = account.network.getState();
             throw connection === "unreachable" ? new UnreachableError() : new ServerDownError();

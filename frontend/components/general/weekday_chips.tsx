@@ -1,6 +1,7 @@
 import { WEEKDAYS, type Weekday } from "@fitness/core/time/dates";
-import { firstWeekday } from "@/util/first_weekday";
+import { useUser } from "@/state/hooks";
 import { weekdayName } from "@/util/format";
+import { phoneWeekStart } from "@/util/phone_week_start";
 import { ChipGroup } from "./chip_group";
 
 type Props = {
@@ -12,7 +13,9 @@ type Props = {
 };
 
 export function WeekdayChips({ onChange, ...rest }: Props) {
-    const start = firstWeekday() - 1;
+    const { nickname, weekStartsOn } = useUser();
+    // Onboarding is about to take it from the phone.
+    const start = (nickname ? weekStartsOn : phoneWeekStart()) - 1;
     const options = [...WEEKDAYS.slice(start), ...WEEKDAYS.slice(0, start)].map((value) => ({
         value,
         label: weekdayName(value, "short"),

@@ -14,7 +14,7 @@ export function SessionCard({ session }: { session: ScheduledSession }) {
     const { t } = useTranslation("home");
     const { workouts, exercises } = useContent();
     const { id, workoutId, scheduleId, title } = session;
-    const schedule = useTable("schedules")[scheduleId];
+    const schedule = useTable("schedules")[scheduleId ?? ""];
     const workout = workouts.get(workoutId);
     return (
         <Card testID="todays-session" style={{ gap: spacing.md }}>

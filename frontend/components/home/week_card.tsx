@@ -8,21 +8,20 @@ import { useMember, useTable, useToday, useUser } from "@/state/hooks";
 import { openProgress } from "./links";
 import { useStreak } from "./use_streak";
 
-/** The week of her weekly goal: Monday to Sunday, whichever day the calendar starts on. */
 export function WeekCard() {
     const { t } = useTranslation(["home", "activity"]);
     const today = useToday();
-    const monday = startOfWeek(today);
+    const { activeCalGoal, weekStartsOn } = useUser();
+    const weekStart = startOfWeek(today, weekStartsOn);
     const days = useTable("days");
-    const goal = useMember((data) => workoutGoalInWeek(data.goalHistory, monday));
-    const { activeCalGoal } = useUser();
+    const goal = useMember((data) => workoutGoalInWeek(data.goalHistory, weekStart));
     const { weeks } = useStreak();
     return (
         <Card title={t("week.title")} onPress={() => openProgress("activity")}>
             <Rows>
                 <Row
                     label={t("week.workouts")}
-                    value={t("week.of", { value: workoutsInWeek((date) => days[date], monday), goal })}
+                    value={t("week.of", { value: workoutsInWeek((date) => days[date], weekStart), goal })}
                 />
                 {weeks > 0 && (
                     <Row

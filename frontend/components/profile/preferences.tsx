@@ -9,6 +9,7 @@ import { notifier } from "@/services/notifier";
 import { useAccount, useUser } from "@/state/hooks";
 import { settingsAction } from "@/components/general/settings_action";
 import { LeaderboardSwitch, UnitsSelect } from "./preference_rows";
+import { WeekStartSelect } from "./week_start_select";
 import { RowCard } from "@/components/general/row_card";
 
 const FIRST_REMINDER_TIME = "08:00";
@@ -31,6 +32,7 @@ export function Preferences() {
         <>
             <RowCard>
                 <UnitsSelect value={user.unitSystem} onChange={(unitSystem) => change({ unitSystem })} />
+                <WeekStartSelect />
                 <LeaderboardSwitch
                     value={user.leaderboardOptIn}
                     onChange={(leaderboardOptIn) => change({ leaderboardOptIn })}

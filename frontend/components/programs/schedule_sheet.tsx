@@ -1,5 +1,6 @@
 import type { Program, Workout } from "@fitness/core/contract/content";
 import { router } from "expo-router";
+import { keptByReplace } from "@fitness/core/schedule/preview";
 import { useTranslation } from "react-i18next";
 import { PlanSheet, type Plan } from "@/components/schedule/plan_sheet";
 import { ask } from "@/util/ask";
@@ -14,7 +15,8 @@ export function ScheduleSheet({ open, onClose, program, sequence }: Props) {
     const { t } = useTranslation("programs");
     const account = useAccount();
     const sessions = useRows("sessions");
-    const defaults = { startDate: useToday(), weekdays: useUser().preferredWeekdays };
+    const today = useToday();
+    const defaults = { startDate: today, weekdays: useUser().preferredWeekdays };
     const { id: programId, title } = program;
 
     /** False when she backs out of the question. */
@@ -44,7 +46,7 @@ export function ScheduleSheet({ open, onClose, program, sequence }: Props) {
             saveLabel={t("sheet.save")}
             entries={sequence}
             sessionsPerWeek={program.sessionsPerWeek}
-            others={sessions}
+            others={keptByReplace(sessions, programId, today)}
             defaults={defaults}
             onSave={async (plan, date) => {
                 if (!(await schedule(plan))) return;

@@ -15,10 +15,10 @@ import { openLogs } from "./links";
 
 /** A week from before the horizon is null until its days have been fetched. */
 function useTrainingWeeks(): (TrainingWeek | null)[] {
-    const [{ firstDay }, today, horizon] = [useUser(), useToday(), useHorizon()];
+    const [{ firstDay, weekStartsOn }, today, horizon] = [useUser(), useToday(), useHorizon()];
     const goalHistory = useMember((data) => data.goalHistory);
     const held = useTable("days");
-    const starts = shownWeeks(firstDay, today);
+    const starts = shownWeeks(firstDay, today, weekStartsOn);
     const isHeld = (start: string) => start >= horizon || firstDay >= horizon;
     const range = { from: startOfMonth(starts[0] ?? today), to: addDays(horizon, -1) };
     const { value } = useHistoryRead("GET /calendar", range, useIsFocused() && !starts.every(isHeld));

@@ -1,5 +1,7 @@
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { Schedule, ScheduledSession } from "@fitness/core/contract/training";
+import type { ProgramRun } from "@fitness/core/schedule/program_runs";
+import { planOf } from "@fitness/core/schedule/shifts";
 import type { PlainDate } from "@fitness/core/time/dates";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { ask } from "@/util/ask";
@@ -22,14 +24,24 @@ async function change<R extends WriteRoute>(route: R, input: Input<R>, message: 
     }
 }
 
-/** `date` is where the session was before its last move or skip. */
-export function undoChange({ id, title }: ScheduledSession, date: PlainDate): Promise<boolean> {
+type Place = NonNullable<ScheduledSession["previous"]>;
+
+/** Takes where the session was before its last move or skip. */
+export function undoChange({ id, title }: ScheduledSession, { date, status }: Place): Promise<boolean> {
     const message = i18n.t("calendar:session.undone", { title, date: formatDate(date, "short") });
-    return change("POST /sessions/:id/undo", { id }, message);
+    const to = { date, status: status === "skipped" ? status : ("planned" as const) };
+    return change("POST /sessions/:id/undo", { id, to }, message);
 }
 
 function undoFor(session: ScheduledSession): Action {
-    return { label: i18n.t("undo"), onPress: () => void undoChange(session, session.date) };
+    return { label: i18n.t("undo"), onPress: () => void undoChange(session, session) };
+}
+
+/** Takes the runs as they were before a shift or a break. */
+export function undoShiftOf(runs: readonly ProgramRun[]): Action {
+    const plans = runs.map(planOf);
+    const onPress = () => void change("POST /shifts/undo", { plans }, i18n.t("calendar:shift.undone"));
+    return { label: i18n.t("undo"), onPress };
 }
 
 export function moveSession(session: ScheduledSession, date: PlainDate): Promise<boolean> {

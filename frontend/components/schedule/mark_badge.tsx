@@ -19,6 +19,7 @@ const LOOKS: Record<Mark, Look> = {
     skipped: { icon: "minus", ink: "muted", ring: "dashed" },
     partial: { icon: "circle-half-stroke", ink: "primary", iconShare: 0.95 },
     extra: { icon: "plus", ink: "onPrimary", fill: "primary", square: true },
+    outside: { icon: "person-running", ink: "primary", iconShare: 0.95 },
 };
 
 /** Each kind has a shape of its own, so that none is told by colour alone. */

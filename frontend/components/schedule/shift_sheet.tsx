@@ -1,11 +1,12 @@
-import { earliestRestart, type ProgramRun } from "@fitness/core/schedule/program_runs";
+import type { ProgramRun } from "@fitness/core/schedule/program_runs";
+import { shiftStart } from "@fitness/core/schedule/shifts";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
 import { toast } from "@/components/general/toast";
 import { useAccount, useRows, useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
-import { endProgram } from "./actions";
+import { endProgram, undoShiftOf } from "./actions";
 import { PlanSheet } from "./plan_sheet";
 import { useLastDefined } from "./use_last_defined";
 
@@ -33,11 +34,13 @@ export function ShiftSheet({ run, onClose }: Props) {
             entries={remaining}
             sessionsPerWeek={schedule.sessionsPerWeek}
             others={sessions.filter((session) => !moving.has(session.id))}
-            defaults={{ startDate: earliestRestart(shown, today), weekdays: schedule.weekdays }}
+            defaults={{ startDate: shiftStart(shown, today), weekdays: schedule.weekdays }}
             onSave={async (plan, firstDate) => {
                 await account.write("POST /schedules/:id/shift", { id: schedule.id, ...plan });
                 onClose(firstDate);
-                toast(t("shift.saved", { title, date: formatDate(firstDate, "short") }));
+                toast(t("shift.saved", { title, date: formatDate(firstDate, "short") }), {
+                    action: undoShiftOf([shown]),
+                });
             }}
             extraAction={
                 <Button

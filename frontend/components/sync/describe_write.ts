@@ -38,6 +38,15 @@ const DESCRIPTIONS: { [R in WriteRoute]: (input: Input<R>, known: Known) => stri
     "POST /schedules/:id/shift": ({ id, startDate }, known) =>
         t("write.shift", { program: programOf(id, known), date: day(startDate) }),
     "POST /schedules/:id/end": ({ id }, known) => t("write.end", { program: programOf(id, known) }),
+    "POST /breaks": ({ backOn }) => t("write.break", { date: day(backOn) }),
+    "POST /shifts/undo": ({ plans }, known) =>
+        t("write.undoShift", { programs: plans.map(({ id }) => programOf(id, known)).join(", ") }),
+    "POST /sessions": ({ workoutId, date }, { content }) =>
+        t("write.planSession", {
+            workout: content.workouts.get(workoutId)?.title ?? t("unnamed.workout"),
+            date: day(date),
+        }),
+    "DELETE /sessions/:id": ({ id }, known) => t("write.removeSession", { workout: workoutOf(id, known) }),
     "PATCH /sessions/:id": ({ id, date }, known) =>
         date
             ? t("write.move", { workout: workoutOf(id, known), date: day(date) })
@@ -52,6 +61,9 @@ const DESCRIPTIONS: { [R in WriteRoute]: (input: Input<R>, known: Known) => stri
     "PATCH /logs/:id": ({ id }, { data }) =>
         t("write.correctLog", { workout: data.tables.logs[id]?.title ?? t("unnamed.workout") }),
     "DELETE /logs/:id": () => t("write.deleteLog"),
+    "POST /outside-workouts": ({ kind, minutes, date }) =>
+        t("write.outside", { kind: i18n.t(`calendar:outsideKind.${kind}`), minutes, date: day(date) }),
+    "DELETE /outside-workouts/:id": () => t("write.deleteOutside"),
     "PUT /swaps/:exerciseId": ({ exerciseId, replacementId }, known) =>
         t("write.swap", {
             from: exerciseOf(exerciseId, known),

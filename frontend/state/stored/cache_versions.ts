@@ -6,6 +6,7 @@ import { withUnansweredQuestions } from "./profile_steps";
 import { withExerciseLogs } from "./record_steps";
 import { withRemovedSessions } from "./schedule_steps";
 import { firstVersion, type Versions } from "./versions";
+import { withHerWeek } from "./week_steps";
 
 /**
  * When rows or the head gain a field, add a step that gives it a value, so that the app opens offline.
@@ -18,7 +19,8 @@ const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables
     }))
     .next(withExerciseLogs)
     .next(withUnansweredQuestions)
-    .next(withRemovedSessions);
+    .next(withRemovedSessions)
+    .next(withHerWeek);
 
 /** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
 const catalogue: Versions<Catalogue> = firstVersion<Catalogue>().next(catalogueWithFittingFields);

@@ -1,6 +1,5 @@
 import { PROGRAM_ID, renderAsMember } from "../render_as_member";
 import * as Haptics from "expo-haptics";
-import * as Localization from "expo-localization";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { randomUUID } from "node:crypto";
 import { DeviceEventEmitter } from "react-native";
@@ -30,8 +29,6 @@ jest.mock("@/components/general/text", () => {
 jest.setTimeout(180_000);
 
 const CELL_WIDTH = 50;
-const weeksStartOn = (firstWeekday) =>
-    Localization.getCalendars.mockReturnValue([{ firstWeekday, timeZone: "UTC" }]);
 const press = (name) => act(async () => fireEvent.press(screen.getAllByRole("button", { name }).at(-1)));
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const labelOf = (date) => screen.getByTestId(`day-${date}`).props.accessibilityLabel;
@@ -66,7 +63,6 @@ async function openCalendar(options = {}) {
 
 beforeEach(() => {
     jest.clearAllMocks();
-    weeksStartOn(2);
 });
 
 test("offline, she schedules a program from Home and lands on her calendar", async () => {
@@ -109,9 +105,8 @@ test("a drag that the system interrupts moves nothing, and returns from the mont
     expect(labelOf("2027-01-08")).toMatch(/planned/);
 });
 
-test("the grid follows a phone whose weeks start on Sunday", async () => {
-    weeksStartOn(1);
-    await openCalendar();
+test("the grid follows a week that starts on Sunday", async () => {
+    await openCalendar({ user: { weekStartsOn: 7 } });
     await touch(5, 1, HOLD);
     await touch(0, 2, LET_GO);
     expect(labelOf("2027-01-10")).toBe("Sunday 10 January, Back and arms planned");
