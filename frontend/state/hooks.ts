@@ -5,6 +5,7 @@ import { found } from "@fitness/core/refusal";
 import { lastKnownEntitlementAt, opensApp } from "@fitness/core/access/entitlement";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
+import { unitOf, type Unit } from "@fitness/core/units";
 import { createContext, use, useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -32,6 +33,10 @@ export function useMember<Value>(select: (data: MemberData) => Value): Value {
 
 export function useUser(): User {
     return useMember(useShallow((data) => data.user));
+}
+
+export function useWeightUnit(): Unit {
+    return useMember((data) => unitOf("weight", data.user.unitSystem));
 }
 
 export function useTable<Name extends TableName>(name: Name): Table<Name> {

@@ -5,7 +5,7 @@ import { Button } from "@/components/general/button";
 import { RowCard } from "@/components/general/row_card";
 import { ExerciseLink } from "@/components/record/exercise_link";
 import { describeRise } from "@/components/record/words";
-import { useWeightUnit } from "@/components/workout/words";
+import { useWeightUnit } from "@/state/hooks";
 import { formatQuantity } from "@/util/format";
 
 /** So that the next program stays in sight below them. */

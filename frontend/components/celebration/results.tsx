@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
 import { Row } from "@/components/general/row";
 import { RowCard } from "@/components/general/row_card";
-import { effortText, useWeightUnit } from "@/components/workout/words";
+import { effortText } from "@/components/workout/words";
+import { useWeightUnit } from "@/state/hooks";
 
 /** More than this would push the question below them far out of sight. */
 const MOST_BESTS_AT_FIRST = 3;

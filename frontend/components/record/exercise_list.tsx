@@ -4,9 +4,8 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/general/empty_state";
 import { ScreenList } from "@/components/general/screen_list";
-import { useRows, useToday } from "@/state/hooks";
+import { useRows, useToday, useWeightUnit } from "@/state/hooks";
 import { ExerciseLink } from "./exercise_link";
-import { useWeightUnit } from "./hooks";
 import { ListRowFrame } from "./list_row_frame";
 import { describeDay, describeSets } from "./words";
 

@@ -1,11 +1,6 @@
 import type { ExerciseLog } from "@fitness/core/contract/training";
-import { unitOf, type Unit } from "@fitness/core/units";
 import { useTranslation } from "react-i18next";
-import { useMember, useMemberState } from "@/state/hooks";
-
-export function useWeightUnit(): Unit {
-    return useMember((data) => unitOf("weight", data.user.unitSystem));
-}
+import { useMemberState } from "@/state/hooks";
 
 /** False on a phone that was just upgraded and has not synced. Its sets are a summary, and belong to no log. */
 export function useHasSets(): boolean {

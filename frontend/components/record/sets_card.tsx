@@ -7,10 +7,10 @@ import { Card } from "@/components/general/card";
 import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
+import { useWeightUnit } from "@/state/hooks";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import { formatNumber } from "@/util/format";
 import { ExerciseHeading } from "./exercise_heading";
-import { useWeightUnit } from "./hooks";
 import { openExercise } from "./links";
 import { describeSets } from "./words";
 

@@ -6,10 +6,9 @@ import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
-import { useRows } from "@/state/hooks";
+import { useRows, useWeightUnit } from "@/state/hooks";
 import { sizes, spacing } from "@/styles/theme";
 import { ExerciseLink } from "./exercise_link";
-import { useWeightUnit } from "./hooks";
 import { openExercises } from "./links";
 import { describeRise } from "./words";
 

@@ -3,8 +3,8 @@ import { fromStored } from "@fitness/core/units";
 import { useTranslation } from "react-i18next";
 import { DatedLineChart } from "@/components/general/dated_line_chart";
 import { Text } from "@/components/general/text";
+import { useWeightUnit } from "@/state/hooks";
 import { formatDate } from "@/util/format";
-import { useWeightUnit } from "./hooks";
 
 export function TopSetChart({ workouts }: { workouts: readonly ExerciseWorkout[] }) {
     const { t } = useTranslation("record");

@@ -8,10 +8,11 @@ import type { Action } from "@/components/general/button";
 import { Icon, type IconName } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
+import { useWeightUnit } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
 import { radius, sizes, spacing, useTheme } from "@/styles/theme";
 import { formatQuantity } from "@/util/format";
-import { effortText, useWeightUnit } from "./words";
+import { effortText } from "./words";
 
 /** The line under the tiles: the next weight with its reason, or else what she did last time. */
 export function Advice({ active, onSwap }: { active: ActiveWorkout; onSwap: () => void }) {

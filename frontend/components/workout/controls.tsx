@@ -8,13 +8,14 @@ import { Button } from "@/components/general/button";
 import { Icon, type IconName } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
+import { useWeightUnit } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
 import { radius, spacing, type ColorName } from "@/styles/theme";
 import { ask } from "@/util/ask";
 import { DoubleTapGuard } from "./double_tap_guard";
 import { askHowToEnd } from "./endings";
 import { skipWithUndo } from "./skip";
-import { useWeightUnit, weightQuery } from "./words";
+import { weightQuery } from "./words";
 
 export function mainActionOf(active: ActiveWorkout) {
     const item = itemAt(active);

@@ -12,10 +12,11 @@ import { Sheet } from "@/components/general/sheet";
 import { Text } from "@/components/general/text";
 import { TextField } from "@/components/general/text_field";
 import { toast } from "@/components/general/toast";
+import { useWeightUnit } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
 import { spacing } from "@/styles/theme";
 import { countField, quantityField, quantityText } from "@/util/typed_fields";
-import { useWeightUnit, weightQuery } from "./words";
+import { weightQuery } from "./words";
 
 type Props = { open: boolean; onClose: () => void; item: ActiveItem; position: number; set: number };
 

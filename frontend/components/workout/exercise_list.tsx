@@ -3,7 +3,8 @@ import type { ActiveWorkout } from "@fitness/core/player/active_workout";
 import { useTranslation } from "react-i18next";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
-import { setTargetText, setsText, useWeightUnit } from "./words";
+import { useWeightUnit } from "@/state/hooks";
+import { setTargetText, setsText } from "./words";
 
 type Props = { active: ActiveWorkout; onChoose: (position: number) => void };
 

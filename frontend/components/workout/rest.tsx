@@ -11,12 +11,12 @@ import { IconButton } from "@/components/general/icon_button";
 import { Ring } from "@/components/general/ring";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
-import { useMediaUrl } from "@/state/hooks";
+import { useMediaUrl, useWeightUnit } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import { useSecondsLeft } from "./player_clock";
 import { useShortScreen } from "./use_short_screen";
-import { effortText, setTargetText, timerText, useWeightUnit } from "./words";
+import { effortText, setTargetText, timerText } from "./words";
 
 type Props = { active: ActiveWorkout; onChange: (position: number, set: number) => void };
 

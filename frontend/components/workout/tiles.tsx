@@ -9,12 +9,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
+import { useWeightUnit } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
 import { radius, sizes, spacing, useTheme } from "@/styles/theme";
 import { formatNumber } from "@/util/format";
 import { useSecondsLeft } from "./player_clock";
 import { useShortScreen } from "./use_short_screen";
-import { timerText, useWeightUnit } from "./words";
+import { timerText } from "./words";
 
 const FIGURE_SIZE = { usual: 48, short: 38 };
 /** The width of one of Inter's bold digits, as a share of the font's size. */

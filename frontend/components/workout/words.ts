@@ -9,16 +9,11 @@ import {
 import { addMs } from "@fitness/core/time/instants";
 import { localTime } from "@fitness/core/time/zones";
 import { itemsNeeded } from "@fitness/core/training/completion";
-import { unitOf, type Unit } from "@fitness/core/units";
+import { type Unit } from "@fitness/core/units";
 import { i18n } from "@/locales/i18n";
-import { useMember } from "@/state/hooks";
 import { formatQuantity } from "@/util/format";
 
 const t = i18n.getFixedT(null, "workout");
-
-export function useWeightUnit(): Unit {
-    return useMember((data) => unitOf("weight", data.user.unitSystem));
-}
 
 /** "08:42", or "1:08:42" past the hour. */
 export function clockText(seconds: number): string {

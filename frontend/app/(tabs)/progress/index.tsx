@@ -6,10 +6,9 @@ import { useTranslation } from "react-i18next";
 import { Row } from "@/components/general/row";
 import { Screen } from "@/components/general/screen";
 import { RowCard } from "@/components/general/row_card";
-import { useWeightUnit } from "@/components/record/hooks";
 import { StrongerCard } from "@/components/record/stronger_card";
 import { TrainingCard } from "@/components/record/training_card";
-import { useMember, useRows, useToday } from "@/state/hooks";
+import { useMember, useRows, useToday, useWeightUnit } from "@/state/hooks";
 import { formatNumber, formatQuantity } from "@/util/format";
 
 export default function Progress() {
