@@ -38,8 +38,10 @@ export function minutesRange(workouts: readonly Workout[]): Range | undefined {
 }
 
 /** A workout's items in order, grouped where neighbours share a label such as "Warm-up". */
-export function blocksOf(workout: Workout): { label: string | null; items: WorkoutItem[] }[] {
-    const blocks: ReturnType<typeof blocksOf> = [];
+export function blocksOf<Item extends WorkoutItem>(workout: {
+    items: readonly Item[];
+}): { label: string | null; items: Item[] }[] {
+    const blocks: ReturnType<typeof blocksOf<Item>> = [];
     for (const item of [...workout.items].sort((a, b) => a.order - b.order)) {
         const last = blocks.at(-1);
         if (last?.label === item.block) last.items.push(item);

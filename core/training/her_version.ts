@@ -59,3 +59,8 @@ export function herVersionOf(
         shortMinutes: short.offered ? short.minutes : null,
     };
 }
+
+/** The workout with her items and her length, for whatever describes a workout. */
+export function asPlayed(workout: Workout, { items, minutes }: HerVersion): Workout {
+    return { ...workout, items, durationMin: minutes };
+}

@@ -1,18 +1,21 @@
 import { sessionToFill } from "@fitness/core/schedule/program_runs";
 import type { Workout } from "@fitness/core/contract/content";
-import { blocksOf } from "@fitness/core/content/programs";
+import type { StandingSwaps } from "@fitness/core/content/fitting";
+import { asPlayed } from "@fitness/core/training/her_version";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { Button } from "@/components/general/button";
-import { Card } from "@/components/general/card";
-import { Rows } from "@/components/general/row";
 import { Screen } from "@/components/general/screen";
+import { Segments } from "@/components/general/segments";
 import { Text } from "@/components/general/text";
+import { useHerVersion } from "@/components/workout/use_her_version";
 import { useContent, useRows, useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
 import { describeWorkout } from "./describe";
-import { ExerciseRow } from "./exercise_row";
+import { FitSummary } from "./fit_summary";
 import { startWorkout } from "./links";
+import { PreviewExercises } from "./preview_exercises";
 
 export function WorkoutPreview({ workout, sessionId }: { workout: Workout; sessionId?: string }) {
     const { t } = useTranslation("programs");
@@ -20,6 +23,11 @@ export function WorkoutPreview({ workout, sessionId }: { workout: Workout; sessi
     const sessions = useRows("sessions");
     const runs = useProgramRuns();
     const today = useToday();
+    const [swaps, setSwaps] = useState<StandingSwaps>({});
+    const [length, setLength] = useState<"full" | "short">("full");
+    const full = useHerVersion(workout, { short: false, swaps });
+    const short = length === "short" && full.shortMinutes !== null;
+    const version = useHerVersion(workout, { short, swaps });
     const named =
         sessions.find(({ id }) => id === sessionId) ?? sessionToFill(workout.id, runs, sessions, today);
     // A session pays once, so on a later day its workout is better done outside the calendar, where it pays.
@@ -29,7 +37,7 @@ export function WorkoutPreview({ workout, sessionId }: { workout: Workout; sessi
         <Screen
             back="/train"
             title={workout.title}
-            subtitle={describeWorkout(workout, exercises)}
+            subtitle={describeWorkout(asPlayed(workout, version), exercises)}
             footer={
                 <>
                     {session && (
@@ -41,21 +49,25 @@ export function WorkoutPreview({ workout, sessionId }: { workout: Workout; sessi
                     )}
                     <Button
                         label={t(done ? "workout.again" : "workout.start")}
-                        onPress={() => startWorkout(workout.id, session?.id)}
+                        onPress={() => startWorkout(workout.id, session?.id, { short, swaps })}
                     />
                 </>
             }
         >
-            {blocksOf(workout).map(({ label, items }, place) => (
-                <Card key={place} title={label ?? undefined}>
-                    <Rows>
-                        {items.map((item, line) => {
-                            const exercise = exercises.get(item.exerciseId);
-                            return exercise && <ExerciseRow key={line} item={item} exercise={exercise} />;
-                        })}
-                    </Rows>
-                </Card>
-            ))}
+            {full.shortMinutes !== null && (
+                <Segments
+                    label={t("short.label")}
+                    options={[
+                        { value: "full", label: t("short.full", { minutes: full.minutes }) },
+                        { value: "short", label: t("short.short", { minutes: full.shortMinutes }) },
+                    ]}
+                    value={length}
+                    onChange={setLength}
+                />
+            )}
+            {short && <Text variant="caption">{t("short.explained")}</Text>}
+            <FitSummary workout={workout} version={version} />
+            <PreviewExercises version={version} todaysSwaps={swaps} onChange={setSwaps} />
         </Screen>
     );
 }

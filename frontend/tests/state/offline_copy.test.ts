@@ -158,6 +158,17 @@ describe("with a catalogue of 200 programs", () => {
         expect(content.exercises.has("exercise 207")).toBe(true);
     });
 
+    test("so is the exercise of a standing swap", async () => {
+        const { server, disk } = await scheduled();
+        const account = await launch(server, disk);
+        await account.fetchWholeCatalogue();
+        await writeAndSync(account, "PUT /swaps/:exerciseId", {
+            exerciseId: "exercise 7",
+            replacementId: "exercise 300",
+        });
+        expect(stateOf(await launch(offline, disk)).content.exercises.has("exercise 300")).toBe(true);
+    });
+
     test("so are the workouts for rest days", async () => {
         expect(canPlay(stateOf(await launch(offline, (await scheduled()).disk)), "workout 199")).toBe(true);
     });

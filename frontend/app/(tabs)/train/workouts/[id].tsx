@@ -7,7 +7,7 @@ export default function Workout() {
     const { id, sessionId } = useLocalSearchParams<{ id: string; sessionId?: string }>();
     const workout = useContent().workouts.get(id);
     return workout ? (
-        <WorkoutPreview workout={workout} sessionId={sessionId} />
+        <WorkoutPreview key={workout.id} workout={workout} sessionId={sessionId} />
     ) : (
         <Unavailable kind="workout" />
     );
