@@ -40,7 +40,7 @@ test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kil
     await wait(30);
     await phone.control("Set done").dblclick();
     await phone.sees("Next: Squat");
-    await press("Rest 15 seconds longer");
+    await press("+15 s of rest");
     await phone.sees("1:14");
     expect((await saved()).items[2].setsDone).toBe(1);
 
