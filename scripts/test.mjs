@@ -1,13 +1,21 @@
-import { spawnSync } from "node:child_process";
+import { hasFfmpeg } from "./lib/ffmpeg.mjs";
 import { installIfMissing } from "./lib/install.mjs";
 import { postgresPrograms } from "./lib/postgres.mjs";
 import { run } from "./lib/run.mjs";
 import { installSystemPackage } from "./lib/system_packages.mjs";
 
 installIfMissing();
-// Where these cannot be installed, the tests that need them say so.
-if (spawnSync("ffmpeg", ["-version"]).error) installSystemPackage("ffmpeg");
-if (!postgresPrograms()) installSystemPackage("postgresql");
+const unchecked = [
+    !hasFfmpeg() && !installSystemPackage("ffmpeg") && "the videos' format and decoding, which need ffmpeg",
+    !postgresPrograms() &&
+        !installSystemPackage("postgresql") &&
+        "the production server, which needs PostgreSQL",
+].filter(Boolean);
+
+if (unchecked.length > 0 && process.argv.includes("--skip-nothing")) {
+    console.error(`Cannot check ${unchecked.join(", nor ")}.`);
+    process.exit(1);
+}
 
 const vitest = (...args) => ["npx", ["vitest", "run", ...args]];
 const SUITES = {
@@ -26,3 +34,5 @@ for (const [name, [command, args]] of Object.entries(SUITES)) {
         process.exitCode = 1;
     }
 }
+
+for (const part of unchecked) console.warn(`Not checked: ${part}.`);
