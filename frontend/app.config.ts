@@ -79,8 +79,15 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
             ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
             [
                 "expo-build-properties",
-                // Firebase is linked whether or not it is set up, and its pods need dynamic frameworks.
-                { android: { minSdkVersion: 26 }, ios: { useFrameworks: "dynamic" } },
+                {
+                    android: { minSdkVersion: 26 },
+                    ios: {
+                        // Firebase is linked whether or not it is set up, and its pods need dynamic frameworks.
+                        useFrameworks: "dynamic",
+                        // Built with the iOS 27 SDK, an app without scenes stops at launch.
+                        enableSceneSupport: true,
+                    },
+                },
             ],
             [
                 "expo-splash-screen",
