@@ -1,3 +1,4 @@
+import { planFor } from "@fitness/core/training/her_plan";
 import { found } from "@fitness/core/refusal";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import {
@@ -7,7 +8,7 @@ import {
     publishedOf,
 } from "../domains/content/published";
 import type { ContentSnapshot } from "../domains/content/snapshot";
-import { scheduledWorkoutIds } from "../domains/member/history";
+import { profileOf, scheduledWorkoutIds } from "../domains/member/history";
 import { route, type Call } from "./route";
 
 function repliesOf(content: ContentSnapshot) {
@@ -42,6 +43,15 @@ export function contentRoutes(app: FastifyInstance): void {
         return { content, kept: new Set([...scheduled].filter((id) => !listed.has(id))) };
     }
 
+    route(app, "GET /me/plan", async ({ userId, request }) => {
+        const { content, programs, recipes } = await replies(request);
+        const plan = planFor(await profileOf(app.context, userId), content);
+        return {
+            program: plan?.program ?? null,
+            outline: plan?.outline ?? null,
+            counts: { programs: programs.items.length, recipes: recipes.items.length },
+        };
+    });
     route(app, "GET /catalogue", async (call) => {
         const { content, kept } = await withdrawnButScheduled(call);
         return kept.size > 0 ? catalogueOf(content, kept) : (await replies(call.request)).catalogue;

@@ -34,3 +34,18 @@ test.each([
 ])("%j is refused", async (answer) => {
     expect((await her.call("PATCH /me", answer)).status).toBe(400);
 });
+
+test("her plan follows her answers", async () => {
+    await her.ok("PATCH /me", { goal: "bones" });
+    expect(await her.ok("GET /me/plan")).toMatchObject({
+        program: { title: "Strong Bones" },
+        outline: { without: ["crunches"] },
+    });
+});
+
+test("her plan comes with the counts of what is published", async () => {
+    expect((await her.ok("GET /me/plan")).counts).toEqual({
+        programs: (await her.ok("GET /programs")).items.length,
+        recipes: (await her.ok("GET /recipes")).items.length,
+    });
+});

@@ -17,9 +17,8 @@ import { useClock } from "@/state/clock";
 import { useMember } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 import { formatDate } from "@/util/format";
+import { priceOf } from "./prices";
 import type { StoreAction } from "./use_store_action";
-
-const priceOf = (plan: Plan) => i18n.t(`billing:price.${plan.id}`, { price: plan.displayPrice });
 
 function monthlyShare({ price, months, currency }: Plan): string {
     const money = new Intl.NumberFormat(i18n.language, { style: "currency", currency });

@@ -17,6 +17,8 @@ import {
     type ProductSubscriptionAndroid,
     type ProductSubscriptionIOS,
     type Purchase,
+    type PurchaseAndroid,
+    type PurchaseIOS,
 } from "expo-iap";
 import { Platform } from "react-native";
 import type { Plan, Storefront, StorePurchase } from "./types";
@@ -110,6 +112,12 @@ function paid(purchase: Purchase, finished = false): StorePurchase[] {
     ];
 }
 
+/** The account that the app named when she bought it. Apple writes it in capitals. */
+function buyerOf(purchase: Purchase): string | undefined {
+    const { appAccountToken, obfuscatedAccountIdAndroid } = purchase as PurchaseIOS & PurchaseAndroid;
+    return (appAccountToken ?? obfuscatedAccountIdAndroid)?.toLowerCase();
+}
+
 async function owned(): Promise<StorePurchase[]> {
     await connect();
     const unfinished = IOS ? await getPendingTransactionsIOS() : [];
@@ -176,6 +184,17 @@ export const phoneStorefront: Storefront = {
             throw error;
         }
         return owned();
+    },
+
+    async nextPlan(accountId) {
+        await connect();
+        const [hers, another] = (await getAvailablePurchases()).filter(
+            (purchase) => purchase.purchaseState === "purchased" && buyerOf(purchase) === accountId,
+        );
+        if (!hers || another) return undefined;
+        // Apple lets her change plans from the next charge on, while the trial's product stays the same.
+        const changedTo = "renewalInfoIOS" in hers ? hers.renewalInfoIOS?.autoRenewPreference : undefined;
+        return planOfProduct(changedTo ?? hers.productId)?.id;
     },
 
     onPurchase(listener) {

@@ -1,5 +1,5 @@
 import type { StoreName } from "@fitness/core/contract/entitlement";
-import type { PlanTerms } from "@fitness/core/access/plans";
+import type { PlanId, PlanTerms } from "@fitness/core/access/plans";
 
 export type Plan = PlanTerms & {
     /** As the store writes it, in her currency. */
@@ -27,6 +27,8 @@ export interface Storefront {
     owned(): Promise<StorePurchase[]>;
     /** The same, but the store may ask her to sign in. */
     restore(): Promise<StorePurchase[] | "cancelled">;
+    /** The plan that the store will charge for next, if it holds a subscription that this account bought. */
+    nextPlan(accountId: string): Promise<PlanId | undefined>;
     /** For purchases that come by themselves: renewals, approvals, and those made in the store's own app. */
     onPurchase(listener: (purchase: StorePurchase) => void): () => void;
     openManage(): Promise<void>;
