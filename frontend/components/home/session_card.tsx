@@ -5,14 +5,15 @@ import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
-import { describeWorkout } from "@/components/programs/describe";
 import { previewWorkout, startWorkout } from "@/components/programs/links";
+import { ShortVersionButton } from "@/components/programs/short_version_button";
+import { WorkoutFacts } from "@/components/programs/workout_facts";
 import { useContent, useTable } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 
 export function SessionCard({ session }: { session: ScheduledSession }) {
     const { t } = useTranslation("home");
-    const { workouts, exercises } = useContent();
+    const { workouts } = useContent();
     const { id, workoutId, scheduleId, title } = session;
     const schedule = useTable("schedules")[scheduleId ?? ""];
     const workout = workouts.get(workoutId);
@@ -27,9 +28,10 @@ export function SessionCard({ session }: { session: ScheduledSession }) {
                 <Text variant="heading" role="none">
                     {title}
                 </Text>
-                {workout && <Text variant="caption">{describeWorkout(workout, exercises)}</Text>}
+                {workout && <WorkoutFacts workout={workout} />}
             </Touchable>
             <Button label={t("session.start")} onPress={() => startWorkout(workoutId, id)} />
+            {workout && <ShortVersionButton workout={workout} sessionId={id} />}
         </Card>
     );
 }

@@ -1,5 +1,5 @@
 import type { Workout } from "@fitness/core/contract/content";
-import { asPlayed, herVersionOf, type HerVersion } from "@fitness/core/training/her_version";
+import type { HerVersion } from "@fitness/core/training/her_version";
 import { workoutInstead } from "@fitness/core/training/workout_instead";
 import { router } from "expo-router";
 import { useMemo } from "react";
@@ -12,6 +12,7 @@ import { useWholeCatalogue } from "@/state/use_whole_catalogue";
 import { describeLength, factLine } from "./describe";
 import { countChanges, describeChange } from "./describe_change";
 import { previewWorkout } from "./links";
+import { useAsPlayed } from "./use_as_played";
 
 /** Heads a preview with how her version differs. Each swap is explained in its own row below. */
 export function FitSummary({ workout, version }: { workout: Workout; version: HerVersion }) {
@@ -49,6 +50,7 @@ function NotFitting({ workout, version }: { workout: Workout; version: HerVersio
     const { t } = useTranslation("programs");
     const her = useMember((data) => data);
     const content = useContent();
+    const asPlayed = useAsPlayed();
     const other = useMemo(() => workoutInstead(workout, her, content), [workout, her, content]);
     useWholeCatalogue(!other);
     const count = version.changes.filter((change) => change.kind === "notFitting").length;
@@ -63,7 +65,7 @@ function NotFitting({ workout, version }: { workout: Workout; version: HerVersio
                         label={t("fit.tryInstead", { title: other.title })}
                         detail={factLine(
                             content.programs.get(other.programId)?.title,
-                            describeLength(asPlayed(other, herVersionOf(other, her, content))),
+                            describeLength(asPlayed(other)),
                         )}
                         onPress={() => previewWorkout(other.id)}
                     />

@@ -1,6 +1,7 @@
-import { CATALOGUE, renderAsMember } from "../render_as_member";
+import { CATALOGUE, PROGRAM_ID, renderAsMember } from "../render_as_member";
 import { derivedId } from "@fitness/core/ids";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { randomUUID } from "node:crypto";
 
 const WORKOUT = CATALOGUE.workouts[0];
 const PREVIEW = `/train/workouts/${WORKOUT.id}`;
@@ -71,4 +72,18 @@ test("the short version starts with a set fewer", async () => {
     const account = await renderAsMember(PREVIEW);
     await press(/^Short · \d+ min$/, "tab");
     expect((await start(account))[2].sets).toBe(WORKOUT.items[2].sets - 1);
+});
+
+test("Home starts the short version of today's session in one tap", async () => {
+    const schedule = {
+        id: randomUUID(),
+        programId: PROGRAM_ID,
+        startDate: "2027-01-06",
+        weekdays: [1, 3, 5],
+    };
+    const account = await renderAsMember("/", {
+        prepare: (account) => account.write("POST /schedules", schedule),
+    });
+    const items = await start(account, /^Short on time\? Do it in \d+ min$/);
+    expect(items[2].sets).toBe(WORKOUT.items[2].sets - 1);
 });
