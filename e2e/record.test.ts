@@ -9,6 +9,7 @@ const app = browserApp();
 
 const SQUAT = derivedId("exercise", "goblet-squat");
 const LEGS = derivedId("workout", "strong-start", 0);
+const NEXT_TIME = derivedId("workout", "build-and-lift", 0);
 const WEIGHT_OF_SET = (number, unit = "kg") => `Goblet squat, set ${number}: Weight, ${unit}`;
 const squat = (weightKg, rest = {}) => ({ exerciseId: SQUAT, reps: 10, weightKg, ...rest });
 
@@ -34,8 +35,8 @@ async function memberOfLongAgo() {
 test("offline, she corrects a slip, and her best and next time's weight follow", async () => {
     const her = await app.member();
     const { id } = await logOn(her, START.slice(0, 10), [squat(220, { targetReps: 10 })]);
-    const isSquat = (item) => item.exerciseId === SQUAT && item.reps === 10;
-    const next = (await her.call("GET /catalogue")).workouts.find(({ items }) => items.some(isSquat));
+    const isSquat = (item) => item.exerciseId === SQUAT;
+    const next = (await her.call("GET /catalogue")).workouts.find((workout) => workout.id === NEXT_TIME);
     const phone = await app.open(her, `/train/workouts/${next.id}`);
     await phone.tap(/^Goblet squat/);
     await phone.goOffline();
@@ -68,7 +69,7 @@ test("offline, she corrects a slip, and her best and next time's weight follow",
     await phone.tap(/^Start/);
     await phone.tap("Got it, let's start");
     await train(next.items.findIndex(isSquat));
-    if ((await saved()).phase === "rest") await press("Skip rest");
+    if ((await saved()).phase === "rest") await press("Start set 1");
     await phone.control(/\b22 kg/).waitFor();
 
     await phone.goOnline();
