@@ -104,6 +104,8 @@ export function doingsOf({ chance, facts, now, recipeIds }, phone, data, content
     }
 
     function swap() {
+        // A phone that holds only her own programs may not have these to show.
+        if (!EXERCISE_IDS.every((id) => content.exercises.has(id))) return train();
         const [exerciseId, replacementId] = chance.happens(0.5) ? EXERCISE_IDS : EXERCISE_IDS.toReversed();
         if (chance.happens(0.3))
             return {

@@ -28,6 +28,12 @@ const server = testServer();
 beforeEach(() => void vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] }));
 afterEach(() => void vi.useRealTimers());
 
+// The app warns of each fault that the phones inject, which would bury a real warning.
+const { warn } = console;
+vi.spyOn(console, "warn").mockImplementation((problem) => {
+    if (!["killed", "full"].includes(problem?.message)) warn(problem);
+});
+
 async function answerQuestions({ chance, facts }, account) {
     for (const write of account.member.getState().queue.filter(({ state }) => state === "question")) {
         if (chance.happens(0.15)) {
