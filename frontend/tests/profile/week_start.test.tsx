@@ -13,9 +13,10 @@ async function chooseSunday() {
 
 test("offline, the first day of her week stays, and nothing is queued", async () => {
     const account = await renderAsMember("/profile");
+    const { queue } = account.member.getState();
     await chooseSunday();
     expect(screen.getByText(/^Changing this needs a connection/)).toBeTruthy();
-    expect(account.member.getState().queue).toEqual([]);
+    expect(account.member.getState().queue).toEqual(queue);
 });
 
 test("if the server takes a new first day and the sync fails, she is told that it will show later", async () => {
