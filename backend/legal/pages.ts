@@ -56,7 +56,7 @@ function privacy(operator: Operator): LegalPage {
             ],
             [
                 "What we hold, and why",
-                "To sign you in: your e-mail address, and the public key of any passkey that you add.",
+                "To sign you in: your e-mail address, and the public key of any passkey that you add. We also write to that address once before a free trial becomes a paid subscription.",
                 "To provide the app: your name, nickname, height, goals, time zone and settings, your schedule, workouts, points and saved recipes, and the measurements, notes and photos that you choose to add.",
                 "To fit workouts to you, if you answer: your goal, such as rebuilding after a birth, your experience and equipment, and the movements that you leave out.",
                 "To show your activity, if you allow it: daily totals of steps, distance and active calories from Apple Health or Health Connect. You can withdraw that permission in your phone's settings.",

@@ -1,4 +1,5 @@
 import { buildApp } from "../app";
+import { keepRemindingOfTrials } from "../domains/billing/trial_reminders";
 import { loadStarterContent } from "../domains/content/starter";
 import { deleteStrayFiles } from "../domains/media/stray_files";
 import { deleteUnattachedPhotos } from "../domains/media/unattached";
@@ -14,7 +15,8 @@ async function start(): Promise<void> {
     const context = await productionContext(env);
     await loadStarterContent(context.db);
     const app = await buildApp(context);
-    app.addHook("onClose", () => context.db.close());
+    const stopReminding = keepRemindingOfTrials(context, (err) => app.log.error({ err }, "trial_reminder"));
+    app.addHook("onClose", () => stopReminding().then(() => context.db.close()));
 
     const keepHouse = () =>
         Promise.all([

@@ -34,7 +34,16 @@ export const EXPORTED_TABLES: Record<string, OwnedModel> = {
 const SECRET = /hash|token|secret|challenge|receipt/;
 /** At Google Play these are purchase tokens. */
 const SECRET_COLUMNS: PgColumn[] = [subscriptions.id, subscriptions.replaces];
-const BOOKKEEPING = ["user_id", "revision", "modified_at", "nickname_key", "changed_at", "previous", "rank"];
+const BOOKKEEPING = [
+    "user_id",
+    "revision",
+    "modified_at",
+    "nickname_key",
+    "changed_at",
+    "previous",
+    "rank",
+    "reminder_held_until",
+];
 
 const camelCase = (name: string) => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 

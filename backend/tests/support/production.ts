@@ -21,6 +21,7 @@ if (lacksPostgres) console.warn("Skipping the tests of the production server: Po
 async function mailbox() {
     const port = await freePort();
     const codes = new Map<string, string>();
+    const others: { to: string; message: string }[] = [];
     let server: SMTPServer;
 
     async function start() {
@@ -31,7 +32,9 @@ async function mailbox() {
                 done(address.startsWith("nobody@") ? new Error(`No ${address} here`) : null),
             async onData(stream, { envelope }, done) {
                 const message = Buffer.concat(await stream.toArray()).toString();
-                codes.set(envelope.rcptTo[0].address, message.match(/code is (\d{6})/)[1]);
+                const [to, code] = [envelope.rcptTo[0].address, message.match(/code is (\d{6})/)?.[1]];
+                if (code) codes.set(to, code);
+                else others.push({ to, message });
                 done();
             },
         });
@@ -42,6 +45,7 @@ async function mailbox() {
     return {
         url: `smtp://127.0.0.1:${port}`,
         codes,
+        others,
         start,
         stop: () => new Promise((done) => server.close(done)),
     };
