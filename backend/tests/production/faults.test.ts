@@ -24,7 +24,7 @@ describe.skipIf(lacksPostgres)("the production server under faults", () => {
             const ports = [await freePort(), await freePort()];
             const start = (port) => site.start({ PORT: port, REQUESTS_PER_MINUTE: "1000000" });
             const servers = await Promise.all(ports.map(start));
-            const members = await Promise.all([0, 1, 2, 3].map(() => site.signIn(servers[0])));
+            const members = await Promise.all(Array.from({ length: 8 }, () => site.signIn(servers[0])));
             for (const [index, her] of members.entries())
                 await her.call("PATCH /me", { nickname: `member${index}` });
 
@@ -32,10 +32,16 @@ describe.skipIf(lacksPostgres)("the production server under faults", () => {
             const servedBy = [0, 0];
             const failures = new Set();
             let running = true;
+            // A day takes 50 logs of one member, so the phones send them in bursts round each fault.
+            let [begun, allowed] = [0, 0];
+            const sendMore = (logs) => (allowed += logs);
 
             // Like a phone's queue: the same write, with the same key, until one of the processes accepts it.
-            async function phone(her) {
-                for (let turn = 0; running;) {
+            async function phone() {
+                for (let turn = 0; running; await pause(5)) {
+                    if (begun >= allowed) continue;
+                    // Two logs in a row are one member's, so that they race.
+                    const her = members[Math.floor(begun++ / 2) % members.length];
                     const log = doneWorkout();
                     const headers = { ...her.headers, "idempotency-key": randomUUID() };
                     for (;;) {
@@ -51,24 +57,28 @@ describe.skipIf(lacksPostgres)("the production server under faults", () => {
                         await pause(20);
                     }
                     acknowledged.get(her).push(log.id);
-                    await pause(5);
                 }
             }
 
             async function bothServeMore() {
                 const before = [...servedBy];
+                sendMore(70);
                 await until(() => servedBy.every((count, index) => count >= before[index] + 20));
             }
 
-            const phones = [...members, ...members].map(phone);
+            const phones = members.map(phone);
             try {
                 await bothServeMore();
                 for (const [index, port] of ports.entries()) {
+                    sendMore(25);
+                    await pause(10);
                     await servers[index].stop("SIGKILL");
                     servers[index] = await start(port);
                     await bothServeMore();
                 }
+                sendMore(25);
                 await rig.postgres().crash();
+                sendMore(10);
                 for (const server of servers) expect((await server.call("GET /health")).status).toBe(503);
                 await until(() => failures.has(503));
                 await rig.postgres().start();
