@@ -43,7 +43,7 @@ test("offline, she finds a program by filters, and scheduling it again asks befo
     await phone.goOffline();
 
     await phone.tap("Schedule again");
-    await phone.sees("12 of these days already have a session.");
+    await phone.sees("One of these days already has a session.");
     await phone.type("Start", "2027-01-05");
     await phone.sees("That day has passed. Choose today or a later day.");
     expect(await phone.control("Save to calendar").isDisabled()).toBe(true);
@@ -92,7 +92,7 @@ test("after a missed week, two taps on Home carry on from her next training day,
     await phone.seesNo("Carry on");
     await phone.tab("Train");
     await phone.sees("Friday 15 January");
-    await phone.tap("Shift the rest of Strong Start");
+    await phone.tap(/^Strong Start/);
     await phone.tap("End program");
     await phone.sees("End Strong Start?");
     await phone.tap("End program");

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import { exerciseHistory, logDetail, logsPage } from "../domains/member/record";
 import { programRecord } from "../domains/member/program_record";
+import { yearOf } from "../domains/member/year";
 import { route } from "./route";
 
 export function recordRoutes(app: FastifyInstance): void {
@@ -9,4 +10,5 @@ export function recordRoutes(app: FastifyInstance): void {
     route(app, "GET /logs/:id", ({ userId, input }) => logDetail(db, userId, input.id));
     route(app, "GET /exercises/:id/history", ({ userId, input }) => exerciseHistory(db, userId, input));
     route(app, "GET /schedules/:id/record", ({ userId, input }) => programRecord(db, userId, input.id));
+    route(app, "GET /years/:year", ({ userId, input }) => yearOf(app.context, userId, input.year));
 }

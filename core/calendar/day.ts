@@ -94,10 +94,12 @@ export function marksOf(day: CalendarDay): Mark[] {
     ].sort((a, b) => MARKS.indexOf(a) - MARKS.indexOf(b));
 }
 
-/** The session that a long press on the day lifts. */
-export function liftableSession({ sessions }: CalendarDay): ScheduledSession | undefined {
-    const open = sessions.filter((session) => session.status !== "done");
-    return open.find((session) => session.status !== "skipped") ?? open[0];
+/** The session that a long press lifts. Several share the day's width, in the order of their marks. */
+export function liftableSession({ sessions }: CalendarDay, across = 0): ScheduledSession | undefined {
+    const open = sessions
+        .filter((session) => session.status !== "done")
+        .sort((a, b) => MARKS.indexOf(a.status) - MARKS.indexOf(b.status));
+    return open[Math.min(Math.floor(across * open.length), open.length - 1)];
 }
 
 export interface GoalVerdict {

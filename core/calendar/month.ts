@@ -1,7 +1,7 @@
-import { workoutsOn } from "../points/goal_days";
 import { addDays, startOfMonth, startOfWeek, type PlainDate, type Weekday } from "../time/dates";
 import { trainedMinutes } from "../training/sets";
 import type { CalendarDay } from "./day";
+import { trainingTotals } from "./year";
 
 const MOST_WEEKS = 6;
 
@@ -19,15 +19,15 @@ export function weeksUsed(slots: readonly unknown[]): number {
     return new Set(slots.flatMap((day, slot) => (day ? Math.floor(slot / 7) : []))).size;
 }
 
-/** Workouts count as they do for her goals. Minutes include partial workouts, repeats and every outside workout. */
 export function monthTotals(days: readonly CalendarDay[]) {
-    const outsideMinutes = days
-        .flatMap((day) => day.outsideWorkouts)
-        .reduce((sum, { minutes }) => sum + minutes, 0);
-    const seconds = days.flatMap((day) => day.logs).reduce((sum, log) => sum + log.activeSeconds, 0);
+    const { workouts, seconds } = trainingTotals({
+        days: days.flatMap((day) => day.activity ?? []),
+        logs: days.flatMap((day) => day.logs),
+        outsideWorkouts: days.flatMap((day) => day.outsideWorkouts),
+    });
     return {
-        workouts: days.reduce((sum, day) => sum + workoutsOn(day.activity), 0),
-        minutes: trainedMinutes(seconds) + outsideMinutes,
+        workouts,
+        minutes: trainedMinutes(seconds),
         planned: days.flatMap((day) => day.sessions).filter(({ status }) => status === "planned").length,
         goalDays: days.filter((day) => day.activity?.goalMet).length,
     };

@@ -54,15 +54,22 @@ export function doubtfulCorrections(
     return [...new Map(doubtful.map((set) => [keyOf(set), set])).values()];
 }
 
+/** What a deletion does to her points and streaks. */
+export function lossesBetween(before: MemberData, after: MemberData, today: PlainDate) {
+    return {
+        pointsLost: before.totals.points - after.totals.points,
+        streakBefore: streakOn(before, today),
+        streakAfter: streakOn(after, today),
+    };
+}
+
 /** What she loses by deleting a log, from her data before and after. */
 export function deletionEffects(log: WorkoutLog, before: MemberData, after: MemberData, today: PlainDate) {
     const isSessionDone = ({ tables }: MemberData) => tables.sessions[log.sessionId ?? ""]?.status === "done";
     const isNewlyPaid = ({ id, outcome }: WorkoutLog) =>
         outcome === "paid" && before.tables.logs[id]?.outcome !== "paid";
     return {
-        pointsLost: before.totals.points - after.totals.points,
-        streakBefore: streakOn(before, today),
-        streakAfter: streakOn(after, today),
+        ...lossesBetween(before, after, today),
         reopensSession: isSessionDone(before) && !isSessionDone(after),
         isReplaced: Object.values(after.tables.logs).some(isNewlyPaid),
     };

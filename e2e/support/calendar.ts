@@ -1,4 +1,3 @@
-import { setTimeout } from "node:timers/promises";
 import { logOf, scheduleFrom } from "../../backend/tests/support/training";
 
 /** Schedules Strong Start on Monday, Wednesday and Friday, and gives its sessions. */
@@ -32,6 +31,18 @@ export async function sessionsOf(her) {
     return sessions.map(({ date, status }) => `${date.slice(5)} ${status}`);
 }
 
+/** Taps a spot twice, whatever is there the second time. The clock is held, so a slow machine is as quick. */
+export async function doubleTap({ page }, control) {
+    await control.tap({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+    for (let taps = 0; taps < 2; taps++) {
+        await page.touchscreen.tap(x + width / 2, y + height / 2);
+        await page.clock.runFor(300);
+    }
+    await page.clock.resume();
+}
+
 /** The month grid of a phone, with a finger that sends real touch events. */
 export async function calendarOf({ page }) {
     const touch = await page.context().newCDPSession(page);
@@ -39,9 +50,9 @@ export async function calendarOf({ page }) {
     const send = (type, ...touchPoints) => touch.send("Input.dispatchTouchEvent", { type, touchPoints });
     let at = { x: 0, y: 0 };
 
-    async function middleOf(date: string) {
+    async function middleOf(date: string, across = 0.5) {
         const { x, y, width, height } = await day(date).boundingBox();
-        return { x: x + width / 2, y: y + height / 2 };
+        return { x: x + width * across, y: y + height / 2 };
     }
     async function slideTo(to, steps = 8) {
         const from = at;
@@ -53,17 +64,18 @@ export async function calendarOf({ page }) {
             await send("touchMove", at);
         }
     }
-    async function press(date: string) {
+    async function press(date: string, across = 0.5) {
         // Waits for a toast or a sheet to leave the day uncovered.
         await day(date).tap({ trial: true });
-        await send("touchStart", (at = await middleOf(date)));
+        await send("touchStart", (at = await middleOf(date, across)));
     }
     const grid = {
         day,
         /** Waits until the day reads as `pattern` to a screen reader. */
         shows: (date: string, pattern: RegExp) => day(date).and(page.getByLabel(pattern)).waitFor(),
-        async lift(date: string) {
-            await press(date);
+        /** `across` is how far across the day she holds it, from 0 to 1. */
+        async lift(date: string, across = 0.5) {
+            await press(date, across);
             await page.getByTestId("lifted-session").waitFor();
         },
         over: async (date: string) => slideTo(await middleOf(date)),
@@ -80,16 +92,14 @@ export async function calendarOf({ page }) {
             await send("touchEnd");
             await page.getByTestId("lifted-session").waitFor({ state: "detached" });
         },
-        async drag(from: string, to: string) {
-            await grid.lift(from);
+        async drag(from: string, to: string, across = 0.5) {
+            await grid.lift(from, across);
             await grid.over(to);
             await grid.letGo();
         },
         async swipe(from: string, distance: number) {
             await press(from);
             await slideTo({ x: at.x + distance, y: at.y }, 4);
-            // The finger rests first. After a fling, Chromium takes the next tap only as a stop.
-            await setTimeout(150);
             await send("touchEnd");
         },
     };

@@ -38,6 +38,7 @@ const WHO_MAY_CALL = {
         "DELETE /outside-workouts/:id",
         "GET /exercises/:id/history",
         "GET /points",
+        "GET /years/:year",
         "GET /body-entries",
         "DELETE /body-entries/:date",
         "DELETE /photos/:id",

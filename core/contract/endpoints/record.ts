@@ -5,6 +5,16 @@ import { effort, exerciseLog, logWithSets, performedSet, workoutLog } from "../t
 
 const datedSet = effort.extend({ date: plainDate, logId: id });
 
+const monthRecord = z.object({
+    month: plainDate,
+    /** A letter a day: "w" for a workout, "s" for a goal met by steps alone, "-" for neither. */
+    days: z.string(),
+    workouts: z.int(),
+    seconds: z.int(),
+});
+
+export type MonthRecord = z.infer<typeof monthRecord>;
+
 /** Her training record. A lapsed member can read all of it. */
 export const recordEndpoints = {
     "GET /logs": {
@@ -39,5 +49,11 @@ export const recordEndpoints = {
         access: "member",
         params: byId,
         reply: z.object({ logs: z.array(workoutLog), exercises: z.array(exerciseLog) }),
+    },
+    "GET /years/:year": {
+        summary: "The twelve months of a year in brief: each day's goal, and the workouts and their time",
+        access: "member",
+        params: z.object({ year: z.coerce.number().int().min(2000).max(2999) }),
+        reply: z.object({ today: plainDate, months: z.array(monthRecord) }),
     },
 } satisfies EndpointGroup;

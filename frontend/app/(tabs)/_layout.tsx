@@ -33,7 +33,7 @@ export default function TabsLayout() {
                         bold={focused}
                         color={focused ? "primary" : "muted"}
                         numberOfLines={1}
-                        maxFontSizeMultiplier={1.2}
+                        maxFontSizeMultiplier={1.1}
                     >
                         {children}
                     </Text>

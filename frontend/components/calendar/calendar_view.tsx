@@ -3,21 +3,25 @@ import { shiftMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dat
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/general/button";
+import { Text } from "@/components/general/text";
+import { openPrograms } from "@/components/programs/links";
 import { useHasAccess, useToday } from "@/state/hooks";
+import { spacing } from "@/styles/theme";
+import { formatDate } from "@/util/format";
 import { moveSession } from "@/components/schedule/actions";
 import { DayCard } from "./day_card";
 import { Legend } from "./legend";
 import { MonthGrid } from "./month_grid";
-import { MonthHeader } from "./month_header";
 import { MonthSummary } from "./month_summary";
 import { MoveSheet } from "./move_sheet";
-import { ProgramButtons } from "./program_buttons";
+import { PeriodHeader } from "./period_header";
+import { RunningPrograms } from "./running_programs";
 import { ShiftSheet } from "@/components/schedule/shift_sheet";
 import { useMonth } from "./use_month";
 import { useProgramRuns } from "@/components/schedule/use_program_runs";
 
 /** Without a `date` it follows today. `shift` names the schedule whose "Shift the rest" is open. */
-export type CalendarPlace = { date?: PlainDate; shift?: string };
+export type CalendarPlace = { date?: PlainDate; shift?: string; view?: "year" };
 
 export function CalendarView({
     date,
@@ -32,7 +36,7 @@ export function CalendarView({
     const [moving, setMoving] = useState<ScheduledSession>();
     const selected = date ?? today;
     const month = startOfMonth(selected);
-    const { slots, state, refresh } = useMonth(month);
+    const { slots, pointsEvents, state, refresh } = useMonth(month);
     const days = slots.filter((day) => day !== null);
     const selectedDay = days.find((day) => day.date === selected);
 
@@ -49,10 +53,21 @@ export function CalendarView({
         return moved;
     }
 
-    const programButtons = <ProgramButtons running={running} onShift={(id) => onChange({ shift: id })} />;
+    const invitation = hasAccess && running.length === 0 && (
+        <>
+            <Button label={t("empty.action")} onPress={openPrograms} />
+            <Text variant="caption" center>
+                {t("empty.message")}
+            </Text>
+        </>
+    );
     return (
         <>
-            <MonthHeader month={month} onTurn={turn} />
+            <PeriodHeader
+                title={formatDate(month, "month")}
+                previous={{ label: t("previousMonth"), onPress: () => turn(-1) }}
+                next={{ label: t("nextMonth"), onPress: () => turn(1) }}
+            />
             <MonthGrid
                 slots={slots}
                 selected={selected}
@@ -61,35 +76,44 @@ export function CalendarView({
                 onTurn={turn}
                 onMove={move}
             />
-            <Legend days={days} />
             <MonthSummary days={days} state={state} refresh={refresh} />
             {month !== startOfMonth(today) && (
                 <Button
-                    variant="outline"
+                    variant="text"
                     icon="calendar-day"
                     label={t("backToToday")}
                     onPress={() => select(today)}
+                    style={{ marginVertical: -spacing.sm }}
                 />
             )}
             {/* On an empty calendar the way to fill it comes first. */}
-            {hasAccess && runs.length === 0 && programButtons}
+            {runs.length === 0 && invitation}
             {selectedDay && (
                 <DayCard
                     day={selectedDay}
+                    pointsEvents={pointsEvents}
+                    runs={runs}
                     complete={state === "ready"}
                     onDoToday={(session) => move(session, today)}
                     onChooseDay={setMoving}
                 />
             )}
+            {runs.length > 0 && invitation}
             {hasAccess && (
                 <>
-                    {runs.length > 0 && programButtons}
+                    <RunningPrograms running={running} onShift={(id) => onChange({ shift: id })} />
                     <MoveSheet session={moving} onMove={move} onClose={() => setMoving(undefined)} />
                     <ShiftSheet
                         run={running.find((run) => run.schedule.id === shift)}
                         onClose={(firstDate) => onChange({ shift: undefined, date: firstDate ?? date })}
                     />
                 </>
+            )}
+            <Legend days={days} />
+            {hasAccess && running.length > 0 && (
+                <Text variant="small" center>
+                    {t("drag.hint")}
+                </Text>
             )}
         </>
     );

@@ -30,6 +30,10 @@ function spoken(day: CalendarDay, isToday: boolean): string {
         isToday && i18n.t("calendar:today"),
         ...day.sessions.map(({ title, status }) => `${title} ${i18n.t(`calendar:legend.${status}`)}`),
         ...looseLogs(day).map((log) => `${log.title} ${i18n.t(`calendar:legend.${markOfLog(log)}`)}`),
+        ...day.outsideWorkouts.map(
+            ({ kind, minutes }) =>
+                `${i18n.t(`calendar:outsideKind.${kind}`)} ${i18n.t("programs:minutes", { count: minutes })}`,
+        ),
         day.activity?.goalMet && i18n.t("calendar:legend.goal"),
     ]
         .filter(Boolean)
@@ -70,7 +74,7 @@ export const DayCell = memo(function DayCell({ day, isToday, selected, takesDrop
                                 </Text>
                             </View>
                         </View>
-                        <View style={[styles.line, styles.badges]}>
+                        <View style={[styles.line, styles.badges, marks.length > 1 && styles.spread]}>
                             {badges.map((mark, place) => (
                                 <MarkBadge key={place} mark={mark} size={marks.length > 1 ? 17 : 20} />
                             ))}
@@ -105,6 +109,8 @@ const styles = StyleSheet.create({
     line: { flexDirection: "row", alignItems: "center" },
     date: { marginLeft: "auto", minWidth: 18, alignItems: "center", paddingHorizontal: 2, borderRadius: 6 },
     badges: { justifyContent: "flex-end", gap: 2, paddingRight: 1, paddingBottom: 1 },
+    // Each has its own half of the day, which is how a hold chooses between two sessions.
+    spread: { justifyContent: "space-around", gap: 0 },
     overlay: { position: "absolute", inset: 0, pointerEvents: "none" },
     rules: { borderRightWidth: 1, borderBottomWidth: 1 },
     frame: { borderWidth: 2 },

@@ -18,6 +18,12 @@ export function slotAt(x: number, y: number, width: number): number {
     return Math.floor(y / CELL_HEIGHT) * 7 + Math.floor((x / width) * 7);
 }
 
+/** How far across its day a point is, from 0 to 1. */
+export function shareOfSlotAt(x: number, width: number): number {
+    "worklet";
+    return ((x / width) * 7) % 1;
+}
+
 export function cornerOf(slot: number, width: number): { x: number; y: number } {
     "worklet";
     return { x: ((slot % 7) * width) / 7, y: Math.floor(slot / 7) * CELL_HEIGHT };

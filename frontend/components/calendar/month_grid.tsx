@@ -12,6 +12,7 @@ import { sizes, spacing, useTheme } from "@/styles/theme";
 import { weekdayName } from "@/util/format";
 import { DayCell } from "./day_cell";
 import { DragLayer } from "./drag_layer";
+import { stopFlings } from "./stop_flings";
 import { useGridEvents, type GridProps } from "./use_grid_events";
 import { useGridGestures } from "./use_grid_gestures";
 
@@ -45,7 +46,10 @@ export function MonthGrid(props: GridProps) {
     ));
     const weeks = weeksUsed(slots);
     return (
-        <View style={[styles.month, { marginHorizontal: Math.max(-spacing.lg, Math.min(0, spare / 2)) }]}>
+        <View
+            ref={stopFlings}
+            style={[styles.month, { marginHorizontal: Math.max(-spacing.lg, Math.min(0, spare / 2)) }]}
+        >
             <WeekdayLetters />
             <GestureDetector gesture={gesture} touchAction="pan-y">
                 <View

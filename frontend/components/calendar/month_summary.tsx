@@ -13,11 +13,11 @@ type Props = Pick<ReturnType<typeof useMonth>, "state" | "refresh"> & { days: re
 export function MonthSummary({ days, state, refresh }: Props) {
     const { t } = useTranslation(["calendar", "programs", "common"]);
     const today = useToday();
-    if (state === "failed")
+    if (state === "failed" || state === "noPoints")
         return (
             <Banner
                 icon="cloud"
-                message={t("history.failed")}
+                message={t(`history.${state}`)}
                 action={{ label: t("common:retry"), onPress: refresh }}
             />
         );

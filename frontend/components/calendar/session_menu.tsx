@@ -1,31 +1,39 @@
-import type { ScheduledSession } from "@fitness/core/contract/training";
+import type { ScheduledSession, WorkoutLog } from "@fitness/core/contract/training";
+import { isSingle } from "@fitness/core/schedule/sessions";
+import { offersDidThis } from "@fitness/core/training/late_records";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button, ButtonRow } from "@/components/general/button";
 import { startWorkout } from "@/components/programs/links";
-import { useToday } from "@/state/hooks";
+import { skipSession, undoChange } from "@/components/schedule/actions";
+import { undoing } from "@/components/schedule/change";
+import { markAsDone, planWorkout, takeOff } from "@/components/schedule/day_actions";
+import { useContent, useToday, useUser } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 import { formatDate } from "@/util/format";
-import { skipSession, undoChange } from "@/components/schedule/actions";
 
 export interface SessionMoves {
     onDoToday(session: ScheduledSession): void;
     onChooseDay(session: ScheduledSession): void;
 }
 
+/** `logs` are those of the session's day. */
+type Props = SessionMoves & { session: ScheduledSession; logs: readonly WorkoutLog[] };
+
 /** All that a drag can do, and more, for a session that is not done. */
-export function SessionMenu({
-    session,
-    onDoToday,
-    onChooseDay,
-}: SessionMoves & { session: ScheduledSession }) {
+export function SessionMenu({ session, logs, onDoToday, onChooseDay }: Props) {
     const { t } = useTranslation("calendar");
-    const { id, workoutId, date, status, previous } = session;
-    const isToday = useToday() === date;
+    const { id, workoutId, title, date, status, previous } = session;
+    const today = useToday();
+    const { timezone } = useUser();
+    const workout = useContent().workouts.get(workoutId);
+    // Only a day to come can take it back.
+    const planAgain =
+        status === "planned" ? undoing(() => planWorkout({ id: workoutId, title }, date)) : undefined;
     return (
-        <View role="group" aria-label={session.title} style={{ paddingBottom: spacing.md }}>
+        <View role="group" aria-label={title}>
             <ButtonRow>
-                {isToday ? (
+                {date === today ? (
                     <Button label={t("session.start")} onPress={() => startWorkout(workoutId, id)} />
                 ) : (
                     <Button label={t("session.doToday")} onPress={() => onDoToday(session)} />
@@ -39,19 +47,46 @@ export function SessionMenu({
                     />
                 )}
             </ButtonRow>
-            {previous && (
-                <Button
-                    variant="text"
-                    icon="rotate-left"
-                    label={
-                        status === "skipped"
-                            ? t("session.undoSkip")
-                            : t("session.undoMove", { date: formatDate(previous.date, "short") })
-                    }
-                    onPress={() => undoChange(session, previous)}
-                    style={{ marginBottom: -spacing.md }}
-                />
-            )}
+            <View style={styles.more}>
+                {workout && offersDidThis(session, logs, today) && (
+                    <Button
+                        variant="text"
+                        icon="check"
+                        label={t("session.didThis")}
+                        onPress={() => markAsDone(session, workout, timezone)}
+                    />
+                )}
+                {isSingle(session) && (
+                    <Button
+                        variant="text"
+                        icon="xmark"
+                        label={t("single.takeOff")}
+                        onPress={() => takeOff(session, planAgain)}
+                    />
+                )}
+                {previous && (
+                    <Button
+                        variant="text"
+                        icon="rotate-left"
+                        label={
+                            status === "skipped"
+                                ? t("session.undoSkip")
+                                : t("session.undoMove", { date: formatDate(previous.date, "short") })
+                        }
+                        onPress={() => undoChange(session, previous)}
+                    />
+                )}
+            </View>
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    more: {
+        minHeight: spacing.md,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "center",
+        columnGap: spacing.lg,
+    },
+});

@@ -42,11 +42,13 @@ export function useGridEvents(props: GridProps) {
             pressed(date) {
                 if (!gestureJustEnded.current) latest.current.onSelect(date);
             },
-            held(slot) {
+            // While a month is being drawn, her next tap can come ahead of that timer.
+            touched: () => void (gestureJustEnded.current = false),
+            held(slot, across) {
                 const { slots, canMove, onSelect } = latest.current;
                 const day = slots[slot];
                 if (!day) return;
-                inHand.current = canMove ? liftableSession(day) : undefined;
+                inHand.current = canMove ? liftableSession(day, across) : undefined;
                 if (!inHand.current) return onSelect(day.date);
                 setLifted(inHand.current);
                 void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);

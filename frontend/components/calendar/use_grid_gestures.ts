@@ -2,7 +2,7 @@ import { useEffect, useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue, withSequence, withSpring, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { CELL_HEIGHT, cornerOf, NO_SLOT, sideAt, slotAt, type Side } from "./grid_geometry";
+import { CELL_HEIGHT, cornerOf, NO_SLOT, shareOfSlotAt, sideAt, slotAt, type Side } from "./grid_geometry";
 
 const HOLD_MS = 300;
 const SWIPE = { start: 16, distance: 60, velocity: 500, slide: 48 };
@@ -13,7 +13,9 @@ export type SlotRule = { liftable: boolean; takesDrop: boolean };
 
 /** Each is called when something changes, never once a frame. They must keep their identity. */
 export interface GridEvents {
-    held(slot: number): void;
+    touched(): void;
+    /** `across` is how far across the day her finger is, from 0 to 1. */
+    held(slot: number, across: number): void;
     hovered(): void;
     reachedSide(side: Side): void;
     /** `slot` is NO_SLOT when she let go off the grid, or the system took the touch. */
@@ -38,7 +40,7 @@ export function useGridGestures(slotRules: SlotRule[], events: GridEvents) {
     useEffect(() => rules.set(slotRules), [rules, slotRules]);
 
     const gesture = useMemo(() => {
-        const { held, hovered, reachedSide, released, settled, swiped } = events;
+        const { touched, held, hovered, reachedSide, released, settled, swiped } = events;
 
         const drag = Gesture.Pan()
             .withTestId("drag-session")
@@ -46,7 +48,7 @@ export function useGridGestures(slotRules: SlotRule[], events: GridEvents) {
             .maxPointers(1)
             .onStart((touch) => {
                 const slot = slotAt(touch.x, touch.y, width.get());
-                scheduleOnRN(held, slot);
+                scheduleOnRN(held, slot, shareOfSlotAt(touch.x, width.get()));
                 if (!rules.get()[slot]?.liftable) return;
                 origin.set(slot);
                 x.set(touch.x);
@@ -86,6 +88,7 @@ export function useGridGestures(slotRules: SlotRule[], events: GridEvents) {
             .withTestId("swipe-month")
             .activeOffsetX([-SWIPE.start, SWIPE.start])
             .failOffsetY([-SWIPE.start, SWIPE.start])
+            .onBegin(() => scheduleOnRN(touched))
             .onUpdate(({ translationX }) => slide.set(translationX / 2))
             .onEnd(({ translationX, velocityX }, letGo) => {
                 const flung = Math.abs(velocityX) > SWIPE.velocity && velocityX * translationX > 0;

@@ -3,7 +3,7 @@ import { monthSlots } from "@fitness/core/calendar/month";
 import type { Input } from "@fitness/core/contract/endpoints";
 import { endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
 import { useMemo } from "react";
-import { useRows, useTable, useToday, useUser } from "@/state/hooks";
+import { useAccount, useRows, useTable, useToday, useUser } from "@/state/hooks";
 import { useHistoryRead, useHorizon } from "@/state/reads/use_history_read";
 
 /** A read of the date's month, made only when that is older than what the phone holds. */
@@ -37,11 +37,14 @@ export function useMonth(month: PlainDate) {
         () => monthSlots(month, weekStartsOn).map((date) => date && calendarDay(date, today, held, value)),
         [month, weekStartsOn, today, held, value],
     );
-    return { slots, state, refresh };
-}
-
-export function usePointsOn(date: PlainDate) {
-    const held = useRows("pointsEvents");
-    const { value } = useOlderMonth("GET /points", date);
-    return mergedById(value?.items ?? [], held).filter((event) => event.date === date);
+    const points = useOlderMonth("GET /points", month);
+    const pointsEvents = mergedById(points.value?.items ?? [], useRows("pointsEvents"));
+    const account = useAccount();
+    return {
+        slots,
+        pointsEvents,
+        state: state === "ready" && points.state === "failed" ? ("noPoints" as const) : state,
+        // A sync finds out that the connection is back, which clears the offline banner too.
+        refresh: () => Promise.all([account.sync(), refresh(), points.refresh()]),
+    };
 }

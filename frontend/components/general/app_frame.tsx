@@ -9,6 +9,7 @@ import { loadTypeface } from "@/styles/typeface";
 import { preloadRoutes } from "@/util/preload_routes";
 import { paperSettings } from "./icon";
 import { Overlays } from "./overlays";
+import { TapShield } from "./tap_shield";
 
 void SplashScreen.preventAutoHideAsync();
 loadTypeface();
@@ -41,6 +42,7 @@ export function AppFrame({ ready = true, children }: Props) {
                 <View role="main" style={{ flex: 1, backgroundColor: theme.colors.ground }}>
                     {children}
                     <Overlays />
+                    <TapShield />
                 </View>
             </ThemeProvider>
         </PaperProvider>

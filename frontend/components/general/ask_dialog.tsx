@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import type { OpenQuestion } from "@/util/ask";
 import { Button } from "./button";
+import { TapShield } from "./tap_shield";
 import { Text } from "./text";
 
 export function AskDialog({ title, message, choices, cancel, settle }: OpenQuestion) {
@@ -46,6 +47,7 @@ export function AskDialog({ title, message, choices, cancel, settle }: OpenQuest
                 </View>
                 <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
             </View>
+            <TapShield />
         </Modal>
     );
 }

@@ -38,6 +38,7 @@ export function Button({ label, variant = "primary", icon, busy, disabled, style
     const ink = INK[variant];
     return (
         <Touchable
+            once
             disabled={disabled || busy}
             aria-busy={busy}
             style={[

@@ -39,6 +39,7 @@ export function Card({ title, onPress, selected, style, children, ...rest }: Pro
     return (
         <Touchable
             role={selected === undefined ? "button" : "radio"}
+            once={selected === undefined}
             aria-checked={selected}
             onPress={onPress}
             style={look}

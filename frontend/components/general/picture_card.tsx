@@ -14,7 +14,11 @@ type Props = {
     /** A short line above the title. */
     lead?: string;
     title: string;
+    /** 1 when the title is the screen's own heading. */
+    level?: 1 | 2;
     detail?: string;
+    /** Stands out under the other words. */
+    tag?: string;
     /** Not together with children, which may hold buttons of their own. */
     onPress?: () => void;
     /** Drawn on the card, below the picture. */
@@ -22,7 +26,7 @@ type Props = {
 };
 
 /** A wide card with its words on the left of a cover and the cover's figure on the right. */
-export function PictureCard({ coverUrl, lead, title, detail, onPress, children }: Props) {
+export function PictureCard({ coverUrl, lead, title, level = 2, detail, tag, onPress, children }: Props) {
     const { colors } = useTheme();
     const uri = useMediaUrl(coverUrl);
     return (
@@ -36,7 +40,9 @@ export function PictureCard({ coverUrl, lead, title, detail, onPress, children }
                     <Image
                         accessible={false}
                         accessibilityLabel=""
-                        contentPosition="right"
+                        // However tall the words grow, a starter cover's figure stays beside them.
+                        contentFit={isStarterMedia(coverUrl) ? "contain" : "cover"}
+                        contentPosition="right bottom"
                         // The address carries a key that changes, which must not empty the cache.
                         source={{ uri, cacheKey: coverUrl }}
                         // Only a starter cover is known to leave its left half plain for the words.
@@ -53,13 +59,18 @@ export function PictureCard({ coverUrl, lead, title, detail, onPress, children }
                         variant="figure"
                         style={styles.title}
                         role={onPress ? "none" : "heading"}
-                        aria-level={onPress ? undefined : 2}
+                        aria-level={onPress ? undefined : level}
                     >
                         {title}
                     </Text>
                     {detail ? (
                         <Text variant="caption" style={styles.line}>
                             {detail}
+                        </Text>
+                    ) : null}
+                    {tag ? (
+                        <Text variant="caption" bold style={styles.title}>
+                            {tag}
                         </Text>
                     ) : null}
                 </View>

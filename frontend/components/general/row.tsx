@@ -14,16 +14,18 @@ type Props = {
     icon?: IconName;
     iconColor?: ColorName;
     color?: ColorName;
+    /** Drawn at the start of the row, in place of an icon. */
+    left?: ReactNode;
     /** Drawn at the end of the row, in place of the chevron. */
     right?: ReactNode;
     onPress?: () => void;
     testID?: string;
 };
 
-export function Row({ label, value, detail, icon, iconColor, color, right, onPress, testID }: Props) {
+export function Row({ label, value, detail, icon, iconColor, color, left, right, onPress, testID }: Props) {
     const content = (
         <>
-            {icon && <Icon name={icon} color={iconColor ?? color} />}
+            {left ?? (icon && <Icon name={icon} color={iconColor ?? color} />)}
             <View style={styles.words}>
                 <View style={styles.label}>
                     <Text color={color}>{label}</Text>
@@ -39,7 +41,7 @@ export function Row({ label, value, detail, icon, iconColor, color, right, onPre
         </>
     );
     return onPress ? (
-        <Touchable onPress={onPress} style={styles.row} testID={testID}>
+        <Touchable once onPress={onPress} style={styles.row} testID={testID}>
             {content}
         </Touchable>
     ) : (

@@ -14,8 +14,10 @@ type Props<Value extends string | number> = {
 /** Switches between two to four views of one screen. */
 export function Segments<Value extends string | number>({ label, options, value, onChange }: Props<Value>) {
     const { colors } = useTheme();
+    // They share the width about evenly, and a long label takes what it needs.
+    const minWidth = `${84 / options.length}%` as const;
     return (
-        <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: colors.fill }]}>
+        <View role="tablist" aria-label={label} style={styles.track}>
             {options.map((option) => {
                 const on = option.value === value;
                 return (
@@ -25,9 +27,12 @@ export function Segments<Value extends string | number>({ label, options, value,
                         aria-selected={on}
                         aria-label={option.spoken}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, on && { backgroundColor: colors.primary }]}
+                        style={[
+                            styles.segment,
+                            { minWidth, backgroundColor: on ? colors.primary : colors.fill },
+                        ]}
                     >
-                        <Text variant="caption" bold color={on ? "onPrimary" : "text"} center>
+                        <Text bold={on} maxFontSizeMultiplier={1.3} color={on ? "onPrimary" : "text"} center>
                             {option.label}
                         </Text>
                     </Touchable>
@@ -38,7 +43,7 @@ export function Segments<Value extends string | number>({ label, options, value,
 }
 
 const styles = StyleSheet.create({
-    track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radius.card },
+    track: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
     segment: {
         flexGrow: 1,
         justifyContent: "center",

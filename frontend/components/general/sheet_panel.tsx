@@ -8,6 +8,7 @@ import { radius, sizes, spacing, useTheme } from "@/styles/theme";
 import { IconButton } from "./icon_button";
 import { Overlays } from "./overlays";
 import { SheetInput } from "./sheet_input";
+import { TapShield } from "./tap_shield";
 import { Text } from "./text";
 import { InputComponentContext } from "./text_field";
 
@@ -132,6 +133,7 @@ export function SheetPanel({
                 </BottomSheet>
             </GestureHandlerRootView>
             <Overlays inSheet />
+            <TapShield />
         </Modal>
     );
 }

@@ -1,5 +1,5 @@
 import type { Exercise, Program, Workout, WorkoutItem } from "@fitness/core/contract/content";
-import { equipmentFor } from "@fitness/core/content/programs";
+import { equipmentFor, minutesRange } from "@fitness/core/content/programs";
 import { i18n } from "@/locales/i18n";
 
 /** Joins the facts that are there into one line. */
@@ -11,15 +11,11 @@ export function describeKind({ type, level }: Program): string {
     return factLine(i18n.t(`programs:type.${type}`), i18n.t(`programs:level.${level}`).toLowerCase());
 }
 
-export function describePace({ weeks, sessionsPerWeek }: Program): string {
+export function describePace({ weeks, sessionsPerWeek }: Pick<Program, "weeks" | "sessionsPerWeek">): string {
     return factLine(
         i18n.t("programs:weeks", { count: weeks }),
         i18n.t("programs:perWeek", { count: sessionsPerWeek }),
     );
-}
-
-export function describeProgram(program: Program): string {
-    return factLine(describeKind(program), describePace(program));
 }
 
 export function describeEquipment(
@@ -27,6 +23,14 @@ export function describeEquipment(
     exercises: ReadonlyMap<string, Exercise>,
 ): string {
     return equipmentFor(workouts, exercises).join(", ") || i18n.t("programs:noEquipment");
+}
+
+export function describeMinutes(workouts: readonly Workout[]): string | undefined {
+    const range = minutesRange(workouts);
+    if (!range) return undefined;
+    return range.min < range.max
+        ? i18n.t("programs:minutesRange", { ...range })
+        : i18n.t("programs:minutes", { count: range.min });
 }
 
 export function describeLength({ durationMin, items }: Workout): string {

@@ -9,8 +9,11 @@ export function openPrograms(): void {
     router.navigate("/train/programs", OVER_CALENDAR);
 }
 
-export function openProgram(id: string): void {
-    router.push({ pathname: "/train/programs/[id]", params: { id } }, OVER_CALENDAR);
+export function openProgram(id: string, scheduleId?: string): void {
+    router.push(
+        { pathname: "/train/programs/[id]", params: { id, ...(scheduleId && { scheduleId }) } },
+        OVER_CALENDAR,
+    );
 }
 
 export function previewWorkout(id: string, sessionId?: string): void {

@@ -1,38 +1,31 @@
+import type { Program, Workout } from "@fitness/core/contract/content";
 import type { ProgramRun } from "@fitness/core/schedule/program_runs";
-import type { Program } from "@fitness/core/contract/content";
+import { workoutSequence } from "@fitness/core/schedule/sessions";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Card } from "@/components/general/card";
-import { Text } from "@/components/general/text";
-import { spacing } from "@/styles/theme";
-import { describeKind, describePace } from "./describe";
+import { PictureCard } from "@/components/general/picture_card";
+import { useContent } from "@/state/hooks";
+import { describeEquipment, describeKind, describeMinutes, describePace, factLine } from "./describe";
 import { openProgram } from "./links";
-import { Picture } from "./picture";
 
-export function ProgramCard({ program, run }: { program: Program; run?: ProgramRun }) {
+/** `workouts` are the program's own. There are none while the phone has yet to fetch them. */
+type Props = { program: Program; workouts: readonly Workout[]; run?: ProgramRun };
+
+export function ProgramCard({ program, workouts, run }: Props) {
     const { t } = useTranslation("programs");
+    const { exercises } = useContent();
+    const sequence = workoutSequence(program, workouts);
+    const lines = [
+        describeKind(program),
+        describePace(program),
+        sequence.length > 0 && factLine(describeMinutes(sequence), describeEquipment(sequence, exercises)),
+    ];
     return (
-        <Card onPress={() => openProgram(program.id)} style={styles.card}>
-            <Picture url={program.coverUrl} contentPosition="right" style={styles.cover} />
-            <View style={styles.words}>
-                <Text variant="figure" color="primary" role="none">
-                    {program.title}
-                </Text>
-                <Text variant="caption">{describeKind(program)}</Text>
-                <Text variant="caption">{describePace(program)}</Text>
-                {run && run.state !== "ended" && (
-                    <Text variant="caption" color="text" bold>
-                        {t(`run.tag.${run.state}`)}
-                    </Text>
-                )}
-            </View>
-        </Card>
+        <PictureCard
+            coverUrl={program.coverUrl}
+            title={program.title}
+            detail={lines.filter(Boolean).join("\n")}
+            tag={run && run.state !== "ended" ? t(`run.tag.${run.state}`) : undefined}
+            onPress={() => openProgram(program.id)}
+        />
     );
 }
-
-const styles = StyleSheet.create({
-    card: { flexDirection: "row", alignItems: "center", gap: spacing.card, padding: spacing.md },
-    // A cover's right half is a square that holds the figure.
-    cover: { width: "28%", aspectRatio: 1 },
-    words: { flex: 1, gap: 2 },
-});

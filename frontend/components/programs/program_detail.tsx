@@ -1,72 +1,82 @@
-import { runsOfProgram } from "@fitness/core/schedule/program_runs";
+import { runsOfProgram, type ProgramRun } from "@fitness/core/schedule/program_runs";
 import type { Program } from "@fitness/core/contract/content";
-import { minutesRange } from "@fitness/core/content/programs";
 import { workoutSequence } from "@fitness/core/schedule/sessions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { describePlan } from "@/components/schedule/describe_run";
 import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { Button } from "@/components/general/button";
-import { Card } from "@/components/general/card";
-import { Row, Rows } from "@/components/general/row";
+import { ChipGroup } from "@/components/general/chip_group";
+import { PictureCard } from "@/components/general/picture_card";
 import { Screen } from "@/components/general/screen";
 import { Text } from "@/components/general/text";
-import { useContent } from "@/state/hooks";
+import { useContent, useUser } from "@/state/hooks";
 import { useWholeCatalogue } from "@/state/use_whole_catalogue";
-import { describeEquipment, describeProgram } from "./describe";
-import { Picture } from "./picture";
-import { ProgramWeeks } from "./program_weeks";
+import { describeEquipment, describeKind, describeMinutes, describePace, factLine } from "./describe";
+import { ProgramWeeks, RunWeeks } from "./program_weeks";
 import { RunCard } from "./run_card";
 import { ScheduleSheet } from "./schedule_sheet";
 import { WorkoutsNotFetched } from "./workouts_not_fetched";
 
-export function ProgramDetail({ program }: { program: Program }) {
-    const { t } = useTranslation("programs");
+function paceOf({ total, schedule: { sessionsPerWeek } }: ProgramRun) {
+    return { weeks: Math.ceil(total / sessionsPerWeek), sessionsPerWeek };
+}
+
+/** While she follows the program it shows her own sessions, those of `scheduleId` if she follows it twice. */
+export function ProgramDetail({ program, scheduleId }: { program: Program; scheduleId?: string }) {
+    const { t } = useTranslation(["programs", "calendar"]);
     const { workouts, exercises } = useContent();
     const runs = runsOfProgram(useProgramRuns(), program.id);
     const [scheduling, setScheduling] = useState(false);
     const sequence = workoutSequence(program, workouts.values());
     const isWhole = useWholeCatalogue(sequence.length === 0);
-    const minutes = minutesRange(sequence);
-    const running = runs.find((run) => run.state === "running");
+    const { weekStartsOn } = useUser();
+    const [chosenId, setChosenId] = useState(scheduleId);
+    const running = runs.filter(({ state }) => state === "running");
+    const run = running.find(({ schedule }) => schedule.id === chosenId) ?? running[0];
+    const latest = run ?? runs[0];
     return (
         <Screen
             back="/train/programs"
-            title={program.title}
-            subtitle={describeProgram(program)}
             footer={
                 program.published &&
                 sequence.length > 0 && (
                     <Button
-                        variant={running ? "outline" : "primary"}
-                        label={t(running ? "scheduleAgain" : "schedule")}
+                        variant={run ? "outline" : "primary"}
+                        label={t(run ? "scheduleAgain" : "schedule")}
                         onPress={() => setScheduling(true)}
                     />
                 )
             }
         >
-            {runs.map((run) => (
-                <RunCard key={run.schedule.id} run={run} />
-            ))}
-            {program.coverUrl && <Picture url={program.coverUrl} style={{ aspectRatio: 2 }} />}
-            {program.description ? <Text>{program.description}</Text> : null}
-            {minutes && (
-                <Card>
-                    <Rows>
-                        <Row label={t("facts.sessions")} value={sequence.length} />
-                        <Row
-                            label={t("facts.length")}
-                            value={
-                                minutes.min < minutes.max
-                                    ? t("minutesRange", { ...minutes })
-                                    : t("minutes", { count: minutes.min })
-                            }
-                        />
-                        <Row label={t("facts.equipment")} value={describeEquipment(sequence, exercises)} />
-                    </Rows>
-                </Card>
+            <PictureCard
+                coverUrl={program.coverUrl}
+                lead={describeKind(program)}
+                title={program.title}
+                level={1}
+                detail={[
+                    describePace(run ? paceOf(run) : program),
+                    sequence.length > 0 &&
+                        factLine(describeMinutes(sequence), describeEquipment(sequence, exercises)),
+                ]
+                    .filter(Boolean)
+                    .join("\n")}
+            />
+            {running.length > 1 && (
+                <ChipGroup
+                    label={t("calendar:run.which")}
+                    options={running.map(({ schedule }) => ({
+                        value: schedule.id,
+                        label: describePlan(schedule, weekStartsOn),
+                    }))}
+                    value={run?.schedule.id}
+                    onChange={setChosenId}
+                />
             )}
-            {!isWhole && sequence.length === 0 && <WorkoutsNotFetched />}
-            <ProgramWeeks program={program} sequence={sequence} run={running} />
+            {latest && <RunCard key={latest.schedule.id} run={latest} />}
+            {program.description ? <Text>{program.description}</Text> : null}
+            {!run && !isWhole && sequence.length === 0 && <WorkoutsNotFetched />}
+            {run ? <RunWeeks run={run} /> : <ProgramWeeks program={program} sequence={sequence} />}
             <ScheduleSheet
                 open={scheduling}
                 onClose={() => setScheduling(false)}

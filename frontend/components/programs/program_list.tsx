@@ -1,12 +1,14 @@
 import { runsOfProgram } from "@fitness/core/schedule/program_runs";
 import { LEVELS, PROGRAM_TYPES } from "@fitness/core/content_kinds";
 import { listPrograms, type ProgramFilter } from "@fitness/core/content/programs";
-import { useState } from "react";
+import type { Workout } from "@fitness/core/contract/content";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { ChipGroup } from "@/components/general/chip_group";
 import { EmptyState } from "@/components/general/empty_state";
 import { useAccount, useContent } from "@/state/hooks";
+import { useWholeCatalogue } from "@/state/use_whole_catalogue";
 import { ProgramCard } from "./program_card";
 
 const ANY = "any";
@@ -18,6 +20,13 @@ export function ProgramList() {
     const runs = useProgramRuns();
     const [filter, setFilter] = useState<ProgramFilter>({});
     const programs = listPrograms(content.programs.values(), filter);
+    useWholeCatalogue();
+    const workoutsOf = useMemo(() => {
+        const groups = new Map<string, Workout[]>();
+        for (const workout of content.workouts.values())
+            groups.set(workout.programId, [...(groups.get(workout.programId) ?? []), workout]);
+        return groups;
+    }, [content.workouts]);
 
     if (listPrograms(content.programs.values()).length === 0) {
         const why = content.version === null ? "notFetched" : "none";
@@ -54,7 +63,12 @@ export function ProgramList() {
                 onChange={(level) => setFilter({ ...filter, level: level === ANY ? undefined : level })}
             />
             {programs.map((program) => (
-                <ProgramCard key={program.id} program={program} run={runsOfProgram(runs, program.id)[0]} />
+                <ProgramCard
+                    key={program.id}
+                    program={program}
+                    workouts={workoutsOf.get(program.id) ?? []}
+                    run={runsOfProgram(runs, program.id)[0]}
+                />
             ))}
             {programs.length === 0 && (
                 <EmptyState

@@ -1,49 +1,61 @@
-import type { ProgramRun } from "@fitness/core/schedule/program_runs";
 import type { Program, Workout } from "@fitness/core/contract/content";
-import { sessionStatus } from "@fitness/core/schedule/sessions";
+import type { ProgramRun } from "@fitness/core/schedule/program_runs";
+import { runSteps } from "@fitness/core/schedule/run_steps";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { MarkBadge } from "@/components/schedule/mark_badge";
 import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";
-import { useRows, useToday } from "@/state/hooks";
+import { MarkBadge } from "@/components/schedule/mark_badge";
+import { useContent, useRows, useToday } from "@/state/hooks";
+import { useHistoryRead } from "@/state/reads/use_history_read";
 import { formatDate } from "@/util/format";
 import { describeLength, factLine } from "./describe";
 import { previewWorkout } from "./links";
 
-type Props = { program: Program; sequence: readonly Workout[]; run?: ProgramRun };
+function Weeks({ rows, perWeek }: { rows: readonly ReactNode[]; perWeek: number }) {
+    const { t } = useTranslation("programs");
+    return Array.from({ length: Math.ceil(rows.length / perWeek) }, (_, week) => (
+        <Card key={week} title={t("week", { week: week + 1 })}>
+            <Rows>{rows.slice(week * perWeek, (week + 1) * perWeek)}</Rows>
+        </Card>
+    ));
+}
 
-/** Every session of the program by week, each with its day and status while she is following it. */
-export function ProgramWeeks({ program, sequence, run }: Props) {
+/** The program as the catalogue has it now. */
+export function ProgramWeeks({ program, sequence }: { program: Program; sequence: readonly Workout[] }) {
+    const rows = sequence.map((workout, position) => (
+        <Row
+            key={position}
+            label={workout.title}
+            detail={describeLength(workout)}
+            onPress={() => previewWorkout(workout.id)}
+        />
+    ));
+    return <Weeks rows={rows} perWeek={program.sessionsPerWeek} />;
+}
+
+/** The program as she scheduled it, each session with its day and its mark. */
+export function RunWeeks({ run }: { run: ProgramRun }) {
     const { t } = useTranslation(["programs", "calendar"]);
-    const today = useToday();
-    const hers = useRows("sessions").filter((session) => session.scheduleId === run?.schedule.id);
-
-    function rowOf(workout: Workout, position: number) {
-        const atPosition = hers.find((each) => each.position === position);
-        const session = atPosition?.workoutId === workout.id ? atPosition : undefined;
-        // Only a done session ever leaves the phone.
-        const doneLongAgo = run && !atPosition && position < run.schedule.totalSessions;
-        const status = session ? sessionStatus(session, today) : doneLongAgo ? "done" : undefined;
+    const { workouts } = useContent();
+    const { id, totalSessions, sessionsPerWeek } = run.schedule;
+    const held = useRows("sessions").filter(({ scheduleId }) => scheduleId === id);
+    const { value } = useHistoryRead("GET /schedules/:id/record", { id }, held.length < totalSessions);
+    const rows = runSteps(run, held, value?.logs ?? [], useToday()).map(({ position, status, session }) => {
+        const workout = session && workouts.get(session.workoutId);
         return (
             <Row
                 key={position}
-                label={workout.title}
+                left={<MarkBadge mark={status} size={24} />}
+                label={session?.title ?? t("calendar:run.session", { number: position + 1 })}
                 detail={factLine(
-                    status && t(`calendar:status.${status}`),
+                    t(`calendar:status.${status}`),
                     session && formatDate(session.date, "short"),
-                    status ? t("minutes", { count: workout.durationMin }) : describeLength(workout),
+                    workout && t("minutes", { count: workout.durationMin }),
                 )}
-                right={status && <MarkBadge mark={status} />}
-                onPress={() => previewWorkout(workout.id, session?.id)}
+                onPress={workout && (() => previewWorkout(workout.id, session.id))}
             />
         );
-    }
-
-    const { sessionsPerWeek } = program;
-    const rows = sequence.map(rowOf);
-    return Array.from({ length: Math.ceil(rows.length / sessionsPerWeek) }, (_, week) => (
-        <Card key={week} title={t("week", { week: week + 1 })}>
-            <Rows>{rows.slice(week * sessionsPerWeek, (week + 1) * sessionsPerWeek)}</Rows>
-        </Card>
-    ));
+    });
+    return <Weeks rows={rows} perWeek={sessionsPerWeek} />;
 }

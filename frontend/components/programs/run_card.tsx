@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { endProgram } from "@/components/schedule/actions";
+import { describePlan } from "@/components/schedule/describe_run";
 import { recapAddress } from "@/components/schedule/recap_address";
 import { ShiftSheet } from "@/components/schedule/shift_sheet";
 import { Button, ButtonRow } from "@/components/general/button";
@@ -10,6 +11,7 @@ import { Card } from "@/components/general/card";
 import { ProgressBar } from "@/components/general/progress_bar";
 import { Row } from "@/components/general/row";
 import { Text } from "@/components/general/text";
+import { useUser } from "@/state/hooks";
 import { formatDate } from "@/util/format";
 import { previewWorkout } from "./links";
 
@@ -17,11 +19,13 @@ import { previewWorkout } from "./links";
 export function RunCard({ run }: { run: ProgramRun }) {
     const { t } = useTranslation(["programs", "calendar", "celebration"]);
     const [shifting, setShifting] = useState(false);
+    const { weekStartsOn } = useUser();
     const { schedule, state, done, total, next } = run;
     const progress = t("run.done", { done, total });
     if (state === "ended" && done === 0) return null;
     return (
         <Card title={t(`run.${state}`)}>
+            {state === "running" && <Text variant="caption">{describePlan(schedule, weekStartsOn)}</Text>}
             <Text>{progress}</Text>
             <ProgressBar progress={done / total} label={progress} />
             {next && (

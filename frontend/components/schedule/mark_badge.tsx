@@ -18,8 +18,8 @@ const LOOKS: Record<Mark, Look> = {
     missed: { icon: "xmark", ink: "danger", ring: "solid" },
     skipped: { icon: "minus", ink: "muted", ring: "dashed" },
     partial: { icon: "circle-half-stroke", ink: "primary", iconShare: 0.95 },
-    extra: { icon: "plus", ink: "onPrimary", fill: "primary", square: true },
-    outside: { icon: "person-running", ink: "primary", iconShare: 0.95 },
+    extra: { icon: "plus", ink: "onPrimary", fill: "primary" },
+    outside: { icon: "person-running", ink: "onPrimary", fill: "primary", square: true, iconShare: 0.65 },
 };
 
 /** Each kind has a shape of its own, so that none is told by colour alone. */

@@ -27,8 +27,8 @@ type Props = {
     others: readonly ScheduledSession[];
     defaults: Plan;
     onSave: (plan: Plan, firstDate: PlainDate) => Promise<void>;
-    /** Goes under the main button. */
-    extraAction?: ReactNode;
+    /** Takes the form's place while it waits for an answer. A dialog over a sheet can freeze iOS. */
+    question?: { title: string; content: ReactNode };
 };
 
 /** Takes a start date and weekdays, and shows what they give as she changes them. */
@@ -44,7 +44,7 @@ export function PlanSheet(props: Props) {
         others,
         defaults,
         onSave,
-        extraAction,
+        question,
     } = props;
     const { t } = useTranslation(["calendar", "common"]);
     const [chosen, setChosen] = useState<Partial<Plan>>({});
@@ -70,18 +70,8 @@ export function PlanSheet(props: Props) {
         setSaving(false);
     }
 
-    return (
-        <Sheet
-            open={open}
-            onClose={onClose}
-            title={title}
-            footer={
-                <>
-                    <Button label={saveLabel} disabled={!preview} busy={saving} onPress={save} />
-                    {extraAction}
-                </>
-            }
-        >
+    const form = (
+        <>
             {message ? <Text color="muted">{message}</Text> : null}
             <DateField
                 label={t("plan.start")}
@@ -96,6 +86,18 @@ export function PlanSheet(props: Props) {
                 error={plan.weekdays.length === 0 ? t("common:field.noWeekday") : undefined}
             />
             {preview && <PlanPreview preview={preview} perWeek={sessionsPerWeek} />}
+        </>
+    );
+    return (
+        <Sheet
+            open={open}
+            onClose={onClose}
+            title={question?.title ?? title}
+            footer={
+                !question && <Button label={saveLabel} disabled={!preview} busy={saving} onPress={save} />
+            }
+        >
+            {question?.content ?? form}
         </Sheet>
     );
 }

@@ -2,11 +2,8 @@ import type { ProgramRun } from "@fitness/core/schedule/program_runs";
 import { shiftStart } from "@fitness/core/schedule/shifts";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/general/button";
-import { toast } from "@/components/general/toast";
-import { useAccount, useRows, useToday } from "@/state/hooks";
-import { formatDate } from "@/util/format";
-import { endProgram, undoShiftOf } from "./actions";
+import { useRows, useToday } from "@/state/hooks";
+import { shiftRun } from "./actions";
 import { PlanSheet } from "./plan_sheet";
 import { useLastDefined } from "./use_last_defined";
 
@@ -15,7 +12,6 @@ type Props = { run: ProgramRun | undefined; onClose: (firstDate?: PlainDate) => 
 
 export function ShiftSheet({ run, onClose }: Props) {
     const { t } = useTranslation("calendar");
-    const account = useAccount();
     const sessions = useRows("sessions");
     const today = useToday();
     const shown = useLastDefined(run);
@@ -36,19 +32,8 @@ export function ShiftSheet({ run, onClose }: Props) {
             others={sessions.filter((session) => !moving.has(session.id))}
             defaults={{ startDate: shiftStart(shown, today), weekdays: schedule.weekdays }}
             onSave={async (plan, firstDate) => {
-                await account.write("POST /schedules/:id/shift", { id: schedule.id, ...plan });
-                onClose(firstDate);
-                toast(t("shift.saved", { title, date: formatDate(firstDate, "short") }), {
-                    action: undoShiftOf([shown]),
-                });
+                if (await shiftRun(shown, plan, firstDate)) onClose(firstDate);
             }}
-            extraAction={
-                <Button
-                    variant="text"
-                    label={t("end.action")}
-                    onPress={async () => (await endProgram(schedule)) && onClose()}
-                />
-            }
         />
     );
 }

@@ -13,10 +13,6 @@ jest.mock("expo-haptics", () => ({
     selectionAsync: jest.fn(),
     notificationAsync: jest.fn(),
 }));
-jest.mock("expo-localization", () => ({
-    ...jest.requireActual("expo-localization"),
-    getCalendars: jest.fn(),
-}));
 
 // Every part of the grid draws text, so this counts the grid's renders.
 const mockRendered = jest.fn();

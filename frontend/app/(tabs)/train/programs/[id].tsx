@@ -4,7 +4,11 @@ import { Unavailable } from "@/components/programs/unavailable";
 import { useContent } from "@/state/hooks";
 
 export default function Program() {
-    const { id } = useLocalSearchParams<{ id: string }>();
+    const { id, scheduleId } = useLocalSearchParams<{ id: string; scheduleId?: string }>();
     const program = useContent().programs.get(id);
-    return program ? <ProgramDetail program={program} /> : <Unavailable kind="program" />;
+    return program ? (
+        <ProgramDetail program={program} scheduleId={scheduleId} />
+    ) : (
+        <Unavailable kind="program" />
+    );
 }
