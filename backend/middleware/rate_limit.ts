@@ -3,7 +3,7 @@ import type { Route } from "@fitness/core/contract/endpoints";
 import { Refusal } from "@fitness/core/refusal";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Settings } from "../domains/context";
-import { holderOfKey } from "../domains/media/keys";
+import { findKeyHolder } from "./media_key";
 import { findBearer } from "./sign_in";
 
 /** Each has its own count, by network address even when the caller has a token. */
@@ -19,12 +19,7 @@ const SIGN_IN_MINUTES = 10;
 
 /** The member, by her token or her media key, or else the network address. */
 function callerOf(request: FastifyRequest): string {
-    const { key } = (request.query ?? {}) as { key?: unknown };
-    return (
-        findBearer(request) ??
-        (typeof key === "string" ? holderOfKey(request.server.context, key) : undefined) ??
-        normalizeIP(request.ip)
-    );
+    return findBearer(request) ?? findKeyHolder(request) ?? normalizeIP(request.ip);
 }
 
 function tooOften(seconds: number): Refusal {

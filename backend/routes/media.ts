@@ -6,7 +6,6 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 import { basename, dirname } from "node:path";
 import { admitToVideo } from "../domains/admission";
 import { findMedia, type MediaFile } from "../domains/media/files";
-import { holderOfKey } from "../domains/media/keys";
 import { withUploadRoom } from "../domains/media/upload_room";
 import {
     admitUpload,
@@ -16,6 +15,7 @@ import {
     type Upload,
 } from "../domains/media/uploads";
 import { parseInput } from "../middleware/input";
+import { findKeyHolder } from "../middleware/media_key";
 import { bearerOf } from "../middleware/sign_in";
 import { route } from "./route";
 
@@ -71,8 +71,8 @@ async function serveMedia(app: FastifyInstance): Promise<void> {
         return { mediaId: await withUploadRoom(userId, bytes, save) };
     });
 
-    route(app, "GET /media/:mediaId", async ({ input: { mediaId, key }, request, reply }) => {
-        const keyHolder = key && !request.headers.authorization ? holderOfKey(context, key) : undefined;
+    route(app, "GET /media/:mediaId", async ({ input: { mediaId }, request, reply }) => {
+        const keyHolder = request.headers.authorization ? undefined : findKeyHolder(request);
         const viewerId = keyHolder ?? bearerOf(request);
         // A key never opens a photo, not even its holder's.
         const file = found(await findMedia(context, mediaId, keyHolder ? undefined : viewerId), "file");

@@ -6,3 +6,6 @@ export const clipAddress = (address: string | null) => address?.replace(/^\/medi
 
 /** A starter file's address goes on after its id, and an upload's does not. */
 export const isStarterMedia = (address: string) => /^\/media\/[^.]+\./.test(address);
+
+/** Phones send the media key here. It changes every week, and in the address it would empty their caches. */
+export const MEDIA_KEY_HEADER = "x-media-key";

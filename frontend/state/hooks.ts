@@ -1,3 +1,4 @@
+import { MEDIA_KEY_HEADER } from "@fitness/core/content/media_address";
 import type { Entitlement } from "@fitness/core/contract/entitlement";
 import type { User } from "@fitness/core/contract/user";
 import type { MemberData, Row, Table, TableName } from "@fitness/core/sync/tables";
@@ -7,6 +8,7 @@ import type { PlainDate } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
 import { unitOf, type Unit } from "@fitness/core/units";
 import { createContext, use, useMemo } from "react";
+import { Platform } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { API_URL } from "@/api/address";
@@ -66,9 +68,23 @@ export function useHasAccess(): boolean {
     return opensApp(useEntitlement().status);
 }
 
-/** The address at which an image or a player can open content media. */
+const useMediaKey = () => useMemberState((state) => state.snapshot?.mediaKey ?? "");
+
+/** An address that opens content media by itself. It changes every week, so what is cached takes `useMediaSource`. */
 export function useMediaUrl(url: string | null | undefined): string | undefined {
-    const key = useMemberState((state) => state.snapshot?.mediaKey ?? "");
+    const key = useMediaKey();
     if (!url) return undefined;
     return url.startsWith("/") ? `${API_URL}${url}?key=${encodeURIComponent(key)}` : url;
+}
+
+export type MediaSource = { uri: string; headers?: Record<string, string> };
+
+/** Content media for an image or a player. A phone caches by address, so there the key goes in a header. */
+export function useMediaSource(url: string | null | undefined): MediaSource | undefined {
+    const key = useMediaKey();
+    const uri = useMediaUrl(url);
+    if (!uri) return undefined;
+    // A browser's own elements cannot send a header, and no other site may see the key.
+    if (Platform.OS === "web" || !url?.startsWith("/")) return { uri };
+    return { uri: API_URL + url, headers: { [MEDIA_KEY_HEADER]: key } };
 }

@@ -20,10 +20,16 @@ beforeAll(async () => {
 const byToken = (her, name, headers?) => her.call(`GET ${addresses[name]}`, undefined, headers);
 const byKey = (her, name, headers?) =>
     server.call(`GET ${addresses[name]}?key=${mediaKeyFor(server.context, her.userId)}`, undefined, headers);
+const byKeyHeader = (her, name, headers?) =>
+    server.call(`GET ${addresses[name]}`, undefined, {
+        ...headers,
+        "X-Media-Key": mediaKeyFor(server.context, her.userId),
+    });
 
 describe.each([
     ["token", byToken],
     ["key", byKey],
+    ["key in a header", byKeyHeader],
 ])("by %s", (_, open) => {
     test.each([
         ["clip", 402],

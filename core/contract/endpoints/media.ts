@@ -19,7 +19,7 @@ export const mediaEndpoints = {
         reply: byMediaId,
     },
     "GET /media/:mediaId": {
-        summary: "A file, for a bearer token or a signed `key`",
+        summary: "A file, for a bearer token or a signed key in `key` or the `X-Media-Key` header",
         // Checked by file, since a player may have a key and no token.
         access: "public",
         params: z.object({ mediaId: suffixedId }),

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
-import { useMediaUrl } from "@/state/hooks";
+import { useMediaSource } from "@/state/hooks";
 import { radius, spacing, useTheme } from "@/styles/theme";
 
 type Props = {
@@ -19,19 +19,15 @@ const SIZE = 56;
 export function BadgeRow({ badge, iconUrl, locked, children }: Props) {
     const { t } = useTranslation("activity");
     const { colors } = useTheme();
-    const uri = useMediaUrl(iconUrl);
+    const source = useMediaSource(iconUrl);
     return (
         <View accessible style={styles.row}>
             <View aria-hidden>
                 <View style={[styles.picture, { backgroundColor: colors.tint }, locked && styles.faded]}>
                     {/* Shows when the picture cannot be fetched. */}
                     <Icon name="medal" size={24} color="medal" />
-                    {uri && (
-                        <Image
-                            source={{ uri, cacheKey: iconUrl ?? undefined }}
-                            accessibilityLabel=""
-                            style={StyleSheet.absoluteFill}
-                        />
+                    {source && (
+                        <Image source={source} accessibilityLabel="" style={StyleSheet.absoluteFill} />
                     )}
                 </View>
                 {locked && (

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
-import { useMediaUrl, useMemberState } from "@/state/hooks";
+import { useMediaSource, useMemberState } from "@/state/hooks";
 import { radius, useTheme } from "@/styles/theme";
 import { Icon } from "./icon";
 
@@ -10,7 +10,7 @@ type Props = { exerciseId: string; width?: number };
 export function ExerciseThumbnail({ exerciseId, width = 56 }: Props) {
     const { colors } = useTheme();
     const url = useMemberState(({ content }) => content.exercises.get(exerciseId)?.thumbnailUrl);
-    const uri = useMediaUrl(url);
+    const source = useMediaSource(url);
     const frame = [styles.frame, { width, height: width * 0.75 }];
     if (!url) {
         return (
@@ -25,8 +25,7 @@ export function ExerciseThumbnail({ exerciseId, width = 56 }: Props) {
             accessibilityLabel=""
             // Thumbnails differ in shape, so each is shown whole on the colour of its own ground.
             contentFit="contain"
-            // The address carries a key that changes, which must not empty the cache.
-            source={{ uri, cacheKey: url }}
+            source={source}
             style={[frame, { backgroundColor: colors.clip }]}
         />
     );

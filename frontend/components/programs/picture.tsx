@@ -1,5 +1,5 @@
 import { Image, type ImageProps, type ImageStyle } from "expo-image";
-import { useMediaUrl } from "@/state/hooks";
+import { useMediaSource } from "@/state/hooks";
 import { radius, useTheme } from "@/styles/theme";
 
 type Props = { url: string | null; style: ImageStyle } & Pick<ImageProps, "contentFit" | "contentPosition">;
@@ -7,14 +7,13 @@ type Props = { url: string | null; style: ImageStyle } & Pick<ImageProps, "conte
 /** A cover, which the words beside it name. Its ground holds the place while offline. */
 export function Picture({ url, style, ...fit }: Props) {
     const { colors } = useTheme();
-    const uri = useMediaUrl(url);
+    const source = useMediaSource(url);
     return (
         <Image
             {...fit}
             accessible={false}
             accessibilityLabel=""
-            // The address carries a key that changes, which must not empty the cache.
-            source={url ? { uri, cacheKey: url } : null}
+            source={source}
             style={[{ backgroundColor: colors.tint, borderRadius: radius.card }, style]}
         />
     );

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon } from "@/components/general/icon";
-import { useMediaUrl } from "@/state/hooks";
+import { useMediaSource } from "@/state/hooks";
 import { radius, useTheme } from "@/styles/theme";
 
 type Props = { url: string | null | undefined; style: StyleProp<ViewStyle> };
@@ -9,14 +9,13 @@ type Props = { url: string | null | undefined; style: StyleProp<ViewStyle> };
 /** The icon beneath shows when there is no picture, or it was never loaded before going offline. */
 export function RecipePicture({ url, style }: Props) {
     const { colors } = useTheme();
-    const uri = useMediaUrl(url);
+    const source = useMediaSource(url);
     return (
         <View aria-hidden style={[styles.frame, { backgroundColor: colors.tint }, style]}>
             <Icon name="utensils" size={22} color="onTint" />
-            {/* The key in the address changes, and the picture does not. */}
             {url ? (
                 <Image
-                    source={{ uri, cacheKey: url }}
+                    source={source}
                     accessibilityLabel=""
                     recyclingKey={url}
                     style={StyleSheet.absoluteFill}

@@ -7,7 +7,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useAccount, useHasAccess, useMediaUrl } from "@/state/hooks";
+import { useAccount, useHasAccess, useMediaSource, type MediaSource } from "@/state/hooks";
 import { onForeground } from "@/util/foreground";
 import { ClipNotice } from "./clip_notice";
 
@@ -38,8 +38,8 @@ export function Clip({
     quiet = false,
 }: Props) {
     const { t } = useTranslation("workout");
-    const uri = useMediaUrl(clipAddress(exercise.videoUrl));
-    const poster = useMediaUrl(exercise.thumbnailUrl);
+    const source = useMediaSource(clipAddress(exercise.videoUrl));
+    const poster = useMediaSource(exercise.thumbnailUrl);
     const offline = useIsOffline();
     const hasAccess = useHasAccess();
     const [status, setStatus] = useState<VideoPlayerStatus>("loading");
@@ -61,7 +61,15 @@ export function Clip({
     const ready = status === "readyToPlay";
     // She can finish a workout after a lapse, but the server then gives no more clips.
     const failure = hasAccess ? "failed" : "lapsed";
-    const problem = !uri ? "none" : ready ? null : offline ? "offline" : status === "error" ? failure : null;
+    const problem = !source
+        ? "none"
+        : ready
+          ? null
+          : offline
+            ? "offline"
+            : status === "error"
+              ? failure
+              : null;
     return (
         <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.unseen]}>
             <View
@@ -79,10 +87,12 @@ export function Clip({
                         style={StyleSheet.absoluteFill}
                     />
                 )}
-                {uri && (
+                {source && (
                     <Loop
                         key={attempt}
-                        uri={uri}
+                        source={source}
+                        // iOS can store an error page as part of a clip, so a second try goes round the cache.
+                        cached={attempt === 0}
                         speed={speed}
                         playing={shown && ready && !paused}
                         onStatus={setStatus}
@@ -101,14 +111,15 @@ export function Clip({
 }
 
 type LoopProps = {
-    uri: string;
+    source: MediaSource;
+    cached: boolean;
     speed: number;
     playing: boolean;
     onStatus: (status: VideoPlayerStatus) => void;
 };
 
-function Loop({ uri, speed, playing, onStatus }: LoopProps) {
-    const player = useVideoPlayer({ uri, useCaching: true }, (created) => {
+function Loop({ source, cached, speed, playing, onStatus }: LoopProps) {
+    const player = useVideoPlayer({ ...source, useCaching: cached }, (created) => {
         created.loop = true;
         created.muted = true;
         created.playbackRate = speed;

@@ -11,7 +11,7 @@ import { IconButton } from "@/components/general/icon_button";
 import { Ring } from "@/components/general/ring";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
-import { useMediaUrl, useWeightUnit } from "@/state/hooks";
+import { useMediaSource, useWeightUnit } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import { useSecondsLeft } from "./player_clock";
@@ -148,7 +148,7 @@ function NextSet({ active, onChange }: Props) {
     const size = useShortScreen() ? 44 : 76;
     const { position, set } = active;
     const item = itemAt(active);
-    const picture = useMediaUrl(item.exercise.thumbnailUrl);
+    const picture = useMediaSource(item.exercise.thumbnailUrl);
     const effort = effortOf(item, set);
     const facts = [
         item.sets > 1 ? t("player.set", { set: set + 1, sets: item.sets }) : item.block,

@@ -1,4 +1,4 @@
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { useVideoPlayer } from "expo-video";
 import { CATALOGUE, renderAsMember } from "../render_as_member";
 
@@ -28,4 +28,12 @@ test("after a lapse the player says why a clip is missing, and offers no retry",
     await withFailedClip("expired");
     expect(screen.getByText("Videos need a subscription. You can still finish this workout.")).toBeTruthy();
     expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+});
+
+test("a second try goes round the cache", async () => {
+    await withFailedClip("active");
+    expect(useVideoPlayer.mock.calls[0][0].useCaching).toBe(true);
+    useVideoPlayer.mockClear();
+    fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+    expect(useVideoPlayer.mock.calls[0][0].useCaching).toBe(false);
 });
