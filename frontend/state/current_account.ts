@@ -15,6 +15,7 @@ import { openAccount, type Account, type Phone } from "./account";
 import { withParts } from "./account_parts";
 import { followClock, phoneNow } from "./clock";
 import { eraseDeletedAccounts } from "./deleted_accounts";
+import { eraseOrphanedPhotos } from "./orphaned_photos";
 import { forgetSentCode } from "./sent_code";
 
 export const phone: Phone = {
@@ -54,6 +55,7 @@ session.store.subscribe(({ userId }) => {
     eraseDeletedAccounts(publicCall, { store: AsyncStorage, files: privateFiles }, userId).catch(
         console.warn,
     );
+    eraseOrphanedPhotos(AsyncStorage, privateFiles).catch(console.warn);
 });
 
 /** For event handlers and services. Components read through the hooks in `hooks.ts`. */

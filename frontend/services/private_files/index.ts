@@ -12,9 +12,14 @@ function discard(entry: File | Directory): void {
     if (entry.exists) entry.delete();
 }
 
+// Paths are made afresh each time, since an iOS update moves the app's folders.
+const rootOf = (area: Area) => new Directory(area === "work" ? Paths.document : Paths.cache, "members");
+
+const entriesOf = (entry: File | Directory) =>
+    entry instanceof Directory && entry.exists ? entry.list() : [];
+
 function folder(userId: string, area: Area): PrivateFolder {
-    // Paths are made afresh each time, since an iOS update moves the app's folders.
-    const directory = new Directory(area === "work" ? Paths.document : Paths.cache, "members", userId);
+    const directory = new Directory(rootOf(area), userId);
     const file = (name: string) => new File(directory, name);
 
     /** Writes under another name first, so that a kill or a failure never leaves half a file to be found. */
@@ -43,6 +48,10 @@ function folder(userId: string, area: Area): PrivateFolder {
 
 export const privateFiles: PrivateFiles = {
     folder,
+    list: async (area) =>
+        entriesOf(rootOf(area)).flatMap((member) =>
+            entriesOf(member).map(({ name }) => ({ userId: member.name, name })),
+        ),
     async uploadForm(uri) {
         const form = new FormData();
         // React Native reads the file itself, which the DOM's types do not know of.

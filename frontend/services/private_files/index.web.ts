@@ -52,6 +52,16 @@ function folder(userId: string, area: Area): PrivateFolder {
 
 export const privateFiles: PrivateFiles = {
     folder,
+    async list(area) {
+        const files = [];
+        for (const cacheName of await caches.keys()) {
+            if (!cacheName.endsWith(`:${area}`)) continue;
+            const userId = cacheName.slice(0, cacheName.indexOf(":"));
+            for (const { url } of await (await caches.open(cacheName)).keys())
+                files.push({ userId, name: url.slice(url.lastIndexOf("/") + 1) });
+        }
+        return files;
+    },
     async uploadForm(uri) {
         const form = new FormData();
         form.append("file", await (await fetch(uri)).blob(), "photo.jpg");

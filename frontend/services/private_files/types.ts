@@ -14,6 +14,8 @@ export interface PrivateFolder {
 
 export interface PrivateFiles {
     folder(userId: string, area: Area): PrivateFolder;
+    /** The files of every account in that area. */
+    list(area: Area): Promise<{ userId: string; name: string }[]>;
     /** A JPEG as the body of `POST /media`. */
     uploadForm(uri: string): Promise<FormData>;
     /** Lets go of a copy that the camera, the picker or the cropper made. */
