@@ -6,8 +6,10 @@ import { TimeField } from "@/components/general/date_field";
 import { showFailure } from "@/components/general/show_failure";
 import { SwitchRow } from "@/components/general/switch_row";
 import { notifier } from "@/services/notifier";
+import { exactAlarmsNeedAsking } from "@/services/notifier/exact_alarms";
 import { useAccount, useUser } from "@/state/hooks";
 import { settingsAction } from "@/components/general/settings_action";
+import { ExactAlarmsRow } from "./exact_alarms_row";
 import { LeaderboardSwitch, UnitsSelect } from "./preference_rows";
 import { WeekStartSelect } from "./week_start_select";
 import { RowCard } from "@/components/general/row_card";
@@ -49,6 +51,7 @@ export function Preferences() {
                         onChange={(reminderTime) => change({ reminderTime })}
                     />
                 )}
+                {exactAlarmsNeedAsking() && <ExactAlarmsRow />}
             </RowCard>
             {denied && <Banner icon="bell-slash" message={t("reminders.denied")} action={settingsAction()} />}
         </>
