@@ -107,6 +107,22 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
     await phone.tap(/^Move/);
     await phone.control("Close").waitFor();
     await stop("move sheet");
+    for (const [opener, choice] of [
+        ["Add to this day", /^Log a run/],
+        ["Add to this day", /^Plan a workout/],
+        [/^Strong Start/, /^Take a break/],
+    ]) {
+        await phone.tap("Close");
+        await phone.tap(opener);
+        await phone.tap(choice);
+        await phone.control(choice).waitFor({ state: "detached" });
+        await phone.control("Close").waitFor();
+        await stop(`the sheet of ${choice}`);
+    }
+    await phone.tap("Close");
+    await phone.tab("Year");
+    await phone.sees("Last 12 months");
+    await stop("year");
 
     await phone.go("/");
     const { press, train } = await trainingOn(app, phone, `${MONTH_END}T09:00:00Z`);

@@ -10,7 +10,7 @@ import { ChipGroup } from "@/components/general/chip_group";
 import { Sheet } from "@/components/general/sheet";
 import { Text } from "@/components/general/text";
 import { TextField } from "@/components/general/text_field";
-import { useRows } from "@/state/hooks";
+import { useRows, useUser } from "@/state/hooks";
 import { formatDate } from "@/util/format";
 import { addOutsideWorkout } from "./day_actions";
 import { useLastDefined } from "./use_last_defined";
@@ -33,6 +33,7 @@ function OutsideWorkoutForm({
     onClose: () => void;
 }) {
     const { t } = useTranslation(["calendar", "common"]);
+    const { firstDay } = useUser();
     // It starts from her last one, since most people repeat the same run or class.
     const last = [...useRows("outsideWorkouts")].sort(byTime((each) => each.createdAt)).at(-1);
     const [kind, setKind] = useState<OutsideWorkout["kind"]>(last?.kind ?? "walk");
@@ -73,7 +74,7 @@ function OutsideWorkoutForm({
                 value={minutes}
                 onChange={(value) => setTyped(String(value))}
             />
-            <Text variant="caption">{t("outside.counts")}</Text>
+            <Text variant="caption">{t(date < firstDay ? "outside.beforeFirstDay" : "outside.counts")}</Text>
         </Sheet>
     );
 }
