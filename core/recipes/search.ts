@@ -1,4 +1,5 @@
 import type { Recipe } from "../contract/content";
+import { withUsualNames } from "./other_names";
 
 export const KCAL_FILTER = { min: 0, max: 1_500 };
 export const TIME_FILTER = { min: 5, max: 180 };
@@ -24,21 +25,27 @@ function plain(text: string): string {
         .replace(/\s{2,}|[^\S ]/g, " ");
 }
 
-/** Commas part the phrases of a search, so no phrase can match across two names. */
-const namesOf = ({ title, ingredients }: Recipe) =>
-    plain([title, ...ingredients.map((ingredient) => ingredient.name)].join(","));
+/** Holds its words both as written and by their usual names, so that a word half typed still matches. */
+function searchedText({ title, ingredients, dishType }: Recipe): string {
+    const written = plain([title, dishType, ...ingredients.map((ingredient) => ingredient.name)].join(","));
+    return `${written},${withUsualNames(written)}`;
+}
+
+/** What to look for, so that a word's singular and its plural find the same recipes. */
+function formsOf(word: string): string[] {
+    const beforeY = /^(.+[^aeiou])(y|ies?)$/.exec(word)?.[1];
+    if (beforeY) return [`${beforeY}y`, `${beforeY}ie`];
+    return [word.replace(/^(.{2,}(?:o|ch|sh|ss|x))es$|^(.{2,}[^s])s$/, "$1$2")];
+}
 
 /**
- * Prepares recipes once for any number of searches. Each phrase of the text, as in "chicken, rice",
- * must be part of a recipe's title or of an ingredient's name.
+ * Prepares recipes once for any number of searches. Each word of the text, in any order, must be part of
+ * a recipe's title, of an ingredient's name or of its dish type.
  */
 export function recipeSearch(recipes: readonly Recipe[]): (filters: RecipeFilters) => Recipe[] {
-    const names: string[] = [];
+    const texts: string[] = [];
     return ({ text = "", dishType, difficulty, minKcal = 0, maxKcal = Infinity, maxTimeMin = Infinity }) => {
-        const phrases = plain(text)
-            .split(",")
-            .map((phrase) => phrase.trim())
-            .filter(Boolean);
+        const words = withUsualNames(plain(text)).split(/[ ,-]/).filter(Boolean).map(formsOf);
         return recipes.filter(
             (recipe, place) =>
                 (!dishType || recipe.dishType === dishType) &&
@@ -46,7 +53,9 @@ export function recipeSearch(recipes: readonly Recipe[]): (filters: RecipeFilter
                 recipe.kcal >= minKcal &&
                 recipe.kcal <= maxKcal &&
                 recipe.timeMin <= maxTimeMin &&
-                phrases.every((phrase) => (names[place] ??= namesOf(recipe)).includes(phrase)),
+                words.every((forms) =>
+                    forms.some((form) => (texts[place] ??= searchedText(recipe)).includes(form)),
+                ),
         );
     };
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { withPlainDigits } from "../../typed_numbers";
 import type { EndpointGroup } from "../endpoint";
 import { email, id, nothing, text } from "../fields";
 
@@ -25,7 +26,10 @@ export const authEndpoints = {
     "POST /auth/otp/verify": {
         summary: "Sign in with a code; the first time creates the account",
         access: "public",
-        body: z.object({ email, code: text(64).overwrite((code) => code.replace(/[\s-]/g, "")) }),
+        body: z.object({
+            email,
+            code: text(64).overwrite((code) => withPlainDigits(code).replace(/[\s-]/g, "")),
+        }),
         reply: tokens,
     },
     "POST /auth/refresh": {

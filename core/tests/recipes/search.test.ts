@@ -27,8 +27,11 @@ test.each([
     [".*", []],
     ["goat’s", ["Pasta"]],
     ["SOUFFLE", ["Oat soufflé"]],
-    ["red \u00a0pepper", ["Pasta"]],
-    ["onion black", []],
+    ["red \u00a0pepper", ["Tacos", "Pasta"]],
+    ["onion black", ["Tacos"]],
+    ["onion tomato", []],
+    ["dried sun", ["Pasta"]],
+    ["breakfast oats", ["Porridge"]],
     ["pepper, onion,", ["Tacos"]],
     [" ", ["Tacos", "Pasta", "Porridge", "Oat soufflé"]],
 ])("searching %j finds %j", (text, found) => {
@@ -51,4 +54,33 @@ test("any part of any ingredient's name finds its recipe", () => {
         }),
         { seed: 8 },
     );
+});
+
+const findsByName = (name, text) => recipeSearch([recipe("Dish", [name])])({ text }).length === 1;
+
+test.each([
+    ["tomato", "tomatoes"],
+    ["blueberry", "blueberries"],
+    ["cookie", "cookies"],
+    ["peach", "peaches"],
+    ["quiche", "quiches"],
+    ["olive", "olives"],
+    ["pie", "pies"],
+    ["bay leaf", "bay leaves"],
+    ["chilli", "chillies"],
+    ["chilli", "chilies"],
+    ["stir fry", "stir-fries"],
+    ["yoghurt", "yogurt"],
+    ["courgettes", "zucchini"],
+    ["spring onion", "scallions"],
+    ["turkey mince", "ground turkey"],
+    ["chickpeas", "garbanzo beans"],
+])("%j and %j find each other", (one, other) => {
+    expect(findsByName(one, other)).toBe(true);
+    expect(findsByName(other, one)).toBe(true);
+});
+
+test("a food's other name does not bring in what only sounds like it", () => {
+    expect(findsByName("aubergine", "egg")).toBe(false);
+    expect(findsByName("eggs", "eggplant")).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { edits } from "@fitness/core/contract/admin";
-import { parseCount, parseDecimal } from "@fitness/core/typed_numbers";
+import { parseCount, parseDecimal, withPlainDigits } from "@fitness/core/typed_numbers";
 import { z } from "zod";
 import { i18n } from "@/locales/i18n";
 import type { Field, FormValues, Layout, TypedField } from "./field";
@@ -65,7 +65,7 @@ function stored(field: Field, value: unknown, complain: Complain): unknown {
             return value;
         default: {
             const typed = String(value).trim();
-            if (field.type === "decimal" && READS_TWO_WAYS.test(typed))
+            if (field.type === "decimal" && READS_TWO_WAYS.test(withPlainDigits(typed)))
                 complain([], i18n.t("admin:problem.twoWays"));
             return fromTyped(field, typed);
         }

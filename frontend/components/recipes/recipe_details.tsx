@@ -1,4 +1,5 @@
 import type { Recipe } from "@fitness/core/contract/content";
+import { withFahrenheit } from "@fitness/core/recipes/temperatures";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/general/card";
@@ -26,7 +27,7 @@ export function RecipeDetails({ recipe }: { recipe: Recipe }) {
                         <Text variant="strong" color="primary" style={styles.number}>
                             {place + 1}.
                         </Text>
-                        <Text style={styles.words}>{step}</Text>
+                        <Text style={styles.words}>{withFahrenheit(step)}</Text>
                     </View>
                 ))}
             </Card>
