@@ -101,7 +101,7 @@ test("the points history reaches back past what the phone holds, and explains po
     const phone = await app.open(her, "/progress/points");
     await phone.sees("10 points");
     await phone.sees("Wed 6 Jan · 8,200 steps");
-    await phone.sees("Tue 5 Jan · The day no longer met its goal");
+    await phone.sees("Tue 5 Jan · Steps corrected to 7,000, below the goal");
     await phone.page.mouse.move(200, 600);
     await expect
         .poll(async () => {

@@ -13,6 +13,9 @@ export const pointsEvents = pgTable(
         refId: text("ref_id").notNull(),
         title: text("title"),
         date: plainDate("date").notNull(),
+        sequence: integer("sequence").notNull().default(0),
+        cause: text("cause").$type<Row<"pointsEvents">["cause"]>(),
+        steps: integer("steps"),
     },
     (table) => [...syncedBy(table, table.id), index().on(table.userId, table.date)],
 );

@@ -30,6 +30,7 @@ export const users = pgTable("users", {
     workouts: integer("workouts").notNull(),
     weighIns: integer("weigh_ins").notNull(),
     longestStreak: integer("longest_streak").notNull(),
+    pointsEvents: integer("points_events").notNull().default(0),
     goalHistory: jsonb("goal_history").$type<GoalHistory>().notNull(),
     /** Rises with every change to her data. A phone asks for what changed since the one it has. */
     revision: integer("revision").notNull().default(0),

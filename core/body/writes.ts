@@ -1,6 +1,7 @@
 import type { BodyEntry, BodyMetrics } from "../contract/body";
 import { derivedId } from "../ids";
 import { grantAchievements, pointsSlice } from "../points/ledger";
+import { streakSlice } from "../points/streak";
 import { deleteForGood, deletableSlice, wasCreated } from "../sync/deletions";
 import type { Draft } from "../sync/draft";
 import { ownedIfThere } from "../sync/replies";
@@ -8,6 +9,7 @@ import { joinSlices, type Slice } from "../sync/slice";
 import { found, Refusal } from "../refusal";
 import type { PlainDate } from "../time/dates";
 import { noReply, type WriteContext, type WriteRule, type WriteRules } from "../sync/write_rule";
+import { lostByOverwriting } from "./overwriting";
 
 export const NO_METRICS: BodyMetrics = {
     weightKg: null,
@@ -46,20 +48,23 @@ export function removeBodyEntry(draft: Draft, date: PlainDate): void {
     draft.remove("bodyEntries", date);
 }
 
+const dateTaken = () =>
+    new Refusal(409, "date_taken", "You already have an entry for that day. Overwrite it?");
+
 const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
-    slice: ({ date }, { today }) => joinSlices(pointsSlice(today), bodyEntrySlice(date)),
-    apply(draft, { date, overwrite, note, ...figures }, context) {
-        const taken = draft.get("bodyEntries", date) !== undefined;
+    slice: ({ date }, { today }) => joinSlices(pointsSlice(today), streakSlice(today), bodyEntrySlice(date)),
+    apply(draft, { date, overwrite, replaces, note, ...figures }, context) {
+        const taken = draft.get("bodyEntries", date);
         // After a flight west, an entry of hers can lie on a day that has not begun.
         if (!taken) assertNotAhead(date, context.today);
         if (Object.values(figures).every((figure) => figure === null)) {
             throw new Refusal(400, "empty_entry", "Enter a weight or at least one measurement.");
         }
-        if (taken && !overwrite) {
-            throw new Refusal(409, "date_taken", "You already have an entry for that day. Overwrite it?");
-        }
+        if (taken && !overwrite) throw dateTaken();
         if (!draft.claimIfLatest(`body:${date}`, context)) return;
-        putBodyEntry(draft, context, date, { ...figures, note: note || null });
+        const metrics = { ...figures, note: note || null };
+        if (replaces && lostByOverwriting(taken, metrics, replaces)) throw dateTaken();
+        putBodyEntry(draft, context, date, metrics);
     },
     reply: (draft, { date }) => ownedIfThere(draft.head.user.id, draft.get("bodyEntries", date)),
 };

@@ -39,6 +39,23 @@ export const pointsEvent = z.object({
     date: plainDate,
     /** When it was earned, however late it synced. */
     createdAt: instant,
+    /** Her events are numbered in the order in which they were recorded. */
+    sequence: z.int(),
+    /** Why a day goal was paid, taken back or moved. Null for other events, and where it is not known. */
+    cause: z
+        .enum([
+            "steps",
+            "workout",
+            "outside_workout",
+            "steps_corrected",
+            "goal_raised",
+            "workout_deleted",
+            "outside_workout_deleted",
+            "moved",
+        ])
+        .nullable(),
+    /** The day's steps at that moment, where they or their goal were the cause. */
+    steps: z.int().nullable(),
 });
 
 /** Her points on one leaderboard. `period` is "all", or the Monday of a UTC week. */

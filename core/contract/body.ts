@@ -31,7 +31,11 @@ export const bodyWriteEndpoints = {
         summary: "Save a body entry; 409 when the date is taken and `overwrite` is not true",
         access: "subscriberWhenMade",
         params: byDate,
-        body: bodyMetrics.extend({ overwrite: z.boolean().optional() }),
+        body: bodyMetrics.extend({
+            overwrite: z.boolean().optional(),
+            /** The entry that she agreed to overwrite. It is a 409 too if more than that would be lost. */
+            replaces: bodyMetrics.optional(),
+        }),
         reply: owned(bodyEntry).nullable(),
     },
     "DELETE /body-entries/:date": {

@@ -63,6 +63,8 @@ export const totals = z.object({
     workouts: z.int(),
     weighIns: z.int(),
     longestStreak: z.int(),
+    /** How many she has, which numbers the next. */
+    pointsEvents: z.int(),
 });
 
 const goalChange = z.object({ date: plainDate, at: instant, value: z.int() });

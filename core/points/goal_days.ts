@@ -1,4 +1,4 @@
-import type { ActivityDay } from "../contract/activity";
+import type { ActivityDay, PointsEvent } from "../contract/activity";
 import type { Draft } from "../sync/draft";
 import { joinSlices, type Slice } from "../sync/slice";
 import { stepGoalOn, workoutGoalInWeek } from "./goals";
@@ -33,14 +33,32 @@ export function workoutsOn(day: ActivityDay | undefined): number {
     return day ? day.workouts + Number(day.outsideWorkouts > 0) : 0;
 }
 
-const goalEvent = (date: PlainDate, amount: number, createdAt: Instant) =>
-    ({ reason: "goal", amount, refId: date, title: null, date, createdAt }) as const;
+type Cause = NonNullable<PointsEvent["cause"]>;
+
+const CAUSES_WITH_STEPS: Cause[] = ["steps", "steps_corrected", "goal_raised"];
+
+function goalEvent(day: ActivityDay, amount: number, createdAt: Instant, cause: Cause) {
+    const { date } = day;
+    const steps = CAUSES_WITH_STEPS.includes(cause) ? day.steps : null;
+    return { reason: "goal", amount, refId: date, title: null, date, createdAt, cause, steps } as const;
+}
+
+function whatMetGoal(day: ActivityDay): Cause {
+    if (day.workouts > 0) return "workout";
+    return day.outsideWorkouts > 0 ? "outside_workout" : "steps";
+}
 
 /**
  * Brings a day's goal, its points and the streak in line with the day's facts, as known at `moment`.
- * A caller that can take a day below its goal must have loaded `dayRunsFrom`.
+ * A caller that can take a day below its goal must have loaded `dayRunsFrom`, and `causeOfLoss` says why it fell.
  */
-export function judgeDay(draft: Draft, context: WriteContext, day: ActivityDay, moment: Instant): void {
+export function judgeDay(
+    draft: Draft,
+    context: WriteContext,
+    day: ActivityDay,
+    moment: Instant,
+    causeOfLoss: Cause,
+): void {
     const { user, goalHistory } = draft.head;
     const { date } = day;
     const met = date >= user.firstDay && (workoutsOn(day) > 0 || day.steps >= stepGoalOn(goalHistory, date));
@@ -49,7 +67,8 @@ export function judgeDay(draft: Draft, context: WriteContext, day: ActivityDay, 
     // Points that are taken back count in the week where they were given.
     const createdAt = day.goalMetAt ?? earlier(moment, endOfDay(date, context.timezone));
     draft.put("days", { ...day, goalMet: met, goalMetAt: met ? createdAt : null });
-    pay(draft, context, goalEvent(date, met ? DAY_GOAL_POINTS : -DAY_GOAL_POINTS, createdAt));
+    if (met) pay(draft, context, goalEvent(day, DAY_GOAL_POINTS, createdAt, whatMetGoal(day)));
+    else pay(draft, context, goalEvent(day, -DAY_GOAL_POINTS, createdAt, causeOfLoss));
 
     setInRuns(draft, "dayRuns", date, met);
     const lengths = draft.rows("dayRuns").map((run) => run.length);
@@ -63,8 +82,8 @@ export function backdateGoal(draft: Draft, context: WriteContext, date: PlainDat
     const goalMetAt = earlier(moment, endOfDay(date, context.timezone));
     if (leaderboardWeek(goalMetAt) === leaderboardWeek(day.goalMetAt)) return;
     draft.put("days", { ...day, goalMetAt });
-    pay(draft, context, goalEvent(date, -DAY_GOAL_POINTS, day.goalMetAt));
-    pay(draft, context, goalEvent(date, DAY_GOAL_POINTS, goalMetAt));
+    pay(draft, context, goalEvent(day, -DAY_GOAL_POINTS, day.goalMetAt, "moved"));
+    pay(draft, context, goalEvent(day, DAY_GOAL_POINTS, goalMetAt, "moved"));
 }
 
 export function workoutsInWeek(

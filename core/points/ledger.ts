@@ -1,8 +1,9 @@
 import type { PointsEvent } from "../contract/activity";
+import type { AchievementDef } from "../contract/content";
 import { derivedId } from "../ids";
 import type { Draft } from "../sync/draft";
 import { ALL, type Slice } from "../sync/slice";
-import { isReached } from "./achievements";
+import { dayStreakReached, isReached } from "./achievements";
 import { ALL_TIME, leaderboardWeek } from "./leaderboard";
 import { addDays, later, MONDAY, startOfWeek, type PlainDate } from "../time/dates";
 import type { Instant } from "../time/instants";
@@ -15,12 +16,17 @@ export function pointsSlice(date: PlainDate): Slice {
     return { scores: [{ where: { period: [ALL_TIME] } }, { where: weeks }], achievements: ALL };
 }
 
+type Payment = Omit<PointsEvent, "id" | "sequence" | "cause" | "steps"> &
+    Partial<Pick<PointsEvent, "cause" | "steps">>;
+
 /** The only way that points change, so the total is always the sum of the events. */
-export function pay(draft: Draft, { writeId }: WriteContext, event: Omit<PointsEvent, "id">): void {
+export function pay(draft: Draft, { writeId }: WriteContext, event: Payment): void {
     if (event.amount === 0) return;
     // The totals keep ids apart even if a client reuses a write's id long after the server forgot it.
     const id = derivedId(writeId, event.reason, event.refId, draft.head.totals.points);
-    draft.put("pointsEvents", { id, ...event });
+    draft.addToTotal("pointsEvents", 1);
+    const sequence = draft.head.totals.pointsEvents;
+    draft.put("pointsEvents", { id, sequence, cause: null, steps: null, ...event });
     draft.addToTotal("points", event.amount);
     for (const period of [ALL_TIME, leaderboardWeek(event.createdAt)]) {
         const score = draft.get("scores", period);
@@ -32,36 +38,48 @@ export function pay(draft: Draft, { writeId }: WriteContext, event: Omit<PointsE
     }
 }
 
-/** Goes round until none is due, since one badge's reward can earn the next. */
-export function grantAchievements(
+/** The badges that she has reached and does not have. */
+export function dueAchievements(draft: Draft, { content }: WriteContext): AchievementDef[] {
+    return content.achievementDefs.filter(
+        (definition) => isReached(definition, draft.head.totals) && !draft.get("achievements", definition.id),
+    );
+}
+
+type Moment = { date: PlainDate; at: Instant };
+
+export function grant(
     draft: Draft,
     context: WriteContext,
-    date: PlainDate,
-    earnedAt: Instant,
+    { id: achievementId, title, description, rewardPoints }: AchievementDef,
+    earned: Moment,
+    paid = earned,
 ): void {
-    const nextDue = () =>
-        context.content.achievementDefs.find(
-            (definition) =>
-                isReached(definition, draft.head.totals) && !draft.get("achievements", definition.id),
-        );
-    for (let due = nextDue(); due; due = nextDue()) {
-        const { id: achievementId, title, description, rewardPoints } = due;
-        draft.put("achievements", {
-            achievementId,
-            title,
-            description,
-            rewardPoints,
-            date,
-            earnedAt,
-            announced: false,
-        });
-        pay(draft, context, {
-            reason: "achievement",
-            amount: rewardPoints,
-            refId: achievementId,
-            title,
-            date,
-            createdAt: earnedAt,
-        });
+    draft.put("achievements", {
+        achievementId,
+        title,
+        description,
+        rewardPoints,
+        date: earned.date,
+        earnedAt: earned.at,
+        announced: false,
+    });
+    pay(draft, context, {
+        reason: "achievement",
+        amount: rewardPoints,
+        refId: achievementId,
+        title,
+        date: paid.date,
+        createdAt: paid.at,
+    });
+}
+
+/**
+ * Goes round until none is due, since one badge's reward can earn the next. `date` is the day that earned
+ * them. A streak badge takes its day from her runs, since a late day can join two of them.
+ */
+export function grantAchievements(draft: Draft, context: WriteContext, date: PlainDate, at: Instant): void {
+    for (let due; (due = dueAchievements(draft, context)[0]);) {
+        const streakDay = due.metric === "streak" && dayStreakReached(draft.rows("dayRuns"), due.threshold);
+        grant(draft, context, due, { date: streakDay || date, at });
     }
 }

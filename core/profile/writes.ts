@@ -40,7 +40,7 @@ function changeGoals(draft: Draft, settings: Partial<Settings>, context: WriteCo
     const weekStart = startOfWeek(today, draft.head.user.weekStartsOn);
     const days = draft.rows("days").filter((day) => day.date >= weekStart);
     for (const day of days.filter(({ date }) => date >= today)) {
-        judgeDay(draft, context, day, later(madeAt, day.syncedAt ?? madeAt));
+        judgeDay(draft, context, day, later(madeAt, day.syncedAt ?? madeAt), "goal_raised");
     }
     judgeWeeks(draft, days);
     if (draft.head.totals !== totalsBefore) grantAchievements(draft, context, today, madeAt);

@@ -51,14 +51,17 @@ const reportActivity: WriteRule<"PUT /activity"> = {
                 ...countedFigures(readings),
             });
         }
+        const newlyMet: PlainDate[] = [];
         // Days are judged once all readings are in, so a date reported twice pays at most once.
         for (const { date, steps, source } of days) {
             const day = draft.get("days", date) ?? blankDay(date);
-            judgeDay(draft, context, day, madeAt);
+            judgeDay(draft, context, day, madeAt, "steps_corrected");
+            if (!day.goalMet && draft.get("days", date)?.goalMet) newlyMet.push(date);
             if (source === day.source && steps >= stepGoalOn(draft.head.goalHistory, date))
                 backdateGoal(draft, context, date, madeAt);
         }
-        if (draft.head.totals !== totalsBefore) grantAchievements(draft, context, today, madeAt);
+        if (draft.head.totals !== totalsBefore)
+            grantAchievements(draft, context, newlyMet.sort().at(-1) ?? today, madeAt);
     },
 
     reply: noReply,

@@ -36,7 +36,7 @@ export function recountDay(draft: Draft, context: WriteContext, date: PlainDate,
     if (day.workouts === before.workouts) return false;
     draft.put("days", day);
     draft.addToTotal("workouts", day.workouts - before.workouts);
-    judgeDay(draft, context, day, moment);
+    judgeDay(draft, context, day, moment, "workout_deleted");
     judgeWeek(draft, date);
     return true;
 }

@@ -23,7 +23,7 @@ function recountDay(draft: Draft, context: WriteContext, date: PlainDate): void 
     const day = { ...before, outsideWorkouts: date < draft.head.user.firstDay ? 0 : countOn(draft, date) };
     if (day.outsideWorkouts === before.outsideWorkouts) return;
     draft.put("days", day);
-    judgeDay(draft, context, day, context.madeAt);
+    judgeDay(draft, context, day, context.madeAt, "outside_workout_deleted");
     judgeWeek(draft, date);
 }
 
@@ -45,7 +45,7 @@ const addOutsideWorkout: WriteRule<"POST /outside-workouts"> = {
         draft.put("outsideWorkouts", { id, date, kind, minutes, createdAt: madeAt });
         recountDay(draft, context, date);
         backdateGoal(draft, context, date, madeAt);
-        grantAchievements(draft, context, today, madeAt);
+        grantAchievements(draft, context, date, madeAt);
     },
 
     reply: (draft, { id }) => ownedIfThere(draft.head.user.id, draft.get("outsideWorkouts", id)),

@@ -2,6 +2,7 @@ import type { Reply } from "@fitness/core/contract/endpoints";
 import { ownedBy, profileReply } from "@fitness/core/sync/replies";
 import { ALL } from "@fitness/core/sync/slice";
 import { tablesOf } from "@fitness/core/sync/tables";
+import { newestFirst } from "@fitness/core/points/history_order";
 import { streakOn, streakSlice } from "@fitness/core/points/streak";
 import { addDays, byTime, type PlainDate } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
@@ -41,11 +42,7 @@ export async function pointsOf(
     range: DateRange,
 ): Promise<Reply<"GET /points">> {
     const { rows } = await readMember(db, userId, { pointsEvents: within(range) });
-    return {
-        items: hers(userId, rows.pointsEvents)
-            .sort(byTime((event) => event.date + event.createdAt))
-            .reverse(),
-    };
+    return { items: newestFirst(hers(userId, rows.pointsEvents)) };
 }
 
 export async function bodyEntriesOf({ db }: Context, userId: string): Promise<Reply<"GET /body-entries">> {

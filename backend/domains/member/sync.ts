@@ -5,6 +5,7 @@ import { localDate } from "@fitness/core/time/zones";
 import type { Context } from "../context";
 import { currentEntitlement } from "../billing/renewals";
 import { mediaKeyFor } from "../media/keys";
+import { catchUpAchievements } from "./late_achievements";
 import { MAX_REVISIONS_BEHIND } from "./pruning";
 import { readMember } from "./read";
 
@@ -20,7 +21,12 @@ export async function syncMember(
     const { db } = context;
     const extras = { head: true, writeIds: phone.writeIds };
     const now = context.now();
-    const glance = await readMember(db, userId, {}, extras);
+    let glance = await readMember(db, userId, {}, extras);
+    if (
+        glance.head.contentVersion !== phone.contentVersion &&
+        (await catchUpAchievements(context, glance.head))
+    )
+        glance = await readMember(db, userId, {}, extras);
     const horizon = horizonOn(localDate(now, glance.head.user.timezone));
     const behind = glance.head.revision - (phone.revision ?? -Infinity);
     // A phone can be ahead after the database was restored from a backup.

@@ -1,6 +1,6 @@
 import type { PointsEvent } from "@fitness/core/contract/activity";
-import { stepGoalOn } from "@fitness/core/points/goals";
-import { byTime, endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
+import { newestFirst } from "@fitness/core/points/history_order";
+import { endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,16 +9,11 @@ import { Card } from "@/components/general/card";
 import { Loading } from "@/components/general/loading";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
-import { useMember, useRows, useTable } from "@/state/hooks";
+import { useRows } from "@/state/hooks";
 import { useHistoryRead, useHorizon } from "@/state/reads/use_history_read";
 import { formatDate, formatNumber } from "@/util/format";
 
 const ICONS = { workout: "dumbbell", goal: "fire", achievement: "medal" } as const;
-/** What one workout sets off happens at one instant, and in this order. */
-const ORDER = ["workout", "goal", "achievement"];
-
-const placeInHistory = ({ date, createdAt, reason, amount }: PointsEvent) =>
-    [date, createdAt, ORDER.indexOf(reason), Number(amount < 0)].join();
 
 const signed = (amount: number) => (amount < 0 ? "−" : "+") + formatNumber(Math.abs(amount));
 
@@ -46,12 +41,11 @@ export function PointsMonth({ month }: { month: PlainDate }) {
             </MonthCard>
         );
     }
-    const newestFirst = [...events].sort(byTime(placeInHistory)).reverse();
     return (
         <MonthCard month={month} total={events.reduce((sum, event) => sum + event.amount, 0)}>
             {events.length === 0 && <Text color="muted">{t("points.noneInMonth")}</Text>}
             <Rows>
-                {newestFirst.map((event) => (
+                {newestFirst(events).map((event) => (
                     <EventRow key={event.id} event={event} />
                 ))}
             </Rows>
@@ -76,26 +70,29 @@ function MonthCard({ month, total, children }: { month: PlainDate; total?: numbe
     );
 }
 
-function EventRow({ event: { reason, amount, title, date } }: { event: PointsEvent }) {
+function EventRow({ event: { reason, amount, title, date, cause, steps } }: { event: PointsEvent }) {
     const { t } = useTranslation("activity");
     const isTakenBack = amount < 0;
-    const day = useTable("days")[date];
-    const stepGoal = useMember((data) => stepGoalOn(data.goalHistory, date));
 
-    function why(): string {
-        if (isTakenBack) return t(reason === "workout" ? "points.reason.deleted" : "points.reason.takenBack");
-        if (reason !== "goal" || !day?.goalMet) return t(`points.reason.${reason}`);
-        return day.steps >= stepGoal
-            ? t("points.reason.steps", { steps: day.steps })
-            : t("points.reason.trained");
+    function goalLabel() {
+        if (cause === "moved") return "points.moved";
+        return isTakenBack ? "points.takenBack" : "points.goal";
+    }
+
+    function why(): string | undefined {
+        if (cause === "moved") return t(isTakenBack ? "points.cause.movedOut" : "points.cause.movedIn");
+        if (cause) return t(`points.cause.${cause}`, { steps });
+        if (!isTakenBack) return t(`points.reason.${reason}`);
+        // A goal that was taken back before causes were kept is given none.
+        return reason === "workout" ? t("points.cause.workout_deleted") : undefined;
     }
 
     return (
         <Row
             icon={isTakenBack ? "rotate-left" : ICONS[reason]}
             iconColor={isTakenBack ? "muted" : reason === "achievement" ? "medal" : "primary"}
-            label={title ?? t(isTakenBack ? "points.takenBack" : "points.goal")}
-            detail={`${formatDate(date, "short")} · ${why()}`}
+            label={title ?? t(goalLabel())}
+            detail={[formatDate(date, "short"), why()].filter(Boolean).join(" · ")}
             right={<Text variant="strong">{signed(amount)}</Text>}
         />
     );

@@ -2,6 +2,7 @@ import type { Catalogue } from "@fitness/core/contract/content";
 import type { TableName } from "@fitness/core/sync/tables";
 import type { Snapshot } from "../snapshot";
 import { catalogueWithFittingFields } from "./content_steps";
+import { withPointsCauses } from "./points_steps";
 import { withUnansweredQuestions } from "./profile_steps";
 import { withExerciseLogs } from "./record_steps";
 import { withRemovedSessions } from "./schedule_steps";
@@ -20,7 +21,8 @@ const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables
     .next(withExerciseLogs)
     .next(withUnansweredQuestions)
     .next(withRemovedSessions)
-    .next(withHerWeek);
+    .next(withHerWeek)
+    .next(withPointsCauses);
 
 /** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
 const catalogue: Versions<Catalogue> = firstVersion<Catalogue>().next(catalogueWithFittingFields);
