@@ -17,6 +17,7 @@ import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { useContent } from "@/state/hooks";
 import { useWholeCatalogue } from "@/state/use_whole_catalogue";
 import { formatDate } from "@/util/format";
+import { useAsPlayed } from "@/components/programs/use_as_played";
 
 /** Plans any one workout for a day. It is open while it has a date. */
 export function SingleWorkoutSheet({ date, onClose }: { date: PlainDate | undefined; onClose: () => void }) {
@@ -37,7 +38,8 @@ function WorkoutChoices({ onChoose }: { onChoose: (workout: Workout) => void }) 
     const [chosenId, setChosenId] = useState(useProgramRuns()[0]?.schedule.programId);
     const offered = listPrograms(programs.values());
     const program = offered.find(({ id }) => id === chosenId) ?? offered[0];
-    const choices = program ? [...new Set(workoutSequence(program, workouts.values()))] : [];
+    const asPlayed = useAsPlayed();
+    const choices = program ? [...new Set(workoutSequence(program, workouts.values()))].map(asPlayed) : [];
     useWholeCatalogue(choices.length === 0);
     if (!program) return <Text>{t("programs:none.title")}</Text>;
     return (

@@ -6,6 +6,7 @@ import { PictureCard } from "@/components/general/picture_card";
 import { useContent } from "@/state/hooks";
 import { describeEquipment, describeKind, describeMinutes, describePace, factLine } from "./describe";
 import { openProgram } from "./links";
+import { useAsPlayed } from "./use_as_played";
 
 /** `workouts` are the program's own. There are none while the phone has yet to fetch them. */
 type Props = { program: Program; workouts: readonly Workout[]; run?: ProgramRun };
@@ -13,7 +14,7 @@ type Props = { program: Program; workouts: readonly Workout[]; run?: ProgramRun 
 export function ProgramCard({ program, workouts, run }: Props) {
     const { t } = useTranslation("programs");
     const { exercises } = useContent();
-    const sequence = workoutSequence(program, workouts);
+    const sequence = [...new Set(workoutSequence(program, workouts))].map(useAsPlayed());
     const lines = [
         describeKind(program),
         describePace(program),

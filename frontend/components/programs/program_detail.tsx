@@ -17,6 +17,8 @@ import { ProgramWeeks, RunWeeks } from "./program_weeks";
 import { RunCard } from "./run_card";
 import { ScheduleSheet } from "./schedule_sheet";
 import { WorkoutsNotFetched } from "./workouts_not_fetched";
+import { ProgramNotes } from "./program_notes";
+import { useAsPlayed } from "./use_as_played";
 
 function paceOf({ total, schedule: { sessionsPerWeek } }: ProgramRun) {
     return { weeks: Math.ceil(total / sessionsPerWeek), sessionsPerWeek };
@@ -29,6 +31,7 @@ export function ProgramDetail({ program, scheduleId }: { program: Program; sched
     const runs = runsOfProgram(useProgramRuns(), program.id);
     const [scheduling, setScheduling] = useState(false);
     const sequence = workoutSequence(program, workouts.values());
+    const hers = sequence.map(useAsPlayed());
     const isWhole = useWholeCatalogue(sequence.length === 0);
     const { weekStartsOn } = useUser();
     const [chosenId, setChosenId] = useState(scheduleId);
@@ -57,11 +60,12 @@ export function ProgramDetail({ program, scheduleId }: { program: Program; sched
                 detail={[
                     describePace(run ? paceOf(run) : program),
                     sequence.length > 0 &&
-                        factLine(describeMinutes(sequence), describeEquipment(sequence, exercises)),
+                        factLine(describeMinutes(hers), describeEquipment(hers, exercises)),
                 ]
                     .filter(Boolean)
                     .join("\n")}
             />
+            <ProgramNotes program={program} sequence={sequence} />
             {running.length > 1 && (
                 <ChipGroup
                     label={t("calendar:run.which")}
@@ -76,7 +80,7 @@ export function ProgramDetail({ program, scheduleId }: { program: Program; sched
             {latest && <RunCard key={latest.schedule.id} run={latest} />}
             {program.description ? <Text>{program.description}</Text> : null}
             {!run && !isWhole && sequence.length === 0 && <WorkoutsNotFetched />}
-            {run ? <RunWeeks run={run} /> : <ProgramWeeks program={program} sequence={sequence} />}
+            {run ? <RunWeeks run={run} /> : <ProgramWeeks program={program} sequence={hers} />}
             <ScheduleSheet
                 open={scheduling}
                 onClose={() => setScheduling(false)}

@@ -11,6 +11,7 @@ import { useHistoryRead } from "@/state/reads/use_history_read";
 import { formatDate } from "@/util/format";
 import { describeLength, factLine } from "./describe";
 import { previewWorkout } from "./links";
+import { useAsPlayed } from "./use_as_played";
 
 function Weeks({ rows, perWeek }: { rows: readonly ReactNode[]; perWeek: number }) {
     const { t } = useTranslation("programs");
@@ -38,6 +39,7 @@ export function ProgramWeeks({ program, sequence }: { program: Program; sequence
 export function RunWeeks({ run }: { run: ProgramRun }) {
     const { t } = useTranslation(["programs", "calendar"]);
     const { workouts } = useContent();
+    const asPlayed = useAsPlayed();
     const { id, totalSessions, sessionsPerWeek } = run.schedule;
     const held = useRows("sessions").filter(({ scheduleId }) => scheduleId === id);
     const { value } = useHistoryRead("GET /schedules/:id/record", { id }, held.length < totalSessions);
@@ -51,7 +53,7 @@ export function RunWeeks({ run }: { run: ProgramRun }) {
                 detail={factLine(
                     t(`calendar:status.${status}`),
                     session && formatDate(session.date, "short"),
-                    workout && t("minutes", { count: workout.durationMin }),
+                    workout && t("minutes", { count: asPlayed(workout).durationMin }),
                 )}
                 onPress={workout && (() => previewWorkout(workout.id, session.id))}
             />

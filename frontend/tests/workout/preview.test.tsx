@@ -87,3 +87,14 @@ test("Home starts the short version of today's session in one tap", async () => 
     const items = await start(account, /^Short on time\? Do it in \d+ min$/);
     expect(items[2].sets).toBe(WORKOUT.items[2].sets - 1);
 });
+
+test("a program's page lists the equipment that is left after her swaps", async () => {
+    await renderAsMember(`/train/programs/${PROGRAM_ID}`, { user: { equipment: [] } });
+    expect(await screen.findByText(/ min · .*mat/)).not.toHaveTextContent(/dumbbell/);
+});
+
+test("a program's page gives its note on when to start", async () => {
+    jest.replaceProperty(CATALOGUE.programs[0], "startNote", "Wait for your check-up.");
+    await renderAsMember(`/train/programs/${PROGRAM_ID}`);
+    expect(await screen.findByText("Wait for your check-up.")).toBeTruthy();
+});
