@@ -8,6 +8,7 @@ import { sessionWrites } from "./schedule/session_writes";
 import { shiftWrites } from "./schedule/shift_writes";
 import { stepWrites } from "./steps/writes";
 import { Draft } from "./sync/draft";
+import { redatingOf, type ClockCorrection } from "./sync/redate";
 import { joinSlices, type Slice } from "./sync/slice";
 import type { Changes, MemberData } from "./sync/tables";
 import type { WriteContent, WriteContext, WriteRoute, WriteRules } from "./sync/write_rule";
@@ -48,6 +49,12 @@ export function contextOf(write: Write, now: Instant, content: WriteContent): Wr
     const madeAt = earlier(write.madeAt, now);
     const { id: writeId, timezone } = write;
     return { writeId, madeAt, timezone, today: localDate(madeAt, timezone), now, content };
+}
+
+/** The time and input of the write as she would have made it, had the phone known the time. */
+export function redated<R extends WriteRoute>(write: Write<R>, correction: ClockCorrection) {
+    const fields = WRITE_RULES[write.route].queue?.redate?.(write.input, redatingOf(write, correction));
+    return { madeAt: correction.trueTime, input: Object.assign({}, write.input, fields) };
 }
 
 /** All the rows that a write may read. `data` must hold those that its rule looks up. */

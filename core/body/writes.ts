@@ -67,6 +67,10 @@ const saveBodyEntry: WriteRule<"PUT /body-entries/:date"> = {
         putBodyEntry(draft, context, date, metrics);
     },
     reply: (draft, { date }) => ownedIfThere(draft.head.user.id, draft.get("bodyEntries", date)),
+    queue: {
+        // An overwrite is of the entry that she was shown, so it stays on that entry's date if it can.
+        redate: ({ date, overwrite }, to) => ({ date: overwrite && !to.wasAhead ? date : to.day(date) }),
+    },
 };
 
 const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
@@ -77,6 +81,7 @@ const deleteBodyEntry: WriteRule<"DELETE /body-entries/:date"> = {
         removeBodyEntry(draft, date);
     },
     reply: noReply,
+    queue: { redate: ({ date }, to) => ({ date: to.wasAhead ? to.day(date) : date }) },
 };
 
 const photoSlice = ({ id }: { id: string }) => deletableSlice("photos", id);

@@ -107,6 +107,5 @@ export const MEMBER_TABLES = {
     photos: table({ row: () => progressPhoto, key: "id", onPhone: everyRow, exportAs: "progressPhotos" }),
     favourites: table({ row: () => favourite, key: "recipeId", onPhone: everyRow, exportAs: "favourites" }),
     collections: table({ row: () => collection, key: "id", onPhone: everyRow, exportAs: "collections" }),
-    // Exports have always had this name for it.
     lastChanges: table({ row: () => lastChange, key: "subject", onPhone: null, exportAs: null }),
 };

@@ -150,6 +150,7 @@ const scheduleProgram: WriteRule<"POST /schedules"> = {
         // Its start date was still ahead when she chose it.
         answerKeepsTime: true,
         asShown,
+        redate: ({ startDate }, to) => ({ startDate: to.plannedDay(startDate) }),
         workoutIds: ({ shown }) => shown?.workoutIds ?? [],
         makes: madeBy,
         // Replace and Keep both were her answers to what she had scheduled before.

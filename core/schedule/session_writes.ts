@@ -37,6 +37,7 @@ const planSingleSession: WriteRule<"POST /sessions"> = {
     },
     reply,
     queue: {
+        redate: ({ date }, to) => ({ date: to.plannedDay(date) }),
         workoutIds: ({ workoutId }) => [workoutId],
         makes: ({ id, workoutId }) => [`session:${id}`, `plannedWorkout:${workoutId}`],
     },
@@ -76,7 +77,7 @@ const changeSession: WriteRule<"PATCH /sessions/:id"> = {
         });
     },
     reply,
-    queue,
+    queue: { ...queue, redate: ({ date }, to) => (date ? { date: to.plannedDay(date) } : {}) },
 };
 
 /** A write of its own, because a move back to a past date would be refused. */

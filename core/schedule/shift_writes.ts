@@ -65,7 +65,7 @@ const shiftSchedule: WriteRule<"POST /schedules/:id/shift"> = {
 
     reply: (draft, { id }, today) =>
         sessionsReply(draft, remainingSessions(draft.rows("sessions"), id), today),
-    queue: { needs: theSchedule },
+    queue: { needs: theSchedule, redate: ({ startDate }, to) => ({ startDate: to.plannedDay(startDate) }) },
 };
 
 const takeBreak: WriteRule<"POST /breaks"> = {
@@ -94,7 +94,10 @@ const takeBreak: WriteRule<"POST /breaks"> = {
             draft.rows("sessions").filter(({ status }) => status === "planned"),
             today,
         ),
-    queue: { follows: () => ["schedule:any"] },
+    queue: {
+        follows: () => ["schedule:any"],
+        redate: ({ backOn }, to) => ({ backOn: to.plannedDay(backOn) }),
+    },
 };
 
 /** It names the dates to go back to, so it means what she saw even if her other phone has shifted them since. */

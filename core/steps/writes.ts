@@ -65,6 +65,14 @@ const reportActivity: WriteRule<"PUT /activity"> = {
     },
 
     reply: noReply,
+    queue: {
+        // A clock that is behind adds today's steps to an earlier day's in the health store, past telling apart.
+        redate: ({ days }, to) => ({
+            days: days.map((day) =>
+                day.source === "manual" || to.wasAhead ? { ...day, date: to.day(day.date) } : day,
+            ),
+        }),
+    },
 };
 
 export const stepWrites = {

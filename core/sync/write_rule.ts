@@ -2,6 +2,7 @@ import type { AchievementDef, Exercise, Program, Workout } from "../contract/con
 import type { Input, Reply } from "../contract/endpoints";
 import type { writeEndpoints } from "../contract/endpoints/writes";
 import type { Draft, DraftReader } from "./draft";
+import type { Redating } from "./redate";
 import type { Slice } from "./slice";
 import type { WriteTimes } from "./write_order";
 import type { PlainDate } from "../time/dates";
@@ -42,6 +43,8 @@ export interface QueueHandling<R extends WriteRoute> {
     isAutomatic?(input: Input<R>): boolean;
     /** The input to queue, with what the phone showed her added, so that a later edit cannot change it. */
     asShown?(input: Input<R>, content: WriteContent): Input<R>;
+    /** The times and dates in its input, put right when a sync finds that the phone's clock was wrong. */
+    redate?(input: Input<R>, to: Redating): Partial<Input<R>>;
     /** The workouts that its rule reads. The phone keeps them for as long as it is queued. */
     workoutIds?(input: Input<R>): readonly string[];
     /** What it brings about. While it awaits her answer or access, so do the later writes that name any of it. */

@@ -8,7 +8,7 @@ import { deletableSlice, wasCreated } from "../sync/deletions";
 import { ownedIfThere } from "../sync/replies";
 import { joinSlices } from "../sync/slice";
 import type { WriteContext, WriteRule, WriteRules } from "../sync/write_rule";
-import { earlier } from "../time/dates";
+import { earlier, later } from "../time/dates";
 import { msBetween } from "../time/instants";
 import { localDate } from "../time/zones";
 import { judgeLog, sessionFor } from "./completion";
@@ -84,6 +84,14 @@ const logWorkout: WriteRule<"POST /logs"> = {
     queue: {
         // The catalogue on this phone may have lost the workout, and her work must not go with it.
         queuedIfRefused: true,
+        redate({ startedAt, endedAt, sets }, to) {
+            // "I did this" gives no sets, and for an earlier day its times come from that day's name.
+            if (!sets && !to.wasShownToday(startedAt)) return {};
+            return {
+                startedAt: to.instant(startedAt),
+                endedAt: later(to.instant(startedAt), to.instant(endedAt)),
+            };
+        },
         workoutIds: ({ workoutId }) => [workoutId],
         makes: ({ id }) => [`log:${id}`, "badge:any"],
         // One begun outside the calendar fills that day's session of its workout.

@@ -49,7 +49,10 @@ const addOutsideWorkout: WriteRule<"POST /outside-workouts"> = {
     },
 
     reply: (draft, { id }) => ownedIfThere(draft.head.user.id, draft.get("outsideWorkouts", id)),
-    queue: { makes: ({ id }) => [`outsideWorkout:${id}`, "badge:any"] },
+    queue: {
+        redate: ({ date }, to) => ({ date: to.day(date) }),
+        makes: ({ id }) => [`outsideWorkout:${id}`, "badge:any"],
+    },
 };
 
 const deleteOutsideWorkout: WriteRule<"DELETE /outside-workouts/:id"> = {

@@ -1,5 +1,5 @@
+import { redated } from "@fitness/core/apply_write";
 import type { Input } from "@fitness/core/contract/endpoints";
-import { redated } from "@fitness/core/sync/redate";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import type { Call } from "@/api/transport";
 import { createAccountClock } from "./account_clock";

@@ -1,4 +1,4 @@
-import type { Correction } from "@fitness/core/sync/redate";
+import type { ClockCorrection } from "@fitness/core/sync/redate";
 import { msBetween, type Instant } from "@fitness/core/time/instants";
 import {
     offsetOf,
@@ -89,7 +89,7 @@ export function createAccountClock({ cache }: AccountStorage, phone: PhoneClocks
      */
     function correctAtSync<Item extends Stamp>(
         list: () => readonly Item[],
-        correct: (item: Item, correction: Correction) => Promise<void>,
+        correct: (item: Item, correction: ClockCorrection) => Promise<void>,
     ): void {
         correctors.push((before, after) => {
             const unchecked = list().flatMap((item) =>

@@ -1,7 +1,9 @@
 import { expect, test } from "vitest";
+import { z } from "zod";
+import { redated, WRITE_RULES } from "../../apply_write";
+import { writeEndpoints } from "../../contract/endpoints/writes";
 import { logOf } from "../../player/finish";
 import { onTrueClock } from "../../player/active_workout";
-import { redated } from "../../sync/redate";
 import { DAY_MS } from "../../time/dates";
 import { addMs } from "../../time/instants";
 import { offsetOf, readingFromServer, trueTimesOf } from "../../time/true_time";
@@ -58,6 +60,17 @@ test.each([
     [-1, "2027-03-05", "2027-03-05"],
 ])("with her time put on by %i days, a move to %s goes to %s", (days, chosen, expected) => {
     expect(movedBy(days, "PATCH /sessions/:id", { id: "session", date: chosen }).date).toBe(expected);
+});
+
+test("every write that takes a date or a time says how it is dated again", () => {
+    // An undo names dates that she was shown, and photos wait in a line of their own.
+    const exempt = ["POST /shifts/undo", "POST /sessions/:id/undo", "POST /photos"];
+    const holdsDate = (schema) =>
+        schema && /"format":"date/.test(JSON.stringify(z.toJSONSchema(schema, { io: "input" })));
+    const dated = Object.entries(writeEndpoints)
+        .filter(([, { params, body }]) => holdsDate(params) || holdsDate(body))
+        .map(([route]) => route);
+    expect(new Set(dated.filter((route) => !WRITE_RULES[route].queue?.redate))).toEqual(new Set(exempt));
 });
 
 test("a workout from before the clock jumped ahead keeps its time, though it was saved after", () => {

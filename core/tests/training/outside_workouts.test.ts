@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
+import { redated } from "../../apply_write";
 import { calendarDay, goalVerdict, groupByDate, marksOf } from "../../calendar/day";
-import { redated } from "../../sync/redate";
 import { didThisLog, offersDidThis } from "../../training/late_records";
 import { contentWith, member, refusal } from "../support/member";
 
