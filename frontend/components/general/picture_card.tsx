@@ -2,7 +2,7 @@ import { isStarterMedia } from "@fitness/core/content/media_address";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useMediaUrl } from "@/state/hooks";
+import { useMediaSource } from "@/state/hooks";
 
 import { lightTheme, radius, spacing, useTheme } from "@/styles/theme";
 import { Card } from "./card";
@@ -28,7 +28,7 @@ type Props = {
 /** A wide card with its words on the left of a cover and the cover's figure on the right. */
 export function PictureCard({ coverUrl, lead, title, level = 2, detail, tag, onPress, children }: Props) {
     const { colors } = useTheme();
-    const uri = useMediaUrl(coverUrl);
+    const source = useMediaSource(coverUrl);
     return (
         <Card onPress={onPress} style={styles.card}>
             <View style={[styles.picture, { backgroundColor: colors.clip }, children ? styles.onTop : null]}>
@@ -43,8 +43,7 @@ export function PictureCard({ coverUrl, lead, title, level = 2, detail, tag, onP
                         // However tall the words grow, a starter cover's figure stays beside them.
                         contentFit={isStarterMedia(coverUrl) ? "contain" : "cover"}
                         contentPosition="right bottom"
-                        // The address carries a key that changes, which must not empty the cache.
-                        source={{ uri, cacheKey: coverUrl }}
+                        source={source}
                         // Only a starter cover is known to leave its left half plain for the words.
                         style={[StyleSheet.absoluteFill, !isStarterMedia(coverUrl) && styles.besideWords]}
                     />
