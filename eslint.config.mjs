@@ -106,6 +106,21 @@ export default defineConfig(
         },
     },
     {
+        files: ["frontend/**/*.tsx"],
+        // Admin's panel is an iPhone's only Modal. It needs one to part its list from the form's scroll view.
+        ignores: ["frontend/tests/**", "frontend/components/{general/layer,admin/panel}.tsx"],
+        rules: {
+            "@typescript-eslint/no-restricted-imports": [
+                "error",
+                {
+                    name: "react-native",
+                    importNames: ["Modal"],
+                    message: "Use Sheet, ask or Layer. Two Modals at once can freeze an iPhone.",
+                },
+            ],
+        },
+    },
+    {
         // jest.mock factories can only use require.
         files: ["frontend/tests/**/*.{ts,tsx}"],
         rules: { "@typescript-eslint/no-require-imports": "off" },

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import type { OpenQuestion } from "@/util/ask";
 import { Button } from "./button";
+import { Layer } from "./layer";
 import { TapShield } from "./tap_shield";
 import { Text } from "./text";
 
@@ -11,15 +12,8 @@ export function AskDialog({ title, message, choices, cancel, settle }: OpenQuest
     const { colors } = useTheme();
     const dismiss = () => settle();
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            // Also under reduced motion: a browser gives it a role and the focus only when a begun fade ends.
-            animationType="fade"
-            aria-label={title}
-            onRequestClose={dismiss}
-        >
+        // It fades also under reduced motion: a browser gives it a role and the focus only when a begun fade ends.
+        <Layer fade label={title} onBack={dismiss}>
             <View
                 style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
                 onAccessibilityEscape={dismiss}
@@ -48,7 +42,7 @@ export function AskDialog({ title, message, choices, cancel, settle }: OpenQuest
                 <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
             </View>
             <TapShield />
-        </Modal>
+        </Layer>
     );
 }
 

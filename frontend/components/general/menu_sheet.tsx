@@ -14,7 +14,7 @@ type Props = {
     items: readonly MenuItem[];
 };
 
-/** A choice runs once the sheet has gone, since iOS can freeze when one Modal opens from another. */
+/** A choice runs once the sheet has gone, so that what it opens does not appear over the menu. */
 export function MenuSheet({ items, message, ...sheet }: Props) {
     const chosen = useRef<MenuItem>(undefined);
 

@@ -12,14 +12,21 @@ export function dismissOverlays(): void {
     for (const question of useQuestions.getState().waiting) question.settle();
 }
 
-/**
- * Draws `ask` and `toast`, whose code first runs when one is called. An open sheet covers the app's
- * own host, so each sheet has one too and the topmost draws.
- */
-export function Overlays({ inSheet = false }: { inSheet?: boolean }) {
+/** Draws `ask` and `toast`, whose code first runs when one is called. A question is a layer above any sheet. */
+export function Overlays() {
+    const question = useQuestions(({ waiting }) => waiting[0]);
+    return (
+        <>
+            <Toasts />
+            {question && <AskDialog {...question} />}
+        </>
+    );
+}
+
+/** An open sheet covers the app's own host of toasts, so each sheet has one too and the topmost draws. */
+export function Toasts({ inSheet = false }: { inSheet?: boolean }) {
     const id = useId();
     const topmost = useSheetHosts(({ ids }) => ids.at(-1) === (inSheet ? id : undefined));
-    const question = useQuestions(({ waiting }) => waiting[0]);
     const toast = useToast(({ current }) => current);
 
     useEffect(() => {
@@ -28,11 +35,5 @@ export function Overlays({ inSheet = false }: { inSheet?: boolean }) {
         return () => useSheetHosts.setState(({ ids }) => ({ ids: ids.filter((each) => each !== id) }));
     }, [id, inSheet]);
 
-    if (!topmost) return null;
-    return (
-        <>
-            {toast && <ToastView toast={toast} inSheet={inSheet} />}
-            {question && <AskDialog {...question} />}
-        </>
-    );
+    return topmost && toast ? <ToastView toast={toast} inSheet={inSheet} /> : null;
 }

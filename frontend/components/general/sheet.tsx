@@ -1,20 +1,16 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useQuestions } from "@/util/ask";
 import { SheetPanel, type SheetProps } from "./sheet_panel";
 
 type Props = SheetProps & {
-    /** It has closed and left the screen, so another sheet or a question can open. */
+    /** It has closed and left the screen. */
     onGone?: () => void;
 };
 
 /** A bottom sheet over the whole app. Its children and its libraries are loaded only while it shows. */
 export function Sheet({ onGone, ...props }: Props) {
-    const [phase, setPhase] = useState<"unopened" | "up" | "down" | "gone">("unopened");
-    const asking = useQuestions(({ waiting }) => waiting.length > 0);
+    const [phase, setPhase] = useState<"unopened" | "up" | "gone">("unopened");
 
     if (props.open && phase !== "up") setPhase("up");
-    // iOS cannot present a dialog while the sheet beneath it is being taken away.
-    if (!props.open && phase === "down" && !asking) setPhase("gone");
 
     const reportGone = useEffectEvent(() => onGone?.());
     useEffect(() => {
@@ -22,5 +18,5 @@ export function Sheet({ onGone, ...props }: Props) {
     }, [phase]);
 
     if (phase === "unopened" || phase === "gone") return null;
-    return <SheetPanel {...props} onHidden={() => setPhase("down")} />;
+    return <SheetPanel {...props} onHidden={() => setPhase("gone")} />;
 }

@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, sizes, spacing, useTheme } from "@/styles/theme";
 import { IconButton } from "./icon_button";
-import { Overlays } from "./overlays";
+import { Layer } from "./layer";
+import { Toasts } from "./overlays";
 import { SheetInput } from "./sheet_input";
 import { TapShield } from "./tap_shield";
 import { Text } from "./text";
@@ -58,13 +59,7 @@ export function SheetPanel({
     }
 
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={title}
-            onRequestClose={onClose}
-        >
+        <Layer label={title} onBack={onClose}>
             <GestureHandlerRootView
                 style={styles.fill}
                 onAccessibilityEscape={onClose}
@@ -132,9 +127,9 @@ export function SheetPanel({
                     </InputComponentContext>
                 </BottomSheet>
             </GestureHandlerRootView>
-            <Overlays inSheet />
+            <Toasts inSheet />
             <TapShield />
-        </Modal>
+        </Layer>
     );
 }
 

@@ -15,7 +15,7 @@ export function shieldTap(event?: GestureResponderEvent): void {
     if (pageX && pageY) useShield.setState({ at: { left: pageX - SIZE / 2, top: pageY - SIZE / 2 } });
 }
 
-/** It goes last in the app's frame and in each Modal, since a Modal covers all that is outside it. */
+/** It goes last in the app's frame and in each Layer, since a Layer covers all that is outside it. */
 export function TapShield() {
     const at = useShield((state) => state.at);
 

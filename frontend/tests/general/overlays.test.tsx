@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
-import { Modal } from "react-native";
+import { Keyboard, Modal, Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { ask } from "@/util/ask";
 import { Button } from "@/components/general/button";
 import { Sheet } from "@/components/general/sheet";
@@ -10,7 +11,13 @@ import { renderInApp } from "../render_in_app";
 
 const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
 const pass = (ms) => act(async () => jest.advanceTimersByTime(ms));
-const pressAndroidBack = () => fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), "requestClose");
+const layers = () => screen.UNSAFE_queryAllByType(Platform.OS === "ios" ? FullWindowOverlay : Modal);
+/** Android's back button, or VoiceOver's scrub. */
+function goBack() {
+    const top = layers().at(-1);
+    if (Platform.OS === "android") fireEvent(top, "requestClose");
+    else fireEvent(top.findAll(({ props }) => props.onAccessibilityEscape)[0], "accessibilityEscape");
+}
 const choices = [
     { label: "Replace", value: "replace" },
     { label: "Keep both", value: 0 },
@@ -29,7 +36,7 @@ describe("ask", () => {
         expect(screen.queryByText("Second?")).toBeNull();
         press("Keep both");
         press("Cancel");
-        pressAndroidBack();
+        goBack();
         expect(await answers).toEqual([0, undefined, undefined]);
         expect(screen.queryByText("Third?")).toBeNull();
     });
@@ -84,7 +91,7 @@ describe("Sheet", () => {
     test.each([
         ["its footer", () => press("Save")],
         ["the close button", () => press("Close")],
-        ["Android's back button", pressAndroidBack],
+        ["the system's way back", goBack],
     ])("opens, and closes by %s", async (_way, close) => {
         await renderInApp(<Example />);
         expect(screen.queryByText("Twelve sessions")).toBeNull();
@@ -95,15 +102,50 @@ describe("Sheet", () => {
         expect(screen.queryByText("Twelve sessions")).toBeNull();
     });
 
-    test("stays while its owner asks, and the question is drawn inside it", async () => {
+    test("stays while its owner asks, and the question is a layer of its own", async () => {
         await renderInApp(<Example guarded />);
         press("Open");
         press("Close");
-        expect(
-            screen.UNSAFE_getAllByType(Modal)[0].findAllByProps({ "aria-label": "Discard?" }),
-        ).not.toHaveLength(0);
+        const holdsQuestion = (layer) => layer.findAllByProps({ children: "Discard?" }).length > 0;
+        expect(layers().map(holdsQuestion)).toEqual([false, true]);
         press("Cancel");
         await pass(500);
         expect(screen.getByText("Twelve sessions")).toBeTruthy();
     });
+
+    test("leaves no layer behind when a question over it closes it", async () => {
+        await renderInApp(<Example guarded />);
+        press("Open");
+        press("Close");
+        press("Discard");
+        await pass(0);
+        await pass(500);
+        expect(layers()).toHaveLength(0);
+    });
 });
+
+if (Platform.OS === "ios") {
+    describe("on an iPhone", () => {
+        test("a question over a sheet in a sheet presents no Modal", async () => {
+            await renderInApp(
+                <Sheet open onClose={() => {}} title="Outer">
+                    <Sheet open onClose={() => {}} title="Inner">
+                        <Button label="End" onPress={() => void ask({ title: "End it?", choices })} />
+                    </Sheet>
+                </Sheet>,
+            );
+            press("End");
+            expect(layers()).toHaveLength(3);
+            expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+            press("Cancel");
+        });
+
+        test("a question puts the keyboard away", async () => {
+            await renderInApp(<Text>Home</Text>);
+            const dismiss = jest.spyOn(Keyboard, "dismiss");
+            act(() => void ask({ title: "Discard?", choices }));
+            expect(dismiss).toHaveBeenCalled();
+            press("Cancel");
+        });
+    });
+}
