@@ -1,7 +1,17 @@
 import { Refusal } from "@fitness/core/refusal";
-import { keyOf, type Changes, type MemberData, type Row, type TableName } from "@fitness/core/sync/tables";
-import { and, eq, inArray, lt, sql } from "drizzle-orm";
+import {
+    keyOf,
+    withChanges,
+    type Changes,
+    type MemberData,
+    type Row,
+    type TableName,
+    type Tables,
+} from "@fitness/core/sync/tables";
+import type { PlainDate } from "@fitness/core/time/dates";
+import { and, eq, gt, inArray, lt, ne, or, sql } from "drizzle-orm";
 import type { Queries } from "../../database/database";
+import { exerciseLogs } from "../../models/exercise_logs";
 import { pointsEvents } from "../../models/points_events";
 import { workoutLogs } from "../../models/workout_logs";
 import { MODELS, type MemberModel } from "./table_models";
@@ -15,6 +25,8 @@ export const ALLOWANCES = {
 } satisfies { [Name in TableName]?: { max: number; noun: string } };
 
 export const MAX_LOGS_BEFORE_FIRST_DAY = 1_000;
+export const USUAL_SETS_A_DAY = 200;
+export const MAX_SETS_ON_UNUSUAL_DAYS = 20_000;
 export const MAX_TAKE_BACKS_A_DAY = 100;
 
 const accountFull = (max: number, noun: string) =>
@@ -46,6 +58,40 @@ async function assertFewEarlyLogs(tx: Queries, before: MemberData, changes: Chan
         throw accountFull(MAX_LOGS_BEFORE_FIRST_DAY, "workouts from before its first day");
 }
 
+const setsOn = (date: PlainDate, tables: Tables) =>
+    Object.values(tables.exerciseLogs).reduce(
+        (sum, row) => sum + (row.date === date ? row.sets.length : 0),
+        0,
+    );
+
+/**
+ * Past days can all be filled at once, and a sync or an export must still fit in memory. Only unusual days
+ * are counted, so that logging an ordinary workout never reads her history.
+ */
+async function assertFewSetsOnUnusualDays(tx: Queries, before: MemberData, changes: Changes): Promise<void> {
+    const { id, firstDay } = before.user;
+    // A write changes the sets of one day, and its slice holds all of that day's.
+    const changedDate = changes.rows.exerciseLogs?.[0]?.date;
+    if (!changedDate) return;
+    const thatDay = setsOn(changedDate, withChanges(before.tables, changes));
+    const isUnusual = thatDay > USUAL_SETS_A_DAY || changedDate < firstDay;
+    if (!isUnusual || thatDay <= setsOn(changedDate, before.tables)) return;
+
+    const { userId, date } = exerciseLogs;
+    const sets = sql`sum(jsonb_array_length(${exerciseLogs.sets}))`.mapWith(Number);
+    const otherDays = await tx
+        .select({ sets })
+        .from(exerciseLogs)
+        .where(and(eq(userId, id), ne(date, changedDate)))
+        .groupBy(date)
+        .having(or(gt(sets, USUAL_SETS_A_DAY), lt(date, firstDay)));
+    if (otherDays.reduce((sum, day) => sum + day.sets, thatDay) <= MAX_SETS_ON_UNUSUAL_DAYS) return;
+    throw accountFull(
+        MAX_SETS_ON_UNUSUAL_DAYS,
+        `sets on days that have over ${USUAL_SETS_A_DAY} or are before its first day`,
+    );
+}
+
 /** Points can be paid again only after they were taken back, so this bounds a day's events. */
 async function assertFewTakeBacks(tx: Queries, before: MemberData, changes: Changes): Promise<void> {
     const dates = addedRows("pointsEvents", before, changes).flatMap(({ amount, date }) =>
@@ -72,5 +118,6 @@ export async function assertWithinAllowances(
 ): Promise<void> {
     await assertRoomInTables(tx, before, changes);
     await assertFewEarlyLogs(tx, before, changes);
+    await assertFewSetsOnUnusualDays(tx, before, changes);
     await assertFewTakeBacks(tx, before, changes);
 }

@@ -1,9 +1,17 @@
 import { NO_METRICS } from "@fitness/core/body/writes";
+import { derivedId } from "@fitness/core/ids";
+import { MAX_SETS_A_DAY } from "@fitness/core/limits";
 import { addDays } from "@fitness/core/time/dates";
 import { eq, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import { beforeEach, expect, test } from "vitest";
-import { ALLOWANCES, MAX_LOGS_BEFORE_FIRST_DAY, MAX_TAKE_BACKS_A_DAY } from "../../domains/member/allowances";
+import { beforeEach, describe, expect, test } from "vitest";
+import {
+    ALLOWANCES,
+    MAX_LOGS_BEFORE_FIRST_DAY,
+    MAX_SETS_ON_UNUSUAL_DAYS,
+    MAX_TAKE_BACKS_A_DAY,
+    USUAL_SETS_A_DAY,
+} from "../../domains/member/allowances";
 import { LAST_CHANGES_KEPT, MAX_REVISIONS_BEHIND, WRITE_KEYS_KEPT } from "../../domains/member/pruning";
 import { MAX_SIGN_INS, startSignIn } from "../../domains/sign_in/refresh_tokens";
 import { appliedWrites } from "../../models/applied_writes";
@@ -111,6 +119,41 @@ test("logs from before her first day have a limit, which leaves today's alone", 
     await copyRow(her, "workout_logs", MAX_LOGS_BEFORE_FIRST_DAY, "id", "gen_random_uuid()");
     expect((await her.call("POST /logs", logOf(session, "2019-01-01T08:00:00.000Z"))).status).toBe(422);
     expect((await her.call("POST /logs", logOf(session, NOW))).status).toBe(200);
+});
+
+describe("once her unusual days hold all the sets that they may", () => {
+    const squats = (count) => ({
+        sets: Array(count).fill({ exerciseId: derivedId("exercise", "squat"), reps: 10 }),
+    });
+    let her, logOn, fullLog;
+
+    beforeEach(async () => {
+        her = await onboarded(server);
+        const [session] = (await her.ok("POST /schedules", scheduleFrom(TODAY))).sessions;
+        await server.setClock("2027-03-20T08:00:00.000Z");
+        logOn = (date, count) =>
+            her.call("POST /logs", logOf(session, `${date}T07:00:00.000Z`, squats(count)));
+        for (let day = -5; day < MAX_SETS_ON_UNUSUAL_DAYS / MAX_SETS_A_DAY - 5; day++)
+            fullLog = (await logOn(addDays(TODAY, day), MAX_SETS_A_DAY)).body;
+    });
+
+    test.each([
+        ["2027-03-20", USUAL_SETS_A_DAY, 200],
+        ["2027-03-20", USUAL_SETS_A_DAY + 1, 422],
+        ["2020-01-01", 1, 422],
+    ])("a log on %s of %i sets gets %i", async (date, count, status) => {
+        expect((await logOn(date, count)).status).toBe(status);
+    });
+
+    test("a correction cannot add the sets that a new log could not", async () => {
+        const { id } = (await logOn("2020-01-01", 0)).body;
+        expect((await her.call(`PATCH /logs/${id}`, squats(1))).body.error.code).toBe("account_full");
+    });
+
+    test("a correction that takes sets away makes room", async () => {
+        await her.ok(`PATCH /logs/${fullLog.id}`, squats(MAX_SETS_A_DAY - 1));
+        expect((await logOn("2020-01-01", 1)).status).toBe(200);
+    });
 });
 
 test("only the newest write keys, last changes and removals are kept", async () => {
