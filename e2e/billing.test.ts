@@ -10,6 +10,8 @@ test("acceptance 1: Start trial gives exactly seven days and opens Home", async 
     const her = await app.member({ status: "none" });
     const phone = await app.open(her, "/paywall");
     await phone.sees(/^Free until 13 January, then \$59\.99 a year\./);
+    await phone.sees("Strong Start");
+    await phone.sees(/^With \d+ programs, \d+ recipes/);
     await phone.screenshot("paywall");
     await phone.tap("Start trial");
     await phone.control("Home", "tab").waitFor();
@@ -31,6 +33,8 @@ async function setStore(phone, outcome: string) {
 test("a purchase that is cancelled, unavailable or pending leaves her on the Paywall until it goes through", async () => {
     const her = await app.member({ status: "none" });
     const phone = await app.open(her, "/paywall");
+    await setStore(phone, "On hold");
+    await phone.sees("Your subscription is on hold");
     await setStore(phone, "Unavailable");
     await phone.tap("Start trial");
     await phone.sees(/store isn't answering/);
@@ -40,7 +44,7 @@ test("a purchase that is cancelled, unavailable or pending leaves her on the Pay
     await phone.tap("Restore");
     await phone.sees(/no running subscription/);
 
-    await phone.tap("My history");
+    await phone.tap("Close");
     await phone.sees(/history is read-only/);
     await phone.tap("See plans");
     await setStore(phone, "Pending");
@@ -74,7 +78,7 @@ test("acceptance 2: lapsed, Programs is locked and Progress stays readable, and 
 
     await phone.tap("See plans");
     await phone.tap(/^Monthly/, "radio");
-    await phone.sees("$9.99 today");
+    await phone.sees(/^\$9\.99 a month, starting today/);
     expect(await phone.page.getByTestId("paywall").innerText()).not.toMatch(/free|trial/i);
     await phone.goOffline();
     await phone.tap("Subscribe");

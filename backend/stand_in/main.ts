@@ -1,4 +1,5 @@
 import { failureCode } from "../database/failures";
+import { keepRemindingOfTrials } from "../domains/billing/trial_reminders";
 import { EDITOR_EMAIL, STAND_IN_CODE } from "./codes";
 import { startStandIn } from "./stand_in";
 
@@ -9,14 +10,21 @@ try {
     if (!Number.isInteger(port) || port < 0 || port > 65_535) {
         throw new Error("PORT must be a number from 0 to 65535.");
     }
-    const { url, close } = await startStandIn({
+    const { url, context, close } = await startStandIn({
         port,
         dataDir: DATA_DIR || ".data",
         databaseUrl: DATABASE_URL,
         demoMembers: true,
     });
+    const stopReminding = keepRemindingOfTrials(context, console.error);
     for (const signal of ["SIGINT", "SIGTERM"])
-        process.on(signal, () => void close().then(() => process.exit()));
+        process.on(
+            signal,
+            () =>
+                void stopReminding()
+                    .then(close)
+                    .then(() => process.exit()),
+        );
     console.log(`The app is at ${url}/app`);
     console.log(
         `Sign in with any e-mail address and the code ${STAND_IN_CODE}. ${EDITOR_EMAIL} is an editor.`,

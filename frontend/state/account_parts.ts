@@ -1,5 +1,6 @@
 import { healthStore } from "@/services/health";
 import type { BaseAccount, Phone } from "./account";
+import { createConfirmations } from "./billing/confirmations";
 import { createFirstSteps } from "./first_steps";
 import { createHealthSync } from "./health_sync";
 import { createHomeNotes } from "./home_notes";
@@ -11,7 +12,9 @@ import { createReads } from "./reads/create_reads";
 export function withParts(account: BaseAccount, phone: Phone) {
     let open = true;
     const { close } = account;
+    const confirmations = createConfirmations(account);
     return Object.assign(account, {
+        confirmations,
         player: createPlayerStore(account, phone),
         photoUploads: createPhotoUploads(account, phone, () => open),
         healthSync: createHealthSync(account, healthStore, phone),
@@ -20,6 +23,7 @@ export function withParts(account: BaseAccount, phone: Phone) {
         firstSteps: createFirstSteps(account.storage),
         close(): void {
             open = false;
+            confirmations.stop();
             close();
         },
     });

@@ -34,7 +34,7 @@ function isExpected(error: unknown): boolean {
 }
 
 /** The random share spreads the phones out when a server comes back. */
-function retryDelay(failures: number): number {
+export function retryDelay(failures: number): number {
     return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
 }
 

@@ -3,34 +3,44 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { API_URL } from "@/api/address";
-import { Button, ButtonRow, type Action } from "@/components/general/button";
+import { Button, ButtonRow } from "@/components/general/button";
 import { showFailure } from "@/components/general/show_failure";
 import { Text } from "@/components/general/text";
 import { billing } from "@/state/billing";
+import { spacing } from "@/styles/theme";
 import { openManage } from "./open_manage";
 import type { StoreAction } from "./use_store_action";
 
-/** Restore and Manage, above the links that both stores ask for. `first` is one more link. */
-export function StoreLinks({ action: { busy, run }, first }: { action: StoreAction; first?: Action }) {
+/** Restore and Manage, and the links that both stores ask for. `inOneLine` draws all four as links. */
+export function StoreLinks({
+    action: { busy, run },
+    inOneLine,
+}: {
+    action: StoreAction;
+    inOneLine?: boolean;
+}) {
     const { t } = useTranslation("billing");
+    const restore = {
+        label: t("restore"),
+        busy: busy === "restore",
+        disabled: busy === "purchase",
+        onPress: () => run("restore", billing.restore),
+    };
+    const manage = { label: t("manage"), onPress: openManage };
     const legal = (["terms", "privacy"] as const).map((page) => ({
         label: t(page),
         onPress: () => void openBrowserAsync(`${API_URL}/legal/${page}`).catch(showFailure),
     }));
     return (
         <>
-            <ButtonRow>
-                <Button
-                    variant="outline"
-                    label={t("restore")}
-                    busy={busy === "restore"}
-                    disabled={busy === "purchase"}
-                    onPress={() => run("restore", billing.restore)}
-                />
-                <Button variant="outline" label={t("manage")} onPress={openManage} />
-            </ButtonRow>
+            {!inOneLine && (
+                <ButtonRow>
+                    <Button variant="outline" {...restore} />
+                    <Button variant="outline" {...manage} />
+                </ButtonRow>
+            )}
             <View style={styles.links}>
-                {(first ? [first, ...legal] : legal).map((link, place) => (
+                {(inOneLine ? [restore, manage, ...legal] : legal).map((link, place) => (
                     <Fragment key={link.label}>
                         {place > 0 && (
                             <Text aria-hidden color="primary">
@@ -46,5 +56,11 @@ export function StoreLinks({ action: { busy, run }, first }: { action: StoreActi
 }
 
 const styles = StyleSheet.create({
-    links: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center" },
+    links: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "center",
+        columnGap: spacing.xs,
+    },
 });

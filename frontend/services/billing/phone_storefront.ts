@@ -21,7 +21,7 @@ import {
     type PurchaseIOS,
 } from "expo-iap";
 import { Platform } from "react-native";
-import type { Plan, Storefront, StorePurchase } from "./types";
+import type { Obstacle, Plan, Storefront, StorePurchase } from "./types";
 
 type Pricing = Pick<Plan, "displayPrice" | "price" | "currency" | "trial">;
 type Bought = Awaited<ReturnType<Storefront["buy"]>>;
@@ -98,10 +98,13 @@ async function requestFor({ productId: sku, trial }: Plan, accountId: string) {
     };
 }
 
-/** Nothing for a purchase that is not yet paid, or is not one of our plans. */
+const isOnHold = (purchase: Purchase) => "isSuspendedAndroid" in purchase && purchase.isSuspendedAndroid;
+
+/** Nothing for a purchase that is not yet paid, is on hold, or is not one of our plans. */
 function paid(purchase: Purchase, finished = false): StorePurchase[] {
     const { purchaseToken: receipt, purchaseState, productId } = purchase;
-    if (!receipt || purchaseState !== "purchased" || !planOfProduct(productId)) return [];
+    if (!receipt || purchaseState !== "purchased" || isOnHold(purchase) || !planOfProduct(productId))
+        return [];
     return [
         {
             receipt,
@@ -130,6 +133,16 @@ async function owned(): Promise<StorePurchase[]> {
     ];
 }
 
+/** Apple has none: both plans are in one group, of which she can hold only one. */
+async function obstacle(): Promise<Obstacle | undefined> {
+    if (IOS) return undefined;
+    await connect();
+    const all = await getAvailablePurchases({ includeSuspendedAndroid: true });
+    const ours = all.filter(({ productId }) => planOfProduct(productId));
+    if (ours.some(isOnHold)) return "onHold";
+    return ours.some(({ purchaseState }) => purchaseState === "pending") ? "pending" : undefined;
+}
+
 /** The outcome comes as an event, as the request's result or as its failure, and often as two of them. */
 function outcomeOf(productId: string, request: () => ReturnType<typeof requestPurchase>): Promise<Bought> {
     const listeners: { remove(): void }[] = [];
@@ -146,6 +159,7 @@ function outcomeOf(productId: string, request: () => ReturnType<typeof requestPu
 export const phoneStorefront: Storefront = {
     name: IOS ? "apple" : "google",
     owned,
+    obstacle,
 
     async plans() {
         const onSale = await products();
@@ -161,7 +175,7 @@ export const phoneStorefront: Storefront = {
 
     async buy(plan, accountId) {
         // Play would sell her the second plan beside the first, and charge for both.
-        const [held] = IOS ? [] : await owned();
+        const held = IOS ? undefined : ((await owned())[0] ?? (await obstacle()));
         if (held) return held;
         const request = await requestFor(plan, accountId);
         try {
@@ -177,19 +191,19 @@ export const phoneStorefront: Storefront = {
 
     async restore() {
         await connect();
-        try {
-            await restorePurchases();
-        } catch (error) {
-            if (codeOf(error) === ErrorCode.UserCancelled) return "cancelled";
-            throw error;
-        }
-        return owned();
+        // Apple's sync fails with no code when she closes its sign-in, so that cannot be told from a fault.
+        const synced = await restorePurchases().then(
+            () => true,
+            () => false,
+        );
+        const purchases = await owned();
+        return synced || purchases.length > 0 ? purchases : "cancelled";
     },
 
     async nextPlan(accountId) {
         await connect();
         const [hers, another] = (await getAvailablePurchases()).filter(
-            (purchase) => purchase.purchaseState === "purchased" && buyerOf(purchase) === accountId,
+            (purchase) => paid(purchase).length > 0 && buyerOf(purchase) === accountId,
         );
         if (!hers || another) return undefined;
         // Apple lets her change plans from the next charge on, while the trial's product stays the same.

@@ -1,33 +1,25 @@
-import type { Entitlement } from "@fitness/core/contract/entitlement";
 import {
     lastKnownEntitlementAt,
     NO_ENTITLEMENT,
     offersTrial,
     opensApp,
 } from "@fitness/core/access/entitlement";
-import { isRefused } from "@/api/errors";
 import type { Account } from "@/state/account";
 import { now } from "@/state/clock";
 import { onForeground } from "@/util/foreground";
 import type { Plan, Storefront, StorePurchase } from "@/services/billing/types";
 import { isDown } from "@/state/sync_state";
+import type { Confirmation } from "./confirmations";
 import type { Billing } from "./types";
 
 const storedIn = (account: Account) => account.member.getState().data?.entitlement ?? NO_ENTITLEMENT;
 const entitlementOf = (account: Account) => lastKnownEntitlementAt(storedIn(account), now());
+const isActive = (account: Account) => opensApp(entitlementOf(account).status);
 
 /** What is the same for every store: only our server grants access, and a purchase is finished after it has. */
 export function createBilling(store: Storefront, currentAccount: () => Account): Billing {
-    async function present(account: Account, purchase: StorePurchase): Promise<Entitlement> {
-        const entitlement = await account.call("POST /entitlements/verify", {
-            store: store.name,
-            receipt: purchase.receipt,
-        });
-        // If this fails the store offers the purchase again, which does no harm.
-        if (!purchase.finished) await purchase.finish().catch(console.warn);
-        await account.sync();
-        return entitlement;
-    }
+    const confirm = (account: Account, purchase: StorePurchase) =>
+        account.confirmations.confirm(store.name, purchase);
 
     async function getPlans(): Promise<Plan[]> {
         const entitlement = storedIn(currentAccount());
@@ -39,34 +31,35 @@ export function createBilling(store: Storefront, currentAccount: () => Account):
         getPlans,
         openManage: () => store.openManage(),
 
+        getObstacle: () => store.obstacle().catch(() => undefined),
+
         async purchase(planId) {
             const account = currentAccount();
+            if (account.confirmations.store.getState().waiting) return "unconfirmed";
             const plan = (await getPlans()).find(({ id }) => id === planId);
             const bought = plan && (await store.buy(plan, account.userId).catch(() => undefined));
             if (typeof bought !== "object") return bought ?? "unavailable";
-            try {
-                const { status } = await present(account, bought);
-                // A store can answer with an old purchase that was never finished, and charge nothing.
-                return opensApp(status) ? "purchased" : "unavailable";
-            } catch (error) {
-                if (isRefused(error)) throw error;
-                // A sync that fails keeps trying, and `watch` presents the purchase when one gets through.
-                void account.sync();
-                return "unconfirmed";
-            }
+            // A store can answer with an old purchase that was never finished, and charge nothing.
+            const outcomes = { open: "purchased", ended: "unavailable", unconfirmed: "unconfirmed" } as const;
+            return outcomes[await confirm(account, bought)];
         },
 
         async restore() {
             const account = currentAccount();
+            const wasActive = isActive(account);
             const owned = await store.restore().catch(() => "unavailable" as const);
             if (typeof owned === "string") return owned;
-            const results = await Promise.allSettled(owned.map((purchase) => present(account, purchase)));
-            if (results.some((result) => result.status === "fulfilled" && opensApp(result.value.status))) {
-                return "restored";
-            }
-            const failure = results.find((result) => result.status === "rejected");
-            if (failure) throw failure.reason;
-            return "nothing";
+            const results = await Promise.allSettled(owned.map((purchase) => confirm(account, purchase)));
+            const gave = (confirmation: Confirmation) =>
+                results.some((result) => result.status === "fulfilled" && result.value === confirmation);
+            if (gave("open")) return wasActive ? "alreadyActive" : "restored";
+            if (gave("unconfirmed")) return wasActive ? "alreadyActive" : "unconfirmed";
+            const refused = results.find((result) => result.status === "rejected");
+            if (refused) throw refused.reason;
+            // She may have subscribed on another phone, in another store.
+            await account.sync();
+            if (isActive(account)) return "alreadyActive";
+            return (await store.obstacle().catch(() => undefined)) ?? "nothing";
         },
 
         async getEntitlement() {
@@ -88,8 +81,9 @@ export function createBilling(store: Storefront, currentAccount: () => Account):
 
         watch() {
             const account = currentAccount();
-            const complete = (purchase: StorePurchase) => present(account, purchase).catch(() => undefined);
+            const complete = (purchase: StorePurchase) => confirm(account, purchase).catch(() => undefined);
             async function completeUnfinished() {
+                account.confirmations.retryNow();
                 const owned = await store.owned().catch(() => []);
                 for (const purchase of owned) if (!purchase.finished) await complete(purchase);
             }

@@ -1,15 +1,17 @@
 import type { PlanId } from "@fitness/core/access/plans";
 import type { Entitlement } from "@fitness/core/contract/entitlement";
-import type { Plan } from "@/services/billing/types";
+import type { Obstacle, Plan } from "@/services/billing/types";
 
-/** "pending" waits for someone's approval or a slow payment. "unconfirmed" is paid, but our server is out of reach. */
-export type PurchaseOutcome = "purchased" | "cancelled" | "pending" | "unavailable" | "unconfirmed";
-export type RestoreOutcome = "restored" | "nothing" | "cancelled" | "unavailable";
+/** "unconfirmed" is paid, but our server has not answered. The phone keeps asking it. */
+export type PurchaseOutcome = "purchased" | "cancelled" | "unavailable" | "unconfirmed" | Obstacle;
+export type RestoreOutcome = "restored" | "alreadyActive" | "nothing" | Exclude<PurchaseOutcome, "purchased">;
 
 /** `purchase` and `restore` reject when the server refuses a receipt. Nothing here ever takes access away. */
 export interface Billing {
     /** Empty when the store cannot be reached. */
     getPlans(): Promise<Plan[]>;
+    /** Undefined too when the store cannot be reached. */
+    getObstacle(): Promise<Obstacle | undefined>;
     purchase(planId: PlanId): Promise<PurchaseOutcome>;
     restore(): Promise<RestoreOutcome>;
     /** The server's word if it can be had, else the last known. */
