@@ -78,7 +78,7 @@ test("acceptance 2: lapsed, Programs is locked and Progress stays readable, and 
 
     await phone.tap("See plans");
     await phone.tap(/^Monthly/, "radio");
-    await phone.sees(/^\$9\.99 a month, starting today/);
+    await phone.sees("$9.99 today");
     expect(await phone.page.getByTestId("paywall").innerText()).not.toMatch(/free|trial/i);
     await phone.goOffline();
     await phone.tap("Subscribe");

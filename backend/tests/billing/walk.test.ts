@@ -29,6 +29,8 @@ const WHO_MAY_CALL = {
         "GET /me",
         "PATCH /me",
         "GET /me/summary",
+        "GET /me/plan",
+        "GET /schedules/:id/record",
         "GET /me/export",
         "GET /me/export/sets",
         "GET /calendar",

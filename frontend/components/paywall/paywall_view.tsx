@@ -71,7 +71,7 @@ export function PaywallView() {
             {!reason && !plans && <Loading />}
             {plans && plan && (
                 <>
-                    {(plan.trial || !lapsed) && <Timeline plan={plan} />}
+                    <Timeline plan={plan} />
                     <PlanChoice plans={plans} chosen={plan} onChoose={choose} />
                 </>
             )}

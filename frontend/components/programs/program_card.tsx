@@ -9,9 +9,9 @@ import { openProgram } from "./links";
 import { useAsPlayed } from "./use_as_played";
 
 /** `workouts` are the program's own. There are none while the phone has yet to fetch them. */
-type Props = { program: Program; workouts: readonly Workout[]; run?: ProgramRun };
+type Props = { program: Program; workouts: readonly Workout[]; run?: ProgramRun; isHerPlan: boolean };
 
-export function ProgramCard({ program, workouts, run }: Props) {
+export function ProgramCard({ program, workouts, run, isHerPlan }: Props) {
     const { t } = useTranslation("programs");
     const { exercises } = useContent();
     const sequence = [...new Set(workoutSequence(program, workouts))].map(useAsPlayed());
@@ -25,7 +25,7 @@ export function ProgramCard({ program, workouts, run }: Props) {
             coverUrl={program.coverUrl}
             title={program.title}
             detail={lines.filter(Boolean).join("\n")}
-            tag={run && run.state !== "ended" ? t(`run.tag.${run.state}`) : undefined}
+            tag={factLine(isHerPlan && t("herPlan"), run && run.state !== "ended" && t(`run.tag.${run.state}`))}
             onPress={() => openProgram(program.id)}
         />
     );

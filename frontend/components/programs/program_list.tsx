@@ -8,6 +8,7 @@ import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { ChipGroup } from "@/components/general/chip_group";
 import { EmptyState } from "@/components/general/empty_state";
 import { useAccount, useContent } from "@/state/hooks";
+import { useHerPlan } from "@/state/use_her_plan";
 import { useWholeCatalogue } from "@/state/use_whole_catalogue";
 import { ProgramCard } from "./program_card";
 
@@ -19,7 +20,10 @@ export function ProgramList() {
     const content = useContent();
     const runs = useProgramRuns();
     const [filter, setFilter] = useState<ProgramFilter>({});
-    const programs = listPrograms(content.programs.values(), filter);
+    const planId = useHerPlan()?.program.id;
+    const programs = listPrograms(content.programs.values(), filter).sort(
+        (a, b) => Number(b.id === planId) - Number(a.id === planId),
+    );
     useWholeCatalogue();
     const workoutsOf = useMemo(() => {
         const groups = new Map<string, Workout[]>();
@@ -66,6 +70,7 @@ export function ProgramList() {
                 <ProgramCard
                     key={program.id}
                     program={program}
+                    isHerPlan={program.id === planId}
                     workouts={workoutsOf.get(program.id) ?? []}
                     run={runsOfProgram(runs, program.id)[0]}
                 />
