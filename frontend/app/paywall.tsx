@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from "expo-router";
 import { useCallback } from "react";
-import { PaywallView } from "@/components/paywall/paywall_view";
+import { PaywallView } from "@/components/gate/paywall/paywall_view";
 import { useHasAccess } from "@/state/hooks";
 
 function GoHome() {

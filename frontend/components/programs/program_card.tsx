@@ -25,7 +25,10 @@ export function ProgramCard({ program, workouts, run, isHerPlan }: Props) {
             coverUrl={program.coverUrl}
             title={program.title}
             detail={lines.filter(Boolean).join("\n")}
-            tag={factLine(isHerPlan && t("herPlan"), run && run.state !== "ended" && t(`run.tag.${run.state}`))}
+            tag={factLine(
+                isHerPlan && t("herPlan"),
+                run && run.state !== "ended" && t(`run.tag.${run.state}`),
+            )}
             onPress={() => openProgram(program.id)}
         />
     );

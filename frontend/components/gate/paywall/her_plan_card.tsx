@@ -3,7 +3,6 @@ import type { Weekday } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
 import { PictureCard } from "@/components/general/picture_card";
 import { Text } from "@/components/general/text";
-import { factLine } from "@/components/programs/describe";
 import { i18n } from "@/locales/i18n";
 import { useUser } from "@/state/hooks";
 import { useHerPlan, usePlanReply } from "@/state/use_her_plan";
@@ -33,10 +32,10 @@ function describe({ program, outline }: HerPlan, weekdays: Weekday[]) {
         strains.length > 0 && i18n.t("billing:herPlan.without", { strains: listOf(strains, "or") }),
     ];
     return {
-        lead: factLine(
-            i18n.t("programs:weeks", { count: Math.ceil((weeks * sessionsPerWeek) / days) }),
-            i18n.t("billing:herPlan.minutes", { minutes }),
-        ),
+        lead: i18n.t("billing:herPlan.length", {
+            count: Math.ceil((weeks * sessionsPerWeek) / days),
+            minutes,
+        }),
         detail: lines.filter(Boolean).join("\n"),
     };
 }
