@@ -68,7 +68,7 @@ const versioned = { version: z.int() };
 
 /** What an editor is shown. A program's version also rises when one of its workouts changes. */
 export const edited = {
-    programs: program.extend({ ...versioned, workouts: z.array(workout) }),
+    programs: program.extend({ ...versioned, workouts: z.array(workout), everPublished: z.boolean() }),
     workouts: workout.extend(versioned),
     exercises: exercise.extend(versioned),
     recipes: recipe.extend(versioned),

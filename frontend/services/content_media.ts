@@ -6,17 +6,23 @@ import { Platform } from "react-native";
 import type { Call } from "@/api/transport";
 import { i18n } from "@/locales/i18n";
 
-const WIDEST_PICTURE = 2_048;
+const LONGEST_SIDE = 2_048;
+const CAMERA_FORMATS = /jpe?g|hei[cf]/;
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
 export type PickedContent = { uri: string; name: string; type: string; bytes?: number };
 
-/** The server takes only JPEG, and a library also holds PNG and HEIC. */
-async function asJpeg({ uri, width }: ImagePickerAsset): Promise<PickedContent> {
+/**
+ * The server takes JPEG and PNG, and a library holds more. Any picture but a camera's may be transparent, which a
+ * JPEG made here would turn black, so it goes as a PNG.
+ */
+async function asPicture({ uri, width, height, mimeType = "" }: ImagePickerAsset): Promise<PickedContent> {
     const picture = ImageManipulator.manipulate(uri);
-    if (width > WIDEST_PICTURE) picture.resize({ width: WIDEST_PICTURE });
-    const saved = await (await picture.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.9 });
-    return { uri: saved.uri, name: "picture.jpg", type: "image/jpeg" };
+    if (Math.max(width, height) > LONGEST_SIDE)
+        picture.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+    const format = CAMERA_FORMATS.test(mimeType) ? SaveFormat.JPEG : SaveFormat.PNG;
+    const saved = await (await picture.renderAsync()).saveAsync({ format, compress: 0.9 });
+    return { uri: saved.uri, name: `picture.${format}`, type: `image/${format}` };
 }
 
 /** Undefined when she backs out. */
@@ -27,7 +33,7 @@ export async function pickContent(kind: "picture" | "clip"): Promise<PickedConte
         videoExportPreset: VideoExportPreset.H264_1280x720,
     });
     const asset = assets?.[0];
-    if (!asset || kind === "picture") return asset && asJpeg(asset);
+    if (!asset || kind === "picture") return asset && asPicture(asset);
     return { uri: asset.uri, name: "clip.mp4", type: "video/mp4", bytes: asset.fileSize };
 }
 

@@ -1,14 +1,16 @@
 import type { Edit, Edited, Kind } from "@fitness/core/contract/admin";
-import { daysOf, nameOf, type Library } from "@fitness/core/content/editing/library";
+import { daysOf, nameOf, wasEverPublished, type Library } from "@fitness/core/content/editing/library";
 import { withRemoved } from "@fitness/core/content/editing/remove";
 import { withSaved } from "@fitness/core/content/editing/save";
 import { found, Refusal } from "@fitness/core/refusal";
 import { and, eq } from "drizzle-orm";
+import { isDeepStrictEqual } from "node:util";
 import type { Context } from "../context";
 import type { Queries } from "../../database/database";
 import { appliedWrites } from "../../models/applied_writes";
-import { bumpContentVersion } from "../content/version";
+import { bumpContentVersion, lockContent } from "../content/version";
 import { changesBetween, loadLibrary, storeChanges } from "./library";
+import { membersView } from "./members_view";
 import { assertContentMedia, isHeldByMembers } from "./references";
 
 export interface EditRequest {
@@ -28,7 +30,10 @@ export async function listItems(db: Queries, kind: Kind): Promise<Edited[]> {
         .sort((a, b) => nameOf(a).localeCompare(nameOf(b), "en") || a.id.localeCompare(b.id))
         .map((item) => ({
             ...item,
-            ...(kind === "programs" && { workouts: daysOf(library, item.id) }),
+            ...(kind === "programs" && {
+                workouts: daysOf(library, item.id),
+                everPublished: wasEverPublished(library, item.id),
+            }),
             version: versionOf(kind, item.id),
         })) as Edited[];
 }
@@ -48,13 +53,24 @@ async function isRepeat(tx: Queries, verb: string, request: EditRequest): Promis
     return false;
 }
 
+async function reachesMembers(tx: Queries, { kind, id }: EditRequest, before: Library, after: Library) {
+    // A queued write may name a deleted item, so no process may go on holding it.
+    if (!after[kind][id] || !isDeepStrictEqual(membersView(before), membersView(after))) return true;
+    // Her records and her badges name these even once they are unpublished.
+    return (
+        (kind === "exercises" || kind === "achievements") &&
+        !isDeepStrictEqual(before[kind][id], after[kind][id]) &&
+        isHeldByMembers(tx, kind, id)
+    );
+}
+
 async function change(
     tx: Queries,
     verb: "PUT" | "DELETE",
     request: EditRequest,
     apply: (library: Library) => Library | Promise<Library>,
 ): Promise<void> {
-    await bumpContentVersion(tx);
+    await lockContent(tx);
     if (await isRepeat(tx, verb, request)) return;
     const { kind, id, version } = request;
     const { library, versionOf } = await loadLibrary(tx);
@@ -66,6 +82,7 @@ async function change(
         throw new Refusal(409, "stale", `Another editor has ${what} this since you opened it.`);
     }
     await storeChanges(tx, library, after);
+    if (await reachesMembers(tx, request, library, after)) await bumpContentVersion(tx);
 }
 
 export async function saveItem(context: Context, request: EditRequest, edit: Edit<Kind>): Promise<Edited> {

@@ -1,18 +1,20 @@
 import type { Catalogue, EditorialCollection, Program, ProgramDetail } from "@fitness/core/contract/content";
 import type { ContentSnapshot } from "./snapshot";
 
+type TrainingContent = Pick<ContentSnapshot, "version" | "programs" | "workouts" | "exercises">;
+
 export function publishedOf<Item extends { published: boolean }>(items: ReadonlyMap<string, Item>): Item[] {
     return [...items.values()].filter((item) => item.published);
 }
 
-export function isOnOffer(content: ContentSnapshot, workoutId: string): boolean {
+export function isOnOffer(content: TrainingContent, workoutId: string): boolean {
     const workout = content.workouts.get(workoutId);
     return Boolean(workout?.published && content.programs.get(workout.programId)?.published);
 }
 
 /** What is published, with `keptWorkoutIds` and all that those need to play or swap to, published or not. */
 export function catalogueOf(
-    content: ContentSnapshot,
+    content: TrainingContent,
     keptWorkoutIds: ReadonlySet<string> = new Set(),
 ): Catalogue {
     const workouts = [...content.workouts.values()].filter(

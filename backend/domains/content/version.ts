@@ -10,7 +10,12 @@ export async function readContentVersion(db: Queries): Promise<number> {
     return row?.version ?? 0;
 }
 
-/** Call first in any transaction that edits content. It also makes such transactions take turns. */
+/** Makes the transactions that edit content take turns. Call it before reading what is to be edited. */
+export async function lockContent(tx: Queries): Promise<void> {
+    await tx.select().from(contentVersion).for("update");
+}
+
+/** Has every process and every phone fetch the content again. It also takes the lock of `lockContent`. */
 export async function bumpContentVersion(tx: Queries): Promise<void> {
     const next = { version: sql`nextval(${contentVersions.seqName})` };
     await tx.insert(contentVersion).values(next).onConflictDoUpdate({ target: contentVersion.id, set: next });

@@ -7,6 +7,7 @@ const MAX_MEGAPIXELS = 70;
 const MAX_PROGRESSIVE_CMYK_MEGAPIXELS = 50;
 const LONGEST_SIDE = 2_048;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+const PNG_START = Buffer.from("\x89PNG\r\n\x1a\n", "latin1");
 const MP4_BRAND = /^(iso\w|mp4[12]|avc1|M4V |MSNV|XAVC|dash)$/;
 
 // A progressive JPEG is decoded whole, at 2 bytes a pixel and channel however small its file. So pictures take turns,
@@ -15,6 +16,7 @@ const oneAtATime = pLimit(1);
 sharp.cache(false);
 
 export const isJpeg = (bytes: Buffer) => bytes.subarray(0, JPEG_START.length).equals(JPEG_START);
+export const isPng = (bytes: Buffer) => bytes.subarray(0, PNG_START.length).equals(PNG_START);
 
 /** Whether the bytes are a whole MP4: boxes that fill the file exactly, with an index and media among them. */
 export function isMp4(bytes: Buffer): boolean {
@@ -42,7 +44,7 @@ const damaged = (): never => {
     throw new Refusal(400, "damaged_file", "That picture is damaged. Please choose another.");
 };
 
-/** Re-encodes a JPEG upright. That drops its metadata, such as where it was taken. */
+/** Encodes a picture as an upright JPEG, white where it was transparent. That drops its metadata, such as where it was taken. */
 export async function cleanJpeg(bytes: Buffer, shape: "3:4" | "as it is"): Promise<Buffer> {
     // Phones write harmless oddities that the default level would refuse.
     const picture = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
@@ -53,5 +55,7 @@ export async function cleanJpeg(bytes: Buffer, shape: "3:4" | "as it is"): Promi
     }
     if (shape === "3:4") picture.resize(threeByFour(size));
     else picture.resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true });
-    return oneAtATime(() => picture.jpeg({ quality: 85 }).toBuffer()).catch(damaged);
+    return oneAtATime(() => picture.flatten({ background: "white" }).jpeg({ quality: 85 }).toBuffer()).catch(
+        damaged,
+    );
 }

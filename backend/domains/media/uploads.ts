@@ -12,7 +12,7 @@ import { acceptsWriteFrom, noAccess, signedOut, readAccess } from "../access";
 import { admit } from "../admission";
 import { currentEntitlement } from "../billing/renewals";
 import { transactionInHerTurn } from "../turns";
-import { cleanJpeg, isJpeg, isMp4 } from "./formats";
+import { cleanJpeg, isJpeg, isMp4, isPng } from "./formats";
 
 export const MAX_PHOTOS = 2_000;
 export const MAX_UPLOAD_BYTES = { photo: MAX_JPEG_BYTES, content: MAX_MP4_BYTES };
@@ -48,8 +48,8 @@ export async function admitUpload(context: Context, upload: Upload): Promise<voi
 
 async function prepare(sent: Buffer, purpose: Upload["purpose"]) {
     if (purpose === "content" && isMp4(sent)) return { contentType: "video/mp4", bytes: sent } as const;
-    if (!isJpeg(sent)) {
-        const kinds = purpose === "content" ? "a JPEG picture or an MP4 video" : "a JPEG picture";
+    if (!isJpeg(sent) && !(purpose === "content" && isPng(sent))) {
+        const kinds = purpose === "content" ? "a JPEG or PNG picture, or an MP4 video" : "a JPEG picture";
         throw new Refusal(400, "wrong_file_type", `The file must be ${kinds}.`);
     }
     if (sent.length > MAX_JPEG_BYTES) throw fileTooLarge(purpose);

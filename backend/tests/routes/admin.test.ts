@@ -5,7 +5,9 @@ import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import sharp from "sharp";
 import { beforeAll, expect, onTestFinished, test } from "vitest";
+import { readContentVersion } from "../../domains/content/version";
 import { STAND_IN_CODE } from "../../stand_in/codes";
 import { buildStandIn } from "../../stand_in/stand_in";
 import { testServer } from "../support/server";
@@ -111,6 +113,50 @@ test("of two editors who saw the same version, one is told, and a retry is no co
     expect(await refusal(`DELETE /admin/recipes/${seen.id}?version=1`)).toEqual([409, "stale"]);
     await editor.ok(`DELETE /admin/recipes/${seen.id}?version=2`);
     expect(await refusal(line, won)).toEqual([409, "stale"]);
+});
+
+async function phonesFetchAgainAfter(edit) {
+    const before = await readContentVersion(server.context.db);
+    await edit();
+    return (await readContentVersion(server.context.db)) !== before;
+}
+
+const shortProgram = (rest = {}) => ({
+    ...{ id: randomUUID(), title: "Short", type: "yoga", level: "beginner", weeks: 1, sessionsPerWeek: 1 },
+    workouts: [{ id: randomUUID(), title: "Day", durationMin: 5, items: [{ exerciseId: SQUAT, reps: 5 }] }],
+    ...rest,
+});
+
+test.each([
+    ["a draft recipe", () => soup()],
+    ["a draft program", () => save("programs", shortProgram())],
+    ["a draft exercise", () => save("exercises", { id: randomUUID(), name: "Hop" })],
+    ["a published item as it is", async () => save("programs", await itemOf("programs", STRONG_START))],
+])("saving %s makes no phone fetch content again", async (_, edit) => {
+    expect(await phonesFetchAgainAfter(edit)).toBe(false);
+});
+
+test("phones fetch an edit to an unpublished program that members were once offered", async () => {
+    const offered = await save("programs", shortProgram({ published: true }));
+    const withdrawn = await save("programs", { ...offered, published: false });
+    const edit = () => save("workouts", { ...withdrawn.workouts[0], title: "Renamed" });
+    expect(await phonesFetchAgainAfter(edit)).toBe(true);
+});
+
+test("phones fetch an edit to a draft exercise that is a published one's alternative", async () => {
+    const draft = await save("exercises", { id: randomUUID(), name: "Step" });
+    await save("exercises", { id: randomUUID(), name: "Hop", alternatives: [draft.id], published: true });
+    expect(await phonesFetchAgainAfter(() => save("exercises", { ...draft, name: "Walk" }))).toBe(true);
+});
+
+test("a transparent PNG is stored on white", async () => {
+    const clear = { width: 8, height: 8, channels: 4, background: { r: 0, g: 0, b: 0, alpha: 0 } };
+    const png = await sharp({ create: clear }).png().toBuffer();
+    const { mediaId } = await editor.ok("POST /media?purpose=content", formWith(png));
+    const stored = await sharp(await editor.ok(`GET /media/${mediaId}`))
+        .raw()
+        .toBuffer();
+    expect(Math.min(...stored)).toBe(255);
 });
 
 test("a repeat under the same key does not undo a later edit", async () => {

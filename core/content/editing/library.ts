@@ -81,3 +81,7 @@ export function withReleases(library: Library): Library {
     const listed = Object.fromEntries(offered.map(({ id }) => [id, "listed" as const]));
     return { ...library, released: { ...library.released, ...listed } };
 }
+
+export function wasEverPublished(library: Library, programId: string): boolean {
+    return workoutsOf(library, programId).some((day) => library.released[day.id] || isOffered(library, day));
+}

@@ -1,4 +1,4 @@
-import type { Exercise, WorkoutItem } from "../../contract/content";
+import type { Exercise, Program, WorkoutItem } from "../../contract/content";
 
 type Day = { title: string; items: Pick<WorkoutItem, "exerciseId" | "reps" | "seconds">[] };
 type Exercises = Readonly<Record<string, Pick<Exercise, "name" | "videoUrl" | "cues">>>;
@@ -26,12 +26,20 @@ export function publishProblems(days: Day[], exercises: Exercises): string[] {
     return days.length === 0 ? ["It has no workout to show."] : playProblems(days, exercises);
 }
 
-/** Publishing a program publishes all its workouts. After that, each can be hidden by itself. */
+/** A program's first publishing publishes all its workouts. One that is hidden after that stays hidden. */
 export function daysOnSaving<Each extends { published: boolean }>(
     days: Each[],
-    program: { wasPublished: boolean; published: boolean },
+    program: { everPublished: boolean; published: boolean },
 ): Each[] {
-    return program.published && !program.wasPublished
+    return program.published && !program.everPublished
         ? days.map((day) => ({ ...day, published: true }))
         : days;
+}
+
+/** The workouts that come after the program's last session, so that no schedule has them. */
+export function daysNeverReached<Each>(
+    days: Each[],
+    program: Pick<Program, "weeks" | "sessionsPerWeek">,
+): Each[] {
+    return days.slice(program.weeks * program.sessionsPerWeek);
 }

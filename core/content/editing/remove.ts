@@ -2,6 +2,7 @@ import type { Kind } from "../../contract/admin";
 import { found, Refusal } from "../../refusal";
 import {
     nameOf,
+    wasEverPublished,
     withItems,
     withoutItems,
     withReleases,
@@ -17,7 +18,7 @@ function useOf(library: Library, kind: Kind, id: string): string | undefined {
     const partOf = (holder?: { title: string }) => holder && `it is part of ${holder.title}`;
     switch (kind) {
         case "programs":
-            return workoutsOf(library, id).some((day) => library.released[day.id]) ? RELEASED : undefined;
+            return wasEverPublished(library, id) ? RELEASED : undefined;
         case "workouts":
             return library.released[id] && RELEASED;
         case "exercises":

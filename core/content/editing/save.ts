@@ -4,6 +4,7 @@ import { Refusal } from "../../refusal";
 import {
     daysOf,
     isOffered,
+    wasEverPublished,
     withItems,
     withoutItems,
     withReleases,
@@ -109,9 +110,9 @@ const SAVE: { [K in Kind]: (library: Library, edit: Edit<K>) => Library } = {
         const days =
             workouts?.map((day, order) => workoutFrom(library, { ...day, programId }, order)) ??
             daysOf(library, programId);
-        const wasPublished = library.programs[programId]?.published ?? false;
+        const everPublished = wasEverPublished(library, programId);
         const after = withItems(library, "programs", [program]);
-        return withDays(library, after, programId, daysOnSaving(days, { wasPublished, published }));
+        return withDays(library, after, programId, daysOnSaving(days, { everPublished, published }));
     },
 
     workouts(library, edit) {

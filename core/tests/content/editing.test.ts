@@ -45,6 +45,12 @@ test("a hidden workout stays hidden when its program is saved again, and the las
     expect(() => saving(hidden, hide("Arms"))).toThrow("no workout");
 });
 
+test("a hidden workout stays hidden when its program is unpublished and published again", () => {
+    const hidden = saving(live, ["workouts", { ...day("Legs", ["Squat"]), programId: "Start" }]);
+    const again = saving(hidden, ["programs", program(false)], ["programs", program(true)]);
+    expect(again.workouts).toMatchObject({ Legs: { published: false }, Arms: { published: true } });
+});
+
 test("a workout taken out of its program is retired if it was ever offered, and deleted if not", () => {
     const days = [day("Legs", ["Squat"], true), day("Arms", ["Squat"], true), day("Draft", [])];
     const after = saving(

@@ -1,7 +1,7 @@
 import type { Edited } from "@fitness/core/contract/admin";
 import { nameOf } from "@fitness/core/content/editing/library";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { use, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ask } from "@/util/ask";
@@ -19,6 +19,7 @@ import { formSchema, formValuesOf } from "./form_values";
 import { UploadCountContext } from "./media_input";
 import { PROGRAM_STEPS, ProgramSteps, type ProgramStep } from "./program_steps";
 import { SECTIONS, type SectionName } from "./sections";
+import { Choices } from "./use_items";
 import { useStoredItem } from "./use_stored_item";
 
 /** The form of every kind of content. Without `item` it makes a new one. */
@@ -27,6 +28,7 @@ export function ItemForm({ name, item }: { name: SectionName; item?: Edited }) {
     const section = SECTIONS[name];
     const [id] = useState(() => item?.id ?? phone.newId());
     const { stored, save, remove } = useStoredItem(section.kind, id, item);
+    const { programs } = use(Choices);
     const form = useForm<FormValues>({
         resolver: zodResolver(formSchema(section)),
         defaultValues: formValuesOf(section.fields, { ...item, id }),
@@ -48,10 +50,16 @@ export function ItemForm({ name, item }: { name: SectionName; item?: Edited }) {
         leave();
     }
 
+    function savedMessage({ published, programId }: FormValues): string {
+        if (!published) return t("savedDraft");
+        const program = programs?.find((each) => each.id === programId);
+        return t(program && !program.published ? "savedInDraft" : "savedPublished");
+    }
+
     const submit = form.handleSubmit(
         async (edit) => {
             const outcome = await save(edit);
-            if (outcome === "saved") finish(t(edit.published ? "savedPublished" : "savedDraft"));
+            if (outcome === "saved") finish(savedMessage(edit));
             else if (outcome !== "undecided") form.reset(formValuesOf(section.fields, outcome));
         },
         ({ workouts, ...details }) => setStep(Object.keys(details).length > 0 ? "details" : "days"),
@@ -108,7 +116,9 @@ export function ItemForm({ name, item }: { name: SectionName; item?: Edited }) {
                         <ProgramSteps
                             step={step}
                             onStep={setStep}
-                            wasPublished={stored?.published ?? false}
+                            everPublished={
+                                stored !== undefined && "everPublished" in stored && stored.everPublished
+                            }
                         />
                     ) : (
                         <Fields layout={section.fields} />

@@ -20,7 +20,8 @@ export function SectionList({ name }: { name: SectionName }) {
         if ("programId" in item) {
             // A program repeats its workouts' titles from week to week.
             const program = programs?.find(({ id }) => id === item.programId);
-            return program && t("detail.place", { program: program.title, day: item.order + 1 });
+            const place = program?.published ? "detail.place" : "detail.placeInDraft";
+            return program && t(place, { program: program.title, day: item.order + 1 });
         }
         if ("level" in item) return `${t(`option.${item.type}`)} · ${t(`option.${item.level}`)}`;
         if ("dishType" in item) return t(`option.${item.dishType}`);

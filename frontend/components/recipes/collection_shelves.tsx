@@ -29,11 +29,12 @@ export function CollectionShelves() {
 
     const card = ({ id, title, recipeIds, icon, href }: Shelf) => {
         const recipes = recipesOf(recipeIds);
+        const missing = recipeIds.length - recipes.length;
         return (
             <ListCard
                 key={id}
                 title={title}
-                detail={t("count", { count: recipes.length })}
+                detail={t(missing > 0 ? "countWithMissing" : "count", { count: recipes.length, missing })}
                 icon={icon}
                 imageUrl={recipes[0]?.imageUrl}
                 onPress={() => router.push(href ?? `/explore/collections/${id}`)}

@@ -13,7 +13,7 @@ import { reportOf } from "@/services/crash_reports/report";
 import { signOut } from "@/state/current_account";
 
 const EDITOR = { status: "none", user: { role: "editor" } };
-const PROGRAM = { ...CATALOGUE.programs[0], workouts: CATALOGUE.workouts, version: 3 };
+const PROGRAM = { ...CATALOGUE.programs[0], workouts: CATALOGUE.workouts, version: 3, everPublished: true };
 const EXERCISES = CATALOGUE.exercises.map((each) => ({ ...each, cues: "Breathe." }));
 
 const press = (name, role = "button") =>
@@ -58,6 +58,50 @@ describe("Admin", () => {
         await press("Save");
         expect(callsTo("PUT /admin/programs/:id")[1]).toMatchObject({ title: "Theirs", version: 4 });
         expect(screen.getByRole("button", { name: "New program" })).toBeTruthy();
+    });
+
+    async function openProgram(program, more = {}) {
+        const replies = {
+            "GET /admin/programs": { items: [program] },
+            "GET /admin/workouts": { items: program.workouts.map((each) => ({ ...each, version: 1 })) },
+            "GET /admin/exercises": { items: EXERCISES },
+            ...more,
+        };
+        await renderAsMember("/profile/admin", { ...EDITOR, prepare: async () => serverAnswers(replies) });
+        await act(async () => router.push(`/profile/admin/programs/${PROGRAM_ID}`));
+    }
+
+    test("Review does not call a program ready while it has more workouts than sessions", async () => {
+        await openProgram({ ...PROGRAM, weeks: 1, sessionsPerWeek: 1 });
+        await press("Review", "tab");
+        expect(
+            screen.getByText(new RegExp(`no schedule reaches: ${PROGRAM.workouts[1].title}`)),
+        ).toBeTruthy();
+        expect(screen.queryByText(/^Ready for members/)).toBeNull();
+    });
+
+    test("a workout saved in a draft program is not said to be published", async () => {
+        await openProgram({ ...PROGRAM, published: false }, { "PUT /admin/workouts/:id": {} });
+        await act(async () => router.replace(`/profile/admin/workouts/${PROGRAM.workouts[0].id}`));
+        await press("Save");
+        expect(screen.getByText(/^Saved. Its program is a draft/)).toBeTruthy();
+    });
+
+    test.each([
+        ["is no conflict", 4, [3, 3, 3, 4]],
+        ["does not hide another editor's later one", 5, [3, 3, 3]],
+    ])("a save of her own whose reply was lost %s", async (_, version, versionsSent) => {
+        const put = jest
+            .fn()
+            .mockRejectedValueOnce(new UnreachableError())
+            .mockRejectedValueOnce(new ApiError(409, "stale", "Changed."))
+            .mockResolvedValue({ ...PROGRAM, version });
+        await openProgram(PROGRAM, { "PUT /admin/programs/:id": put });
+        await press("Save");
+        await act(async () => fireEvent.changeText(screen.getByLabelText("Title"), "Second thought"));
+        await press("Save");
+        expect(callsTo("PUT /admin/programs/:id").map((sent) => sent.version)).toEqual(versionsSent);
+        expect(screen.queryAllByText("Whose version stands?")).toHaveLength(version - 4);
     });
 
     test.each(Object.keys(SECTIONS))(

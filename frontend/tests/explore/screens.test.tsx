@@ -88,3 +88,12 @@ test("offline, collections, an article and the last leaderboard stay readable", 
     expect(screen.getByLabelText("Rank 2, ana (you), 15 points")).toBeTruthy();
     expect(screen.getByText("Private: only you see this")).toBeTruthy();
 });
+
+test("a saved recipe that is no longer published is said to be missing, and her shelf is not called empty", async () => {
+    const account = await renderAsMember("/explore", { prepare: holdReplies });
+    await act(() => account.write("PUT /favourites/:recipeId", { recipeId: "withdrawn", saved: true }));
+    await press("Collections", "tab");
+    await press("Favourites, 0 recipes · 1 not available");
+    expect(await screen.findByText(/^One recipe here isn't available now/)).toBeTruthy();
+    expect(screen.queryByText("No favourites yet")).toBeNull();
+});
