@@ -27,6 +27,18 @@ export function parseDecimal(typed: string): number | undefined {
     return /^(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : undefined;
 }
 
+const FRACTION = /^(?:(\d+)\s+)?(\d+)\s*[/⁄]\s*(\d+)$/;
+
+/** As a cook writes it: "1.5", "3/2", "1 1/2" and "1½" are the same. A fraction is kept to four decimals. */
+export function parseAmount(typed: string): number | undefined {
+    // Without the space, "1½" would become "11⁄2".
+    const fraction = FRACTION.exec(withPlainDigits(typed.replace(/\p{No}+/u, " $&")));
+    if (!fraction) return parseDecimal(typed);
+    const [, whole = 0, above, below] = fraction;
+    const amount = Number(whole) + Number(above) / Number(below);
+    return Number.isFinite(amount) ? Number(amount.toFixed(4)) : undefined;
+}
+
 /** "8000", "8,000", "8.000", "8 000" and "8'000" are the same. "8,5" is not a count. */
 export function parseCount(typed: string): number | undefined {
     const text = withPlainDigits(typed);

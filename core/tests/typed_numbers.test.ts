@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { WEIGHT_KG } from "../limits";
-import { parseCount, parseDecimal, parseFeetAndInches } from "../typed_numbers";
+import { parseAmount, parseCount, parseDecimal, parseFeetAndInches } from "../typed_numbers";
 import { fromStored, rangeIn, toStored, unitOf } from "../units";
 
 test.each(["62,5", "62.5", " 62.50 ", "６２．５", "۶۲٫۵", "٦٢٫٥", "\u200f٦٢،٥", "६२.५"])(
@@ -61,3 +61,19 @@ test.each(["5 ft 12 in", "5 ft six", "5 6 7", "ft", "168 cm"])(
     "%j is no height in feet and inches",
     (typed) => expect(parseFeetAndInches(typed)).toBeUndefined(),
 );
+
+test.each([
+    ["1/2", 0.5],
+    ["½", 0.5],
+    ["1 1/2", 1.5],
+    ["1½", 1.5],
+    ["1¹⁄₂", 1.5],
+    ["2 / 3", 0.6667],
+    ["١/٤", 0.25],
+    ["1,5", 1.5],
+    ["1/0", undefined],
+    ["1/2/3", undefined],
+    ["1.5/2", undefined],
+])("the amount %j is %j", (typed, amount) => {
+    expect(parseAmount(typed)).toBe(amount);
+});

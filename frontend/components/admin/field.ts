@@ -9,8 +9,8 @@ type Named = {
 };
 
 export type TypedField = Named & {
-    /** `lines` is a list of texts, typed one a line. */
-    type: "text" | "paragraph" | "lines" | "count" | "decimal";
+    /** `lines` is a list of texts, typed one a line. `amount` is a decimal or a fraction. */
+    type: "text" | "paragraph" | "lines" | "count" | "decimal" | "amount";
     /** Left empty, it is null. */
     optional?: boolean;
     initial?: string;

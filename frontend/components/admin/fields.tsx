@@ -60,6 +60,8 @@ const KEYPADS = {
     lines: "text",
     count: "number",
     decimal: "decimal",
+    // The decimal keypad has no slash.
+    amount: "text",
 } as const;
 
 /** A browser's text area does not grow by itself. A phone fits about 36 letters on a line. */

@@ -1,5 +1,5 @@
 import { edits } from "@fitness/core/contract/admin";
-import { parseCount, parseDecimal, withPlainDigits } from "@fitness/core/typed_numbers";
+import { parseAmount, parseCount, parseDecimal, withPlainDigits } from "@fitness/core/typed_numbers";
 import { z } from "zod";
 import { i18n } from "@/locales/i18n";
 import type { Field, FormValues, Layout, TypedField } from "./field";
@@ -26,6 +26,10 @@ function shown(field: Field, stored: unknown): unknown {
         case "picture":
         case "clip":
             return stored ?? null;
+        case "decimal":
+        case "amount":
+            // With a zero added, a stored 1.125 can be saved again.
+            return String(stored ?? field.initial ?? "").replace(READS_TWO_WAYS, "$&0");
         default:
             return [stored ?? field.initial ?? ""].flat().join("\n");
     }
@@ -42,6 +46,7 @@ function fromTyped({ type, optional }: TypedField, typed: string): unknown {
     if (optional && typed === "") return null;
     if (type === "count") return parseCount(typed) ?? parseDecimal(typed) ?? typed;
     if (type === "decimal") return parseDecimal(typed) ?? typed;
+    if (type === "amount") return parseAmount(typed) ?? typed;
     return type === "lines" ? typed.split("\n").filter((line) => line.trim()) : typed;
 }
 
@@ -65,7 +70,10 @@ function stored(field: Field, value: unknown, complain: Complain): unknown {
             return value;
         default: {
             const typed = String(value).trim();
-            if (field.type === "decimal" && READS_TWO_WAYS.test(withPlainDigits(typed)))
+            if (
+                (field.type === "decimal" || field.type === "amount") &&
+                READS_TWO_WAYS.test(withPlainDigits(typed))
+            )
                 complain([], i18n.t("admin:problem.twoWays"));
             return fromTyped(field, typed);
         }

@@ -147,7 +147,7 @@ const sections = {
                 fields: [
                     { name: "name", type: "text" },
                     [
-                        { name: "qty", type: "decimal" },
+                        { name: "qty", type: "amount" },
                         { name: "unit", type: "text" },
                     ],
                 ],

@@ -127,20 +127,28 @@ describe("Admin", () => {
         ["0.125", 0.125],
         ["1500", 1500],
         ["1,500", /reads two ways/],
-        ["1/2", /must be a number/],
+        ["1/2", 0.5],
+        ["1.1250", 1.125],
+        ["half", /must be a number/],
         ["", /must be a number/],
     ])("the amount %p is %p", (qty, expected) => {
         const values = formValuesOf(SECTIONS.recipes.fields, {
             ...{ id: PROGRAM_ID, title: "Tea", dishType: "drink", difficulty: "easy", steps: ["Brew."] },
             ...{ timeMin: 1, servings: 1, kcal: 0, proteinG: 0, fatG: 0, carbsG: 0 },
-            ingredients: [{ name: "water", qty, unit: "ml" }],
+            ingredients: [{ name: "water", unit: "ml" }],
         });
+        values.ingredients[0].qty = qty;
         const { data, error } = formSchema(SECTIONS.recipes).safeParse(values);
         if (typeof expected === "number") expect(data.ingredients[0].qty).toBe(expected);
         else
             expect(error.issues).toMatchObject([
                 { path: ["ingredients", 0, "qty"], message: expect.stringMatching(expected) },
             ]);
+    });
+
+    test("a stored amount with three decimals is shown so that it reads one way", () => {
+        const values = formValuesOf(SECTIONS.recipes.fields, { ingredients: [{ qty: 1.125 }] });
+        expect(values.ingredients[0].qty).toBe("1.1250");
     });
 });
 
