@@ -3,6 +3,7 @@
 set -eu
 : "${DATABASE_URL:?is missing}" "${MEDIA_DIR:?is missing}" "${1:?Name a new folder for the backup.}"
 umask 077
+mkdir -p "$(dirname "$1")"
 mkdir "$1"
 
 # The database goes first. A file is stored before its row, so every row in the dump finds its file.

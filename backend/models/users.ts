@@ -16,6 +16,7 @@ export const users = pgTable("users", {
     activeCalGoal: integer("active_cal_goal").notNull(),
     workoutGoalPerWeek: integer("workout_goal_per_week").notNull(),
     leaderboardOptIn: boolean("leaderboard_opt_in").notNull(),
+    leaderboardBarred: boolean("leaderboard_barred").notNull().default(false),
     timezone: text("timezone").notNull(),
     preferredWeekdays: jsonb("preferred_weekdays").$type<User["preferredWeekdays"]>().notNull(),
     weekStartsOn: integer("week_starts_on").$type<User["weekStartsOn"]>().notNull().default(1),

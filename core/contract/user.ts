@@ -50,6 +50,8 @@ export const user = settings.extend({
     displayName: z.string(),
     /** Null until Onboarding. */
     nickname: z.string().nullable(),
+    /** The operator has taken her off the leaderboard, and she cannot opt in. */
+    leaderboardBarred: z.boolean(),
     /** Days before this one earn no points and no streak. */
     firstDay: plainDate,
     createdAt: instant,

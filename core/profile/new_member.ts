@@ -20,6 +20,7 @@ export function newMember(id: string, email: string, now: Instant): MemberHead {
         activeCalGoal: ACTIVE_CAL_GOAL.default,
         workoutGoalPerWeek: WEEKLY_WORKOUT_GOAL.default,
         leaderboardOptIn: false,
+        leaderboardBarred: false,
         timezone: "UTC",
         preferredWeekdays: [1, 3, 5],
         weekStartsOn: MONDAY,

@@ -113,6 +113,13 @@ const changeSettings: WriteRule<"PATCH /me"> = {
                 "A start weight goes with Onboarding. Add a body entry instead.",
             );
         }
+        if (settings.leaderboardOptIn && draft.head.user.leaderboardBarred) {
+            throw new Refusal(
+                422,
+                "leaderboard_barred",
+                "We have taken you off the leaderboard, so you can't join it.",
+            );
+        }
         const isFirst = draft.head.user.nickname === null;
         // She can send Onboarding again to correct it, even if midnight has passed meanwhile.
         const isCorrection =

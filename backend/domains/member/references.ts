@@ -1,5 +1,6 @@
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { MemberData } from "@fitness/core/sync/tables";
+import { screenNickname } from "@fitness/core/profile/nickname_screening";
 import { found, Refusal } from "@fitness/core/refusal";
 import type { WriteRoute } from "@fitness/core/sync/write_rule";
 import { and, eq, inArray } from "drizzle-orm";
@@ -43,6 +44,10 @@ async function assertOnceOffered(workoutIds: string[], { tx, content }: Referenc
 
 /** What a write must check or do outside her own rows, where core cannot see. */
 export const REFERENCE_STEPS: { [R in WriteRoute]?: Step<R> } = {
+    "PATCH /me"({ nickname }, { before }) {
+        if (nickname && nickname !== before.user.nickname) screenNickname(nickname, before.user.role);
+    },
+
     "POST /schedules": ({ shown }, context) => assertOnceOffered(shown?.workoutIds ?? [], context),
     "POST /sessions": ({ workoutId }, context) => assertOnceOffered([workoutId], context),
 

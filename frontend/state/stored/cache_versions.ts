@@ -3,7 +3,7 @@ import type { TableName } from "@fitness/core/sync/tables";
 import type { Snapshot } from "../snapshot";
 import { catalogueWithFittingFields } from "./content_steps";
 import { withPointsCauses } from "./points_steps";
-import { withUnansweredQuestions } from "./profile_steps";
+import { withLeaderboardBar, withUnansweredQuestions } from "./profile_steps";
 import { withExerciseLogs } from "./record_steps";
 import { withRemovedSessions } from "./schedule_steps";
 import { firstVersion, type Versions } from "./versions";
@@ -22,7 +22,8 @@ const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables
     .next(withUnansweredQuestions)
     .next(withRemovedSessions)
     .next(withHerWeek)
-    .next(withPointsCauses);
+    .next(withPointsCauses)
+    .next(withLeaderboardBar);
 
 /** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
 const catalogue: Versions<Catalogue> = firstVersion<Catalogue>().next(catalogueWithFittingFields);

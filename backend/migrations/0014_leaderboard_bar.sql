@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "leaderboard_barred" boolean DEFAULT false NOT NULL;
