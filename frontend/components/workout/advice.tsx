@@ -58,9 +58,8 @@ export function Advice({ active, onSwap }: { active: ActiveWorkout; onSwap: () =
     const last = item.lastTime[set];
     const lastTime = last && effortText(last, unit);
     const isLowered = last && compareWeights(effort.weightKg, last.weightKg) < 0;
-    const whyLower = active.lighterWeek
-        ? "lighterWeek"
-        : item.suggestion?.reason === "otherReps" && "moreReps";
+    const asksForMoreReps = item.suggestion?.reason === "otherReps" && (item.reps ?? 0) > (last?.reps ?? 0);
+    const whyLower = active.lighterWeek ? "lighterWeek" : asksForMoreReps && "moreReps";
     const facts = [
         isLowered && whyLower && t(`advice.${whyLower}`),
         lastTime && t("advice.lastTime", { effort: lastTime }),

@@ -47,7 +47,7 @@ export const Controls = memo(function Controls({ main, set, resting, steppedAt, 
         const { active } = player.store.getState();
         const item = active && itemAt(active);
         const weightKg = item && effortOf(item, set).weightKg;
-        // The sheet asks about a weight that she types. This catches one that a kill or the plus button left.
+        // The sheet asks about a weight that she types. This catches one from the plus button.
         if (main === "setDone" && item?.seconds === null && weightKg && needsQuery(item, weightKg)) {
             const { title, message, confirm } = weightQuery(weightKg, item.best, unit);
             const choices = [{ label: confirm, value: true }];

@@ -1,10 +1,10 @@
+import type { Effort } from "@fitness/core/contract/training";
 import { SET_REPS, SET_WEIGHT_KG } from "@fitness/core/limits";
 import { effortOf, moveOf, needsQuery, type ActiveItem } from "@fitness/core/player/active_item";
 import { stepAbove, stepBelow } from "@fitness/core/training/weight_steps";
 import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
 import { Field } from "@/components/general/field";
 import { IconButton } from "@/components/general/icon_button";
@@ -22,7 +22,7 @@ type Props = { open: boolean; onClose: () => void; item: ActiveItem; position: n
 
 const repsField = countField(SET_REPS);
 
-/** Each number is stored as she types it, so neither closing the sheet nor a kill loses it. */
+/** Each number is stored as she types it, so a kill loses nothing. A doubtful weight waits until she confirms it. */
 export function EffortSheet({ open, onClose, item, position, set }: Props) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
@@ -32,35 +32,40 @@ export function EffortSheet({ open, onClose, item, position, set }: Props) {
     const [opened] = useState(effort);
     const [repsText, setRepsText] = useState(String(opened.reps ?? ""));
     const [weightText, setWeightText] = useState(quantityText(opened.weightKg, unit));
-    const [queriedKg, setQueriedKg] = useState<number>();
     const weightField = quantityField(SET_WEIGHT_KG, unit, opened.weightKg);
     const repsError =
         repsText === "" && opened.reps === null ? undefined : repsField.safeParse(repsText).error;
-    const weightError = weightField.safeParse(weightText).error;
+    const { data: typedKg = opened.weightKg, error: weightError } = weightField.safeParse(weightText);
     const rack = { weightStep: exercise.weightStep, unit };
-    const query = queriedKg === effort.weightKg && weightQuery(queriedKg, item.best, unit);
+    const isDoubtful = (weightKg: number | null): weightKg is number =>
+        weightKg !== opened.weightKg && needsQuery(item, weightKg);
+    const query = isDoubtful(typedKg)
+        ? { weightKg: typedKg, ...weightQuery(typedKg, item.best, unit) }
+        : null;
+    const store = (change: Partial<Effort>) =>
+        player.dispatch({ type: "adjust", position, set, effort: { ...effort, ...change } });
 
-    // While a field cannot be read, the set keeps the number that it had when the sheet opened.
+    // While a field cannot be read or is queried, the set keeps the number that it had when the sheet opened.
     function typeReps(text: string) {
         setRepsText(text);
-        const reps = repsField.safeParse(text).data ?? opened.reps;
-        player.dispatch({ type: "adjust", position, set, effort: { ...effort, reps } });
+        store({ reps: repsField.safeParse(text).data ?? opened.reps });
     }
 
     function typeWeight(text: string) {
         setWeightText(text);
         const { data: weightKg = opened.weightKg } = weightField.safeParse(text);
-        player.dispatch({ type: "adjust", position, set, effort: { ...effort, weightKg } });
+        store({ weightKg: isDoubtful(weightKg) ? opened.weightKg : weightKg });
     }
 
-    // The query is in the sheet, since iOS can freeze on a dialog over one.
+    function confirm(weightKg: number) {
+        player.dispatch({ type: "trust_weight", exerciseId: exercise.id, weightKg });
+        store({ weightKg });
+        if (!repsError) onClose();
+    }
+
     function close() {
-        const { weightKg } = effort;
-        if (weightKg !== null && needsQuery(item, weightKg)) {
-            if (!query) return setQueriedKg(weightKg);
-            player.dispatch({ type: "trust_weight", exerciseId: exercise.id, weightKg });
-        }
-        if (repsError || weightError) toast(t("effort.notSaved"), { tone: "danger" });
+        if (query) toast(t("effort.notConfirmed"), { tone: "danger" });
+        else if (repsError || weightError) toast(t("effort.notSaved"), { tone: "danger" });
         onClose();
     }
 
@@ -70,20 +75,11 @@ export function EffortSheet({ open, onClose, item, position, set }: Props) {
             onClose={close}
             title={exercise.name}
             footer={
-                query ? (
-                    <>
-                        <Banner tone="danger" message={`${query.title} ${query.message}`} />
-                        <Button variant="outline" label={query.confirm} onPress={close} />
-                        {/* It lies where Done was, so that a double tap confirms nothing. */}
-                        <Button label={t("query.change")} onPress={() => setQueriedKg(undefined)} />
-                    </>
-                ) : (
-                    <Button
-                        label={t("effort.done")}
-                        disabled={Boolean(repsError ?? weightError)}
-                        onPress={close}
-                    />
-                )
+                <Button
+                    label={t("effort.done")}
+                    disabled={Boolean(repsError ?? weightError ?? query)}
+                    onPress={close}
+                />
             }
         >
             {seconds === null && (
@@ -102,12 +98,14 @@ export function EffortSheet({ open, onClose, item, position, set }: Props) {
                 keypad="decimal"
                 value={weightText}
                 onChangeText={typeWeight}
-                onLess={() => typeWeight(quantityText(stepBelow(effort.weightKg, rack), unit))}
-                onMore={() =>
-                    typeWeight(quantityText(stepAbove(effort.weightKg, rack) ?? effort.weightKg, unit))
-                }
-                error={weightError?.issues[0]?.message}
+                onLess={() => typeWeight(quantityText(stepBelow(typedKg, rack), unit))}
+                onMore={() => typeWeight(quantityText(stepAbove(typedKg, rack) ?? typedKg, unit))}
+                error={query ? `${query.title} ${query.message}` : weightError?.issues[0]?.message}
             />
+            {/* It is not where Done is, so that a tap made from habit confirms nothing. */}
+            {query && (
+                <Button variant="outline" label={query.confirm} onPress={() => confirm(query.weightKg)} />
+            )}
             <Text variant="caption">{t("effort.hint", { set: set + 1, sets: item.sets })}</Text>
         </Sheet>
     );

@@ -2,22 +2,22 @@ import { hasSetsLeft } from "@fitness/core/player/active_item";
 import { itemAt, nextPosition, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { backStepOf } from "@fitness/core/player/reducer";
 import { useKeepAwake } from "expo-keep-awake";
-import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/general/banner";
 import { Screen } from "@/components/general/screen";
-import { usePlayer, usePlayerState } from "@/state/workout_under_way";
+import { usePlayerState } from "@/state/workout_under_way";
 import { Advice } from "./advice";
 import { ClipPanel } from "./clip_panel";
 import { Coach } from "./coach";
 import { Controls, mainActionOf } from "./controls";
 import { useRunningPlayer } from "./player_clock";
 import { PlayerHeader } from "./player_header";
-import { PlayerSheet, type SheetRequest } from "./player_sheet";
+import { PlayerSheet } from "./player_sheet";
 import { Rest } from "./rest";
 import { Review } from "./review";
 import { StepWords } from "./step_words";
 import { Tiles } from "./tiles";
+import { useSheets } from "./use_sheets";
 
 export function Player({ active }: { active: ActiveWorkout }) {
     const muted = usePlayerState((state) => state.preferences.muted);
@@ -31,52 +31,10 @@ export function Player({ active }: { active: ActiveWorkout }) {
     );
 }
 
-type SheetState = SheetRequest & { open: boolean; opening: number; hasPaused: boolean };
-
-/** The functions in `show` never change, so the parts that take them are not drawn again on each tap. */
-function useSheets() {
-    const player = usePlayer();
-    const [sheet, setSheet] = useState<SheetState>();
-
-    const show = useMemo(() => {
-        function open(name: SheetRequest["name"], at?: { position: number; set: number }) {
-            const { active } = player.store.getState();
-            if (!active) return;
-            const { position, set } = at ?? active;
-            // The workout waits while she learns or picks an exercise. A rest runs on.
-            const hasPaused =
-                (name === "howTo" || name === "swap") && !active.paused && active.phase !== "rest";
-            if (hasPaused) player.dispatch({ type: "pause" });
-            setSheet((last) => ({
-                name,
-                position,
-                set,
-                hasPaused,
-                open: true,
-                opening: (last?.opening ?? 0) + 1,
-            }));
-        }
-        return {
-            list: () => open("list"),
-            howTo: () => open("howTo"),
-            swap: () => open("swap"),
-            effort: () => open("effort"),
-            effortAt: (position: number, set: number) => open("effort", { position, set }),
-        };
-    }, [player]);
-
-    function close() {
-        if (sheet?.hasPaused) player.dispatch({ type: "resume" });
-        setSheet(sheet && { ...sheet, open: false });
-    }
-
-    return { sheet, show, close };
-}
-
 function Step({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const unsaved = usePlayerState((state) => state.unsaved);
-    const { sheet, show, close } = useSheets();
+    const { sheet, show, close } = useSheets(active);
     const item = itemAt(active);
     const resting = active.phase === "rest";
     const back = backStepOf(active);

@@ -155,17 +155,56 @@ describe("the player", () => {
         });
     });
 
-    test("a doubtful weight is queried in the sheet, and not again", async () => {
+    test("a doubtful weight is queried as she types it, and not again once confirmed", async () => {
         const account = await resting();
         await press("Change the set just done");
         fireEvent.changeText(screen.getByLabelText("Weight (kg)"), "125");
-        await press("Done");
         screen.getByText(/^Is 125 kg right\?/);
         await press("Yes, 125 kg is right");
         await press("Start set 2");
         await press("Set done");
-        expect(playOf(account).items[SQUAT].setsDone).toBe(2);
+        expect(playOf(account).items[SQUAT]).toMatchObject({
+            setsDone: 2,
+            efforts: [{ weightKg: 125 }, { weightKg: 125 }],
+        });
     });
+
+    test("a doubtful weight that she does not confirm is never stored, nor are its first digits", async () => {
+        const account = await resting();
+        const { efforts } = playOf(account).items[SQUAT];
+        await press("Change the set just done");
+        for (const text of ["1", "12", "125"])
+            fireEvent.changeText(screen.getByLabelText("Weight (kg)"), text);
+        await press("Close");
+        screen.getByText("You didn't confirm that weight, so it is as it was.");
+        expect(playOf(account).items[SQUAT].efforts).toEqual(efforts);
+    });
+
+    test("a lower weight is not put down to more reps when the program asks for fewer", async () => {
+        const lastTime = (account) =>
+            account.write("POST /logs", {
+                ...{ id: phone.newId(), workoutId: legs.id, completedItems: 10, totalItems: 10 },
+                ...{ startedAt: "2027-01-06T08:00:00.000Z", endedAt: "2027-01-06T08:25:00.000Z" },
+                sets: [{ exerciseId: legs.items[SQUAT].exerciseId, reps: 20, targetReps: 20, weightKg: 10 }],
+            });
+        const account = await resting("/workout", { prepare: lastTime });
+        const effort = { reps: 5, weightKg: 8 };
+        await act(async () => account.player.dispatch({ type: "adjust", position: SQUAT, set: 0, effort }));
+        await press("Start set 2");
+        screen.getByText(/^Last time: 20 × 10 kg\./);
+    });
+
+    test.each(["Swap", "Change the set just done"])(
+        "when a rest ends behind the sheet of %s, the next set waits until she closes it",
+        async (sheet) => {
+            const account = await resting();
+            await press(sheet);
+            await pass(playOf(account).timer.leftMs + 1000);
+            expect(playOf(account)).toMatchObject({ phase: "work", paused: true });
+            await press("Close");
+            expect(playOf(account).paused).toBe(false);
+        },
+    );
 
     test("a doubtful weight that the sheet never asked about is queried before its set is done", async () => {
         const account = await resting();
