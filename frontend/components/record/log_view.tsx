@@ -1,6 +1,7 @@
 import type { WorkoutLog } from "@fitness/core/contract/training";
 import { trainedMinutes } from "@fitness/core/training/sets";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
@@ -10,7 +11,7 @@ import { Text } from "@/components/general/text";
 import { useContent, useHasAccess, useMember, useToday } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 import { formatNumber } from "@/util/format";
-import { editLog } from "./links";
+import { editLog, previewAgain } from "./links";
 import { SetsCard } from "./sets_card";
 import type { LogDetail } from "./use_log";
 import { describeDay } from "./words";
@@ -26,8 +27,9 @@ function useProgramTitle({ sessionId, workoutId }: WorkoutLog): string | undefin
 type Props = { detail: LogDetail; deleting: boolean; onDelete: () => void };
 
 export function LogView({ detail: { log, exercises, bests }, deleting, onDelete }: Props) {
-    const { t } = useTranslation(["record", "common"]);
+    const { t } = useTranslation(["record", "programs", "common"]);
     const hasAccess = useHasAccess();
+    const isInCatalogue = useContent().workouts.has(log.workoutId);
     const { completedItems, totalItems, pointsAwarded, outcome, feeling } = log;
     const facts = [
         describeDay(log.date, useToday()),
@@ -68,13 +70,18 @@ export function LogView({ detail: { log, exercises, bests }, deleting, onDelete 
                     setBest={bests.some(({ exerciseId }) => exerciseId === exercise.exerciseId)}
                 />
             ))}
-            <Button
-                variant="danger"
-                label={t("delete.action")}
-                busy={deleting}
-                onPress={onDelete}
-                style={{ marginTop: spacing.md }}
-            />
+            <View style={styles.actions}>
+                {hasAccess && isInCatalogue && (
+                    <Button
+                        variant="outline"
+                        label={t("programs:workout.again")}
+                        onPress={() => previewAgain(log)}
+                    />
+                )}
+                <Button variant="danger" label={t("delete.action")} busy={deleting} onPress={onDelete} />
+            </View>
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({ actions: { gap: spacing.md, marginTop: spacing.md } });

@@ -25,6 +25,13 @@ test("a done workout opens from the calendar, which gives its few seconds as a m
     expect(await screen.findByLabelText("Set 1, 10 × 8 kg")).toBeTruthy();
 });
 
+test("a done workout leads to its preview, to do it again", async () => {
+    await renderAsMember("/train", { prepare: train });
+    await fireEvent.press(await screen.findByText(/10 of 10.* · 1 min$/));
+    await fireEvent.press(await screen.findByText("Do it again"));
+    expect(screen).toHavePathname(`/train/workouts/${CATALOGUE.workouts[0].id}`);
+});
+
 test("a phone that has not synced since its upgrade lets her change the note, and sends no sets", async () => {
     const account = await renderAsMember(`/logs/edit?id=${LOG_ID}`, {
         async prepare(her) {
