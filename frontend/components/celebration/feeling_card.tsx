@@ -8,12 +8,12 @@ import { useAccount } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 
 export function FeelingCard({ log }: { log: WorkoutLog }) {
-    const { t } = useTranslation("celebration");
+    const { t } = useTranslation("record");
     const account = useAccount();
     return (
-        <Card title={t("feeling.question")} style={{ gap: spacing.md }}>
+        <Card title={t("feeling.label")} style={{ gap: spacing.md }}>
             <ChipGroup
-                label={t("feeling.question")}
+                label={t("feeling.label")}
                 layout="fill"
                 options={FEELINGS.map((value) => ({ value, label: t(`feeling.${value}`) }))}
                 value={log.feeling}

@@ -1,7 +1,9 @@
+// First, so that its stand-in for the network is the one that the app loads.
+import { CATALOGUE, mockCall, NOW, PROGRAM_ID, renderAsMember } from "../render_as_member";
 import { derivedId } from "@fitness/core/ids";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { ApiError } from "@/api/errors";
 import { phone } from "@/state/current_account";
-import { CATALOGUE, NOW, PROGRAM_ID, renderAsMember } from "../render_as_member";
 
 const [legs] = CATALOGUE.workouts;
 const LIFTS = CATALOGUE.exercises.filter(({ weighted }) => weighted).slice(0, 5);
@@ -70,6 +72,25 @@ test("a partial workout says what it would have taken, and shows no points", asy
     await celebrating((account) => log(account, { completedItems: 5 }));
     screen.getByText("Saved");
     screen.getByText(/counts from 8 exercises/);
+    expect(screen.queryByText(/^\+/)).toBeNull();
+});
+
+test("a workout past the day's limit says so, and shows no points", async () => {
+    await celebrating(async (account) => {
+        for (const [index, { id: workoutId }] of CATALOGUE.workouts.slice(1, 6).entries())
+            await log(account, { workoutId, minutesAgo: 300 - 30 * index });
+        return log(account);
+    });
+    screen.getByText(/^5 workouts have earned points that day/);
+    expect(screen.queryByText(/^\+/)).toBeNull();
+});
+
+test("a workout that the server turns away takes its results back, and says that it is kept", async () => {
+    const account = await celebrating(log);
+    screen.getByText("+10 points");
+    mockCall.mockRejectedValue(new ApiError(422, "too_many_logs", "One day holds up to 50 workouts."));
+    await act(() => account.sync());
+    screen.getByText(/^This workout is safe on your phone, but it couldn't be added/);
     expect(screen.queryByText(/^\+/)).toBeNull();
 });
 
