@@ -1,4 +1,9 @@
 import { derivedId } from "@fitness/core/ids";
+import { notInArray } from "drizzle-orm";
+import { bumpContentVersion } from "../../backend/domains/content/version";
+import { articles } from "../../backend/models/articles";
+import { exercises } from "../../backend/models/exercises";
+import { programs as storedPrograms } from "../../backend/models/programs";
 
 const [SQUAT, WORKOUTS_EACH] = [derivedId("exercise", "squat"), 3];
 
@@ -35,4 +40,16 @@ export async function editorOf(server) {
     }
     for (const id of PROGRAM_IDS) await edit(id, EDITS.restore);
     return { edit };
+}
+
+/** Sending and storing the starter content, which she never uses here, would take most of a seed's time. */
+export function dropUnusedContent({ context }) {
+    const used = ["squat", "goblet-squat", "bent-over-row"].map((slug) => derivedId("exercise", slug));
+    return context.db.transaction(async (tx) => {
+        await bumpContentVersion(tx);
+        await tx.delete(storedPrograms);
+        await tx.delete(articles);
+        await tx.delete(exercises).where(notInArray(exercises.id, used));
+        await tx.update(exercises).set({ alternatives: [] });
+    });
 }

@@ -1,10 +1,10 @@
 import { tablesOf } from "@fitness/core/sync/tables";
 import { isReached } from "@fitness/core/points/achievements";
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { afterEach, beforeAll, beforeEach, expect, test, vi } from "vitest";
 import { testServer } from "../../backend/tests/support/server";
 import { changeClock } from "./clocks";
 import { doingsOf } from "./doings";
-import { EDITS, PROGRAM_IDS } from "./editor";
+import { dropUnusedContent, EDITS, PROGRAM_IDS } from "./editor";
 import { simulatedPhone } from "./phone";
 import { replayPlan } from "./plan";
 import { dateIn, recount } from "./recount";
@@ -23,6 +23,7 @@ const ZONES = [
 ];
 
 const server = testServer();
+beforeAll(() => dropUnusedContent(server));
 
 // Retries wait for the next thing she does, so that a seed always plays out the same way.
 beforeEach(() => void vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] }));
