@@ -24,7 +24,7 @@ test("acceptance 9: 25 kg is refused with the range, and 62.5 kg appears on the 
 
     await phone.goOffline();
     await addEntry(phone, { "Weight (kg)": "63", "Waist (cm)": "70" });
-    await phone.sees("You already have an entry for that day: 62.5 kg.");
+    await phone.sees("You already have an entry for that day. You would lose: 62.5 kg.");
     await phone.tap("Overwrite");
     await phone.sees("63 kg · Waist 70 cm");
     await addEntry(phone, { Date: "2027-01-05", "Weight (kg)": "63,5" });

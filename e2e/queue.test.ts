@@ -137,7 +137,7 @@ test("what the server will not take is shown with its reason, and she settles ea
     await phone.sees("2 changes need your answer.");
     await phone.go("/sync");
 
-    await phone.sees("Saved for that day: 63 kg");
+    await phone.sees("You would lose: 63 kg.");
     await phone.screenshot("sync");
     await phone.tap("Overwrite");
     await phone.type("Nickname", "bea2");

@@ -2,11 +2,12 @@ import { found, Refusal } from "@fitness/core/refusal";
 import { redatingOf } from "@fitness/core/sync/redate";
 import { byTime } from "@fitness/core/time/dates";
 import { createStore } from "zustand/vanilla";
-import { isRefused, UnreachableError } from "@/api/errors";
+import { isOffline, isRefused } from "@/api/errors";
 import { privateFiles } from "@/services/private_files";
 import { photoFileName } from "@/services/private_files/photo_file_name";
 import type { BaseAccount, Phone } from "./account";
 import type { WorkValue } from "./stored/work_kinds";
+import { failureOf } from "./sync_state";
 
 const PREFIX = "photo:";
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -16,7 +17,12 @@ export type PendingPhoto = WorkValue<typeof PREFIX>;
 
 /** Asks `isSignedIn` because nothing may be put back on the phone once she has signed out or deleted her account. */
 export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedIn: () => boolean) {
-    const store = createStore(() => ({ pending: [] as PendingPhoto[], sendingId: null as string | null }));
+    const store = createStore(() => ({
+        pending: [] as PendingPhoto[],
+        sendingId: null as string | null,
+        /** Why the last try stopped, unless she was simply offline. It holds up every photo that is due. */
+        failure: null as unknown,
+    }));
     const { work } = account.storage;
     const files = privateFiles.folder(account.userId, "work");
     const without = (id: string) => store.getState().pending.filter((photo) => photo.id !== id);
@@ -48,6 +54,10 @@ export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedI
         await files.remove(photoFileName(id));
     }
 
+    async function sync(): Promise<void> {
+        if (!(await account.sync())) throw failureOf(account.network.getState());
+    }
+
     /** Every step can be repeated, and the phone keeps the photo until her timeline has it. */
     async function upload({ id, date, pose, madeAt, timezone }: PendingPhoto): Promise<void> {
         // Not through the queue, which would judge the photo as of now and not of when she took it.
@@ -58,7 +68,7 @@ export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedI
         await account.call("POST /photos", { id, date, pose, mediaId }, { headers });
         if (isSignedIn())
             await privateFiles.folder(account.userId, "cache").copyIn(photoFileName(mediaId), uri);
-        if (!(await account.sync())) throw new UnreachableError();
+        await sync();
     }
 
     async function run(): Promise<void> {
@@ -66,11 +76,11 @@ export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedI
         for (let photo; (photo = nextDue());) {
             if (photo.phoneTime) {
                 // A sync checks its time, which can change its date.
-                await account.sync();
+                await sync();
                 if (nextDue() === photo) return;
                 continue;
             }
-            store.setState({ sendingId: photo.id });
+            store.setState({ sendingId: photo.id, failure: null });
             try {
                 await upload(photo);
                 await forget(photo.id);
@@ -84,8 +94,11 @@ export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedI
     /** Uploads what is due, oldest first. It never rejects. */
     function send(): Promise<void> {
         return (running ??= run()
-            // The sync then watches the connection, and its return is the cue to send again.
-            .catch(() => void account.sync())
+            .catch((error) => {
+                store.setState({ failure: isOffline(error) ? null : error });
+                // The sync then watches the connection, and its return is the cue to send again.
+                void account.sync();
+            })
             .finally(() => {
                 running = undefined;
                 store.setState({ sendingId: null });

@@ -1,3 +1,5 @@
+import { ServerDownError, UnreachableError } from "@/api/errors";
+
 /** With "failing", the server answers but sync does not get through, so she is not offline. */
 export type Connection = "fine" | "slow" | "unreachable" | "failing";
 
@@ -65,4 +67,9 @@ export function reduceSync(state: SyncState, event: SyncEvent): SyncState {
         case "stopped":
             return { ...state, phase: "stopped" };
     }
+}
+
+/** The error to show for a sync that has just failed. */
+export function failureOf({ connection }: SyncState): UnreachableError {
+    return connection === "unreachable" ? new UnreachableError() : new ServerDownError();
 }

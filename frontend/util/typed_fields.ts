@@ -6,12 +6,12 @@ import { i18n } from "@/locales/i18n";
 
 // Form schemas that turn what she typed into what is stored.
 
-function refuse(context: z.RefinementCtx, message: string): never {
+export function refuse(context: z.RefinementCtx, message: string): never {
     context.addIssue({ code: "custom", message });
     return z.NEVER;
 }
 
-const within = (value: number, { min, max }: Range) => value >= min && value <= max;
+export const within = (value: number, { min, max }: Range) => value >= min && value <= max;
 
 export function countField(range: Range) {
     return z.string().transform((typed, context) => {

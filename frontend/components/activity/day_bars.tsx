@@ -2,7 +2,7 @@ import { weekdayOf, type PlainDate } from "@fitness/core/time/dates";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
-import { CHART_AXIS_WIDTH, CHART_HEIGHT, useChartLook, usePlotWidth } from "@/components/general/chart_look";
+import { CHART_HEIGHT, useAxisWidth, useChartLook, usePlotWidth } from "@/components/general/chart_look";
 import { Text } from "@/components/general/text";
 import { spacing, useTheme } from "@/styles/theme";
 import { formatDate, formatNumber, weekdayName } from "@/util/format";
@@ -80,13 +80,11 @@ export function DayBars({ days, figure, goal }: { days: DayValue[]; figure: Acti
 
 // The library cuts a label to the width of its bar, which in a month is too narrow for a date.
 function DateAxis({ dates, gap }: { dates: PlainDate[]; gap: number }) {
+    const axisWidth = useAxisWidth();
     const isWeek = dates.length <= 7;
     const named = isWeek ? dates : [dates[0], dates[Math.floor(dates.length / 2)], dates.at(-1)];
     return (
-        <View
-            aria-hidden
-            style={[styles.axis, { marginLeft: CHART_AXIS_WIDTH - gap / 2, marginRight: -gap / 2 }]}
-        >
+        <View aria-hidden style={[styles.axis, { marginLeft: axisWidth - gap / 2, marginRight: -gap / 2 }]}>
             {named.map(
                 (date) =>
                     date && (

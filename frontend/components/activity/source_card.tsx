@@ -22,18 +22,21 @@ export function SourceCard() {
     const days = useTable("days");
     const [unfolded, setUnfolded] = useState(false);
     // Health data wins, so steps typed for a day that has some would change nothing.
-    const dates = datesBetween(addDays(today, -MANUAL_STEPS.daysBack), today)
-        .filter((date) => days[date]?.source !== "health")
-        .reverse();
+    const hasHealthData = (date: PlainDate) => days[date]?.source === "health";
+    const dates = datesBetween(addDays(today, -MANUAL_STEPS.daysBack), today).reverse();
+    const latestWithout = dates.find((date) => !hasHealthData(date));
     const store = t(`store.${healthStore.kind}`);
-    const isWell = status === "connected" && !dates.includes(today);
+    const isWell = status === "connected" && hasHealthData(today);
 
-    if (!status || (isWell && dates.length === 0)) return null;
+    if (!status || (isWell && !latestWithout)) return null;
     if (isWell && !unfolded)
         return <Button variant="text" label={t("source.otherDay")} onPress={() => setUnfolded(true)} />;
 
     const save = (date: PlainDate, steps: number) =>
         account.write("PUT /activity", { days: [{ date, steps, source: "manual" }] });
+
+    const problemWith = (date: PlainDate) =>
+        hasHealthData(date) ? t("entry.hasHealthData", { steps: days[date]?.steps }) : undefined;
 
     async function openSettings() {
         // The system lists an app in its health settings only once the app has asked.
@@ -53,7 +56,14 @@ export function SourceCard() {
                     onPress={() => health.connect().catch(showFailure)}
                 />
             )}
-            {dates.length > 0 && <StepsForm kind="entry" dates={dates} max={MANUAL_STEPS.max} save={save} />}
+            <StepsForm
+                kind="entry"
+                dates={dates}
+                opensOn={isWell ? latestWithout : today}
+                problemWith={problemWith}
+                max={MANUAL_STEPS.max}
+                save={save}
+            />
             <Button
                 variant="text"
                 icon="gear"

@@ -19,15 +19,20 @@ type Props = {
     kind: "entry" | "simulated";
     /** The days to choose from, newest first. */
     dates: PlainDate[];
+    /** The day that it opens on, if not today. */
+    opensOn?: PlainDate;
+    /** Why steps cannot be saved for a day, if they cannot. */
+    problemWith?: (date: PlainDate) => string | undefined;
     max: number;
     save: (date: PlainDate, steps: number) => Promise<unknown>;
 };
 
-export function StepsForm({ kind, dates, max, save }: Props) {
+export function StepsForm({ kind, dates, opensOn, problemWith, max, save }: Props) {
     const { t } = useTranslation("activity");
     const today = useToday();
-    const [chosen, setChosen] = useState<PlainDate>();
-    const date = dates.find((each) => each === chosen) ?? dates[0] ?? today;
+    // Only she changes it: not midnight, and not a sync.
+    const [date, setDate] = useState(opensOn ?? today);
+    const problem = problemWith?.(date);
     const { control, handleSubmit, reset, setError } = useForm({
         resolver: zodResolver(z.object({ steps: countField({ min: 0, max }) })),
         defaultValues: { steps: "" },
@@ -36,6 +41,7 @@ export function StepsForm({ kind, dates, max, save }: Props) {
         [t("entry.today"), t("entry.yesterday")][daysBetween(day, today)] ?? formatDate(day, "short");
 
     const submit = handleSubmit(async ({ steps }) => {
+        if (problem) return;
         try {
             await save(date, steps);
         } catch (error) {
@@ -52,7 +58,8 @@ export function StepsForm({ kind, dates, max, save }: Props) {
                 label={t(`${kind}.day`)}
                 options={dates.map((value) => ({ value, label: nameOf(value) }))}
                 value={date}
-                onChange={setChosen}
+                onChange={setDate}
+                error={problem}
             />
             <FormTextField
                 control={control}
@@ -65,6 +72,7 @@ export function StepsForm({ kind, dates, max, save }: Props) {
             <Button
                 variant={kind === "entry" ? "primary" : "outline"}
                 label={t(`${kind}.save`)}
+                disabled={Boolean(problem)}
                 onPress={submit}
             />
         </>

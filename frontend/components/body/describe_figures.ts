@@ -20,3 +20,9 @@ export function describeFigures(
     });
     return figures.join(inSentence ? ", " : " · ");
 }
+
+/** Such as "62.5 kg, waist 70 cm, the note “Slept well”". */
+export function describeLoss(lost: Partial<BodyMetrics>, system: UnitSystem): string {
+    const note = lost.note && i18n.t("body:entry.lostNote", { note: lost.note });
+    return [describeFigures(lost, system, { inSentence: true }), note].filter(Boolean).join(", ");
+}

@@ -1,5 +1,7 @@
 import { MEASURE_NAMES, MEASURES, unitOfMeasure, type Measure } from "@fitness/core/body/measures";
-import { bodyMetrics, type BodyEntry } from "@fitness/core/contract/body";
+import { lostByOverwriting } from "@fitness/core/body/overwriting";
+import { bodyMetrics, type BodyEntry, type BodyMetrics } from "@fitness/core/contract/body";
+import type { PlainDate } from "@fitness/core/time/dates";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -17,14 +19,14 @@ import { messageOf } from "@/util/failure";
 import { formatDate } from "@/util/format";
 import { quantityField, quantityText, textField } from "@/util/typed_fields";
 import { useLeaveGuard } from "@/components/general/use_leave_guard";
-import { describeFigures } from "./describe_figures";
+import { describeLoss } from "./describe_figures";
 import { PastDateField, pastDateProblem } from "./past_date_field";
 
 function byMeasure<Value>(make: (measure: Measure) => Value) {
     return Object.fromEntries(MEASURE_NAMES.map((name) => [name, make(name)])) as Record<Measure, Value>;
 }
 
-/** Adds an entry, or edits the one given. */
+/** Adds an entry, or edits the one given. Either way it opens with the figures that the day has. */
 export function EntryForm(props: { entry?: BodyEntry }) {
     const { t } = useTranslation(["body", "common"]);
     const account = useAccount();
@@ -33,36 +35,57 @@ export function EntryForm(props: { entry?: BodyEntry }) {
     // As they were on opening, so that a sync or a switch of units cannot change what her text means.
     const [{ entry, system }] = useState({ entry: props.entry, system: useUser().unitSystem });
     const [date, setDate] = useState(entry?.date ?? today);
+    const [opened, setOpened] = useState(entries[date]);
     const units = byMeasure((measure) => unitOfMeasure(measure, system));
-    const { control, handleSubmit, setError, formState } = useForm({
+    const textsOf = (metrics: BodyMetrics | undefined) => ({
+        ...byMeasure((measure) => quantityText(metrics?.[measure], units[measure])),
+        note: metrics?.note ?? "",
+    });
+    const { control, handleSubmit, getValues, setValue, reset, setError, formState } = useForm({
         resolver: zodResolver(
             z.object({
                 ...byMeasure((measure) =>
-                    quantityField(MEASURES[measure].range, units[measure], entry?.[measure]),
+                    quantityField(MEASURES[measure].range, units[measure], opened?.[measure]),
                 ),
                 note: textField(bodyMetrics.shape.note.unwrap().unwrap(), t("entry.note")),
             }),
         ),
-        defaultValues: {
-            ...byMeasure((measure) => quantityText(entry?.[measure], units[measure])),
-            note: entry?.note ?? "",
-        },
+        defaultValues: textsOf(opened),
     });
     const leave = useLeaveGuard(formState.isDirty, "/progress/body");
 
-    const confirmOverwrite = (taken: BodyEntry) =>
+    /** What she has typed stays, and the other fields show the new day's figures. */
+    function changeDate(next: PlainDate) {
+        const [typed, shown] = [getValues(), textsOf(opened)];
+        setDate(next);
+        setOpened(entries[next]);
+        reset(textsOf(entries[next]));
+        for (const name of [...MEASURE_NAMES, "note"] as const)
+            if (typed[name] && typed[name] !== shown[name])
+                setValue(name, typed[name], { shouldDirty: true });
+    }
+
+    const confirmOverwrite = (lost: Partial<BodyMetrics>) =>
         ask({
             title: t("entry.overwriteTitle", { date: formatDate(date, "withYear") }),
-            message: t("entry.overwriteMessage", { figures: describeFigures(taken, system) }),
+            message: t("entry.overwriteMessage", { lost: describeLoss(lost, system) }),
             choices: [{ label: t("entry.overwrite"), value: true }],
         });
 
     const save = handleSubmit(async (metrics) => {
         if (!entry && pastDateProblem(date, today)) return;
         const taken = entries[date];
-        if (taken && !entry && !(await confirmOverwrite(taken))) return;
+        const lost = lostByOverwriting(taken, metrics);
+        // An edit is meant to change what it showed her, so it asks only about another phone's changes.
+        const needsAsking = lost && (!entry || lostByOverwriting(taken, metrics, opened));
+        if (needsAsking && !(await confirmOverwrite(lost))) return;
         await account
-            .write("PUT /body-entries/:date", { ...metrics, date, overwrite: Boolean(taken) })
+            .write("PUT /body-entries/:date", {
+                ...metrics,
+                date,
+                overwrite: Boolean(taken),
+                replaces: taken,
+            })
             .then(leave, (error) => setError("root", { message: messageOf(error) }));
     });
 
@@ -70,7 +93,9 @@ export function EntryForm(props: { entry?: BodyEntry }) {
     return (
         <Screen
             title={t(entry ? "entry.edit" : "entry.add")}
-            subtitle={entry ? formatDate(entry.date, "withYear") : t("entry.hint")}
+            subtitle={
+                entry ? formatDate(entry.date, "withYear") : t(opened ? "entry.hasEntry" : "entry.hint")
+            }
             back="/progress/body"
             footer={
                 <>
@@ -79,7 +104,7 @@ export function EntryForm(props: { entry?: BodyEntry }) {
                 </>
             }
         >
-            {!entry && <PastDateField value={date} onChange={setDate} />}
+            {!entry && <PastDateField value={date} onChange={changeDate} />}
             <View style={styles.figures}>
                 {MEASURE_NAMES.map((measure) => (
                     <View key={measure} style={measure === "weightKg" ? styles.whole : styles.half}>

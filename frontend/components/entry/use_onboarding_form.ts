@@ -1,20 +1,28 @@
-import { HEIGHT_CM, WEIGHT_KG } from "@fitness/core/limits";
+import { WEIGHT_KG } from "@fitness/core/limits";
 import { unitOf, type UnitSystem } from "@fitness/core/units";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import { ServerDownError, UnreachableError } from "@/api/errors";
+import { heightField, heightText } from "@/components/profile/height_field";
 import { detailRules, trainingRules } from "@/components/profile/profile_fields";
 import { phone } from "@/state/current_account";
 import { useAccount, useUser } from "@/state/hooks";
+import { failureOf } from "@/state/sync_state";
 import { codeOf, messageOf } from "@/util/failure";
+import { phoneUnits } from "@/util/phone_units";
 import { phoneWeekStart } from "@/util/phone_week_start";
 import { quantityField, quantityText } from "@/util/typed_fields";
 
+const startWeightField = (system: UnitSystem, exactKg?: number | null) =>
+    quantityField(WEIGHT_KG, unitOf("weight", system), exactKg);
+
+const startWeightText = (weightKg: number, system: UnitSystem) =>
+    quantityText(weightKg, unitOf("weight", system));
+
 const MEASURES = [
-    { name: "heightCm", quantity: "length", range: HEIGHT_CM },
-    { name: "startWeightKg", quantity: "weight", range: WEIGHT_KG },
+    { name: "heightCm", field: heightField, text: heightText },
+    { name: "startWeightKg", field: startWeightField, text: startWeightText },
 ] as const;
 
 /** The exact figures behind those that a change of units rounded for display. */
@@ -25,14 +33,14 @@ function formSchema(system: UnitSystem, converted: Converted) {
         ...detailRules(system, converted.heightCm),
         ...trainingRules(),
         leaderboardOptIn: z.boolean(),
-        startWeightKg: quantityField(WEIGHT_KG, unitOf("weight", system), converted.startWeightKg),
+        startWeightKg: startWeightField(system, converted.startWeightKg),
     });
 }
 
 export function useOnboardingForm(onSaved: () => void) {
     const account = useAccount();
     const user = useUser();
-    const [unitSystem, setUnitSystem] = useState(user.unitSystem);
+    const [unitSystem, setUnitSystem] = useState(user.nickname ? user.unitSystem : phoneUnits);
     const [converted, setConverted] = useState<Converted>({});
     const form = useForm({
         resolver: zodResolver(formSchema(unitSystem, converted)),
@@ -50,10 +58,9 @@ export function useOnboardingForm(onSaved: () => void) {
     /** A figure that makes no sense in the old unit stays as typed, since she probably meant the new one. */
     function changeUnits(next: UnitSystem) {
         const exact: Converted = {};
-        for (const { name, quantity, range } of MEASURES) {
-            const field = quantityField(range, unitOf(quantity, unitSystem), converted[name]);
-            exact[name] = field.safeParse(form.getValues(name)).data;
-            if (exact[name]) form.setValue(name, quantityText(exact[name], unitOf(quantity, next)));
+        for (const { name, field, text } of MEASURES) {
+            exact[name] = field(unitSystem, converted[name]).safeParse(form.getValues(name)).data;
+            if (exact[name]) form.setValue(name, text(exact[name], next));
             form.clearErrors(name);
         }
         setConverted(exact);
@@ -71,8 +78,7 @@ export function useOnboardingForm(onSaved: () => void) {
                 weekStartsOn: phoneWeekStart(),
             });
             if (await account.sync()) return onSaved();
-            const { connection } = account.network.getState();
-            throw connection === "unreachable" ? new UnreachableError() : new ServerDownError();
+            throw failureOf(account.network.getState());
         } catch (error) {
             const field = codeOf(error) === "nickname_taken" ? "nickname" : "root";
             form.setError(field, { message: messageOf(error) }, { shouldFocus: true });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import { useTheme } from "@/styles/theme";
 import { formatDate, formatNumber } from "@/util/format";
-import { CHART_AXIS_WIDTH, CHART_HEIGHT, useChartLook, usePlotWidth } from "./chart_look";
+import { CHART_HEIGHT, useChartLook, usePlotWidth } from "./chart_look";
 import { Text } from "./text";
 
 /** Keeps the first and last dots whole. */
@@ -71,7 +71,7 @@ export function DatedLineChart({ series, label, averagedNote, smallestStep }: Pr
                     />
                 )}
             </View>
-            <View style={[styles.dates, single && styles.middle]}>
+            <View style={[styles.dates, { marginLeft: look.yAxisLabelWidth }, single && styles.middle]}>
                 <Text variant="small">{from}</Text>
                 {averaged && <Text variant="small">{averagedNote}</Text>}
                 {!single && <Text variant="small">{to}</Text>}
@@ -86,7 +86,6 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         flexWrap: "wrap",
         justifyContent: "space-between",
-        marginLeft: CHART_AXIS_WIDTH,
     },
     middle: { justifyContent: "center" },
 });

@@ -10,6 +10,9 @@ import { Text } from "@/components/general/text";
 import { useAccount, useUser } from "@/state/hooks";
 import { spacing, useTheme } from "@/styles/theme";
 import { RankRow } from "./rank_row";
+import { useListing } from "./use_listing";
+
+const NOTE_ICONS = { listed: "star", hidden: "eye-slash", joining: "clock", leaving: "clock" } as const;
 
 /** Her own row, which stays in view under the board. */
 export function OwnRank({ rank, points }: Leaderboard["me"]) {
@@ -17,6 +20,9 @@ export function OwnRank({ rank, points }: Leaderboard["me"]) {
     const { colors } = useTheme();
     const account = useAccount();
     const { nickname, leaderboardOptIn } = useUser();
+    const listing = useListing();
+    const choose = (listed: boolean) =>
+        account.write("PATCH /me", { leaderboardOptIn: listed }).catch(showFailure);
 
     async function joinIfSure() {
         const sure = await ask({
@@ -24,23 +30,27 @@ export function OwnRank({ rank, points }: Leaderboard["me"]) {
             message: t("joinHelp", { nickname }),
             choices: [{ label: t("joinAnswer"), value: true }],
         });
-        if (sure) await account.write("PATCH /me", { leaderboardOptIn: true }).catch(showFailure);
+        if (sure) await choose(true);
     }
 
     return (
         <>
             <Card style={[styles.card, { borderColor: colors.primary }]}>
                 <RankRow hers rank={rank} nickname={nickname ?? ""} points={points} testID="own-rank" />
-                {(!leaderboardOptIn || points === 0) && (
+                {(listing !== "listed" || points === 0) && (
                     <View style={styles.note}>
-                        <Icon name={leaderboardOptIn ? "star" : "eye-slash"} size={12} color="muted" />
+                        <Icon name={NOTE_ICONS[listing]} size={12} color="muted" />
                         <Text variant="caption" style={styles.words}>
-                            {t(leaderboardOptIn ? "noPoints" : "private")}
+                            {t(listing === "listed" ? "noPoints" : `listing.${listing}`)}
                         </Text>
                     </View>
                 )}
             </Card>
-            {!leaderboardOptIn && <Button label={t("join")} onPress={joinIfSure} />}
+            {leaderboardOptIn ? (
+                <Button variant="text" label={t("leave")} onPress={() => choose(false)} />
+            ) : (
+                <Button label={t("join")} onPress={joinIfSure} />
+            )}
         </>
     );
 }

@@ -29,7 +29,7 @@ export function RankRow({ rank, nickname, points, hers, testID }: Props) {
                 {points > 0 ? formatNumber(rank) : "–"}
             </Text>
             <View style={styles.name}>
-                <Text color={color} bold={hers} style={styles.shrinking}>
+                <Text color={color} bold={hers} numberOfLines={2} style={styles.shrinking}>
                     {name}
                 </Text>
                 {rank <= PODIUM && points > 0 && <Icon name="medal" size={14} color="medal" />}
@@ -44,6 +44,6 @@ export function RankRow({ rank, nickname, points, hers, testID }: Props) {
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: spacing.md },
     rank: { minWidth: 24 },
-    name: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
-    shrinking: { flexShrink: 1 },
+    name: { flex: 1, minWidth: 0, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+    shrinking: { flexShrink: 1, minWidth: 0 },
 });

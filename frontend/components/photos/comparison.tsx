@@ -4,12 +4,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/general/card";
-import { Rows } from "@/components/general/row";
-import { Select } from "@/components/general/select";
 import { Text } from "@/components/general/text";
 import { spacing } from "@/styles/theme";
 import { formatDate } from "@/util/format";
-import { photoName, PrivatePhoto } from "./photo_frame";
+import { PrivatePhoto } from "./photo_frame";
+import { PhotoStrip } from "./photo_strip";
 
 const SIDES = ["before", "after"] as const;
 type Side = (typeof SIDES)[number];
@@ -20,7 +19,6 @@ export function Comparison({ photos, opening }: Props) {
     const [chosen, setChosen] = useState<Partial<Record<Side, string>>>({});
     const shown = (side: Side) => photos.find(({ id }) => id === chosen[side]) ?? opening[side];
     const days = Math.abs(daysBetween(shown("before").date, shown("after").date));
-    const options = photos.map((photo) => ({ value: photo.id, label: photoName(photo) }));
     return (
         <>
             <View style={styles.pair}>
@@ -34,17 +32,15 @@ export function Comparison({ photos, opening }: Props) {
                 ))}
             </View>
             <Card title={days === 0 ? t("photos.sameDay") : t("photos.apart", { count: days })}>
-                <Rows>
-                    {SIDES.map((side) => (
-                        <Select
-                            key={side}
-                            label={t(`photos.${side}`)}
-                            options={options}
-                            value={shown(side).id}
-                            onChange={(id) => setChosen({ ...chosen, [side]: id })}
-                        />
-                    ))}
-                </Rows>
+                {SIDES.map((side) => (
+                    <PhotoStrip
+                        key={side}
+                        label={t(`photos.${side}`)}
+                        photos={photos}
+                        value={shown(side).id}
+                        onChange={(id) => setChosen({ ...chosen, [side]: id })}
+                    />
+                ))}
             </Card>
         </>
     );

@@ -10,12 +10,16 @@ import { Text } from "@/components/general/text";
 import { useAccount } from "@/state/hooks";
 import type { PendingPhoto } from "@/state/photo_uploads";
 import { spacing } from "@/styles/theme";
+import { messageOf } from "@/util/failure";
 import { PhotoFrame, photoName } from "./photo_frame";
 
 export function PendingPhotoCard({ photo }: { photo: PendingPhoto }) {
     const { t } = useTranslation(["body", "common"]);
     const uploads = useAccount().photoUploads;
     const sending = useStore(uploads.store, ({ sendingId }) => sendingId === photo.id);
+    const failure = useStore(uploads.store, (state) => state.failure);
+    const problem =
+        photo.problem?.message ?? (failure ? t("photos.failed", { reason: messageOf(failure) }) : undefined);
     const [uri, setUri] = useState<string>();
     // A missing file is reported by the upload.
     useEffect(() => void uploads.fileOf(photo.id).then(setUri, () => undefined), [uploads, photo.id]);
@@ -37,8 +41,8 @@ export function PendingPhotoCard({ photo }: { photo: PendingPhoto }) {
                 </View>
                 <View style={styles.words}>
                     <Text variant="strong">{photoName(photo)}</Text>
-                    <Text variant="caption" color={photo.problem ? "danger" : "muted"} aria-live="polite">
-                        {photo.problem?.message ?? t(sending ? "photos.uploading" : "photos.waiting")}
+                    <Text variant="caption" color={problem ? "danger" : "muted"} aria-live="polite">
+                        {problem ?? t(sending ? "photos.uploading" : "photos.waiting")}
                     </Text>
                 </View>
             </View>

@@ -1,4 +1,3 @@
-import { unitOf } from "@fitness/core/units";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
@@ -9,9 +8,9 @@ import { Button } from "@/components/general/button";
 import { showFailure } from "@/components/general/show_failure";
 import { useAccount, useUser } from "@/state/hooks";
 import { messageOf } from "@/util/failure";
-import { quantityText } from "@/util/typed_fields";
 import { useLeaveGuard } from "@/components/general/use_leave_guard";
 import { changedSettings } from "./changed_settings";
+import { heightText } from "./height_field";
 import { detailRules, HeightField, NameFields } from "./profile_fields";
 
 export function DetailsForm() {
@@ -23,7 +22,7 @@ export function DetailsForm() {
         defaultValues: {
             displayName: opened.displayName,
             nickname: opened.nickname ?? "",
-            heightCm: quantityText(opened.heightCm, unitOf("length", opened.unitSystem)),
+            heightCm: heightText(opened.heightCm, opened.unitSystem),
         },
     });
     const leave = useLeaveGuard(form.formState.isDirty, "/profile");

@@ -1,14 +1,15 @@
 import { settings } from "@fitness/core/contract/user";
-import { HEIGHT_CM, STEP_GOAL } from "@fitness/core/limits";
+import { STEP_GOAL } from "@fitness/core/limits";
 import { WEEKDAYS, type Weekday } from "@fitness/core/time/dates";
-import { unitOf, type UnitSystem } from "@fitness/core/units";
+import type { UnitSystem } from "@fitness/core/units";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { FormTextField } from "@/components/general/form_text_field";
 import { WeekdayChips } from "@/components/general/weekday_chips";
 import { i18n } from "@/locales/i18n";
-import { countField, quantityField, textField } from "@/util/typed_fields";
+import { countField, textField } from "@/util/typed_fields";
+import { heightField } from "./height_field";
 
 // The fields that Onboarding and Profile share, and their rules. Each needs a FormProvider above it.
 
@@ -16,7 +17,7 @@ export function detailRules(system: UnitSystem, storedHeightCm?: number | null) 
     return {
         displayName: textField(settings.shape.displayName, i18n.t("profile:details.name")),
         nickname: textField(settings.shape.nickname, i18n.t("profile:details.nickname")),
-        heightCm: quantityField(HEIGHT_CM, unitOf("length", system), storedHeightCm),
+        heightCm: heightField(system, storedHeightCm),
     };
 }
 
@@ -51,8 +52,11 @@ export function HeightField({ system }: { system: UnitSystem }) {
         <FormTextField
             control={useFormContext().control}
             name="heightCm"
-            keypad="decimal"
-            label={t("details.height", { unit: unitOf("length", system).symbol })}
+            // A decimal keypad has nothing to put between feet and inches.
+            keypad={system === "metric" ? "decimal" : "text"}
+            autoCorrect={false}
+            placeholder={system === "metric" ? undefined : t("details.heightExample")}
+            label={t(`details.height.${system}`)}
             hint={t("details.heightHint")}
         />
     );

@@ -1,4 +1,5 @@
 import { WRITE_RULES } from "@fitness/core/apply_write";
+import { lostByOverwriting } from "@fitness/core/body/overwriting";
 import type { Input } from "@fitness/core/contract/endpoints";
 import { nickname } from "@fitness/core/contract/user";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -6,7 +7,7 @@ import { router } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { describeFigures } from "@/components/body/describe_figures";
+import { describeLoss } from "@/components/body/describe_figures";
 import { Button, ButtonRow } from "@/components/general/button";
 import { FormTextField } from "@/components/general/form_text_field";
 import { showFailure } from "@/components/general/show_failure";
@@ -54,17 +55,18 @@ export function Answers({ write }: { write: QueuedWrite }) {
 function Overwrite({ write, answer }: AnswerProps) {
     const { t } = useTranslation("sync");
     const { unitSystem } = useUser();
-    const other = useTable("bodyEntries")[(write.input as Input<"PUT /body-entries/:date">).date];
+    const entry = write.input as Input<"PUT /body-entries/:date">;
+    const other = useTable("bodyEntries")[entry.date];
+    const lost = lostByOverwriting(other, entry);
     return (
         <>
-            {other && (
-                <Text color="muted">
-                    {t("answer.otherEntry", {
-                        figures: describeFigures(other, unitSystem, { inSentence: true }),
-                    })}
-                </Text>
+            {lost && (
+                <Text color="muted">{t("answer.otherEntry", { lost: describeLoss(lost, unitSystem) })}</Text>
             )}
-            <Button label={t("answer.overwrite")} onPress={() => answer({ overwrite: true })} />
+            <Button
+                label={t("answer.overwrite")}
+                onPress={() => answer({ overwrite: true, replaces: other })}
+            />
         </>
     );
 }

@@ -30,8 +30,10 @@ export const notifier: Notifier = {
         return (await Notifications.requestPermissionsAsync()).granted;
     },
 
+    isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+
     async scheduleReminder(time, { id, title, body, path, channel }) {
-        if (!(await Notifications.getPermissionsAsync()).granted) return;
+        if (!(await notifier.isAllowed())) return;
         await openChannel(channel);
         await Notifications.scheduleNotificationAsync({
             identifier: id,

@@ -14,6 +14,8 @@ export interface ReminderText {
 export interface Notifier {
     /** Asks her if the system still allows asking, and resolves to whether notifications are on. */
     requestPermission(): Promise<boolean>;
+    /** Whether notifications are on, without asking her. */
+    isAllowed(): Promise<boolean>;
     /** Does nothing without permission. */
     scheduleReminder(time: Instant, text: ReminderText): Promise<void>;
     scheduledIds(): Promise<string[]>;

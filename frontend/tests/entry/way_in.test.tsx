@@ -1,11 +1,17 @@
 import { mockCall, NOW, renderAsMember } from "../render_as_member";
 import { Picker } from "@react-native-picker/picker";
+import { getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { ApiError, UnreachableError } from "@/api/errors";
 import { toast } from "@/components/general/toast";
 import { signOut } from "@/state/current_account";
 import { createFirstSteps } from "@/state/first_steps";
+
+jest.mock("expo-localization", () => ({ ...jest.requireActual("expo-localization"), getLocales: jest.fn() }));
+
+const liveIn = (regionCode) => getLocales.mockReturnValue([{ languageTag: `en-${regionCode}`, regionCode }]);
+beforeEach(() => liveIn("GB"));
 
 const SERVER_ERROR = new ApiError(500, "internal", "Something went wrong.");
 
@@ -45,7 +51,7 @@ describe("her details", () => {
         await fillIn("165", "70");
         await choosePounds();
         expect(screen.getByLabelText("Start weight (lb)")).toHaveDisplayValue("154.32");
-        expect(screen.getByLabelText("Height (in)")).toHaveDisplayValue("64.96");
+        expect(screen.getByLabelText("Height (ft and in)")).toHaveDisplayValue("5 ft 4.96 in");
         await press("Continue");
         expect(sent("PATCH /me")).toMatchObject([
             { startWeightKg: 70, heightCm: 165, unitSystem: "imperial" },
@@ -55,7 +61,19 @@ describe("her details", () => {
     test("a figure that only makes sense in the new unit stays as typed", async () => {
         await fillIn("65", "");
         await choosePounds();
-        expect(screen.getByLabelText("Height (in)")).toHaveDisplayValue("65");
+        expect(screen.getByLabelText("Height (ft and in)")).toHaveDisplayValue("65");
+    });
+
+    test("an American phone starts in pounds, and takes her height in feet and inches", async () => {
+        liveIn("US");
+        await renderAsMember("/", { user: { nickname: null } });
+        await screen.findByText("About you");
+        type("Nickname", "ana");
+        type("Height (ft and in)", "5 ft 6 in");
+        await press("Continue");
+        expect(sent("PATCH /me")).toMatchObject([
+            { heightCm: expect.closeTo(167.64), unitSystem: "imperial" },
+        ]);
     });
 
     test("after a failed sync she is told the true cause, and can send a corrected weight", async () => {

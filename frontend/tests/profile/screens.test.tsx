@@ -119,7 +119,7 @@ test("with the library denied she takes a photo, which is kept until she deletes
 test.each([
     [429, "too_many_at_once"],
     [503, "uploads_busy"],
-])("a photo that gets %i %s waits, and is sent again by itself", async (status, code) => {
+])("a photo that gets %i %s says why it waits, and is sent again by itself", async (status, code) => {
     const account = await renderAsMember("/progress/photos");
     const uploads = account.photoUploads;
     jest.spyOn(account, "sync").mockResolvedValue(true);
@@ -128,7 +128,7 @@ test.each([
     const details = { date: "2027-01-06", timezone: "UTC", pose: "front" };
     await act(() => uploads.add(mockPicture("cropped.jpg").uri, details));
     await act(uploads.send);
-    expect(screen.getByText(/^Saved on this phone/)).toBeTruthy();
+    expect(screen.getByText("Saved on this phone, but not uploaded. Try again shortly.")).toBeTruthy();
 
     mockCall.mockImplementation(async (route) =>
         route === "POST /sync" ? new Promise(() => {}) : { mediaId: "media" },

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Row } from "@/components/general/row";
 import { Screen } from "@/components/general/screen";
 import { RowCard } from "@/components/general/row_card";
+import { useListing } from "@/components/leaderboard/use_listing";
 import { StrongerCard } from "@/components/record/stronger_card";
 import { TrainingCard } from "@/components/record/training_card";
 import { useMember, useRows, useToday, useWeightUnit } from "@/state/hooks";
@@ -17,7 +18,7 @@ export default function Progress() {
     const steps = useMember((data) => data.tables.days[today]?.steps ?? 0);
     const streak = useMember((data) => streakOn(data, today).current);
     const points = useMember((data) => data.totals.points);
-    const listed = useMember((data) => data.user.leaderboardOptIn);
+    const listing = useListing();
     const unit = useWeightUnit();
     const entries = useRows("bodyEntries");
     const weight = useMemo(() => seriesOf(entries, "weightKg").at(-1), [entries]);
@@ -70,7 +71,7 @@ export default function Progress() {
                     icon="ranking-star"
                     iconColor="primary"
                     label={t("hub.leaderboard")}
-                    value={t(listed ? "hub.listed" : "hub.hidden")}
+                    value={t(`hub.${listing}`)}
                     onPress={() => router.push("/progress/leaderboard")}
                 />
             </RowCard>

@@ -1,6 +1,7 @@
 import { LEADERBOARD_PERIODS, type LeaderboardPeriod } from "@fitness/core/content_kinds";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/general/banner";
 import { LoadState } from "@/components/general/load_state";
 import { RefreshButton } from "@/components/general/refresh_button";
 import { Screen } from "@/components/general/screen";
@@ -8,9 +9,10 @@ import { Segments } from "@/components/general/segments";
 import { Board } from "@/components/leaderboard/board";
 import { OwnRank } from "@/components/leaderboard/own_rank";
 import { useLeaderboard } from "@/components/leaderboard/use_leaderboard";
+import { messageOf } from "@/util/failure";
 
 export default function LeaderboardScreen() {
-    const { t } = useTranslation("leaderboard");
+    const { t } = useTranslation(["leaderboard", "common"]);
     const [period, setPeriod] = useState<LeaderboardPeriod>("weekly");
     const { value: board, error, refreshing, onRefresh } = useLeaderboard(period);
     return (
@@ -28,6 +30,13 @@ export default function LeaderboardScreen() {
                 value={period}
                 onChange={setPeriod}
             />
+            {board && error && (
+                <Banner
+                    tone="danger"
+                    message={t("outdated", { reason: messageOf(error) })}
+                    action={{ label: t("common:retry"), onPress: onRefresh }}
+                />
+            )}
             {board ? (
                 <Board {...board} />
             ) : (
