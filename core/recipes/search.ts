@@ -25,10 +25,13 @@ function plain(text: string): string {
         .replace(/\s{2,}|[^\S ]/g, " ");
 }
 
+/** "sun-dried" stays one word of a search, and also finds "sun dried". */
+const unhyphenated = (text: string) => text.replaceAll("-", " ");
+
 /** Holds its words both as written and by their usual names, so that a word half typed still matches. */
 function searchedText({ title, ingredients, dishType }: Recipe): string {
     const written = plain([title, dishType, ...ingredients.map((ingredient) => ingredient.name)].join(","));
-    return `${written},${withUsualNames(written)}`;
+    return unhyphenated(`${written},${withUsualNames(written)}`);
 }
 
 /** What to look for, so that a word's singular and its plural find the same recipes. */
@@ -45,7 +48,11 @@ function formsOf(word: string): string[] {
 export function recipeSearch(recipes: readonly Recipe[]): (filters: RecipeFilters) => Recipe[] {
     const texts: string[] = [];
     return ({ text = "", dishType, difficulty, minKcal = 0, maxKcal = Infinity, maxTimeMin = Infinity }) => {
-        const words = withUsualNames(plain(text)).split(/[ ,-]/).filter(Boolean).map(formsOf);
+        const words = withUsualNames(plain(text))
+            .split(/[ ,]/)
+            .filter(Boolean)
+            .map(unhyphenated)
+            .map(formsOf);
         return recipes.filter(
             (recipe, place) =>
                 (!dishType || recipe.dishType === dishType) &&

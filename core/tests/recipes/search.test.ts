@@ -84,3 +84,7 @@ test("a food's other name does not bring in what only sounds like it", () => {
     expect(findsByName("aubergine", "egg")).toBe(false);
     expect(findsByName("eggs", "eggplant")).toBe(false);
 });
+
+test("a hyphenated word is looked for whole", () => {
+    expect(findsByName("sunflower seeds and dried apricots", "sun-dried")).toBe(false);
+});
