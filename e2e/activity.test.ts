@@ -53,7 +53,7 @@ test("acceptance 6: two days of 9,000 steps make a streak of 2, and a day of 2,0
     await seesStreak(phone, "3 days");
     await phone.sees("New badge: 3-day streak");
     await phone.tap("See");
-    await phone.sees("Earned 9 Jan 2027");
+    await phone.sees("Earned 8 Jan 2027");
 });
 
 test("acceptance 7: with health permission denied, Activity has manual entry and a settings link", async () => {
