@@ -55,7 +55,7 @@ export function openAccount(userId: string, call: Call, phone: Phone) {
         await member.update({
             ...waitingAgain(queued),
             input: { ...(queued.input as object), ...answer, ...(keepsTime && { answeredAt: clock.now() }) },
-            ...(isNewDecision && clock.stamp()),
+            ...(isNewDecision && clock.madeNow()),
         });
         void sync();
     }

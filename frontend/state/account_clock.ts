@@ -23,8 +23,7 @@ export interface PhoneClocks {
     uptimeMs(): number;
 }
 
-/** When something was made. */
-export interface Stamp {
+export interface WhenMade {
     madeAt: Instant;
     /** What the phone's clock showed. It is there until a sync has checked `madeAt`, and nothing is sent before. */
     phoneTime?: Instant;
@@ -78,7 +77,7 @@ export function createAccountClock({ cache }: AccountStorage, phone: PhoneClocks
         announce();
     }
 
-    function stamp(): Stamp {
+    function madeNow(): WhenMade {
         const { trueTime: madeAt, phoneTime } = read();
         return isSteady() ? { madeAt } : { madeAt, phoneTime };
     }
@@ -87,7 +86,7 @@ export function createAccountClock({ cache }: AccountStorage, phone: PhoneClocks
      * Each sync hands `correct` the items that have a `phoneTime`, to store with their true time and without it.
      * `list` gives them in the order that she made them, which their estimated times may not show.
      */
-    function correctAtSync<Item extends Stamp>(
+    function correctAtSync<Item extends WhenMade>(
         list: () => readonly Item[],
         correct: (item: Item, correction: ClockCorrection) => Promise<void>,
     ): void {
@@ -131,7 +130,7 @@ export function createAccountClock({ cache }: AccountStorage, phone: PhoneClocks
         /** What to add to a time on the phone's own clock to get the true one. */
         offsetMs: () => offsetOf(read()),
         isSteady,
-        stamp,
+        madeNow,
         setBy,
         correctAtSync,
     };

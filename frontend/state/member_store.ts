@@ -104,7 +104,7 @@ export function createMemberStore(storage: AccountStorage, phone: PhoneFacts, cl
             id: phone.newId(),
             route,
             input: handlingOf(route).asShown?.(input, content) ?? input,
-            ...clock.stamp(),
+            ...clock.madeNow(),
             timezone: before.user.timezone,
             // The time in milliseconds comes after the number of any write that could not be read.
             sequence: Math.max(mayLackWrites ? Date.parse(clock.now()) : 0, ...sequences) + 1,

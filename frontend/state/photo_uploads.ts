@@ -112,7 +112,7 @@ export function createPhotoUploads(account: BaseAccount, phone: Phone, isSignedI
     ): Promise<void> {
         const id = phone.newId();
         await files.copyIn(photoFileName(id), uri);
-        await keep({ ...details, id, ...account.clock.stamp() });
+        await keep({ ...details, id, ...account.clock.madeNow() });
         void send();
     }
 

@@ -1,9 +1,9 @@
 import { WRITE_RULES, type Write } from "@fitness/core/apply_write";
 import type { QueueHandling, WriteRoute } from "@fitness/core/sync/write_rule";
 import type { ApiError } from "@/api/errors";
-import type { Stamp } from "./account_clock";
+import type { WhenMade } from "./account_clock";
 
-export interface QueuedWrite extends Write, Stamp {
+export interface QueuedWrite extends Write, WhenMade {
     sequence: number;
     /**
      * - waiting: to be sent, or sent again.

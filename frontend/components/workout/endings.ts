@@ -48,12 +48,12 @@ export async function askHowToEnd(player: PlayerStore): Promise<void> {
     const counts = countsOf(active);
     const ending = endAction(player, active);
     const discard = { label: t("end.discard"), value: "discard", variant: "danger" } as const;
-    const standing = hasProgress(active)
+    const progress = hasProgress(active)
         ? `${t("doneCount", counts)}. ${completionText(active)}`
         : t("end.nothing");
     const answer = await ask({
         title: t("end.title"),
-        message: `${standing}\n\n${resumableText(active)}`,
+        message: `${progress}\n\n${resumableText(active)}`,
         choices: [
             { label: ending.label, value: "end", variant: isDone(counts) ? "primary" : "outline" },
             { label: t("end.later"), value: "later" },
