@@ -135,7 +135,12 @@ describe("keys and ids", () => {
         expect((await other.call(`POST /schedules/${scheduleId}/end`)).status).toBe(404);
         expect(await other.ok("POST /logs", log, key)).toMatchObject({ sessionId: null });
         expect((await other.ok(JANUARY)).sessions).toEqual([]);
-        expect(await her.ok(JANUARY)).toEqual({ sessions: sessions.slice(0, 11), logs: [], days: [] });
+        expect(await her.ok(JANUARY)).toEqual({
+            sessions: sessions.slice(0, 11),
+            logs: [],
+            days: [],
+            outsideWorkouts: [],
+        });
         expect(await her.ok("POST /logs", log, key)).toMatchObject({ sessionId: sessions[0].id });
         expect([await points(), await points(other)]).toEqual([15, 15]);
     });

@@ -165,7 +165,11 @@ test("after any logs, edits and deletions, she has what the logs that are left w
         return her;
     }
     const outcomeOf = (her) => ({
-        totals: her.data.totals,
+        // A take-back adds an event, so only their sum can match.
+        totals: {
+            ...her.data.totals,
+            pointsEvents: her.rows("pointsEvents").reduce((sum, { amount }) => sum + amount, 0),
+        },
         streak: her.streak,
         logs: her.data.tables.logs,
         sessions: her.sessions,
