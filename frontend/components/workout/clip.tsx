@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount, useHasAccess, useMediaSource, type MediaSource } from "@/state/hooks";
 import { onForeground } from "@/util/foreground";
-import { ClipNotice } from "./clip_notice";
+import { BriefClipNotice, ClipNotice } from "./clip_notice";
 
 type Props = {
     exercise: Exercise;
@@ -19,8 +19,8 @@ type Props = {
     mirrored?: boolean;
     /** 1 is its own pace. */
     speed?: number;
-    /** When it cannot play, the picture stays, and no notice with the cues takes its place. */
-    quiet?: boolean;
+    /** When it cannot play: the cues take its place, a line over its picture says why, or the picture stays alone. */
+    notice?: "cues" | "brief" | "none";
 };
 
 function useIsOffline(): boolean {
@@ -35,7 +35,7 @@ export function Clip({
     paused = false,
     mirrored = false,
     speed = 1,
-    quiet = false,
+    notice = "cues",
 }: Props) {
     const { t } = useTranslation("workout");
     const source = useMediaSource(clipAddress(exercise.videoUrl));
@@ -99,7 +99,8 @@ export function Clip({
                     />
                 )}
             </View>
-            {shown && problem && !quiet && (
+            {shown && problem && notice === "brief" && <BriefClipNotice title={t(`clip.${problem}`)} />}
+            {shown && problem && notice === "cues" && (
                 <ClipNotice
                     title={t(`clip.${problem}`)}
                     cues={exercise.cues}

@@ -15,12 +15,7 @@ export function ClipNotice({ title, cues, onRetry }: Props) {
     return (
         <View style={[StyleSheet.absoluteFill, styles.notice, { backgroundColor: colors.tint }]}>
             <ScrollView nestedScrollEnabled tabIndex={0} contentContainerStyle={styles.content}>
-                <View style={styles.title}>
-                    <Icon name="video-slash" color="onTint" />
-                    <Text variant="strong" color="onTint" style={styles.words}>
-                        {title}
-                    </Text>
-                </View>
+                <Title title={title} />
                 {cuesOf(cues)
                     .slice(1)
                     .map(({ label, text }, index) => (
@@ -35,8 +30,30 @@ export function ClipNotice({ title, cues, onRetry }: Props) {
     );
 }
 
+/** Lies along the foot of a clip's picture. */
+export function BriefClipNotice({ title }: { title: string }) {
+    const { colors } = useTheme();
+    return (
+        <View style={[styles.brief, { backgroundColor: colors.tint }]}>
+            <Title title={title} />
+        </View>
+    );
+}
+
+function Title({ title }: { title: string }) {
+    return (
+        <View style={styles.title}>
+            <Icon name="video-slash" color="onTint" />
+            <Text variant="strong" color="onTint" style={styles.words}>
+                {title}
+            </Text>
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
     notice: { paddingTop: sizes.touch + spacing.lg },
+    brief: { position: "absolute", left: 0, right: 0, bottom: 0, padding: spacing.sm },
     content: { gap: 6, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
     title: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
     words: { flexShrink: 1 },

@@ -56,7 +56,7 @@ function useNarration(words: string | null, muted: boolean, onOver: () => void):
 function Lesson({ exercise, open }: { exercise: Exercise; open: boolean }) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
-    const { height } = useWindowDimensions();
+    const { height, fontScale } = useWindowDimensions();
     const player = usePlayer();
     const muted = usePlayerState((state) => state.preferences.muted);
     const [place, setPlace] = useState(0);
@@ -85,10 +85,13 @@ function Lesson({ exercise, open }: { exercise: Exercise; open: boolean }) {
             <View
                 style={[
                     styles.clip,
-                    { height: Math.min(340, Math.round(height * 0.7 - 240)), backgroundColor: colors.clip },
+                    {
+                        height: Math.min(340, Math.round(height * 0.7 - 240 * fontScale)),
+                        backgroundColor: colors.clip,
+                    },
                 ]}
             >
-                <Clip exercise={exercise} speed={CLIP_SPEED} paused={state === "paused"} quiet />
+                <Clip exercise={exercise} speed={CLIP_SPEED} paused={state === "paused"} notice="brief" />
             </View>
             {cue ? (
                 <>

@@ -122,7 +122,7 @@ function Option({ exercise, advantages, isWritten, chosen, onPress }: OptionProp
             style={styles.option}
         >
             <View aria-hidden style={[styles.clip, { backgroundColor: colors.clip }]}>
-                <Clip exercise={exercise} quiet />
+                <Clip exercise={exercise} notice="none" />
             </View>
             <View style={styles.words}>
                 <Text bold>{exercise.name}</Text>
