@@ -11,7 +11,7 @@ import { usePlayer } from "@/state/workout_under_way";
 import { radius, spacing, useTheme } from "@/styles/theme";
 import { Clip } from "./clip";
 import { SideLabel } from "./side_label";
-import { useShortScreen } from "./use_short_screen";
+import { useFewLines } from "./use_short_screen";
 
 type Props = Pick<ActiveWorkout, "side" | "paused"> & {
     exercise: Exercise;
@@ -30,7 +30,7 @@ export const ClipPanel = memo(function ClipPanel(props: Props) {
     const { colors } = useTheme();
     const player = usePlayer();
     // On a small clip, a button with words would cover her head.
-    const short = useShortScreen();
+    const isSmall = useFewLines();
     const pill = [styles.pill, { backgroundColor: colors.card }];
 
     return (
@@ -60,7 +60,7 @@ export const ClipPanel = memo(function ClipPanel(props: Props) {
                     </View>
                     <Touchable aria-label={t("howTo.open")} onPress={onHowTo} style={[pill, styles.howTo]}>
                         <Icon name="circle-play" size={18} color="primary" />
-                        {!short && (
+                        {!isSmall && (
                             <Text variant="strong" color="primary" maxFontSizeMultiplier={1.3}>
                                 {t("howTo.open")}
                             </Text>

@@ -15,7 +15,7 @@ import { PlayerHeader } from "./player_header";
 import { PlayerSheet } from "./player_sheet";
 import { Rest } from "./rest";
 import { Review } from "./review";
-import { StepWords } from "./step_words";
+import { CueBelow, StepWords } from "./step_words";
 import { Tiles } from "./tiles";
 import { useSheets } from "./use_sheets";
 
@@ -78,6 +78,7 @@ function Step({ active }: { active: ActiveWorkout }) {
                 </>
             )}
             <Advice active={active} onSwap={show.swap} />
+            {!resting && <CueBelow exercise={item.exercise} />}
             {sheet && <PlayerSheet key={sheet.opening} {...sheet} active={active} onClose={close} />}
         </Screen>
     );

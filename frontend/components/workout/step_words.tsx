@@ -8,9 +8,11 @@ import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
 import { openExercise } from "@/components/record/links";
 import { radius, spacing, typeScale, useTheme } from "@/styles/theme";
-import { useShortScreen } from "./use_short_screen";
+import { useFewLines, useShortScreen } from "./use_short_screen";
 
 const MOST_DOTS = 6;
+
+const firstCueOf = ({ cues }: Exercise) => cuesOf(cues)[0]?.text;
 
 type Props = { exercise: Exercise; set: number; sets: number; block: string | null };
 
@@ -18,7 +20,7 @@ type Props = { exercise: Exercise; set: number; sets: number; block: string | nu
 export const StepWords = memo(function StepWords({ exercise, set, sets, block }: Props) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
-    const short = useShortScreen();
+    const fewLines = useFewLines();
     const dotColor = (index: number) =>
         colors[index < set ? "primary" : index === set ? "button" : "hairline"];
     return (
@@ -30,7 +32,7 @@ export const StepWords = memo(function StepWords({ exercise, set, sets, block }:
                     style={styles.name}
                 >
                     <Text
-                        variant={short ? "figure" : "heading"}
+                        variant={fewLines ? "figure" : "heading"}
                         color="primary"
                         role="none"
                         style={styles.shrink}
@@ -45,16 +47,22 @@ export const StepWords = memo(function StepWords({ exercise, set, sets, block }:
                     </Text>
                     {sets > 1 &&
                         sets <= MOST_DOTS &&
-                        !short &&
+                        !fewLines &&
                         Array.from({ length: sets }, (_, index) => (
                             <View key={index} style={[styles.dot, { backgroundColor: dotColor(index) }]} />
                         ))}
                 </View>
             </View>
-            {!short && <Text style={styles.cue}>{cuesOf(exercise.cues)[0]?.text}</Text>}
+            {!fewLines && <Text style={styles.cue}>{firstCueOf(exercise)}</Text>}
         </View>
     );
 });
+
+/** With large text the cue comes last, where it cannot push the timer or the tiles out of view. */
+export function CueBelow({ exercise }: { exercise: Exercise }) {
+    const [fewLines, short] = [useFewLines(), useShortScreen()];
+    return fewLines && !short ? <Text>{firstCueOf(exercise)}</Text> : null;
+}
 
 const styles = StyleSheet.create({
     words: { marginTop: -spacing.xs },

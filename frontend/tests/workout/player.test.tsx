@@ -1,3 +1,4 @@
+import { cuesOf } from "@fitness/core/content/cues";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Haptics from "expo-haptics";
 import * as Notifications from "expo-notifications";
@@ -5,7 +6,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import * as Speech from "expo-speech";
 import { useVideoPlayer } from "expo-video";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 import { phone, signOut } from "@/state/current_account";
 import { createPlayerStore } from "@/state/player_store";
 import { CATALOGUE, PROGRAM_ID, renderAsMember } from "../render_as_member";
@@ -214,6 +215,22 @@ describe("the player", () => {
         await press("Set done");
         await press("No, let me change it");
         expect(playOf(account).items[SQUAT].setsDone).toBe(1);
+    });
+
+    test.each([
+        [1, ["cue", "reps"]],
+        [1.6, ["reps", "cue"]],
+    ])("with text at %d times its size, a set shows %j in that order", async (fontScale, order) => {
+        const window = Dimensions.get("window");
+        Dimensions.set({ window: { ...window, width: 390, height: 844, fontScale } });
+        const account = await resting();
+        await press("Start set 2");
+        const cue = cuesOf(playOf(account).items[SQUAT].exercise.cues)[0].text;
+        const shown = screen
+            .getAllByText(/./)
+            .map(({ props }) => (props.children === cue ? "cue" : props.children));
+        await act(async () => Dimensions.set({ window }));
+        expect(shown.filter((text) => order.includes(text))).toEqual(order);
     });
 
     test("a skip in a rest names the exercise, and can be undone", async () => {
