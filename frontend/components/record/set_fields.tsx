@@ -26,8 +26,13 @@ export function SetFields({ form: { control, getValues }, exercise, place, unit 
     const { fields, append, remove } = useFieldArray({ control, name: path });
     const { name } = exercise;
     const columns = [
-        { field: "amount", keypad: "number", label: t(exercise.timed ? "edit.seconds" : "edit.reps") },
-        { field: "weight", keypad: "decimal", label: t("edit.weight", { unit: unit.symbol }) },
+        {
+            field: "amount",
+            keypad: "number",
+            label: t(exercise.timed ? "edit.seconds" : "edit.reps"),
+            flex: 2,
+        },
+        { field: "weight", keypad: "decimal", label: t("edit.weight", { unit: unit.symbol }), flex: 3 },
     ] as const;
 
     function addSet() {
@@ -40,8 +45,8 @@ export function SetFields({ form: { control, getValues }, exercise, place, unit 
             <ExerciseHeading exercise={exercise} />
             {fields.length > 0 && (
                 <View aria-hidden style={[styles.line, styles.labels]}>
-                    {columns.map(({ label }) => (
-                        <Text key={label} variant="caption" style={styles.column}>
+                    {columns.map(({ label, flex }) => (
+                        <Text key={label} variant="caption" style={{ flex }}>
                             {label}
                         </Text>
                     ))}
@@ -52,8 +57,8 @@ export function SetFields({ form: { control, getValues }, exercise, place, unit 
                     <View style={styles.number}>
                         <Text variant="caption">{index + 1}</Text>
                     </View>
-                    {columns.map(({ field, keypad, label }) => (
-                        <View key={field} style={styles.column}>
+                    {columns.map(({ field, keypad, label, flex }) => (
+                        <View key={field} style={{ flex }}>
                             <FormTextField
                                 control={control}
                                 name={`${path}.${index}.${field}`}
@@ -92,6 +97,5 @@ const styles = StyleSheet.create({
     line: { flexDirection: "row", gap: spacing.sm, marginRight: -spacing.md },
     labels: { paddingLeft: NUMBER_WIDTH + spacing.sm, paddingRight: sizes.touch + spacing.sm },
     number: { minWidth: NUMBER_WIDTH, height: sizes.control, justifyContent: "center" },
-    column: { flex: 1 },
     remove: { height: sizes.control, justifyContent: "center" },
 });

@@ -14,6 +14,9 @@ import { ExerciseHeading } from "./exercise_heading";
 import { openExercise } from "./links";
 import { describeSets } from "./words";
 
+/** Beyond this, a weight such as 132.28 lb would break in the middle of its number on a narrow phone. */
+const MOST_GROWTH = 1.3;
+
 /** One exercise of a finished workout. With `setBest`, its top set gets a trophy. */
 export function SetsCard({ exercise, setBest }: { exercise: LoggedExercise; setBest: boolean }) {
     const { t } = useTranslation("record");
@@ -38,7 +41,7 @@ export function SetsCard({ exercise, setBest }: { exercise: LoggedExercise; setB
                             aria-label={spoken.filter(Boolean).join(", ")}
                             style={styles.line}
                         >
-                            <Text variant="caption" style={styles.number}>
+                            <Text variant="caption" maxFontSizeMultiplier={MOST_GROWTH} style={styles.number}>
                                 {label}
                             </Text>
                             {set.reps !== null ? (
@@ -68,7 +71,7 @@ function Tile({ figure, words }: { figure?: number; words: string }) {
     const { colors } = useTheme();
     return (
         <View style={[styles.tile, { backgroundColor: colors.fill }]}>
-            <Text variant="caption" center>
+            <Text variant="caption" center maxFontSizeMultiplier={MOST_GROWTH}>
                 {figure !== undefined && <Text variant="strong">{formatNumber(figure)} </Text>}
                 {words}
             </Text>
