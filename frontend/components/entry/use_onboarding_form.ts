@@ -80,7 +80,7 @@ export function useOnboardingForm(onSaved: () => void) {
             if (await account.sync()) return onSaved();
             throw failureOf(account.network.getState());
         } catch (error) {
-            const field = codeOf(error) === "nickname_taken" ? "nickname" : "root";
+            const field = codeOf(error)?.startsWith("nickname_") ? "nickname" : "root";
             form.setError(field, { message: messageOf(error) }, { shouldFocus: true });
         }
     });

@@ -2,6 +2,7 @@ import type { Leaderboard } from "@fitness/core/contract/endpoints/leaderboard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ask } from "@/util/ask";
+import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Icon } from "@/components/general/icon";
@@ -33,6 +34,7 @@ export function OwnRank({ rank, points }: Leaderboard["me"]) {
         if (sure) await choose(true);
     }
 
+    if (listing === "barred") return <Banner icon="eye-slash" message={t("listing.barred")} />;
     return (
         <>
             <Card style={[styles.card, { borderColor: colors.primary }]}>

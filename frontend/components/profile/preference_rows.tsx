@@ -13,7 +13,7 @@ export function UnitsSelect(props: Props<UnitSystem>) {
     return <Select label={t("units.label")} options={options} {...props} />;
 }
 
-export function LeaderboardSwitch(props: Props<boolean> & { detail?: string }) {
+export function LeaderboardSwitch(props: Props<boolean> & { detail?: string; disabled?: boolean }) {
     const { t } = useTranslation("profile");
     return <SwitchRow label={t("listMe")} {...props} />;
 }

@@ -51,7 +51,12 @@ export function Preferences() {
                 <UnitsSelect value={user.unitSystem} onChange={(unitSystem) => change({ unitSystem })} />
                 <WeekStartSelect />
                 <LeaderboardSwitch
-                    detail={listing === "leaving" ? t("leaderboard:listing.leaving") : undefined}
+                    detail={
+                        listing === "leaving" || listing === "barred"
+                            ? t(`leaderboard:listing.${listing}`)
+                            : undefined
+                    }
+                    disabled={listing === "barred"}
                     value={user.leaderboardOptIn}
                     onChange={(leaderboardOptIn) => change({ leaderboardOptIn })}
                 />

@@ -60,13 +60,13 @@ test("steps typed on a day with health data are saved to no other day, and she i
 });
 
 describe("the leaderboard", () => {
-    async function open() {
-        await renderAsMember("/progress/leaderboard", { user: { leaderboardOptIn: true } });
+    async function open(user = { leaderboardOptIn: true }, awaited = () => screen.findByTestId("own-rank")) {
+        await renderAsMember("/progress/leaderboard", { user });
         const board = { items: [], me: { rank: 1, points: 15, listed: true }, endsAt: null };
         const offline = mockCall.getMockImplementation();
         mockCall.mockImplementation(async (route) => (route === "GET /leaderboard" ? board : offline()));
         await press("Refresh");
-        await screen.findByTestId("own-rank");
+        await awaited();
     }
 
     test("a refresh that fails says that the ranks may be old, and offers to try again", async () => {
@@ -84,6 +84,11 @@ describe("the leaderboard", () => {
             async () => void fireEvent.press(screen.getAllByRole("button", { name: "Try again" }).at(-1)),
         );
         await waitFor(() => expect(screen.queryByText(/^These ranks may be out of date/)).toBeNull());
+    });
+
+    test("a member who was taken off is told so, and is not invited to join", async () => {
+        await open({ leaderboardBarred: true }, () => screen.findByText(/^We have taken you off/));
+        expect(screen.queryByText("Join the leaderboard")).toBeNull();
     });
 
     test("leaving offline is shown as waiting, not as private", async () => {
