@@ -112,7 +112,7 @@ test("an editor builds a program from nothing, and a member schedules and finish
         mimeType: "video/mp4",
         buffer: Buffer.from("no"),
     });
-    await phone.sees("The file must be a JPEG picture or an MP4 video.");
+    await phone.sees("The file must be a JPEG or PNG picture, or an MP4 video.");
     await upload(phone, "Upload clip", { name: "squat.mp4", mimeType: "video/mp4", buffer: CLIP });
     await phone.control("Replace clip").waitFor();
     await phone.tap("Kneeling or deep knee bends", "checkbox");
