@@ -1,7 +1,14 @@
 import { LEVELS } from "../content_kinds";
-import type { Program, Workout } from "../contract/content";
+import type { Program } from "../contract/content";
 import type { User } from "../contract/user";
-import { candidatesIn, equipmentFit, equipmentOf, leastFaulty, type ProgramContent } from "./program_choice";
+import {
+    candidatesIn,
+    equipmentFit,
+    leastFaulty,
+    needsGym,
+    needsGymSheLacks,
+    type ProgramContent,
+} from "./program_choice";
 
 function isStepAfter(finished: Program, herGoal: User["goal"], program: Program): boolean {
     if (program.goals.includes("postnatal")) return false;
@@ -22,19 +29,21 @@ export function programAfter(
     content: ProgramContent,
     her: Pick<User, "goal" | "equipment">,
 ): Program | undefined {
-    const needsGym = (workouts: Workout[]) => equipmentOf(workouts, content.exercises).includes("gym");
+    const { exercises } = content;
     const wasInGym = needsGym(
         [...content.workouts.values()].filter(({ programId }) => programId === finished.id),
+        exercises,
     );
     const steps = candidatesIn(content)
         .filter(({ program }) => isStepAfter(finished, her.goal, program))
-        .map((step) => ({ ...step, ...equipmentFit(step.workouts, content.exercises, her.equipment) }))
+        .filter(({ workouts }) => !needsGymSheLacks(workouts, exercises, her.equipment))
+        .map((step) => ({ ...step, ...equipmentFit(step.workouts, exercises, her.equipment) }))
         // She has outgrown the postnatal program, so she moves on even if that loses an exercise.
         .filter(({ lost }) => lost === 0 || finished.goals.includes("postnatal"));
     return leastFaulty(steps, [
         ({ lost }) => lost,
         ({ program }) => program.type !== finished.type,
         ({ swapped }) => swapped,
-        ({ workouts }) => needsGym(workouts) !== wasInGym,
+        ({ workouts }) => needsGym(workouts, exercises) !== wasInGym,
     ])?.program;
 }

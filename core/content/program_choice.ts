@@ -49,6 +49,19 @@ export function equipmentOf(workouts: readonly Pick<Workout, "items">[], exercis
     return needed.includes("gym") ? ["gym"] : [...new Set(needed)];
 }
 
+export function needsGym(workouts: readonly Workout[], exercises: Exercises): boolean {
+    return equipmentOf(workouts, exercises).includes("gym");
+}
+
+/** Swaps can make a gym's program possible at home, but it is no program to suggest there. */
+export function needsGymSheLacks(
+    workouts: readonly Workout[],
+    exercises: Exercises,
+    equipment: readonly Equipment[] | null,
+): boolean {
+    return equipment !== null && !equipment.includes("gym") && needsGym(workouts, exercises);
+}
+
 /** The item with the least of the first fault. Each later fault only breaks the ties of those before it. */
 export function leastFaulty<Item>(
     items: readonly Item[],

@@ -10,6 +10,8 @@ import {
     equipmentFit,
     equipmentOf,
     leastFaulty,
+    needsGym,
+    needsGymSheLacks,
     type Candidate,
     type ProgramContent,
 } from "../content/program_choice";
@@ -25,12 +27,6 @@ const STRONG_START = derivedId("program", "strong-start");
 
 const quickest = (version: HerVersion) => version.shortMinutes ?? version.minutes;
 const average = (numbers: number[]) => Math.round(numbers.reduce((a, b) => a + b) / numbers.length);
-
-/** Any level below hers is nearer than one above it. */
-function distanceFrom(experience: Program["level"], { level }: Program): number {
-    const rise = LEVELS.indexOf(level) - LEVELS.indexOf(experience);
-    return rise > 0 ? LEVELS.length + rise : -rise;
-}
 
 function outlineOf(
     program: Program,
@@ -60,6 +56,8 @@ export function planFor(her: Answers, content: ProgramContent): HerPlan | undefi
             herVersionOf(workout, { user: her, tables: { standingSwaps: {} } }, content),
         );
     const fitOf = ({ workouts }: Candidate) => equipmentFit(workouts, exercises, her.equipment);
+    const riseTo = ({ program }: Candidate) =>
+        LEVELS.indexOf(program.level) - LEVELS.indexOf(her.experience ?? "beginner");
     const hasGym = her.equipment?.includes("gym") ?? false;
 
     const chosen = leastFaulty(
@@ -69,12 +67,14 @@ export function planFor(her: Answers, content: ProgramContent): HerPlan | undefi
         [
             ({ program }) => !program.goals.includes(goal),
             (candidate) => fitOf(candidate).lost,
-            ({ program }) => distanceFrom(her.experience ?? "beginner", program),
+            (candidate) => riseTo(candidate) > 0,
+            ({ workouts }) => needsGymSheLacks(workouts, exercises, her.equipment),
+            (candidate) => Math.abs(riseTo(candidate)),
             (candidate) =>
                 Math.max(0, Math.max(...versionsOf(candidate).map(quickest)) - (her.minutes ?? Infinity)),
             ({ program }) => program.id !== STRONG_START,
             (candidate) => fitOf(candidate).swapped,
-            ({ workouts }) => equipmentOf(workouts, exercises).includes("gym") !== hasGym,
+            ({ workouts }) => needsGym(workouts, exercises) !== hasGym,
         ],
     );
     return (

@@ -1,5 +1,6 @@
 import { fitWorkout, limitsFor } from "@fitness/core/content/fitting";
-import { equipmentFit } from "@fitness/core/content/program_choice";
+import { programAfter } from "@fitness/core/content/next_program";
+import { equipmentFit, needsGym } from "@fitness/core/content/program_choice";
 import { planFor } from "@fitness/core/training/her_plan";
 import { GOALS, LEVELS, STRAINS } from "@fitness/core/content_kinds";
 import { expect, test } from "vitest";
@@ -57,6 +58,23 @@ test("a program that her kit allows fits her, whatever she avoids", () => {
             .map((limits) => ({ program: program.title, ...limits })),
     );
     expect(unfit).toEqual([]);
+});
+
+const HOME_KITS = KITS.filter((kit) => !kit.includes("gym"));
+const isForAGym = (program) => program && needsGym(program.workouts, content.exercises);
+
+test("without a gym, her plan is never a gym's program", () => {
+    const all = combinationsOf({ experience: LEVELS, equipment: HOME_KITS, minutes: [null, 15, 35, 50] });
+    expect(
+        all.filter((answers) => isForAGym(planFor({ ...NO_ANSWERS, ...answers }, content).program)),
+    ).toEqual([]);
+});
+
+test("without a gym, the program after any other is never a gym's", () => {
+    const offered = combinationsOf({ finished: fixtures.programs, equipment: HOME_KITS }).map(
+        ({ finished, equipment }) => programAfter(finished, content, { goal: null, equipment }),
+    );
+    expect(offered.filter(isForAGym).map(({ title }) => title)).toEqual([]);
 });
 
 test.each([

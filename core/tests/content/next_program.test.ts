@@ -5,6 +5,7 @@ import { exercisesOf, itemsOf } from "../support/exercises";
 const exercises = exercisesOf({
     stretch: {},
     curl: { equipment: ["dumbbells"] },
+    row: { equipment: ["band"], alternatives: ["curl"] },
     press: { equipment: ["barbell"], alternatives: ["curl"] },
     pulldown: { equipment: ["cable machine"] },
 });
@@ -51,9 +52,15 @@ test("a program that her equipment does not allow is not next", () => {
 });
 
 test("a program that her equipment allows after swaps is next", () => {
-    expect(after([START, "gym: strength intermediate strength press"], { equipment: ["dumbbells"] })).toBe(
-        "gym",
+    expect(after([START, "bands: strength intermediate strength row"], { equipment: ["dumbbells"] })).toBe(
+        "bands",
     );
+});
+
+test("without a gym, a gym's program is not next even if swaps allow it", () => {
+    expect(
+        after([START, "gym: strength intermediate strength press"], { equipment: ["dumbbells"] }),
+    ).toBeUndefined();
 });
 
 test.each([
