@@ -5,6 +5,7 @@ import { fromStored } from "@fitness/core/units";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { FiguresCard } from "@/components/general/figures_card";
@@ -15,7 +16,6 @@ import { recapAddress } from "@/components/schedule/recap_address";
 import { useProgramRuns } from "@/components/schedule/use_program_runs";
 import { useAccount, useHasAccess, useTable, useWeightUnit } from "@/state/hooks";
 import { formatNumber } from "@/util/format";
-import { DoubleTapSafeFooter } from "./double_tap_safe_footer";
 import { FeelingCard } from "./feeling_card";
 import { NextSession } from "./next_session";
 import { Results } from "./results";
@@ -31,7 +31,7 @@ export function CelebrationView({ celebration, onContinue }: Props) {
     useMarkAnnounced(celebration.badges);
 
     const footer = (
-        <DoubleTapSafeFooter>
+        <View>
             <Button
                 label={t("common:continue")}
                 onPress={
@@ -39,7 +39,7 @@ export function CelebrationView({ celebration, onContinue }: Props) {
                 }
             />
             {sets > 0 && <Button variant="text" label={t("seeSets")} onPress={() => openLog(log.id)} />}
-        </DoubleTapSafeFooter>
+        </View>
     );
     return (
         <Screen banner={null} footer={footer}>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/components/general/button";
 import { PictureCard } from "@/components/general/picture_card";
 import { showFailure } from "@/components/general/show_failure";
@@ -8,7 +9,6 @@ import { toast } from "@/components/general/toast";
 import { factLine } from "@/components/programs/describe";
 import { phone } from "@/state/current_account";
 import { useAccount, useToday } from "@/state/hooks";
-import { DoubleTapSafeFooter } from "./double_tap_safe_footer";
 import { describeDayAhead } from "./next_session";
 import type { FollowOn } from "./use_follow_on";
 
@@ -71,9 +71,9 @@ export function FollowOnButtons({ next, again }: Props) {
           ]
         : [repeat ?? browse, repeat && browse];
     return (
-        <DoubleTapSafeFooter>
+        <View>
             <Button {...main} disabled={saving} />
             {other && <Button variant="text" {...other} disabled={saving} />}
-        </DoubleTapSafeFooter>
+        </View>
     );
 }

@@ -4,7 +4,6 @@ import { Card } from "@/components/general/card";
 import { Screen } from "@/components/general/screen";
 import { Text } from "@/components/general/text";
 import type { FinishedWorkout } from "@/state/player_store";
-import { DoubleTapSafeFooter } from "./double_tap_safe_footer";
 import { WorkoutHeading } from "./workout_heading";
 
 type Props = { workout: FinishedWorkout; reason: "waiting" | "held"; onContinue: () => void };
@@ -12,11 +11,7 @@ type Props = { workout: FinishedWorkout; reason: "waiting" | "held"; onContinue:
 /** For a log that is only in the queue: the phone's catalogue has lost its workout, or the server turned it away. */
 export function UnjudgedWorkout({ workout, reason, onContinue }: Props) {
     const { t } = useTranslation(["celebration", "common"]);
-    const footer = (
-        <DoubleTapSafeFooter>
-            <Button label={t("common:continue")} onPress={onContinue} />
-        </DoubleTapSafeFooter>
-    );
+    const footer = <Button label={t("common:continue")} onPress={onContinue} />;
     return (
         <Screen banner={null} footer={footer}>
             <WorkoutHeading workout={workout} />
