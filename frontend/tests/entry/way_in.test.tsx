@@ -1,6 +1,6 @@
 import { mockCall, NOW, renderAsMember } from "../render_as_member";
 import { Picker } from "@react-native-picker/picker";
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { ApiError, UnreachableError } from "@/api/errors";
@@ -8,10 +8,19 @@ import { toast } from "@/components/general/toast";
 import { signOut } from "@/state/current_account";
 import { createFirstSteps } from "@/state/first_steps";
 
-jest.mock("expo-localization", () => ({ ...jest.requireActual("expo-localization"), getLocales: jest.fn() }));
+jest.mock("expo-localization", () => ({
+    ...jest.requireActual("expo-localization"),
+    getLocales: jest.fn(),
+    getCalendars: jest.fn(),
+}));
 
 const liveIn = (regionCode) => getLocales.mockReturnValue([{ languageTag: `en-${regionCode}`, regionCode }]);
-beforeEach(() => liveIn("GB"));
+/** A phone counts from Sunday as 1. */
+const startWeeksOn = (firstWeekday) => getCalendars.mockReturnValue([{ timeZone: "UTC", firstWeekday }]);
+beforeEach(() => {
+    liveIn("GB");
+    startWeeksOn(2);
+});
 
 const SERVER_ERROR = new ApiError(500, "internal", "Something went wrong.");
 
@@ -74,6 +83,17 @@ describe("her details", () => {
         expect(sent("PATCH /me")).toMatchObject([
             { heightCm: expect.closeTo(167.64), unitSystem: "imperial" },
         ]);
+    });
+
+    test.each([
+        ["Sunday", "Sunday", 1, 7],
+        ["Saturday", "Saturday", 7, 6],
+        ["Friday", "Monday", 6, 1],
+    ])("on a phone whose weeks start on %s, hers starts on %s", async (_, __, onPhone, weekStartsOn) => {
+        startWeeksOn(onPhone);
+        await fillIn("", "");
+        await press("Continue");
+        expect(sent("PATCH /me")).toMatchObject([{ weekStartsOn }]);
     });
 
     test("after a failed sync she is told the true cause, and can send a corrected weight", async () => {
