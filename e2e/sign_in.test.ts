@@ -33,7 +33,7 @@ test("a newcomer signs in and is onboarded, with her typing understood and her p
     await phone.tap("None of these", "checkbox");
     await phone.tap("Weight on wrists", "checkbox");
     await phone.screenshot("your training");
-    await phone.tap("Continue");
+    await phone.tap("See my plan");
     await phone.tap("Not now");
     await phone.sees("Turn on reminders");
     await phone.go("/");

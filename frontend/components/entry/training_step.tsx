@@ -8,7 +8,7 @@ import { useAccount } from "@/state/hooks";
 type Props = { answers: Answers; onChange: (answers: Answers) => void; onBack?: () => void };
 
 export function TrainingStep({ answers, onChange, onBack }: Props) {
-    const { t } = useTranslation(["auth", "profile", "common"]);
+    const { t } = useTranslation(["auth", "profile"]);
     const account = useAccount();
     const goOn = () => account.firstSteps.goTo("health");
     return (
@@ -19,7 +19,7 @@ export function TrainingStep({ answers, onChange, onBack }: Props) {
             right={<Button variant="text" label={t("onboarding.skip")} onPress={goOn} />}
             footer={
                 <Button
-                    label={t("common:continue")}
+                    label={t("onboarding.seePlan")}
                     onPress={() => account.write("PATCH /me", answers).then(goOn, showFailure)}
                 />
             }
