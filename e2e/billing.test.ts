@@ -55,7 +55,7 @@ test("a purchase that is cancelled, unavailable or pending leaves her on the Pay
     await phone.tap("Manage");
     await phone.tap("Approve the pending purchase");
     await phone.tap("Back");
-    await phone.sees("Today");
+    await phone.sees("Hello, Ana");
     await expect.poll(async () => (await entitlementOf(her)).status).toBe("trial");
 });
 

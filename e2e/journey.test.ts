@@ -18,12 +18,7 @@ test("a newcomer taps from Welcome to her first Celebration", async () => {
     await phone.tap("Turn on reminders");
     await phone.tap("Start trial");
 
-    await phone.tap("Schedule a program");
-    await phone.tap(/^Strong Start/);
-    await phone.tap("Schedule");
-    await phone.tap("Save to calendar");
-    await phone.sees("January 2027");
-    await phone.tab("Home");
+    await phone.tap("Start my plan");
     await phone.sees("Strong Start · week 1 of 4");
 
     // Later than anything she has done so far, as her phone's clock has been running.

@@ -9,7 +9,7 @@ const planned = (dates: string) => dates.split(" ").map((date) => `${date} plann
 test("acceptance 3: four taps from Home put a 4-week, 3-day program on Monday, Wednesday and Friday", async () => {
     const her = await app.member({ preferredWeekdays: [1, 3, 5] });
     const phone = await app.open(her);
-    await phone.tap("Schedule a program");
+    await phone.tap("Choose another program");
     await phone.tap(/^Strong Start/);
     await phone.tap("Schedule");
     await phone.sees("12 sessions, ending Mon 1 Feb");

@@ -37,10 +37,3 @@ export function lockedAchievements(
                 isWorkouts(b) - isWorkouts(a),
         );
 }
-
-/** The nearest badge, or none when she has them all. */
-export function nextAchievement(
-    ...state: Parameters<typeof lockedAchievements>
-): AchievementProgress | undefined {
-    return lockedAchievements(...state)[0];
-}

@@ -11,7 +11,7 @@ const IMPORT_ORDER = {
         ["points", "schedule", "recipes"],
         ["steps", "body", "training"],
         ["player", "profile", "calendar"],
-        ["reminders"],
+        ["reminders", "home"],
         ["apply_write.ts"],
     ],
     backend: [

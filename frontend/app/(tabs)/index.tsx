@@ -1,25 +1,25 @@
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/general/screen";
 import { NextBadgeCard } from "@/components/home/next_badge_card";
-import { ProgramNews } from "@/components/home/program_news";
 import { StepsCard } from "@/components/home/steps_card";
 import { TrainingToday } from "@/components/home/training_today";
+import { TrialCard } from "@/components/home/trial_card";
 import { WeekCard } from "@/components/home/week_card";
-import { TodaysLogs } from "@/components/record/todays_logs";
-import { ResumeCard } from "@/components/workout/resume_card";
-import { useToday } from "@/state/hooks";
+import { useMember, useToday } from "@/state/hooks";
 import { formatDate } from "@/util/format";
 
 export default function Home() {
     const { t } = useTranslation("home");
+    const name = useMember((data) => data.user.displayName.split(/\s/)[0]);
     return (
-        <Screen title={t("title")} subtitle={formatDate(useToday(), "long")}>
-            <ResumeCard />
-            <ProgramNews />
+        <Screen
+            title={name ? t("hello", { name }) : t("helloNoName")}
+            subtitle={formatDate(useToday(), "long")}
+        >
             <TrainingToday />
-            <TodaysLogs />
-            <StepsCard />
+            <TrialCard />
             <WeekCard />
+            <StepsCard />
             <NextBadgeCard />
         </Screen>
     );

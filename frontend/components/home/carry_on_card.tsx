@@ -2,28 +2,41 @@ import { earliestRestart, type ProgramRun } from "@fitness/core/schedule/program
 import { layOut } from "@fitness/core/schedule/sessions";
 import { useTranslation } from "react-i18next";
 import { Button, ButtonRow } from "@/components/general/button";
-import { Card } from "@/components/general/card";
+import { PictureCard } from "@/components/general/picture_card";
 import { Text } from "@/components/general/text";
 import { useToday } from "@/state/hooks";
-import { spacing } from "@/styles/theme";
+import type { ButtonVariant } from "@/styles/button_variant";
 import { formatDate } from "@/util/format";
 import { useOpenCalendar } from "./links";
+import { useCover } from "./use_cover";
 
-export function CarryOnCard({ run, onDismiss }: { run: ProgramRun; onDismiss: () => void }) {
+type Props = { run: ProgramRun; variant: ButtonVariant; onDismiss: () => void };
+
+export function CarryOnCard({ run, variant, onDismiss }: Props) {
     const { t } = useTranslation("home");
     const today = useToday();
     const openCalendar = useOpenCalendar();
     const { schedule, remaining } = run;
+    const coverUrl = useCover(schedule.programId);
     const [first] = layOut(remaining, { ...schedule, startDate: earliestRestart(run, today) });
     if (!first) return null;
     const date = first.date === today ? t("carryOn.today") : formatDate(first.date, "long");
     return (
-        <Card title={t("carryOn.title")} style={{ gap: spacing.md }}>
-            <Text>{t("carryOn.message", { title: schedule.programTitle, date })}</Text>
+        <PictureCard
+            coverUrl={coverUrl}
+            lead={schedule.programTitle}
+            title={t("carryOn.title")}
+            detail={t("next", { title: first.entry.title })}
+        >
+            <Text variant="caption">{t("carryOn.message", { title: schedule.programTitle, date })}</Text>
             <ButtonRow>
-                <Button label={t("carryOn.action")} onPress={() => openCalendar({ shift: schedule.id })} />
+                <Button
+                    variant={variant}
+                    label={t("carryOn.action")}
+                    onPress={() => openCalendar({ shift: schedule.id })}
+                />
                 <Button variant="outline" label={t("notNow")} onPress={onDismiss} />
             </ButtonRow>
-        </Card>
+        </PictureCard>
     );
 }

@@ -1,30 +1,27 @@
-import { nextAchievement } from "@fitness/core/points/achievement_progress";
+import { nextBadge } from "@fitness/core/home/next_badge";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/general/card";
 import { ProgressBar } from "@/components/general/progress_bar";
 import { Row } from "@/components/general/row";
-import { useContent, useMember, useTable } from "@/state/hooks";
+import { useContent, useMember, useToday } from "@/state/hooks";
 import { spacing } from "@/styles/theme";
 import { openProgress } from "./links";
-import { useStreak } from "./use_streak";
 
 export function NextBadgeCard() {
     const { t } = useTranslation("home");
-    const { achievementDefs } = useContent();
-    const totals = useMember((data) => data.totals);
-    const next = nextAchievement(achievementDefs, useTable("achievements"), totals, useStreak().current);
-    if (achievementDefs.length === 0) return null;
+    const data = useMember((all) => all);
+    const next = nextBadge(useContent().achievementDefs, data, useToday());
+    if (!next) return null;
+    const { definition, progress, share } = next;
     return (
         <Card onPress={() => openProgress("achievements")} style={{ paddingTop: spacing.sm, gap: 0 }}>
             <Row
                 icon="medal"
-                label={next ? t("next", { title: next.definition.title }) : t("badge.allEarned")}
-                value={next && t("badge.progress", { value: next.progress, goal: next.definition.threshold })}
+                iconColor="primary"
+                label={t("next", { title: definition.title })}
+                value={t("badge.progress", { value: progress, goal: definition.threshold })}
             />
-            <ProgressBar
-                progress={next?.share ?? 1}
-                label={next?.definition.description ?? t("badge.allEarned")}
-            />
+            <ProgressBar progress={share} label={definition.description} />
         </Card>
     );
 }

@@ -1,4 +1,3 @@
-import { agendaOn } from "@fitness/core/calendar/agenda";
 import { goalVerdict } from "@fitness/core/calendar/day";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -7,7 +6,7 @@ import { Card } from "@/components/general/card";
 import { Row, Rows } from "@/components/general/row";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
-import { useMember, useRows, useToday, useUser } from "@/state/hooks";
+import { useMember, useToday, useUser } from "@/state/hooks";
 import { radius, spacing } from "@/styles/theme";
 import { formatNumber } from "@/util/format";
 import { openProgress } from "./links";
@@ -22,7 +21,6 @@ export function StepsCard() {
     const activity = useMember((data) => data.tables.days[today]);
     const points = useMember((data) => data.totals.points);
     const streak = useStreak().current;
-    const { due } = agendaOn(useRows("sessions"), [], today);
     const { stepGoal: goal, stepsLeft } = goalVerdict(
         { date: today, activity },
         { today, firstDay, goalHistory },
@@ -31,7 +29,6 @@ export function StepsCard() {
     const label = t("steps.label", { steps, goal });
     const toKeep = t(streak > 0 ? "keep.grows" : "keep.starts", {
         steps: t("keep.steps", { count: stepsLeft }),
-        workout: t(due.length > 0 ? "keep.todays" : "keep.any"),
         streak: streak + 1,
     });
     return (
@@ -43,20 +40,22 @@ export function StepsCard() {
                 <Rows>
                     <Row
                         icon="fire"
+                        iconColor="primary"
                         label={t("streak")}
                         value={t("common:days", { count: streak })}
                         onPress={() => openProgress("activity")}
                     />
                     <Row
                         icon="star"
+                        iconColor="primary"
                         label={t("points")}
                         value={formatNumber(points)}
                         onPress={() => openProgress("points")}
                     />
-                    <Text variant="caption" style={styles.toKeep}>
-                        {activity?.goalMet ? t("keep.met") : toKeep}
-                    </Text>
                 </Rows>
+                <Text variant="caption" style={styles.toKeep}>
+                    {activity?.goalMet ? t("keep.met") : toKeep}
+                </Text>
             </View>
         </Card>
     );
@@ -72,5 +71,5 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.md,
     },
     ring: { borderRadius: radius.round },
-    toKeep: { paddingVertical: spacing.sm },
+    toKeep: { paddingBottom: spacing.xs },
 });

@@ -1,76 +1,74 @@
-import { agendaOn } from "@fitness/core/calendar/agenda";
-import { runToCelebrate } from "@fitness/core/schedule/program_runs";
-import { isSameWorkout } from "@fitness/core/player/active_workout";
-import { addDays } from "@fitness/core/time/dates";
-import { useTranslation } from "react-i18next";
-import { useProgramRuns } from "@/components/schedule/use_program_runs";
-import { Button } from "@/components/general/button";
-import { Card } from "@/components/general/card";
-import { Row, Rows } from "@/components/general/row";
-import { Text } from "@/components/general/text";
-import { openPrograms, previewWorkout } from "@/components/programs/links";
-import { useRows, useToday } from "@/state/hooks";
+import { homeCards, type HomeCard } from "@fitness/core/home/cards";
+import type { PlainDate } from "@fitness/core/time/dates";
+import { Fragment, useMemo, useState } from "react";
+import { useStore } from "zustand";
+import { OutsideWorkoutSheet } from "@/components/schedule/outside_workout_sheet";
+import { ResumeCard } from "@/components/workout/resume_card";
+import { useAccount, useTable, useToday } from "@/state/hooks";
 import { usePlayerState } from "@/state/workout_under_way";
-import { spacing } from "@/styles/theme";
-import { formatDate } from "@/util/format";
-import { useOpenCalendar } from "./links";
+import type { ButtonVariant } from "@/styles/button_variant";
+import { CarryOnCard } from "./carry_on_card";
+import { DoneCard } from "./done_card";
+import { FinishedCard } from "./finished_card";
+import { FirstPlanCard, NoPlanCard } from "./plan_cards";
+import { RestDayCard } from "./rest_day_card";
 import { SessionCard } from "./session_card";
+import { TodaysRecordCard } from "./todays_record";
 
-/** Today's sessions or, on a day without any, what comes next. */
 export function TrainingToday() {
-    const { t } = useTranslation(["home", "calendar"]);
-    const today = useToday();
-    const openCalendar = useOpenCalendar();
-    const runs = useProgramRuns();
-    const { due, next, trainedTitles } = agendaOn(useRows("sessions"), useRows("logs"), today);
+    const { homeNotes } = useAccount();
+    const notes = useStore(homeNotes.store);
     const active = usePlayerState((state) => state.active);
-    if (due.length > 0) {
-        // The one under way has a card of its own, to resume it.
-        return due.map(
-            (session) =>
-                !(active && isSameWorkout(active, session.workoutId, session.id)) && (
-                    <SessionCard key={session.id} session={session} />
-                ),
-        );
-    }
+    const isPlayerLoaded = usePlayerState((state) => state.loaded);
+    const today = useToday();
+    const schedules = useTable("schedules");
+    const sessions = useTable("sessions");
+    const days = useTable("days");
+    // The sheet outlasts the rest day's card, which gives way as soon as she saves.
+    const [loggingFor, setLoggingFor] = useState<PlainDate>();
+    const cards = useMemo(
+        () => notes && homeCards({ schedules, sessions, days }, today, { ...notes, active }),
+        [schedules, sessions, days, today, notes, active],
+    );
+    if (!cards || !isPlayerLoaded) return null;
 
-    const missed = runs.find((run) => run.state === "running" && run.missedInARow.length > 0)
-        ?.missedInARow[0];
-    const planned = next !== undefined || missed !== undefined;
-    const day = trainedTitles.length > 0 ? "trained" : planned ? "rest" : "unplanned";
+    function draw(card: HomeCard, variant: ButtonVariant) {
+        const onDismiss = () => void homeNotes.dismiss(card.key);
+        switch (card.kind) {
+            case "underWay":
+                return <ResumeCard />;
+            case "session":
+                return <SessionCard session={card.session} variant={variant} />;
+            case "finished":
+                return <FinishedCard run={card.run} variant={variant} onDismiss={onDismiss} />;
+            case "carryOn":
+                return <CarryOnCard run={card.run} variant={variant} onDismiss={onDismiss} />;
+            case "firstPlan":
+                return <FirstPlanCard />;
+            case "noPlan":
+                return <NoPlanCard />;
+            case "done":
+                return <DoneCard day={card} />;
+            case "rest":
+                return <RestDayCard day={card} variant={variant} onLogOutside={setLoggingFor} />;
+            case "break":
+                return (
+                    <RestDayCard
+                        day={card}
+                        variant={variant}
+                        onLogOutside={setLoggingFor}
+                        pausedRuns={card.runs}
+                    />
+                );
+        }
+    }
     return (
-        <Card>
-            <Text variant="heading">{t(`${day}.title`)}</Text>
-            <Text variant="caption">{t(`${day}.message`, { titles: trainedTitles.join(", ") })}</Text>
-            {planned ? (
-                <Rows>
-                    {missed && (
-                        <Row
-                            label={t("catchUp", { title: missed.title })}
-                            detail={formatDate(missed.date, "long")}
-                            onPress={() => openCalendar({ date: missed.date })}
-                        />
-                    )}
-                    {next && (
-                        <Row
-                            label={t("next", { title: next.title })}
-                            value={
-                                next.date === addDays(today, 1)
-                                    ? t("tomorrow")
-                                    : formatDate(next.date, "short")
-                            }
-                            onPress={() => previewWorkout(next.workoutId, next.id)}
-                        />
-                    )}
-                </Rows>
-            ) : (
-                <Button
-                    variant={runToCelebrate(runs, today) ? "outline" : "primary"}
-                    label={t("calendar:empty.action")}
-                    onPress={openPrograms}
-                    style={{ marginTop: spacing.xs }}
-                />
-            )}
-        </Card>
+        <>
+            {cards.map((card, place) => (
+                <Fragment key={card.key}>{draw(card, place === 0 ? "primary" : "outline")}</Fragment>
+            ))}
+            {cards[0]?.kind !== "done" && <TodaysRecordCard />}
+            <OutsideWorkoutSheet date={loggingFor} onClose={() => setLoggingFor(undefined)} />
+        </>
     );
 }

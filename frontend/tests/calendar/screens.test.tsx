@@ -64,7 +64,7 @@ beforeEach(() => {
 test("offline, she schedules a program from Home and lands on her calendar", async () => {
     await renderAsMember("/");
     await screen.findByText("8,000 steps or a workout starts a streak.");
-    await press("Schedule a program");
+    await press("Choose another program");
     await press(/^Strong Start/);
     await press("Schedule");
     expect(await screen.findByText("12 sessions, ending Mon 1 Feb")).toBeTruthy();

@@ -15,7 +15,7 @@ function listOf(words: string[], joiner: "and" | "or"): string {
 }
 
 /** On fewer days than the program asks for, it takes more weeks. Of more days, only some are used. */
-function describe({ program, outline }: HerPlan, weekdays: Weekday[]) {
+export function describeHerPlan({ program, outline }: HerPlan, weekdays: Weekday[]) {
     const { weeks, sessionsPerWeek } = program;
     const { minutes, shortMinutes, equipment, without } = outline;
     const days = Math.min(sessionsPerWeek, weekdays.length || sessionsPerWeek);
@@ -64,7 +64,7 @@ export function HerPlanCard() {
         <PictureCard
             coverUrl={plan.program.coverUrl}
             title={plan.program.title}
-            {...describe(plan, preferredWeekdays)}
+            {...describeHerPlan(plan, preferredWeekdays)}
         >
             <WhatOpens />
         </PictureCard>
