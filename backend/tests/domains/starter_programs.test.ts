@@ -47,6 +47,12 @@ describe("every exercise", () => {
         expect(failing(({ usualReps, usualSeconds }) => !usualReps !== !usualSeconds)).toEqual([]);
     });
 
+    test("has an easier alternative, unless it is among the gentlest", () => {
+        const hasEasier = ({ difficulty, alternatives }) =>
+            difficulty === 1 || alternatives.some((id) => exercises.get(id).difficulty < difficulty);
+        expect(failing(hasEasier)).toEqual([]);
+    });
+
     test("has cues for the movement, the set-up, the breathing, a common mistake and an easier way", () => {
         const lines = /^.+\nSet-up: .+\nBreathing: .+\nCommon mistake: .+\nEasier: .+$/;
         expect(failing(({ cues }) => lines.test(cues))).toEqual([]);
