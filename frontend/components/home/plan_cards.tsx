@@ -15,13 +15,14 @@ import { FetchAgain } from "./fetch_again";
 export function FirstPlanCard() {
     const { t } = useTranslation(["home", "programs"]);
     const today = useToday();
-    const { preferredWeekdays: weekdays } = useUser();
+    const user = useUser();
+    const weekdays = user.preferredWeekdays;
     const plan = useHerPlan();
     const hasWorkouts = useWholeCatalogue();
     const [saving, setSaving] = useState(false);
     if (!plan || weekdays.length === 0) return <NoPlanCard />;
     const { program } = plan;
-    const { lead: length, detail } = describeHerPlan(plan, weekdays);
+    const { lead: length, detail } = describeHerPlan(plan, user);
 
     async function schedule() {
         setSaving(true);

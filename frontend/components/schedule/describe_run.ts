@@ -5,7 +5,7 @@ import { i18n } from "@/locales/i18n";
 import { formatDate, weekdayName } from "@/util/format";
 
 /** Such as "Mon, Wed and Fri", in the order of her week. */
-export function describeWeekdays({ weekdays }: Schedule, weekStartsOn: Weekday): string {
+export function describeWeekdays({ weekdays }: Pick<Schedule, "weekdays">, weekStartsOn: Weekday): string {
     if (weekdays.length === 7) return i18n.t("calendar:run.everyDay");
     const names = [...weekdays]
         .sort((a, b) => ((a - weekStartsOn + 7) % 7) - ((b - weekStartsOn + 7) % 7))

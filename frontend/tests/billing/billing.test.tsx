@@ -187,6 +187,12 @@ test("the Paywall gives her plan on her weekdays, and the server's counts", asyn
     expect(screen.getByText("Tue and Sat Dumbbells No weight on your wrists or jumping")).toBeTruthy();
 });
 
+test("the Paywall lists her weekdays in the order of her week", async () => {
+    const user = { preferredWeekdays: [2, 4, 7], weekStartsOn: 7 };
+    await renderAsMember("/paywall", { status: "none", user, prepare: async (account) => serve(account) });
+    expect(await screen.findByText(/^Sun, Tue and Thu/)).toBeTruthy();
+});
+
 test("Close returns to the screen that she came from", async () => {
     await renderAsMember("/train", { status: "expired" });
     await press("See plans");
