@@ -5,12 +5,12 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import picture from "@/assets/welcome.png";
 import { spacing } from "@/styles/theme";
 
-/** Below this height the picture loses its sky, so that the button stays in view. */
+/** Below this height, or sooner with large text, the picture loses its sky, so that the button stays in view. */
 const SHORT_WINDOW = 700;
 
 /** Runs to the edges and under the status bar. It gives its room to the keyboard. */
 export function WelcomePicture({ statusBarHeight }: { statusBarHeight: number }) {
-    const { height } = useWindowDimensions();
+    const { height, fontScale } = useWindowDimensions();
     const [typing, setTyping] = useState(false);
     useEffect(() => {
         const listeners = [
@@ -22,7 +22,7 @@ export function WelcomePicture({ statusBarHeight }: { statusBarHeight: number })
 
     if (typing) return <View style={{ height: statusBarHeight }} />;
     return (
-        <View style={[styles.frame, { aspectRatio: height < SHORT_WINDOW ? 1.18 : 1 }]}>
+        <View style={[styles.frame, { aspectRatio: height / fontScale < SHORT_WINDOW ? 1.18 : 1 }]}>
             <StatusBar style="dark" />
             <Image
                 accessible={false}
