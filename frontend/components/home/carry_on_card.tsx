@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, ButtonRow } from "@/components/general/button";
 import { PictureCard } from "@/components/general/picture_card";
 import { Text } from "@/components/general/text";
+import { useRunName } from "@/components/schedule/use_run_name";
 import { useToday } from "@/state/hooks";
 import type { ButtonVariant } from "@/styles/button_variant";
 import { formatDate } from "@/util/format";
@@ -17,6 +18,7 @@ export function CarryOnCard({ run, variant, onDismiss }: Props) {
     const today = useToday();
     const openCalendar = useOpenCalendar();
     const { schedule, remaining } = run;
+    const nameOf = useRunName();
     const coverUrl = useCover(schedule.programId);
     const [first] = layOut(remaining, { ...schedule, startDate: earliestRestart(run, today) });
     if (!first) return null;
@@ -24,7 +26,7 @@ export function CarryOnCard({ run, variant, onDismiss }: Props) {
     return (
         <PictureCard
             coverUrl={coverUrl}
-            lead={schedule.programTitle}
+            lead={nameOf(schedule)}
             title={t("carryOn.title")}
             detail={t("next", { title: first.entry.title })}
         >

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Button, ButtonRow } from "@/components/general/button";
 import { PictureCard } from "@/components/general/picture_card";
 import { previewWorkout, startWorkout } from "@/components/programs/links";
+import { useRunName } from "@/components/schedule/use_run_name";
 import { useContent, useMember, useTable, useToday, useUser } from "@/state/hooks";
 import type { ButtonVariant } from "@/styles/button_variant";
 import { describeNext, StillOpenRow } from "./free_day";
@@ -29,6 +30,7 @@ export function RestDayCard({ day: { next, missed }, variant, pausedRuns, onLogO
     const content = useContent();
     const standingSwaps = useTable("standingSwaps");
     const openCalendar = useOpenCalendar();
+    const nameOf = useRunName();
     const routine = useMemo(
         () => restDayRoutine({ user, tables: { standingSwaps } }, content, today),
         [user, standingSwaps, content, today],
@@ -61,12 +63,12 @@ export function RestDayCard({ day: { next, missed }, variant, pausedRuns, onLogO
                     onPress={() => onLogOutside(today)}
                 />
             </ButtonRow>
-            {pausedRuns?.map(({ schedule: { id, programTitle } }) => (
+            {pausedRuns?.map(({ schedule }) => (
                 <Button
-                    key={id}
+                    key={schedule.id}
                     variant="text"
-                    label={t("rest.comeBack", { title: programTitle })}
-                    onPress={() => openCalendar({ shift: id })}
+                    label={t("rest.comeBack", { title: nameOf(schedule) })}
+                    onPress={() => openCalendar({ shift: schedule.id })}
                 />
             ))}
             {missed && <StillOpenRow session={missed} />}

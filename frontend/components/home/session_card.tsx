@@ -12,6 +12,7 @@ import { Text } from "@/components/general/text";
 import { describeEquipment, factLine } from "@/components/programs/describe";
 import { previewWorkout, startWorkout } from "@/components/programs/links";
 import { ShortVersionButton } from "@/components/programs/short_version_button";
+import { useRunName } from "@/components/schedule/use_run_name";
 import { useHerVersion } from "@/components/workout/use_her_version";
 import { useContent, useTable, useToday } from "@/state/hooks";
 import { useWholeCatalogue } from "@/state/use_whole_catalogue";
@@ -36,12 +37,13 @@ export function SessionCard(props: Props) {
 /** The words and the cover, which need no more than the session. */
 function useHeading(session: ScheduledSession) {
     const { t } = useTranslation("home");
+    const nameOf = useRunName();
     const schedule = useTable("schedules")[session.scheduleId ?? ""];
     return {
         coverUrl: useCover(session.programId),
         title: session.title,
         lead: schedule
-            ? t("session.place", { program: schedule.programTitle, ...weekOf(session, schedule) })
+            ? t("session.place", { program: nameOf(schedule), ...weekOf(session, schedule) })
             : t("session.single"),
     };
 }
