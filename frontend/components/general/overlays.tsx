@@ -2,13 +2,13 @@ import { useEffect, useId } from "react";
 import { create } from "zustand";
 import { useQuestions } from "@/util/ask";
 import { AskDialog } from "./ask_dialog";
-import { useToast } from "./toast";
+import { clearToast, useToast } from "./toast";
 import { ToastView } from "./toast_view";
 
 const useSheetHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 export function dismissOverlays(): void {
-    useToast.setState({ current: undefined });
+    clearToast();
     for (const question of useQuestions.getState().waiting) question.settle();
 }
 

@@ -10,3 +10,7 @@ export const useToast = create<{ current?: Toast; floor?: { height: number } }>(
 export function toast(message: string, options?: Omit<Toast, "message">): void {
     useToast.setState({ current: { message, ...options } });
 }
+
+export function clearToast(): void {
+    useToast.setState({ current: undefined });
+}

@@ -5,12 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, sizes, spacing, useTheme } from "@/styles/theme";
 import { useReducedMotion } from "@/util/use_reduced_motion";
 import { Banner } from "./banner";
-import { useToast, type Toast } from "./toast";
+import { clearToast, useToast, type Toast } from "./toast";
 
 const READ_MS = 4000;
 const ACT_MS = 8000;
-
-const clear = () => useToast.setState({ current: undefined });
 
 const fade = (opacity: Animated.Value) => ({ opacity });
 
@@ -25,7 +23,7 @@ export function ToastView({ toast, inSheet }: { toast: Toast; inSheet: boolean }
     useEffect(() => {
         flash.current?.showMessage({ message: toast.message });
         AccessibilityInfo.announceForAccessibility(toast.message);
-        const timer = setTimeout(clear, toast.action || toast.tone === "danger" ? ACT_MS : READ_MS);
+        const timer = setTimeout(clearToast, toast.action || toast.tone === "danger" ? ACT_MS : READ_MS);
         return () => clearTimeout(timer);
     }, [toast]);
 
@@ -50,12 +48,12 @@ function ToastBody() {
     const { message, tone, action } = toast;
 
     function act() {
-        clear();
+        clearToast();
         action?.onPress();
     }
 
     return (
-        <Pressable accessible={false} tabIndex={-1} onPress={clear} style={styles.place}>
+        <Pressable accessible={false} tabIndex={-1} onPress={clearToast} style={styles.place}>
             <View style={{ borderRadius: radius.card, boxShadow: `0 4px 14px ${colors.shadow}` }}>
                 <Banner
                     message={message}

@@ -1,5 +1,6 @@
 import type { TodaysChoices } from "@fitness/core/training/her_version";
 import { router } from "expo-router";
+import { clearToast } from "@/components/general/toast";
 import { paramsFor } from "@/components/workout/choice_params";
 
 // From another tab, this puts the calendar beneath the screen for Back to land on.
@@ -28,6 +29,8 @@ export function startWorkout(
     sessionId?: string,
     choices: Partial<TodaysChoices> = {},
 ): void {
+    // It would cover the top of the player, and its Undo could move the session that she is doing.
+    clearToast();
     router.push({
         pathname: "/workout",
         params: { workoutId, ...(sessionId && { sessionId }), ...paramsFor(choices) },

@@ -1,5 +1,5 @@
 import { itemAt } from "@fitness/core/player/active_workout";
-import { toast, useToast } from "@/components/general/toast";
+import { clearToast, toast, useToast } from "@/components/general/toast";
 import { i18n } from "@/locales/i18n";
 import type { PlayerStore } from "@/state/player_store";
 
@@ -18,7 +18,7 @@ export function skipWithUndo(player: PlayerStore): void {
     toast(t("player.skipped", { name: itemAt(before).exercise.name }), { action });
     const stop = player.store.subscribe(({ active }) => {
         if (active?.justDone === null) return;
-        if (useToast.getState().current?.action === action) useToast.setState({ current: undefined });
+        if (useToast.getState().current?.action === action) clearToast();
         stop();
     });
 }

@@ -118,6 +118,25 @@ test("after two misses, Home leads to the shift in the calendar", async () => {
     expect(labelOf("2027-01-06")).toBe("Wednesday 6 January");
 });
 
+test("the toast about her plan does not follow her into the player", async () => {
+    await renderAsMember("/");
+    await press("Start my plan");
+    await screen.findByText("Strong Start is on your calendar.");
+    await press("Start workout");
+    expect(screen.queryByText("Strong Start is on your calendar.")).toBeNull();
+});
+
+test("Home tells two runs of one program apart", async () => {
+    async function prepareBoth(account) {
+        await prepare(account);
+        const again = { programId: PROGRAM_ID, startDate: "2027-01-06", weekdays: [3, 6], replace: false };
+        await account.write("POST /schedules", { id: randomUUID(), ...again });
+    }
+    await renderAsMember("/", { prepare: prepareBoth });
+    expect(screen.getByText("Strong Start (From 6 Jan · Mon, Wed and Fri) · week 1 of 4")).toBeTruthy();
+    expect(screen.getByText("Strong Start (From 6 Jan · Wed and Sat) · week 1 of 4")).toBeTruthy();
+});
+
 test("lapsed, she reads her calendar but can change nothing", async () => {
     await openCalendar({ status: "expired" });
     await touch(4, 1, HOLD);
