@@ -40,7 +40,6 @@ function celebrating(train, options = {}) {
 }
 
 async function press(name, role = "button") {
-    await act(() => jest.advanceTimersByTimeAsync(600));
     await act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
