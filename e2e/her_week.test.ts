@@ -111,7 +111,7 @@ test("lapsed, she reads her years back to her first day, opens a month that star
     await phone.fits("Apr 2026 to Mar 2027");
     expect(await phone.control("Earlier 12 months").count()).toBe(0);
 
-    await phone.tap("January 2027, 2 workouts, 3 goal days");
+    await phone.tap("Jan, 2 workouts, 3 goal days, January 2027");
     await grid.shows("2027-01-08", /Run 35 min/);
     expect(await phone.page.getByTestId("weekday-letters").textContent()).toBe("SSMTWTF");
     await phone.fits("2 workouts · 60 min · 3 goal days");

@@ -23,6 +23,8 @@ test("left open overnight, Home turns to the new day's ring and workout and keep
     ])
         await phone.sees(line);
 
+    // The night passes on the server too, or a late sync would put the phone back to its time.
+    await app.call("PUT /stand-in/clock", { now: "2027-01-08T07:00:00Z" });
     await phone.page.clock.fastForward("07:02:00");
     for (const line of [
         "Friday 8 January",

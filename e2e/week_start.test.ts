@@ -10,7 +10,7 @@ test("once she is online, starting her week on Sunday changes This week and the 
     for (const date of ["2027-01-10", "2027-01-12", "2027-01-14"])
         await her.call("POST /outside-workouts", { id: randomUUID(), date, kind: "run", minutes: 30 });
     const phone = await app.open(her, "/");
-    await phone.sees("2 of 3");
+    await phone.sees("2 of 3 workouts");
 
     await phone.tab("Profile");
     await phone.goOffline();
@@ -21,7 +21,7 @@ test("once she is online, starting her week on Sunday changes This week and the 
     await phone.sees("Your week now starts on Sunday, and your weekly streak has been counted again.");
 
     await phone.tab("Home");
-    await phone.sees("3 of 3");
+    await phone.sees("3 of 3 workouts");
     await phone.tab("Train");
     expect(await phone.page.getByTestId("weekday-letters").textContent()).toBe("SMTWTFS");
 });

@@ -67,10 +67,12 @@ export function sliceLists(db: Queries, form: SliceForm, scope: (model: MemberMo
         if (!first.per) return firstWhere();
 
         const per = columnOf(model, first.per);
+        // The other conditions wait for each group, so that listing the groups reads only an index.
+        const onPer = conditions.filter((_, place) => comparisons[place]?.field === first.per);
         const groups = db
             .selectDistinct({ value: per })
             .from(model)
-            .where(and(scope(model), ...conditions))
+            .where(and(scope(model), ...onPer))
             .as("groups");
         return sql`(select firsts.* from ${groups}, lateral ${firstWhere(eq(per, groups.value)).as("firsts")})`;
     }

@@ -53,7 +53,7 @@ export const recordEndpoints = {
     "GET /years/:year": {
         summary: "The twelve months of a year in brief: each day's goal, and the workouts and their time",
         access: "member",
-        params: z.object({ year: z.coerce.number().int().min(2000).max(2999) }),
+        params: z.object({ year: z.coerce.number().int().min(2000).max(2998) }),
         reply: z.object({ today: plainDate, months: z.array(monthRecord) }),
     },
 } satisfies EndpointGroup;

@@ -48,14 +48,16 @@ export const YearMonth = memo(function YearMonth({ month, record, onOpen }: Prop
     }
     const looks = slots.map((date) => date && lookOf(date));
 
+    // It begins with the words that are shown, so that she can name it to voice control.
     const spoken = [
-        formatDate(month, "month"),
+        formatDate(month, "monthShort"),
         ...(counted
             ? [
                   t("totals.workouts", { count: counted.workouts }),
                   t("totals.goalDays", { count: counted.days.replaceAll(DAY_LETTERS.neither, "").length }),
               ]
             : []),
+        formatDate(month, "month"),
     ];
     return (
         <Touchable once aria-label={spoken.join(", ")} onPress={() => onOpen(month)} style={styles.month}>

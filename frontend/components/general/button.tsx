@@ -58,7 +58,7 @@ export function Button({ label, variant = "primary", icon, busy, disabled, style
             ) : (
                 icon && <Icon name={icon} color={ink} />
             )}
-            <Text variant={variant === "text" ? "body" : "strong"} color={ink} center style={styles.label}>
+            <Text variant="strong" color={ink} center style={styles.label}>
                 {label}
             </Text>
         </Touchable>

@@ -1,0 +1,1 @@
+CREATE INDEX "exercise_logs_best_index" ON "exercise_logs" USING btree ("user_id","exercise_id","rank" DESC NULLS FIRST,"started_at");
