@@ -3,7 +3,7 @@ import { addDays } from "@fitness/core/time/dates";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { browserApp, START } from "./support/app";
-import { END_REST, trainingOn } from "./support/training";
+import { trainingOn } from "./support/training";
 
 const app = browserApp();
 

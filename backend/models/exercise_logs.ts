@@ -25,6 +25,11 @@ export const exerciseLogs = pgTable(
         index().on(table.userId, table.date),
         index().on(table.userId, table.exerciseId, table.date),
         // In the order of BEST_CANDIDATES, so that finding her best reads three rows however many there are.
-        index("exercise_logs_best_index").on(table.userId, table.exerciseId, table.rank.desc().nullsFirst(), table.startedAt),
+        index("exercise_logs_best_index").on(
+            table.userId,
+            table.exerciseId,
+            table.rank.desc().nullsFirst(),
+            table.startedAt,
+        ),
     ],
 );
