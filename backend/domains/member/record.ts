@@ -53,10 +53,11 @@ export async function exerciseHistory(
     userId: string,
     { id, from, to }: Input<"GET /exercises/:id/history">,
 ): Promise<Reply<"GET /exercises/:id/history">> {
+    const { count, by } = BEST_CANDIDATES;
     const { rows } = await readMember(db, userId, {
         exerciseLogs: [
             { where: { exerciseId: [id], date: { from, to } } },
-            { where: { exerciseId: [id], measure: ["reps"] }, first: BEST_CANDIDATES },
+            { where: { exerciseId: [id], measure: ["reps"] }, first: { count, by } },
         ],
     });
     const history = historyOf(Object.values(tablesOf(rows).exerciseLogs), id);

@@ -8,7 +8,7 @@ import { isAnyOf, jsonFields, jsonList } from "../../database/json";
 import { MODELS, rowColumns, type MemberModel } from "./table_models";
 
 const DIRECTIONS = { asc, desc };
-const OPERATORS = { anyOf: isAnyOf, from: gte, to: lte };
+const OPERATORS = { is: eq, anyOf: isAnyOf, from: gte, to: lte };
 
 type Comparison = { field: string; operator: keyof typeof OPERATORS; placeholder: string };
 type SelectorForm = { comparisons: Comparison[]; first?: FirstRows };
@@ -23,7 +23,10 @@ export function splitSlice(slice: Slice): { form: SliceForm; values: Record<stri
     function formOf({ where = {}, first }: Selector, path: string): SelectorForm {
         const comparisons: Comparison[] = [];
         for (const [field, condition = {}] of Object.entries(where)) {
-            const operands = isList(condition) ? { anyOf: condition } : condition;
+            // PostgreSQL takes first rows straight from an index after an equality, and never after a list.
+            const listed = (list: readonly string[]) =>
+                first && list.length === 1 ? { is: list[0] } : { anyOf: list };
+            const operands = isList(condition) ? listed(condition) : condition;
             for (const [operator, value] of Object.entries(operands) as [Comparison["operator"], unknown][]) {
                 if (value === undefined) continue;
                 const placeholder = `${path}.${field}.${operator}`;
@@ -74,7 +77,7 @@ export function sliceLists(db: Queries, form: SliceForm, scope: (model: MemberMo
             .from(model)
             .where(and(scope(model), ...onPer))
             .as("groups");
-        return sql`(select firsts.* from ${groups}, lateral ${firstWhere(eq(per, groups.value)).as("firsts")})`;
+        return sql`(select firsts.* from ${groups}, lateral ${firstWhere(eq(per, groups.value))} firsts)`;
     }
 
     return Object.fromEntries(
