@@ -38,7 +38,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         name: "Women's Fitness",
         slug: "womens-fitness",
         scheme: "womensfitness",
-        version: "0.1.0",
+        version: "0.2.0",
         orientation: "portrait",
         userInterfaceStyle: "automatic",
         icon: "./assets/icon.png",
