@@ -1,4 +1,4 @@
-import { effortOf, needsQuery } from "@fitness/core/player/active_item";
+import { effortOf } from "@fitness/core/player/active_item";
 import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import type { Instant } from "@fitness/core/time/instants";
 import { memo } from "react";
@@ -8,14 +8,11 @@ import { Button } from "@/components/general/button";
 import { Icon, type IconName } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
-import { useWeightUnit } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
 import { radius, spacing, type ColorName } from "@/styles/theme";
-import { ask } from "@/util/ask";
 import { DoubleTapGuard } from "./double_tap_guard";
 import { askHowToEnd } from "./endings";
 import { skipWithUndo } from "./skip";
-import { weightQuery } from "./words";
 
 export function mainActionOf(active: ActiveWorkout) {
     const item = itemAt(active);
@@ -39,27 +36,15 @@ type Props = {
 export const Controls = memo(function Controls({ main, set, resting, steppedAt, onSwap }: Props) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
-    const unit = useWeightUnit();
     const paused = main === "resume";
     const color = resting ? "onRest" : "primary";
 
-    async function advance() {
-        const { active } = player.store.getState();
-        const item = active && itemAt(active);
-        const weightKg = item && effortOf(item, set).weightKg;
-        // The sheet asks about a weight that she types. This catches one from the plus button.
-        if (main === "setDone" && item?.seconds === null && weightKg && needsQuery(item, weightKg)) {
-            const { title, message, confirm } = weightQuery(weightKg, item.best, unit);
-            const choices = [{ label: confirm, value: true }];
-            if (!(await ask({ title, message, choices, cancel: t("query.change") }))) return;
-            player.dispatch({ type: "trust_weight", exerciseId: item.exercise.id, weightKg });
-        }
-        player.dispatch({ type: "advance" });
-    }
-
     return (
         <DoubleTapGuard steppedAt={steppedAt}>
-            <Button label={t(`player.main.${main}`, { set: set + 1 })} onPress={advance} />
+            <Button
+                label={t(`player.main.${main}`, { set: set + 1 })}
+                onPress={() => player.dispatch({ type: "advance" })}
+            />
             <View style={styles.tools}>
                 <Tool
                     icon="pause"

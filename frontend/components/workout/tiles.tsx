@@ -1,6 +1,6 @@
 import type { Effort } from "@fitness/core/contract/training";
 import { SET_REPS } from "@fitness/core/limits";
-import { effortOf, takesWeight } from "@fitness/core/player/active_item";
+import { effortOf, needsQuery, takesWeight } from "@fitness/core/player/active_item";
 import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { stepAbove, stepBelow } from "@fitness/core/training/weight_steps";
 import { fromStored } from "@fitness/core/units";
@@ -12,10 +12,11 @@ import { Touchable } from "@/components/general/touchable";
 import { useWeightUnit } from "@/state/hooks";
 import { usePlayer } from "@/state/workout_under_way";
 import { radius, sizes, spacing, useTheme } from "@/styles/theme";
+import { ask } from "@/util/ask";
 import { formatNumber } from "@/util/format";
 import { useSecondsLeft } from "./player_clock";
 import { useShortScreen } from "./use_short_screen";
-import { timerText } from "./words";
+import { timerText, weightQuery } from "./words";
 
 const FIGURE_SIZE = { usual: 48, short: 38 };
 /** The width of one of Inter's bold digits, as a share of the font's size. */
@@ -43,6 +44,19 @@ export function Tiles({ active, onType }: { active: ActiveWorkout; onType: () =>
     const change = (to: Partial<Effort>) =>
         player.dispatch({ type: "adjust", position, set, effort: { ...effort, ...to } });
 
+    // The question comes with the step, since a timed set ends without a tap.
+    async function stepUp() {
+        const heavierKg = stepAbove(weightKg, rack);
+        if (!heavierKg) return;
+        if (needsQuery(item, heavierKg)) {
+            const { title, message, confirm } = weightQuery(heavierKg, item.best, unit);
+            const choices = [{ label: confirm, value: true }];
+            if (!(await ask({ title, message, choices, cancel: t("query.change") }))) return;
+            player.dispatch({ type: "trust_weight", exerciseId: item.exercise.id, weightKg: heavierKg });
+        }
+        change({ weightKg: heavierKg });
+    }
+
     return (
         <View style={[styles.tiles, sideBySide && styles.line]}>
             {item.seconds === null ? (
@@ -65,7 +79,7 @@ export function Tiles({ active, onType }: { active: ActiveWorkout; onType: () =>
                     name="weight"
                     width={width}
                     onLess={() => change({ weightKg: stepBelow(weightKg, rack) })}
-                    onMore={() => change({ weightKg: stepAbove(weightKg, rack) ?? weightKg })}
+                    onMore={stepUp}
                     onType={onType}
                 />
             )}

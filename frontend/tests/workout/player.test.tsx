@@ -207,14 +207,34 @@ describe("the player", () => {
         },
     );
 
-    test("a doubtful weight that the sheet never asked about is queried before its set is done", async () => {
-        const account = await resting();
-        const effort = { reps: 10, weightKg: 125 };
-        await act(async () => account.player.dispatch({ type: "adjust", position: SQUAT, set: 1, effort }));
-        await press("Start set 2");
-        await press("Set done");
-        await press("No, let me change it");
-        expect(playOf(account).items[SQUAT].setsDone).toBe(1);
+    describe.each([
+        ["counted", SQUAT],
+        ["timed", legs.items.findIndex(({ seconds }) => seconds !== null)],
+    ])("a doubtful weight reached with the plus button on a %s set", (_, position) => {
+        async function stepPast100() {
+            const account = await resting();
+            await act(async () => account.player.dispatch({ type: "choose", position }));
+            const { set, items } = playOf(account);
+            const effort = { ...items[position].efforts[set], weightKg: 100 };
+            await act(async () => account.player.dispatch({ type: "adjust", position, set, effort }));
+            await press("Heavier");
+            return () => playOf(account).items[position].efforts[set].weightKg;
+        }
+
+        test("is not stored unless she confirms it", async () => {
+            const weightKg = await stepPast100();
+            await press("No, let me change it");
+            expect(weightKg()).toBe(100);
+        });
+
+        test("is queried once", async () => {
+            const weightKg = await stepPast100();
+            await press(/^Yes, .* kg is right$/);
+            const confirmed = weightKg();
+            await press("Heavier");
+            expect(confirmed).toBeGreaterThan(100);
+            expect(weightKg()).toBeGreaterThan(confirmed);
+        });
     });
 
     test.each([
