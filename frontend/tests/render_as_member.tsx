@@ -6,18 +6,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderRouter } from "expo-router/testing-library";
 import { randomUUID } from "node:crypto";
 import { join } from "node:path";
+import { UnreachableError } from "@/api/errors";
 import { currentAccount, session } from "@/state/current_account";
 import { createAccountStorage } from "@/state/storage";
 import { readFixtures } from "../../backend/domains/content/fixtures";
+import { mockCall } from "./mock_call";
 
-/** Every request goes here. By default the phone is offline. */
-export const mockCall = jest.fn();
-jest.mock("@/api/transport", () => ({
-    createTransport:
-        () =>
-        (...request) =>
-            mockCall(...request),
-}));
+export { mockCall };
 
 /** A Wednesday. */
 export const NOW = "2027-01-06T09:00:00.000Z";
@@ -39,14 +34,14 @@ export const CATALOGUE = {
 
 /**
  * The whole app at `path`, for a member whose phone holds Strong Start. `prepare` gets her account
- * before the first render, to make writes with. Timers are fake and start at NOW.
+ * before the first render, to make writes with. The phone is offline, and its fake timers start at NOW.
  */
 export async function renderAsMember(
     path = "/",
     { status = "active", user = {}, prepare = async (_account) => {} } = {},
 ) {
     jest.useFakeTimers({ now: Date.parse(NOW) });
-    mockCall.mockReset().mockRejectedValue(new (require("@/api/errors").UnreachableError)());
+    mockCall.mockReset().mockRejectedValue(new UnreachableError());
     const userId = randomUUID();
     const head = newMember(userId, "ana@example.com", NOW);
     Object.assign(head.user, { displayName: "Ana", nickname: "ana" }, user);

@@ -16,10 +16,17 @@ jest.mock(
 
 jest.mock("@react-native-community/datetimepicker", () => require("react-native").View);
 
-// Views have no native handles here, which the bottom sheet remarks on at every render.
+jest.mock("@/api/transport", () => ({ createTransport: () => require("./mock_call").mockCall }));
+
+const REMARKS_OF_LIBRARIES = [
+    // Views have no native handles here, which the bottom sheet remarks on at every render.
+    "scrollable node handle",
+    // react-native-draggable-flatlist still uses it.
+    "InteractionManager has been deprecated",
+];
 const { warn } = console;
 console.warn = (...parts) => {
-    if (!String(parts[0]).includes("scrollable node handle")) warn(...parts);
+    if (!REMARKS_OF_LIBRARIES.some((remark) => String(parts[0]).includes(remark))) warn(...parts);
 };
 
 // Icons draw at once, as they do when the font has loaded.

@@ -67,7 +67,10 @@ test("a token that is unknown, unpaid, too old or someone else's grants nothing 
         ],
         [sold(403), "503 store_unavailable"],
     ];
-    for (const [token, expected] of attempts) expect(refusal(await present(her, token))).toBe(expected);
+    const logged = await server.errorsLoggedBy(async () => {
+        for (const [token, expected] of attempts) expect(refusal(await present(her, token))).toBe(expected);
+    });
+    expect(logged).toEqual(["store_unavailable"]);
     expect([await entitlementText(her), google.acknowledged]).toEqual(["none", []]);
 });
 
@@ -200,7 +203,8 @@ test("while Google is down a push is left to be sent again, and she keeps her ac
     const { her, token } = await subscriber();
     google.purchases.set(token, 503);
     await on("2027-04-09");
-    expect((await notify(token)).status).toBe(503);
+    const logged = await server.errorsLoggedBy(async () => expect((await notify(token)).status).toBe(503));
+    expect(logged).toEqual(["store_unavailable"]);
     expect((await her.call("GET /programs")).status).toBe(200);
 
     await on("2027-04-20");

@@ -245,7 +245,10 @@ describe("deletion", () => {
     test("that fails on a file can be tried again", async () => {
         const her = await memberWithHistory();
         vi.spyOn(server.context.media, "remove").mockRejectedValueOnce(new Error("The disk is away"));
-        expect((await her.call("DELETE /me")).status).toBe(500);
+        const logged = await server.errorsLoggedBy(async () =>
+            expect((await her.call("DELETE /me")).status).toBe(500),
+        );
+        expect(logged).toEqual(["fault"]);
         await her.ok("DELETE /me");
         expect(her.paths.map(existsSync)).toEqual([false, false]);
     });

@@ -31,10 +31,14 @@ function watchReplies(app: FastifyInstance, faults: Error[]) {
 export function testServer(options: StandInOptions = {}) {
     let app: FastifyInstance;
     const faults: Error[] = [];
+    let caughtErrors: string[] | undefined;
 
     beforeAll(async () => {
         app = await buildStandIn({ ...options, db: await openTestDatabase() });
         watchReplies(app, faults);
+        app.addHook("onRequest", async ({ log }) => {
+            if (caughtErrors) log.error = (_, code) => caughtErrors.push(code);
+        });
     });
     afterAll(() => app.close());
 
@@ -60,6 +64,13 @@ export function testServer(options: StandInOptions = {}) {
             return body;
         };
     const ok = succeeding(call);
+
+    /** The codes that requests log as errors during `act`. They are not printed. */
+    async function errorsLoggedBy(act: () => Promise<unknown>) {
+        const codes = (caughtErrors = []);
+        await act().finally(() => (caughtErrors = undefined));
+        return codes;
+    }
 
     /** A new member, unless `email` names one. Without `status` her entitlement stays as it is. */
     async function signIn({
@@ -87,6 +98,7 @@ export function testServer(options: StandInOptions = {}) {
         call,
         ok,
         signIn,
+        errorsLoggedBy,
         setClock: (now: string | null) => ok("PUT /stand-in/clock", { now }),
     };
 }

@@ -146,8 +146,10 @@ test.each(["get", "keys"])(
         first.close();
 
         let failing = true;
+        const locked = new Error("The database is locked.");
+        using warn = vi.spyOn(console, "warn").mockImplementation(() => {});
         const flaky = memoryStore(disk.values, (operation) => {
-            if (failing && operation === broken) throw new Error("The database is locked.");
+            if (failing && operation === broken) throw locked;
         });
         server.before = async () => {};
         const account = await launch(server, flaky);
@@ -161,6 +163,7 @@ test.each(["get", "keys"])(
         await account.sync();
         expect(server.calls.slice(0, 3)).toEqual(["POST /logs", "POST /logs", "PUT /favourites/:recipeId"]);
         expect([server.applied.length, states(account)]).toEqual([3, []]);
+        expect(new Set(warn.mock.calls.flat())).toEqual(new Set([locked]));
     },
 );
 

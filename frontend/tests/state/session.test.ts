@@ -97,8 +97,10 @@ test("a sign-out that the keychain fails to record still ends the sign-in on the
     const transport = vi.fn(async () => ({}));
     const session = createSession(transport, { read: locked, write: async (saved) => saved ?? locked() });
     await session.begin(tokens("old"));
+    using warn = vi.spyOn(console, "warn").mockImplementation(() => {});
     await session.signOut();
     expect(transport).toHaveBeenCalledWith("POST /auth/sign-out", { refreshToken: "refresh old" });
+    expect(warn).toHaveBeenCalledExactlyOnceWith(new Error("The keychain is locked."));
 });
 
 test.each([
