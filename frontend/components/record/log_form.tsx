@@ -1,9 +1,9 @@
 import { FEELINGS } from "@fitness/core/content_kinds";
 import type { PerformedSet } from "@fitness/core/contract/training";
-import { doubtfulCorrections } from "@fitness/core/training/log_detail";
+import { doubtfulCorrections, type LoggedExercise } from "@fitness/core/training/log_detail";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController, useFieldArray, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
@@ -18,7 +18,8 @@ import { spacing } from "@/styles/theme";
 import { ask } from "@/util/ask";
 import { messageOf } from "@/util/failure";
 import { formatQuantity } from "@/util/format";
-import { allSets, correctionOf, logFormSchema, typedLog } from "./log_form_values";
+import { AddExercise } from "./add_exercise";
+import { allSets, correctionOf, logFormSchema, typedExercise, typedLog } from "./log_form_values";
 import { SetFields } from "./set_fields";
 import { changeLog, type LogDetail } from "./use_log";
 import { describeDay } from "./words";
@@ -37,11 +38,18 @@ export function LogForm({ detail }: { detail: LogDetail }) {
     });
     const { control, formState } = form;
     const { field: feeling } = useController({ control, name: "feeling" });
+    const { append } = useFieldArray({ control, name: "exercises" });
+    const [shown, setShown] = useState(exercises ?? []);
     const leave = useLeaveGuard(formState.isDirty, { pathname: "/logs/[id]", params: { id: log.id } });
+
+    function addExercise(exercise: LoggedExercise) {
+        append(typedExercise(exercise, unit), { shouldFocus: false });
+        setShown([...shown, exercise]);
+    }
 
     async function confirmWeights(sets: PerformedSet[]): Promise<boolean> {
         for (const set of doubtfulCorrections(log.id, allSets(exercises), sets, entries)) {
-            const name = exercises?.find(({ exerciseId }) => exerciseId === set.exerciseId)?.name;
+            const name = shown.find(({ exerciseId }) => exerciseId === set.exerciseId)?.name;
             const isRight = await ask({
                 title: t("edit.doubtTitle", { weight: formatQuantity(set.weightKg ?? 0, unit) }),
                 message: t("edit.doubtMessage", { name }),
@@ -78,9 +86,10 @@ export function LogForm({ detail }: { detail: LogDetail }) {
         >
             {isOlder && <Banner icon="cloud" message={t("log.olderNeedsConnection")} />}
             {!exercises && <Banner icon="cloud" message={t("log.setsUnknown")} />}
-            {exercises?.map((exercise, place) => (
+            {shown.map((exercise, place) => (
                 <SetFields key={place} form={form} exercise={exercise} place={place} unit={unit} />
             ))}
+            {exercises && <AddExercise workoutId={log.workoutId} logged={shown} onAdd={addExercise} />}
             <Card style={{ gap: spacing.md }}>
                 <FormTextField control={control} name="minutes" keypad="number" label={t("edit.minutes")} />
                 <ChipGroup

@@ -8,7 +8,7 @@ import {
     TRAINING_SECONDS,
 } from "@fitness/core/limits";
 import { text } from "@fitness/core/contract/fields";
-import { inPerformedOrder, type PlacedSet } from "@fitness/core/training/log_detail";
+import { inPerformedOrder, type LoggedExercise, type PlacedSet } from "@fitness/core/training/log_detail";
 import { trainedMinutes } from "@fitness/core/training/sets";
 import type { Unit } from "@fitness/core/units";
 import { z } from "zod";
@@ -59,9 +59,13 @@ export function typedSet(logged: PlacedSet, unit: Unit): TypedSet {
     return { logged, timed: logged.reps === null, amount, weight: quantityText(logged.weightKg, unit) };
 }
 
+export const typedExercise = ({ sets }: LoggedExercise, unit: Unit) => ({
+    sets: sets.map((set) => typedSet(set, unit)),
+});
+
 export function typedLog({ log, exercises }: LogDetail, unit: Unit): TypedLog {
     return {
-        exercises: (exercises ?? []).map(({ sets }) => ({ sets: sets.map((set) => typedSet(set, unit)) })),
+        exercises: (exercises ?? []).map((exercise) => typedExercise(exercise, unit)),
         minutes: String(trainedMinutes(log.activeSeconds)),
         note: log.note ?? "",
         feeling: log.feeling,
