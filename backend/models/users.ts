@@ -29,6 +29,7 @@ export const users = pgTable("users", {
     firstDay: plainDate("first_day").notNull(),
     points: integer("points").notNull(),
     workouts: integer("workouts").notNull(),
+    outsideDays: integer("outside_days").notNull().default(0),
     weighIns: integer("weigh_ins").notNull(),
     longestStreak: integer("longest_streak").notNull(),
     pointsEvents: integer("points_events").notNull().default(0),

@@ -62,7 +62,10 @@ export const profile = user.extend({ authId: z.string() });
 
 export const totals = z.object({
     points: z.int(),
+    /** Those done in the app, which are what badges count. */
     workouts: z.int(),
+    /** The days that have an outside workout. */
+    outsideDays: z.int(),
     weighIns: z.int(),
     longestStreak: z.int(),
     /** How many she has, which numbers the next. */

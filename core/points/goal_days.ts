@@ -1,4 +1,5 @@
 import type { ActivityDay, PointsEvent } from "../contract/activity";
+import type { Totals } from "../contract/user";
 import type { Draft } from "../sync/draft";
 import { joinSlices, type Slice } from "../sync/slice";
 import { stepGoalOn, workoutGoalInWeek } from "./goals";
@@ -31,6 +32,11 @@ export function blankDay(date: PlainDate): ActivityDay {
 /** What a day adds to her weekly goal. Its outside workouts count once, however many there are. */
 export function workoutsOn(day: ActivityDay | undefined): number {
     return day ? day.workouts + Number(day.outsideWorkouts > 0) : 0;
+}
+
+/** `workoutsOn` over all her days. */
+export function workoutsInAll({ workouts, outsideDays }: Totals): number {
+    return workouts + outsideDays;
 }
 
 type Cause = NonNullable<PointsEvent["cause"]>;

@@ -35,7 +35,7 @@ export function newMember(id: string, email: string, now: Instant): MemberHead {
     };
     return {
         user,
-        totals: { points: 0, workouts: 0, weighIns: 0, longestStreak: 0, pointsEvents: 0 },
+        totals: { points: 0, workouts: 0, outsideDays: 0, weighIns: 0, longestStreak: 0, pointsEvents: 0 },
         goalHistory: freshGoalHistory(user, now),
         entitlement: NO_ENTITLEMENT,
     };

@@ -1,6 +1,6 @@
 import { dayRunsFrom } from "../contract/tables";
 import { DAYS_TO_RECORD_LATE, MAX_OUTSIDE_WORKOUTS_A_DAY } from "../limits";
-import { backdateGoal, blankDay, judgeDay, judgedDaySlice, judgeWeek } from "../points/goal_days";
+import { backdateGoal, blankDay, judgeDay, judgedDaySlice, judgeWeek, workoutsOn } from "../points/goal_days";
 import { grantAchievements } from "../points/ledger";
 import { found, Refusal } from "../refusal";
 import { deletableSlice, deleteForGood, wasCreated } from "../sync/deletions";
@@ -23,6 +23,7 @@ function recountDay(draft: Draft, context: WriteContext, date: PlainDate): void 
     const day = { ...before, outsideWorkouts: date < draft.head.user.firstDay ? 0 : countOn(draft, date) };
     if (day.outsideWorkouts === before.outsideWorkouts) return;
     draft.put("days", day);
+    draft.addToTotal("outsideDays", workoutsOn(day) - workoutsOn(before));
     judgeDay(draft, context, day, context.madeAt, "outside_workout_deleted");
     judgeWeek(draft, date);
 }

@@ -73,6 +73,7 @@ export function recount(
     return {
         points: 10 * paid.length + 5 * goalDays.size,
         workouts: counted.length,
+        outsideDays: outsideDays.length,
         goalDays: [...goalDays].sort(),
         streak: {
             current: runEnding(goalDays, plusDays(today, -1), 1),

@@ -201,6 +201,7 @@ test.each(SEEDS)("two phones, months of faults, nothing lost or counted twice: s
     expect({
         points: summary.points - rewards,
         workouts: head.totals.workouts,
+        outsideDays: head.totals.outsideDays,
         goalDays: calendar.days.filter((day) => day.goalMet).map((day) => day.date),
         streak: summary.streak,
     }).toEqual(expected);

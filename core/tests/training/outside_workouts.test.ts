@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { redated } from "../../apply_write";
 import { calendarDay, goalVerdict, groupByDate, marksOf } from "../../calendar/day";
+import { workoutsInAll } from "../../points/goal_days";
 import { didThisLog, offersDidThis } from "../../training/late_records";
 import { contentWith, member, refusal } from "../support/member";
 
@@ -25,6 +26,18 @@ describe("an outside workout", () => {
         expect(her.streak.weeks).toBe(0);
         add(her.at("2027-03-02T08:00Z"), "third");
         expect(her.streak.weeks).toBe(1);
+    });
+
+    test("counts once a day in her total of workouts, until the day's last is deleted", () => {
+        const her = member();
+        her.train();
+        add(her, "first");
+        add(her, "second");
+        expect(workoutsInAll(her.data.totals)).toBe(2);
+        remove(her, "first");
+        expect(workoutsInAll(her.data.totals)).toBe(2);
+        remove(her, "second");
+        expect(workoutsInAll(her.data.totals)).toBe(1);
     });
 
     test("counts for no workout badge", () => {

@@ -10,7 +10,8 @@ import { EmptyState } from "@/components/general/empty_state";
 import { Loading } from "@/components/general/loading";
 import { Rows } from "@/components/general/row";
 import { ScreenList } from "@/components/general/screen_list";
-import { useRows, useUser } from "@/state/hooks";
+import { Text } from "@/components/general/text";
+import { useMember, useRows, useUser } from "@/state/hooks";
 import { useHorizon } from "@/state/reads/use_history_read";
 import { useOlderLogs } from "@/state/reads/use_older_logs";
 import { spacing } from "@/styles/theme";
@@ -32,6 +33,7 @@ export function LogList() {
     const held = useRows("logs");
     const older = useOlderLogs();
     const mayHaveOlder = useUser().firstDay < useHorizon();
+    const hasOutside = useMember((data) => data.totals.outsideDays > 0);
     const months = useMemo(() => byMonth(mergedById(older.logs, held)), [older.logs, held]);
 
     function footer() {
@@ -62,6 +64,7 @@ export function LogList() {
                 </Card>
             )}
             onEndReached={() => older.canLoadMore && older.loadMore()}
+            ListHeaderComponent={hasOutside ? <Text variant="caption">{t("logs.outside")}</Text> : null}
             ListFooterComponent={footer()}
         />
     );

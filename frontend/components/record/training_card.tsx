@@ -1,3 +1,4 @@
+import { workoutsInAll } from "@fitness/core/points/goal_days";
 import { streakOn } from "@fitness/core/points/streak";
 import { addDays, startOfMonth } from "@fitness/core/time/dates";
 import { shownWeeks, trainingWeek, type TrainingWeek } from "@fitness/core/training/progress";
@@ -30,7 +31,7 @@ export function TrainingCard() {
     const { t } = useTranslation("record");
     const { colors } = useTheme();
     const today = useToday();
-    const total = useMember((data) => data.totals.workouts);
+    const total = useMember((data) => workoutsInAll(data.totals));
     const weeksInARow = useMember((data) => streakOn(data, today).weeks);
     const weeks = useTrainingWeeks();
     const soFar = weeks.flatMap((week) => (week && week.start <= today ? [week] : []));

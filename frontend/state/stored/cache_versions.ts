@@ -7,7 +7,7 @@ import { withLeaderboardBar, withUnansweredQuestions } from "./profile_steps";
 import { withExerciseLogs } from "./record_steps";
 import { withRemovedSessions } from "./schedule_steps";
 import { firstVersion, type Versions } from "./versions";
-import { withHerWeek } from "./week_steps";
+import { withHerWeek, withOutsideDays } from "./week_steps";
 
 /**
  * When rows or the head gain a field, add a step that gives it a value, so that the app opens offline.
@@ -23,7 +23,8 @@ const snapshot: Versions<Snapshot> = firstVersion<Omit<Snapshot, "completeTables
     .next(withRemovedSessions)
     .next(withHerWeek)
     .next(withPointsCauses)
-    .next(withLeaderboardBar);
+    .next(withLeaderboardBar)
+    .next(withOutsideDays);
 
 /** A step that sets `version` to -1 has the catalogue fetched again at the next sync. */
 const catalogue: Versions<Catalogue> = firstVersion<Catalogue>().next(catalogueWithFittingFields);

@@ -11,3 +11,7 @@ export function withHerWeek(stored: Snapshot): Snapshot {
         completeTables: stored.completeTables.filter((table) => table !== "days"),
     };
 }
+
+export function withOutsideDays(stored: Snapshot): Snapshot {
+    return { ...stored, head: { ...stored.head, totals: { ...stored.head.totals, outsideDays: 0 } } };
+}

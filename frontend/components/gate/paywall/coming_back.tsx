@@ -1,3 +1,4 @@
+import { workoutsInAll } from "@fitness/core/points/goal_days";
 import { useTranslation } from "react-i18next";
 import { FiguresCard } from "@/components/general/figures_card";
 import { PictureCard } from "@/components/general/picture_card";
@@ -9,7 +10,9 @@ import { HerPlanCard, WhatOpens } from "./her_plan_card";
 
 function WhatSheDid() {
     const { t } = useTranslation("billing");
-    const { workouts, longestStreak, points } = useMember((data) => data.totals);
+    const totals = useMember((data) => data.totals);
+    const { longestStreak, points } = totals;
+    const workouts = workoutsInAll(totals);
     if (workouts === 0) return null;
     return (
         <FiguresCard

@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "outside_days" integer DEFAULT 0 NOT NULL;
