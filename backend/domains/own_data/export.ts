@@ -29,6 +29,7 @@ function named(row: Row, { recipes, exercises, deletedExercises }: ContentSnapsh
     return {
         ...("exerciseId" in row && { name: exerciseName(row.exerciseId) }),
         ...row,
+        ...("replacementId" in row && { replacementName: exerciseName(row.replacementId) }),
         ...("recipeId" in row && { title: recipeTitle(row.recipeId) }),
         ...(Array.isArray(row.recipeIds) && { recipeTitles: row.recipeIds.map(recipeTitle) }),
     };

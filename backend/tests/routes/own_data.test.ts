@@ -140,6 +140,15 @@ describe("export", () => {
         });
     });
 
+    test("names both exercises of a standing swap", async () => {
+        const her = await withOneSet();
+        const [squat, sumoSquat] = ["squat", "sumo-squat"].map((slug) => derivedId("exercise", slug));
+        await her.ok(`PUT /swaps/${squat}`, { replacementId: sumoSquat });
+        expect((await her.ok("GET /me/export")).standingSwaps).toMatchObject([
+            { name: "Squat", replacementName: "Sumo squat" },
+        ]);
+    });
+
     test("of her sets has a row for each, in her units", async () => {
         const her = await withOneSet({ feeling: "right" });
         await her.ok("PATCH /me", { unitSystem: "imperial" });
