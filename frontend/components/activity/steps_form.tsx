@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { z } from "zod";
+import { Banner } from "@/components/general/banner";
 import { Button } from "@/components/general/button";
 import { FormTextField } from "@/components/general/form_text_field";
 import { Select } from "@/components/general/select";
@@ -59,8 +60,9 @@ export function StepsForm({ kind, dates, opensOn, problemWith, max, save }: Prop
                 options={dates.map((value) => ({ value, label: nameOf(value) }))}
                 value={date}
                 onChange={setDate}
-                error={problem}
             />
+            {/* The form can open on such a day, before she has done anything wrong. */}
+            {problem && <Banner message={problem} />}
             <FormTextField
                 control={control}
                 name="steps"

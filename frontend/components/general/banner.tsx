@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: 12,
         borderRadius: radius.card,
     },
-    message: { flex: 1, paddingVertical: spacing.sm },
+    message: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
     action: {
         maxWidth: "45%",
         justifyContent: "center",

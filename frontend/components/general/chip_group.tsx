@@ -70,7 +70,7 @@ export function ChipGroup<Value extends string | number>(props: Props<Value> & (
                         ]}
                     >
                         {isLocked && <Icon name="lock" size={11} color="onPrimary" />}
-                        <Text variant="caption" bold={on} color={on ? "onPrimary" : "text"}>
+                        <Text variant="caption" center bold={on} color={on ? "onPrimary" : "text"}>
                             {option.label}
                         </Text>
                     </Touchable>

@@ -4,7 +4,7 @@ import { daysBetween } from "@fitness/core/time/dates";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
-import { useTheme } from "@/styles/theme";
+import { spacing, useTheme } from "@/styles/theme";
 import { formatDate, formatNumber } from "@/util/format";
 import { CHART_HEIGHT, useChartLook, usePlotWidth } from "./chart_look";
 import { Text } from "./text";
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         flexWrap: "wrap",
         justifyContent: "space-between",
+        columnGap: spacing.md,
     },
     middle: { justifyContent: "center" },
 });

@@ -3,7 +3,7 @@ import type { FittedItem } from "@fitness/core/content/fitting";
 import type { Exercise } from "@fitness/core/contract/content";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button, ButtonRow } from "@/components/general/button";
 import { ExerciseThumbnail } from "@/components/general/exercise_thumbnail";
 import { Icon } from "@/components/general/icon";
@@ -13,6 +13,9 @@ import { Touchable } from "@/components/general/touchable";
 import { openExercise } from "@/components/record/links";
 import { spacing } from "@/styles/theme";
 import { describeTarget } from "./describe";
+
+/** Below this width, counted in text of the usual size, a picture would make a name break inside a word. */
+const WIDTH_FOR_PICTURE = 260;
 
 type Props = {
     item: FittedItem;
@@ -28,12 +31,15 @@ type Props = {
 export function ExerciseRow({ item, exercise, note, onHowTo, onSwap }: Props) {
     const { t } = useTranslation(["programs", "record"]);
     const [open, setOpen] = useState(false);
+    const { width, fontScale } = useWindowDimensions();
     const [cue] = lessonOf(exercise.cues);
     return (
         <View>
             <View style={styles.line}>
                 <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
-                    <ExerciseThumbnail exerciseId={exercise.id} width={64} />
+                    {width / fontScale >= WIDTH_FOR_PICTURE && (
+                        <ExerciseThumbnail exerciseId={exercise.id} width={64} />
+                    )}
                     <View style={styles.words}>
                         <Text>{exercise.name}</Text>
                         <Text variant="caption">{describeTarget(item, exercise)}</Text>

@@ -54,6 +54,7 @@ export function RecipeFinder({ filters, onChange }: Props) {
                     icon={unfolded ? "chevron-up" : "sliders"}
                     label={on > 0 ? t("search.filtersOn", { on }) : t("search.filters")}
                     aria-expanded={unfolded}
+                    style={styles.filters}
                     onPress={() => setUnfolded(!unfolded)}
                 />
             </View>
@@ -107,6 +108,7 @@ const styles = StyleSheet.create({
         justifyContent: "space-between",
         gap: spacing.sm,
     },
+    filters: { paddingHorizontal: spacing.md },
     field: { flexGrow: 1, flexBasis: 150 },
     // Its touch area overlaps the gaps, so that the list does not jump when it appears.
     clear: { minHeight: 44, marginVertical: -13, marginRight: -spacing.sm },

@@ -121,6 +121,6 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
     },
     wide: { flexBasis: "100%", marginBottom: -spacing.sm },
-    message: { flex: 1, paddingVertical: 6 },
+    message: { flex: 1, paddingVertical: 6, paddingRight: spacing.xs },
     action: { justifyContent: "center", paddingHorizontal: spacing.sm, borderRadius: radius.card },
 });

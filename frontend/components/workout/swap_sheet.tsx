@@ -107,10 +107,16 @@ const keyOf = (advantage: Advantage) =>
 function Option({ exercise, advantages, isWritten, chosen, onPress }: OptionProps) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
-    const keys = [...(isWritten ? (["written"] as const) : []), ...advantages.map(keyOf)];
+    // "No equipment" already says that it needs no dumbbells.
+    const worthSaying = advantages.filter(
+        ({ kind }) => kind !== "equipment" || exercise.equipment.length > 0,
+    );
+    const keys = [...(isWritten ? (["written"] as const) : []), ...worthSaying.map(keyOf)];
     // That it is harder is never left off to make room.
     const shown = keys.filter((key, index) => index < MOST_REASONS || key === "harder");
-    const reasons = (shown.length > 0 ? shown : (["change"] as const)).map((key) => t(`swap.why.${key}`));
+    const reasons = (isWritten || advantages.length > 0 ? shown : (["change"] as const)).map((key) =>
+        t(`swap.why.${key}`),
+    );
     const kit =
         exercise.equipment.join(", ").replace(/^./, (first) => first.toUpperCase()) || t("swap.noKit");
     return (
