@@ -76,7 +76,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         experiments: { baseUrl: "/app" },
         extra: { apiUrl },
         plugins: [
-            ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
+            ["expo-router", { sitemap: false }],
             [
                 "expo-build-properties",
                 {

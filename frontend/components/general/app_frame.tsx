@@ -6,7 +6,6 @@ import { PaperProvider, useTheme as usePaperTheme } from "react-native-paper";
 import { navigationTheme, paperTheme } from "@/styles/library_themes";
 import { useTheme } from "@/styles/theme";
 import { loadTypeface } from "@/styles/typeface";
-import { preloadRoutes } from "@/util/preload_routes";
 import { paperSettings } from "./icon";
 import { Overlays } from "./overlays";
 import { TapShield } from "./tap_shield";
@@ -30,9 +29,7 @@ export function AppFrame({ ready = true, children }: Props) {
     );
 
     useEffect(() => {
-        if (!ready) return;
-        void SplashScreen.hideAsync();
-        preloadRoutes();
+        if (ready) void SplashScreen.hideAsync();
     }, [ready]);
 
     return (
