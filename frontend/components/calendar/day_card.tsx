@@ -66,6 +66,8 @@ export function DayCard({ day, pointsEvents, runs, complete, ...moves }: Props) 
     const today = useToday();
     const points = pointsByReason(pointsEvents.filter(({ date }) => date === day.date));
     const { reason, stepGoal, stepsLeft } = goalVerdict(day, { today, firstDay, goalHistory });
+    // Without access she can add nothing that would meet a goal.
+    const showsGoal = complete && (hasAccess || (reason !== "open" && reason !== "ahead"));
 
     function describeSource({ scheduleId }: ScheduledSession): string {
         const schedule = scheduleId && schedules[scheduleId];
@@ -143,7 +145,9 @@ export function DayCard({ day, pointsEvents, runs, complete, ...moves }: Props) 
                     />
                 )}
             </Rows>
-            {complete && <Text variant="caption">{t(`goal.${reason}`, { stepGoal, count: stepsLeft })}</Text>}
+            {showsGoal && (
+                <Text variant="caption">{t(`goal.${reason}`, { stepGoal, count: stepsLeft })}</Text>
+            )}
             {hasAccess && <AddToDay date={day.date} />}
         </Card>
     );

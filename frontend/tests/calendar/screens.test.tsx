@@ -145,3 +145,11 @@ test("lapsed, she reads her calendar but can change nothing", async () => {
     expect(screen.getByText("Planned")).toBeTruthy();
     expect(screen.queryByRole("button", { name: /^(Do today|Move|Skip|Shift)/ })).toBeNull();
 });
+
+test.each([
+    ["active", 1],
+    ["expired", 0],
+])("a member who is %s is told %d times what would meet today's goal", async (status, times) => {
+    await openCalendar({ status });
+    expect(screen.queryAllByText(/meets today's goal/)).toHaveLength(times);
+});
