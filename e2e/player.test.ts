@@ -1,6 +1,7 @@
 import { derivedId } from "@fitness/core/ids";
 import { expect, test } from "vitest";
 import { browserApp } from "./support/app";
+import { NARROW, withLargeText } from "./support/large_text";
 import { END_REST, firstSession, trainingOn, workoutPath } from "./support/training";
 
 const app = browserApp();
@@ -204,4 +205,22 @@ test("she learns a move, swaps it for always, and is told the next weight in the
     await press("Set done");
     await phone.sees("Your best so far");
     await phone.sees("Next: Good morning");
+});
+
+test("with large text, a rest shows its timer though she had scrolled down the set", async () => {
+    const phone = await withLargeText(
+        await app.open(await app.member(), workoutPath("strong-start"), NARROW),
+    );
+    const { press } = await trainingOn(app, phone);
+    await phone.tap("Got it, let's start");
+    await press("All exercises");
+    await phone.tap(/^Squat/);
+    await phone.control("Close").waitFor({ state: "detached" });
+    await phone.text(/^Sit your hips back/).scrollIntoViewIfNeeded();
+    expect((await phone.control("All exercises").boundingBox()).y).toBeLessThan(0);
+    await press("Set done");
+    await phone.sees("Rest");
+    await expect
+        .poll(async () => (await phone.control("All exercises").boundingBox()).y)
+        .toBeGreaterThanOrEqual(0);
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radius, sizes, spacing, useTheme } from "@/styles/theme";
 import type { Action } from "./button";
 import { Icon, type IconName } from "./icon";
@@ -12,8 +12,12 @@ const TONES = {
     danger: { ground: "dangerTint", ink: "danger", icon: "triangle-exclamation", role: "alert" },
 } as const;
 
+/** In text of the usual size. With less room, the action goes below the message. */
+const LEAST_WORDS_WIDTH = 140;
+
 export function Banner({ message, tone = "info", icon, action, testID }: Props) {
     const { colors } = useTheme();
+    const { fontScale } = useWindowDimensions();
     const look = TONES[tone];
     return (
         <View
@@ -22,10 +26,12 @@ export function Banner({ message, tone = "info", icon, action, testID }: Props) 
             testID={testID}
             style={[styles.banner, { backgroundColor: colors[look.ground] }]}
         >
-            <Icon name={icon ?? look.icon} color={look.ink} />
-            <Text variant="caption" color="text" style={styles.message}>
-                {message}
-            </Text>
+            <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
+                <Icon name={icon ?? look.icon} color={look.ink} />
+                <Text variant="caption" color="text" style={styles.message}>
+                    {message}
+                </Text>
+            </View>
             {action && (
                 <Touchable onPress={action.onPress} style={styles.action}>
                     <Text variant="strong" color={look.ink} center>
@@ -41,14 +47,18 @@ const styles = StyleSheet.create({
     banner: {
         minHeight: sizes.control,
         flexDirection: "row",
+        flexWrap: "wrap",
+        alignContent: "center",
         alignItems: "center",
-        gap: spacing.sm,
+        justifyContent: "flex-end",
+        columnGap: spacing.sm,
         paddingHorizontal: 12,
         borderRadius: radius.card,
     },
+    words: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
     message: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
     action: {
-        maxWidth: "45%",
+        flexShrink: 1,
         justifyContent: "center",
         paddingHorizontal: spacing.xs,
         borderRadius: radius.card,

@@ -1,7 +1,7 @@
 import { router, type Href } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { NavigationContext } from "expo-router/react-navigation";
-import { createContext, use, useState, type ReactNode } from "react";
+import { createContext, use, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -24,6 +24,7 @@ type HeaderProps = {
 type Props = HeaderProps & {
     /** Turn it off when the screen holds a list that scrolls by itself. */
     scroll?: boolean;
+    scrollRef?: Ref<ScrollView>;
     ground?: ColorName;
     banner?: ReactNode;
     /** Stays in view under the content and above the keyboard. */
@@ -36,6 +37,7 @@ type Props = HeaderProps & {
 
 export function Screen({
     scroll = true,
+    scrollRef,
     ground = "ground",
     banner,
     footer,
@@ -68,6 +70,7 @@ export function Screen({
         >
             {scroll ? (
                 <ScrollView
+                    ref={scrollRef}
                     contentContainerStyle={page}
                     keyboardShouldPersistTaps="handled"
                     refreshControl={

@@ -46,7 +46,12 @@ export function SetFields({ form: { control, getValues }, exercise, place, unit 
             {fields.length > 0 && (
                 <View aria-hidden style={[styles.line, styles.labels]}>
                     {columns.map(({ label, flex }) => (
-                        <Text key={label} variant="caption" style={{ flex }}>
+                        <Text
+                            key={label}
+                            variant="caption"
+                            maxFontSizeMultiplier={LABEL_GROWTH}
+                            style={{ flex }}
+                        >
                             {label}
                         </Text>
                     ))}
@@ -91,6 +96,8 @@ export function SetFields({ form: { control, getValues }, exercise, place, unit 
 }
 
 const NUMBER_WIDTH = 20;
+/** A label must stay over its own column. */
+const LABEL_GROWTH = 1.25;
 
 const styles = StyleSheet.create({
     card: { paddingBottom: spacing.xs },

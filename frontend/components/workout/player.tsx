@@ -2,7 +2,9 @@ import { hasSetsLeft } from "@fitness/core/player/active_item";
 import { itemAt, nextPosition, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { backStepOf } from "@fitness/core/player/reducer";
 import { useKeepAwake } from "expo-keep-awake";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import { Banner } from "@/components/general/banner";
 import { Screen } from "@/components/general/screen";
 import { usePlayerState } from "@/state/workout_under_way";
@@ -38,9 +40,16 @@ function Step({ active }: { active: ActiveWorkout }) {
     const item = itemAt(active);
     const resting = active.phase === "rest";
     const back = backStepOf(active);
+    const scrollRef = useRef<ScrollView>(null);
+
+    // With large text she scrolls down to the tiles, which would hide the rest's timer or the next clip.
+    useEffect(() => {
+        scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }, [resting, active.position]);
 
     return (
         <Screen
+            scrollRef={scrollRef}
             ground={resting ? "rest" : "ground"}
             banner={unsaved ? <Banner tone="danger" message={t("player.unsaved")} /> : null}
             footer={

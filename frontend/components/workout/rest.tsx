@@ -20,6 +20,9 @@ import { effortText, setTargetText, timerText } from "./words";
 
 type Props = { active: ActiveWorkout; onChange: (position: number, set: number) => void };
 
+/** In text of the usual size. With less room, a card's buttons go below its words. */
+const LEAST_WORDS_WIDTH = 90;
+
 /** The countdown, the set just done and the one to come. */
 export function Rest({ active, onChange }: Props) {
     const short = useShortScreen();
@@ -109,6 +112,7 @@ function SetJustDone({ active, position, onChange }: Props & { position: number 
     const move = moveOf(item, set);
     const isBest = isBestSoFar(active.items, item, set);
     const figures = [move.seconds !== null && setTargetText(move), effortText(effortOf(item, set), unit)];
+    const { fontScale } = useWindowDimensions();
     const goesOn = position === active.position;
     return (
         <View style={[styles.card, { backgroundColor: colors.card }]}>
@@ -117,7 +121,7 @@ function SetJustDone({ active, position, onChange }: Props & { position: number 
                 label={t("player.undo")}
                 onPress={() => player.dispatch({ type: "back" })}
             />
-            <View style={styles.words}>
+            <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
                 <Text>
                     {item.sets > 1 && `${t("rest.set", { set: set + 1 })} `}
                     <Text bold>{figures.filter(Boolean).join(" · ")}</Text>
@@ -146,6 +150,7 @@ function NextSet({ active, onChange }: Props) {
     const { colors } = useTheme();
     const unit = useWeightUnit();
     const size = useShortScreen() ? 44 : 76;
+    const { fontScale } = useWindowDimensions();
     const { position, set } = active;
     const item = itemAt(active);
     const picture = useMediaSource(item.exercise.thumbnailUrl);
@@ -160,7 +165,7 @@ function NextSet({ active, onChange }: Props) {
             <Touchable
                 accessibilityHint={t("rest.changeNext")}
                 onPress={() => onChange(position, set)}
-                style={styles.next}
+                style={[styles.next, { flexBasis: size + spacing.md + LEAST_WORDS_WIDTH * fontScale }]}
             >
                 <View style={[styles.picture, { width: size, height: size, backgroundColor: colors.clip }]}>
                     {picture && (
@@ -221,13 +226,14 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         flexWrap: "wrap",
         alignItems: "center",
+        justifyContent: "flex-end",
         padding: 6,
         borderRadius: radius.card,
     },
-    words: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+    words: { flexGrow: 1, flexShrink: 1 },
     note: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
     shrink: { flexShrink: 1 },
-    actions: { flexDirection: "row", marginLeft: "auto" },
+    actions: { flexDirection: "row" },
     action: {
         flexDirection: "row",
         alignItems: "center",
@@ -235,6 +241,13 @@ const styles = StyleSheet.create({
         paddingHorizontal: 6,
         borderRadius: radius.card,
     },
-    next: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md, borderRadius: 6 },
+    next: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.md,
+        borderRadius: 6,
+    },
     picture: { borderRadius: 6, overflow: "hidden" },
 });
