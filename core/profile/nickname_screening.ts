@@ -12,9 +12,24 @@ const SHAPES_AN_EMOJI =
 const SHAPES_A_LETTER =
     /(?<=[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}])(\p{Join_Control}|\p{Variation_Selector}|\u180e)/gu;
 
+/** Alphabets of "fancy text" that Unicode does not tie to plain letters. Each runs from A to Z. */
+const FANCY_ALPHABETS = [
+    "ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘꞯʀꜱᴛᴜᴠᴡxʏᴢ",
+    "🅐🅑🅒🅓🅔🅕🅖🅗🅘🅙🅚🅛🅜🅝🅞🅟🅠🅡🅢🅣🅤🅥🅦🅧🅨🅩",
+    "🅰🅱🅲🅳🅴🅵🅶🅷🅸🅹🅺🅻🅼🅽🅾🅿🆀🆁🆂🆃🆄🆅🆆🆇🆈🆉",
+];
+const PLAIN_LETTER = new Map(
+    FANCY_ALPHABETS.flatMap((alphabet) =>
+        [...alphabet].map((letter, place) => [letter, "abcdefghijklmnopqrstuvwxyz"[place]]),
+    ),
+);
+
+const withPlainLetters = (text: string) =>
+    [...text.normalize("NFKD")].map((letter) => PLAIN_LETTER.get(letter) ?? letter).join("");
+
 /** Texts that look alike have the same skeleton, whatever their script, accents and letter case. */
 export function skeletonOf(text: string): string {
-    const bare = text.replace(INVISIBLE, "").normalize("NFKD").replaceAll("。", ".");
+    const bare = withPlainLetters(text.replace(INVISIBLE, "")).replaceAll("。", ".");
     // Unicode's table tells "I" from "i", and makes the first an "l".
     return unhomoglyph(unhomoglyph(bare).toLowerCase()).replace(/\p{M}/gu, "").replaceAll("i", "l").trim();
 }
@@ -39,7 +54,7 @@ const WORD = /\p{Lu}+(?!\p{Ll})|\p{Lu}?[^\P{L}\p{Lu}]+|\p{N}/gu;
 
 /** Whole words are judged, alone and run together, so "a.d.m.i.n" poses as staff and "badminton" does not. */
 function posesAsStaff(nickname: string): boolean {
-    const words = (nickname.normalize("NFKD").replace(/\p{M}/gu, "").match(WORD) ?? []).map(skeletonOf);
+    const words = (withPlainLetters(nickname).replace(/\p{M}/gu, "").match(WORD) ?? []).map(skeletonOf);
     return words.some((_, first) =>
         words.slice(first).some((_, more) => STAFF_TITLE.test(words.slice(first, first + more + 1).join(""))),
     );

@@ -40,6 +40,10 @@ test.each([
     "\u0391DMIN",
     "𝐚𝐝𝐦𝐢𝐧",
     "ⓐⓓⓜⓘⓝ",
+    "ᴀᴅᴍɪɴ",
+    "ꜱᴛᴀꜰꜰ",
+    "🅐🅓🅜🅘🅝",
+    "🅰\ufe0fdmin",
     "AnnaModerator",
     "supportteam",
     "0fficial Ana",
@@ -50,7 +54,17 @@ test.each([
 
 test.each([
     ...["badminton", "Stafford", "supportive sue", "Yasmin", "Padmini", "fitness fan", "Team Ana"],
-    ...["mary.jo", "anna.li", "ana.costa", "J.K. Meyer", "O'Brien", "Zoë-Anne", "Nguyễn Thị Ánh", "007"],
+    ...[
+        "mary.jo",
+        "anna.li",
+        "ana.costa",
+        "J.K. Meyer",
+        "O'Brien",
+        "Zoë-Anne",
+        "Nguyễn Thị Ánh",
+        "007",
+        "ᴀɴɴᴀ",
+    ],
     ...["Наташа", "Ελένη", "さくら", "王小美", "김민지", "فاطمة", "שרה", "प्रिया", "น้ำฝน", "ሰላም"],
     ...["علی\u200cرضا", "ශ්\u200dරියා", "葛\u{e0100}城さん", "🏋🏽‍♀️ Ana", "❤️❤️", "Ana 1️⃣", "Mo 🏴󠁧󠁢󠁳󠁣󠁴󠁿"],
 ])("the ordinary nickname %j is accepted", (nickname) => {
