@@ -1,4 +1,7 @@
-const CELSIUS = /\b(\d{2,3}(?: ?(?:-|–|to) ?\d{2,3})?) ?(?:℃|(?:[°º]|degrees)? ?C(?:elsius)?\b)/gi;
+const CELSIUS =
+    /((?:(?<!\w)-)?\b\d{2,3}(?: ?(?:-|–|to) ?-?\d{2,3})?) ?(?:℃|(?:[°º]|degrees)? ?C(?:elsius)?\b)/gi;
+/** A dash straight after a digit, or between spaces, is that of a range and not a minus. */
+const DEGREES = /(?:(?<!\w)-)?\d+/g;
 const FAHRENHEIT = /\d ?(?:℉|(?:[°º]|degrees)? ?F(?:ahrenheit)?\b)/i;
 
 /** To the nearest 5, as the dial of an oven goes. */
@@ -9,6 +12,6 @@ export function withFahrenheit(step: string): string {
     if (FAHRENHEIT.test(step)) return step;
     return step.replace(
         CELSIUS,
-        (written, degrees: string) => `${written} / ${degrees.replace(/\d+/g, toFahrenheit)}°F`,
+        (written, degrees: string) => `${written} / ${degrees.replace(DEGREES, toFahrenheit)}°F`,
     );
 }

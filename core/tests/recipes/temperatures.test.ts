@@ -13,3 +13,10 @@ test.each(["Heat to 180°C (350°F).", "Line an 18 cm tin with 12 cases.", "Turn
     "%j stays as written",
     (step) => expect(withFahrenheit(step)).toBe(step),
 );
+
+test.each([
+    ["Freeze at -18°C.", "Freeze at -18°C / 0°F."],
+    ["Keep at -25 to -20°C.", "Keep at -25 to -20°C / -15 to -5°F."],
+])("a temperature below zero keeps its sign: %s", (step, shown) => {
+    expect(withFahrenheit(step)).toBe(shown);
+});
