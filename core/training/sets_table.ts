@@ -1,7 +1,8 @@
 import type { ExerciseLog, WorkoutLog } from "../contract/training";
 import { byTime } from "../time/dates";
 import { fromStored, unitOf, type UnitSystem } from "../units";
-import { entriesByLog } from "./exercise_logs";
+import { entriesByLog, setsOf } from "./exercise_logs";
+import { measureOf } from "./sets";
 
 /** Her sets for a spreadsheet: a heading, and then a row for each set in the order she did them. */
 export function setsTable(
@@ -27,27 +28,18 @@ export function setsTable(
         .sort(byTime((log) => log.date + log.startedAt))
         .flatMap(({ id, date, title, feeling, note }) => {
             const setsSoFar = new Map<string, number>();
-            return (byLog.get(id) ?? [])
-                .flatMap((entry) => entry.sets.map((set) => ({ entry, set })))
-                .sort((a, b) => a.set.place - b.set.place)
-                .map(({ entry, set }) => {
-                    const number = (setsSoFar.get(entry.exerciseId) ?? 0) + 1;
-                    setsSoFar.set(entry.exerciseId, number);
-                    const weight = set.weightKg && fromStored(set.weightKg, unit);
-                    const inPlaceOf = set.inPlaceOf && entry.inPlaceOfName;
-                    return [
-                        date,
-                        title,
-                        entry.name,
-                        inPlaceOf,
-                        number,
-                        set.reps,
-                        weight,
-                        set.seconds,
-                        feeling,
-                        note,
-                    ];
-                });
+            const ofLog: ExerciseLog[] = byLog.get(id) ?? [];
+            return setsOf(ofLog).map((set) => {
+                const { exerciseId, reps, weightKg, seconds } = set;
+                const entry = ofLog.find(
+                    (each) => each.exerciseId === exerciseId && each.measure === measureOf(set),
+                );
+                const number = (setsSoFar.get(exerciseId) ?? 0) + 1;
+                setsSoFar.set(exerciseId, number);
+                const weight = weightKg && fromStored(weightKg, unit);
+                const inPlaceOf = set.inPlaceOf && entry?.inPlaceOfName;
+                return [date, title, entry?.name, inPlaceOf, number, reps, weight, seconds, feeling, note];
+            });
         });
     return [heading, ...rows];
 }
