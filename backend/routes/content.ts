@@ -11,18 +11,23 @@ import type { ContentSnapshot } from "../domains/content/snapshot";
 import { profileOf, scheduledWorkoutIds } from "../domains/member/history";
 import { route, type Call } from "./route";
 
+const itemsReply = <Item>(items: Item[]) => Object.freeze({ items });
+
+/** What every member gets alike. These are frozen, so that each is written out as JSON only once. */
 function repliesOf(content: ContentSnapshot) {
     const programs = publishedOf(content.programs);
-    const catalogue = catalogueOf(content);
+    const catalogue = Object.freeze(catalogueOf(content));
     return {
         content,
         listed: new Set(catalogue.workouts.map((workout) => workout.id)),
         catalogue,
-        programs: { items: programs },
-        details: new Map(programs.map((program) => [program.id, programDetailOf(content, program)])),
-        recipes: { items: publishedOf(content.recipes) },
-        collections: { items: publishedCollections(content) },
-        articles: { items: publishedOf(content.articles) },
+        programs: itemsReply(programs),
+        details: new Map(
+            programs.map((program) => [program.id, Object.freeze(programDetailOf(content, program))]),
+        ),
+        recipes: itemsReply(publishedOf(content.recipes)),
+        collections: itemsReply(publishedCollections(content)),
+        articles: itemsReply(publishedOf(content.articles)),
     };
 }
 

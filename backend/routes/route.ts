@@ -13,6 +13,16 @@ export interface Call<Given> {
 
 type Handler<Given, Result> = (call: Call<Given>) => Result | Promise<Result>;
 
+const written = new WeakMap<object, Buffer>();
+
+/** A frozen reply is one that many callers share and nothing changes, so it is written out only once. */
+function jsonOf(reply: unknown): string | Buffer {
+    if (!(reply instanceof Object && Object.isFrozen(reply))) return JSON.stringify(reply);
+    const json = written.get(reply) ?? Buffer.from(JSON.stringify(reply));
+    written.set(reply, json);
+    return json;
+}
+
 /** Serves an endpoint of the contract, with its schemas and its access level. */
 export function route<R extends Route>(
     app: FastifyInstance,
@@ -46,7 +56,7 @@ export function serve<Given>(
             const result = await handler({ input, userId: request.userId, request, reply });
             if (!endpoint.reply) return result;
             void reply.type("application/json; charset=utf-8").header("cache-control", "no-store");
-            return JSON.stringify(result);
+            return jsonOf(result);
         },
     });
 }
