@@ -23,13 +23,22 @@ export const exerciseLogs = pgTable(
     (table) => [
         ...syncedBy(table, table.id),
         index().on(table.userId, table.date),
-        index().on(table.userId, table.exerciseId, table.date),
-        // In the order of BEST_CANDIDATES, so that finding her best reads three rows however many there are.
+        // In the orders that pick an exercise's first, last and best rows, so that picking reads no others.
+        index("exercise_logs_order_index").on(
+            table.userId,
+            table.exerciseId,
+            table.measure,
+            table.date,
+            table.startedAt,
+            table.id,
+        ),
         index("exercise_logs_best_index").on(
             table.userId,
             table.exerciseId,
+            table.measure,
             table.rank.desc().nullsFirst(),
             table.startedAt,
+            table.id,
         ),
     ],
 );

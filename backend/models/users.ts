@@ -36,6 +36,8 @@ export const users = pgTable("users", {
     goalHistory: jsonb("goal_history").$type<GoalHistory>().notNull(),
     /** Rises with every change to her data. A phone asks for what changed since the one it has. */
     revision: integer("revision").notNull().default(0),
+    /** A phone with an earlier revision needs a full sync: a write since may have uncovered a row that it lacks. */
+    fullSyncBefore: integer("full_sync_before").notNull().default(0),
     ...timestamps(),
 });
 

@@ -13,3 +13,6 @@ export interface Selector<Field extends string = string> {
     where?: Partial<Record<Field, Condition>>;
     first?: FirstRows<Field>;
 }
+
+/** Every row of a table. */
+export const ALL = [{}] as const;

@@ -5,7 +5,7 @@ import { bodyEntry, progressPhoto } from "./body";
 import { lastChange } from "./last_change";
 import { outsideWorkout } from "./outside_workouts";
 import { collection, favourite } from "./saved_recipes";
-import type { Selector } from "./selector";
+import { ALL, type Selector } from "./selector";
 import { standingSwap } from "./swaps";
 import { exerciseLog, schedule, scheduledSession, workoutLog } from "./training";
 
@@ -24,7 +24,6 @@ const table = <Schema extends z.ZodObject>(
     declaration: TableDeclaration<Schema, keyof z.output<Schema> & string>,
 ) => declaration;
 
-const everyRow = () => [{}];
 const recentRows = (horizon: PlainDate) => [{ where: { date: { from: horizon } } }];
 
 /** The runs that a change on `date` or later can join or split, and the longest before them. */
@@ -49,7 +48,7 @@ export const FIRST_WORKOUT = {
 
 /** Every table of a member's rows that the rules read and change. Sync, the API and export follow from this. */
 export const MEMBER_TABLES = {
-    schedules: table({ row: () => schedule, key: "id", onPhone: everyRow, exportAs: "schedules" }),
+    schedules: table({ row: () => schedule, key: "id", onPhone: () => ALL, exportAs: "schedules" }),
     sessions: table({
         row: () => scheduledSession,
         key: "id",
@@ -63,7 +62,7 @@ export const MEMBER_TABLES = {
         onPhone(horizon) {
             const older = { date: { to: addDays(horizon, -1) } };
             const [counted, per] = [{ ...older, measure: ["reps"] }, "exerciseId"] as const;
-            const lastThree = { count: 3, by: { date: "desc", startedAt: "desc", id: "asc" }, per } as const;
+            const lastThree = { count: 3, by: { date: "desc", startedAt: "desc", id: "desc" }, per } as const;
             return [
                 ...recentRows(horizon),
                 { where: counted, first: BEST_CANDIDATES },
@@ -83,7 +82,7 @@ export const MEMBER_TABLES = {
     standingSwaps: table({
         row: () => standingSwap,
         key: "exerciseId",
-        onPhone: everyRow,
+        onPhone: () => ALL,
         exportAs: "standingSwaps",
     }),
     days: table({ row: () => activityDay, key: "date", onPhone: recentRows, exportAs: "activityDays" }),
@@ -100,12 +99,12 @@ export const MEMBER_TABLES = {
     achievements: table({
         row: () => userAchievement,
         key: "achievementId",
-        onPhone: everyRow,
+        onPhone: () => ALL,
         exportAs: "userAchievements",
     }),
-    bodyEntries: table({ row: () => bodyEntry, key: "date", onPhone: everyRow, exportAs: "bodyEntries" }),
-    photos: table({ row: () => progressPhoto, key: "id", onPhone: everyRow, exportAs: "progressPhotos" }),
-    favourites: table({ row: () => favourite, key: "recipeId", onPhone: everyRow, exportAs: "favourites" }),
-    collections: table({ row: () => collection, key: "id", onPhone: everyRow, exportAs: "collections" }),
+    bodyEntries: table({ row: () => bodyEntry, key: "date", onPhone: () => ALL, exportAs: "bodyEntries" }),
+    photos: table({ row: () => progressPhoto, key: "id", onPhone: () => ALL, exportAs: "progressPhotos" }),
+    favourites: table({ row: () => favourite, key: "recipeId", onPhone: () => ALL, exportAs: "favourites" }),
+    collections: table({ row: () => collection, key: "id", onPhone: () => ALL, exportAs: "collections" }),
     lastChanges: table({ row: () => lastChange, key: "subject", onPhone: null, exportAs: null }),
 };

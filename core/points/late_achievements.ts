@@ -1,7 +1,8 @@
 // For a badge that an editor publishes, or makes easier, after she has reached it.
 import type { AchievementDef } from "../contract/content";
 import type { Draft } from "../sync/draft";
-import { ALL, joinSlices, type Slice } from "../sync/slice";
+import { ALL } from "../contract/selector";
+import { joinSlices, type Slice } from "../sync/slice";
 import type { WriteContext } from "../sync/write_rule";
 import { byTime, earlier, later, type PlainDate } from "../time/dates";
 import { endOfDay } from "../time/zones";

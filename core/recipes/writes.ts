@@ -1,6 +1,7 @@
 import { MAX_COLLECTIONS, MAX_RECIPES_PER_COLLECTION } from "../limits";
 import { deleteForGood, deletableSlice, wasCreated } from "../sync/deletions";
-import { ALL, joinSlices, type Slice } from "../sync/slice";
+import { ALL } from "../contract/selector";
+import { joinSlices, type Slice } from "../sync/slice";
 import type { DraftReader } from "../sync/draft";
 import { found, Refusal } from "../refusal";
 import { noReply, type Need, type WriteRule, type WriteRules } from "../sync/write_rule";

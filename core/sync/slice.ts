@@ -1,13 +1,20 @@
 import type { MemberRows } from "../contract/member";
 import type { Condition, FirstRows, Selector } from "../contract/selector";
 import { MEMBER_TABLES } from "../contract/tables";
-import { addDays, startOfMonth, type PlainDate } from "../time/dates";
-import { TABLE_NAMES, type Changes, type Row, type Table, type TableName, type Tables } from "./tables";
+import { addDays, startOfMonth, utcDateOf, type PlainDate } from "../time/dates";
+import type { Instant } from "../time/instants";
+import {
+    keyOf,
+    TABLE_NAMES,
+    type Changes,
+    type Row,
+    type Table,
+    type TableName,
+    type Tables,
+} from "./tables";
 
 /** The rows that a rule or a read needs. The server turns it into one query; `selectRows` is its meaning. */
 export type Slice = { [Name in TableName]?: readonly Selector<keyof Row<Name> & string>[] };
-
-export const ALL = [{}] as const;
 
 /** The rows of all the slices. Spreading them into one object would keep only the last word on each table. */
 export function joinSlices(...slices: Slice[]): Slice {
@@ -96,16 +103,23 @@ export function phoneSlice(horizon: PlainDate): Slice {
 }
 
 /**
- * Whether these changes can make an unchanged row one of those that a phone keeps. Deleting her best old set
- * makes another the best, and the phone does not have that one.
+ * Whether a write's changes can make an unchanged row one of those that a phone keeps. Deleting her best old set
+ * makes another the best, and the phone does not have that one. `before` holds the rows that the write read.
  */
-export function mayUncoverRows({ rows, removals }: Changes, horizon: PlainDate): boolean {
-    const kept: Partial<Record<TableName, readonly Selector[]>> = phoneSlice(horizon);
+export function mayUncoverRows(before: Tables, { rows, removals }: Changes, now: Instant): boolean {
+    // No phone's horizon is later than this, since no zone is more than a day ahead of UTC.
+    const horizon = horizonOn(addDays(utcDateOf(Date.parse(now)), 1));
     return TABLE_NAMES.some((name) => {
-        const selectors = kept[name] ?? [];
+        const put: Row<TableName>[] = rows[name] ?? [];
+        const removed = removals.filter(({ table }) => table === name).map(({ key }) => key);
+        if (put.length + removed.length === 0) return false;
+        const selectors: readonly Selector[] = MEMBER_TABLES[name].onPhone?.(horizon) ?? [];
         if (!selectors.some(({ first }) => first)) return false;
+        const lost = [...removed, ...put.map((row) => keyOf(name, row))].flatMap(
+            (key) => before[name][key] ?? [],
+        );
         const isKeptAnyway = (row: AnyRow) =>
             selectors.some((each) => !each.first && select([row], each).length > 0);
-        return removals.some(({ table }) => table === name) || !(rows[name] ?? []).every(isKeptAnyway);
+        return ![...put, ...lost].every(isKeptAnyway);
     });
 }

@@ -1,6 +1,6 @@
 import type { Reply } from "@fitness/core/contract/endpoints";
 import { ownedBy, profileReply } from "@fitness/core/sync/replies";
-import { ALL } from "@fitness/core/sync/slice";
+import { ALL } from "@fitness/core/contract/selector";
 import { tablesOf } from "@fitness/core/sync/tables";
 import { newestFirst } from "@fitness/core/points/history_order";
 import { streakOn, streakSlice } from "@fitness/core/points/streak";

@@ -1,7 +1,7 @@
 import { isReached } from "@fitness/core/points/achievements";
 import { grantLateAchievements, lateAchievementsSlice } from "@fitness/core/points/late_achievements";
 import { Draft } from "@fitness/core/sync/draft";
-import { ALL } from "@fitness/core/sync/slice";
+import { ALL } from "@fitness/core/contract/selector";
 import { tablesOf } from "@fitness/core/sync/tables";
 import { localDate } from "@fitness/core/time/zones";
 import { randomUUID } from "node:crypto";
@@ -25,13 +25,13 @@ export async function catchUpAchievements(context: Context, lastRead: StoredHead
     const userId = lastRead.user.id;
     await transactionInHerTurn(context, userId, async (tx) => {
         const head = await lockMember(tx, userId);
-        const { revision: _, contentVersion, ...member } = head;
+        const { user, totals, goalHistory, entitlement, contentVersion } = head;
         const [now, { timezone }] = [context.now(), head.user];
         const today = localDate(now, timezone);
         const content = await context.content.at(contentVersion, tx);
         const slice = lateAchievementsSlice(today);
         const { rows } = await readMember(tx, userId, slice);
-        const draft = new Draft({ ...member, tables: tablesOf(rows) }, slice);
+        const draft = new Draft({ user, totals, goalHistory, entitlement, tables: tablesOf(rows) }, slice);
         grantLateAchievements(draft, { writeId: randomUUID(), madeAt: now, now, timezone, today, content });
         const { data, changes } = draft.finish();
         await saveMember(tx, head, data, changes, { key: undefined, route: "POST /sync" });

@@ -16,6 +16,7 @@ import type { MemberModel } from "./table_models";
 
 export interface StoredHead extends MemberHead {
     revision: number;
+    fullSyncBefore: number;
     contentVersion: number;
 }
 
@@ -48,6 +49,7 @@ const HEAD = {
     ),
     goalHistory: users.goalHistory,
     revision: users.revision,
+    fullSyncBefore: users.fullSyncBefore,
     contentVersion: currentContentVersion,
 };
 

@@ -90,7 +90,7 @@ const saveQuery = preparedByForm((db, { put, removeFrom, hasKey }: SaveForm) => 
         ...(removeFrom.length > 0 ? [recordRemovals(db)] : []),
         ...(hasKey ? [recordWrite(db)] : []),
     ];
-    const fields = ["revision", ...Object.keys(memberHead.shape.totals.shape)];
+    const fields = ["revision", "fullSyncBefore", ...Object.keys(memberHead.shape.totals.shape)];
     return db
         .with(...steps)
         .update(users)
@@ -104,7 +104,7 @@ export async function saveMember(
     before: StoredHead,
     after: MemberHead,
     changes: Changes,
-    write: { key: string | undefined; route: string; overtaken?: boolean },
+    write: { key: string | undefined; route: string; overtaken?: boolean; uncoversRows?: boolean },
 ): Promise<void> {
     const [userId, revision] = [before.user.id, before.revision + 1];
     if (after.user !== before.user || after.goalHistory !== before.goalHistory) await saveSettings(tx, after);
@@ -116,6 +116,7 @@ export async function saveMember(
     await saveQuery(tx, { put, removeFrom, hasKey: write.key !== undefined }).execute({
         userId,
         revision,
+        fullSyncBefore: write.uncoversRows ? revision : before.fullSyncBefore,
         ...after.totals,
         overtaken: false,
         ...write,

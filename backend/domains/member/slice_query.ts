@@ -1,7 +1,7 @@
 import type { FirstRows, Selector } from "@fitness/core/contract/selector";
 import { isList, type Slice } from "@fitness/core/sync/slice";
 import type { TableName } from "@fitness/core/sync/tables";
-import { and, asc, desc, eq, gte, lte, sql, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, gt, gte, lte, sql, type SQL } from "drizzle-orm";
 import { columnOf } from "../../database/columns";
 import type { Queries } from "../../database/database";
 import { isAnyOf, jsonFields, jsonList } from "../../database/json";
@@ -50,9 +50,13 @@ export function splitSlice(slice: Slice): { form: SliceForm; values: Record<stri
 export function sliceLists(db: Queries, form: SliceForm, scope: (model: MemberModel) => SQL | undefined) {
     function selectRows(table: TableName, { comparisons, first }: SelectorForm) {
         const model: MemberModel = MODELS[table];
-        const conditions = comparisons.map(({ field, operator, placeholder }) =>
-            OPERATORS[operator](columnOf(model, field), sql.placeholder(placeholder)),
-        );
+        const [sortedBy] = Object.keys(first?.by ?? {});
+        const conditions = comparisons.map(({ field, operator, placeholder }) => {
+            const condition = OPERATORS[operator](columnOf(model, field), sql.placeholder(placeholder));
+            // "is true" rules out the index of this range, through which PostgreSQL would read all of it and sort.
+            const isOtherRange = first && field !== sortedBy && (operator === "from" || operator === "to");
+            return isOtherRange ? sql`(${condition}) is true` : condition;
+        });
         const rowsWhere = (more?: SQL) =>
             db
                 .select(jsonFields(rowColumns(table)))
@@ -70,14 +74,18 @@ export function sliceLists(db: Queries, form: SliceForm, scope: (model: MemberMo
         if (!first.per) return firstWhere();
 
         const per = columnOf(model, first.per);
-        // The other conditions wait for each group, so that listing the groups reads only an index.
-        const onPer = conditions.filter((_, place) => comparisons[place]?.field === first.per);
-        const groups = db
-            .selectDistinct({ value: per })
-            .from(model)
-            .where(and(scope(model), ...onPer))
-            .as("groups");
-        return sql`(select firsts.* from ${groups}, lateral ${firstWhere(eq(per, groups.value))} firsts)`;
+        const group = sql`groups.value`;
+        const nextGroup = (after?: SQL) =>
+            db
+                .select({ per })
+                .from(model)
+                .where(and(scope(model), after))
+                .orderBy(per)
+                .limit(1);
+        // It steps from one value to the next in an index, where "distinct" would read all her rows.
+        const groups = sql`${nextGroup()} union all select next.* from groups, lateral ${nextGroup(gt(per, group))} next`;
+        return sql`(with recursive groups (value) as (${groups})
+            select firsts.* from groups, lateral ${firstWhere(eq(per, group))} firsts)`;
     }
 
     return Object.fromEntries(

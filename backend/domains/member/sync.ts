@@ -1,13 +1,14 @@
 import type { Input } from "@fitness/core/contract/endpoints";
 import type { SyncReply } from "@fitness/core/contract/endpoints/member";
-import { ALL, horizonOn, mayUncoverRows, phoneSlice, type Slice } from "@fitness/core/sync/slice";
+import { ALL } from "@fitness/core/contract/selector";
+import { horizonOn, phoneSlice, type Slice } from "@fitness/core/sync/slice";
 import { localDate } from "@fitness/core/time/zones";
 import type { Context } from "../context";
 import { currentEntitlement } from "../billing/renewals";
 import { mediaKeyFor } from "../media/keys";
 import { catchUpAchievements } from "./late_achievements";
 import { MAX_REVISIONS_BEHIND } from "./pruning";
-import { readMember } from "./read";
+import { readMember, type StoredHead } from "./read";
 
 // Changed rows go whatever their date, since a change can take a row out of what the phone keeps.
 const everyRowOf = (slice: Slice): Slice =>
@@ -28,25 +29,26 @@ export async function syncMember(
     )
         glance = await readMember(db, userId, {}, extras);
     const horizon = horizonOn(localDate(now, glance.head.user.timezone));
-    const behind = glance.head.revision - (phone.revision ?? -Infinity);
+    const since = phone.revision ?? -Infinity;
     // A phone can be ahead after the database was restored from a backup.
-    const tooFarApart = behind < 0 || behind > MAX_REVISIONS_BEHIND;
+    const changesSuffice = ({ revision, fullSyncBefore }: StoredHead) =>
+        since <= revision && since >= Math.max(revision - MAX_REVISIONS_BEHIND, fullSyncBefore);
 
     async function readChanges() {
-        if (behind === 0) return { ...glance, removals: [], full: false };
-        if (!tooFarApart) {
-            const since = phone.revision ?? 0;
+        if (since === glance.head.revision) return { ...glance, removals: [], full: false };
+        if (changesSuffice(glance.head)) {
             const changes = await readMember(db, userId, everyRowOf(phoneSlice(horizon)), {
                 ...extras,
                 since,
             });
-            if (!mayUncoverRows(changes, horizon)) return { ...changes, full: false };
+            // A write may have come between the two reads.
+            if (changesSuffice(changes.head)) return { ...changes, full: false };
         }
         return { ...(await readMember(db, userId, phoneSlice(horizon), extras)), removals: [], full: true };
     }
 
     const { head: stored, rows, removals, applied, full } = await readChanges();
-    const { revision, contentVersion, ...head } = stored;
+    const { revision, fullSyncBefore: _, contentVersion, ...head } = stored;
     const content =
         contentVersion === phone.contentVersion ? undefined : await context.content.at(contentVersion);
     return {

@@ -1,6 +1,7 @@
 import type { Endpoint } from "@fitness/core/contract/endpoint";
 import { endpoints, type Input, type Reply } from "@fitness/core/contract/endpoints";
 import { Draft } from "@fitness/core/sync/draft";
+import { mayUncoverRows } from "@fitness/core/sync/slice";
 import { tablesOf, type Changes, type MemberData } from "@fitness/core/sync/tables";
 import { Refusal } from "@fitness/core/refusal";
 import { hasAccess } from "@fitness/core/access/entitlement";
@@ -94,7 +95,8 @@ export async function performWrite<R extends WriteRoute>(
         applyToDraft(draft, write, judged);
         const { data, changes, overtaken } = draft.finish();
         await assertWithinAllowances(tx, before, changes);
-        await saveMember(tx, head, data, changes, { key, route, overtaken });
+        const uncoversRows = mayUncoverRows(before.tables, changes, now);
+        await saveMember(tx, head, data, changes, { key, route, overtaken, uncoversRows });
         return reply();
     });
 

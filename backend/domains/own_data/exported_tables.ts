@@ -37,6 +37,7 @@ const SECRET_COLUMNS: PgColumn[] = [subscriptions.id, subscriptions.replaces];
 const BOOKKEEPING = [
     "user_id",
     "revision",
+    "full_sync_before",
     "modified_at",
     "nickname_key",
     "changed_at",

@@ -1,4 +1,4 @@
-import { ALL } from "@fitness/core/sync/slice";
+import { ALL } from "@fitness/core/contract/selector";
 import { setsTable } from "@fitness/core/training/sets_table";
 import { stringify } from "csv-stringify";
 import type { Readable } from "node:stream";

@@ -73,6 +73,33 @@ test("when an older workout is deleted, the phone gets the one that takes its pl
     expect(weightsIn(await sync(her, revision))).toContain(7);
 });
 
+test("when a recent workout is deleted, the phone gets only the changes", async () => {
+    const { her } = await afterJanuary(5, 20);
+    const { id } = await log(her, "2027-05-31", [squat(8, 30)]);
+    const { revision } = await sync(her);
+    await her.ok(`DELETE /logs/${id}`);
+    expect(await sync(her, revision)).toMatchObject({
+        full: false,
+        removals: expect.arrayContaining([expect.objectContaining({ table: "exerciseLogs" })]),
+    });
+});
+
+test("a later write does not hide from the phone that an older workout was deleted", async () => {
+    const { her, logs } = await afterJanuary(5, 20);
+    const { revision } = await sync(her);
+    await her.ok(`DELETE /logs/${logs[1].id}`);
+    await log(her, "2027-05-31");
+    expect((await sync(her, revision)).full).toBe(true);
+});
+
+test("a phone that has synced since an older workout was deleted gets only the changes", async () => {
+    const { her, logs } = await afterJanuary(5, 20);
+    await her.ok(`DELETE /logs/${logs[1].id}`);
+    const { revision } = await sync(her);
+    await log(her, "2027-05-31");
+    expect((await sync(her, revision)).full).toBe(false);
+});
+
 test("a new workout reaches the phone by itself", async () => {
     const { her } = await afterJanuary(5, 6);
     const { revision } = await sync(her);
