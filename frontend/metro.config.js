@@ -17,10 +17,8 @@ config.transformer.getTransformOptions = async () => ({
 const UNUSED = [
     // Two icon fonts of about 1 MB each.
     [/./, /vector-icons\/MaterialCommunityIcons$|^expo-symbols$/],
-    // Messages in some fifty languages. English is loaded apart from these.
-    [/^zod$/, /^\.\.\/locales\/index\.js$|from-json-schema/],
-    // The app draws bars and lines only.
-    [/gifted-charts/, /^\.\/(Pie|Population|Radar|Bubble|CandleStick)/],
+    // Messages in some fifty languages, which would all run with zod. English is loaded apart from these.
+    [/^zod$/, /^\.\.\/locales\/index\.js$/],
 ];
 const timeZones = timeZonesFile();
 
@@ -30,9 +28,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
     if (importer === "moment-timezone" && name === "./data/packed/latest.json") {
         return { type: "sourceFile", filePath: timeZones };
     }
-    // One library requires it and the app imports it, which would bundle two builds of it.
-    const isESMImport = context.isESMImport || name === "react-hook-form";
-    return context.resolveRequest({ ...context, isESMImport }, name, platform);
+    return context.resolveRequest(context, name, platform);
 };
 
 module.exports = config;
