@@ -1,5 +1,5 @@
 import type { Input, Reply, Route } from "@fitness/core/contract/endpoints";
-import { create, type AxiosRequestConfig, type CreateAxiosDefaults } from "axios";
+import { create, type AxiosInstance, type AxiosRequestConfig, type CreateAxiosDefaults } from "axios";
 import { ApiError, ServerDownError, UnreachableError } from "./errors";
 
 const TIMEOUT_MS = 20_000;
@@ -31,8 +31,10 @@ function requestFor(route: Route, input: unknown): AxiosRequestConfig {
 }
 
 export function createTransport(defaults: CreateAxiosDefaults): Call {
-    const http = create({ timeout: TIMEOUT_MS, validateStatus: null, ...defaults });
+    let http: AxiosInstance | undefined;
     return async (route, input, options) => {
+        // Made at the first call, so that axios does not run before the first screen.
+        http ??= create({ timeout: TIMEOUT_MS, validateStatus: null, ...defaults });
         const { status, data } = await http
             .request({ ...requestFor(route, input), ...options })
             .catch((error: Error) => Promise.reject(new UnreachableError(error.message)));

@@ -16,6 +16,7 @@ export { mockCall };
 
 /** A Wednesday. */
 export const NOW = "2027-01-06T09:00:00.000Z";
+const FIRST_FRAME_MS = 20;
 export const PROGRAM_ID = derivedId("program", "strong-start");
 
 const fixtures = readFixtures(join(__dirname, "../../backend/fixtures"));
@@ -64,7 +65,18 @@ export async function renderAsMember(
     await account.loaded;
     await account.clock.setBy(async () => ({ now: NOW }));
     await prepare(account);
+    await launch(path);
+    return account;
+}
+
+/** Renders the whole app and lets its first frame pass, which starts sync and the services. */
+export async function launch(path = "/") {
     renderRouter("./app", { initialUrl: path });
     await act(async () => {});
-    return account;
+    await act(async () => {
+        // The clock is put back, so that a test's times stay round.
+        const now = Date.now();
+        jest.advanceTimersByTime(FIRST_FRAME_MS);
+        jest.setSystemTime(now);
+    });
 }

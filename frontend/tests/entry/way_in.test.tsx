@@ -1,8 +1,8 @@
-import { mockCall, NOW, renderAsMember } from "../render_as_member";
+import { launch, mockCall, NOW, renderAsMember } from "../render_as_member";
 import { Picker } from "@react-native-picker/picker";
 import { getCalendars, getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { ApiError, UnreachableError } from "@/api/errors";
 import { toast } from "@/components/general/toast";
 import { signOut } from "@/state/current_account";
@@ -37,8 +37,7 @@ function serverAnswers(replies, otherwise = new UnreachableError()) {
 
 async function restart() {
     screen.unmount();
-    renderRouter("./app", { initialUrl: "/" });
-    await act(async () => {});
+    await launch();
 }
 
 describe("her details", () => {
@@ -155,8 +154,7 @@ describe("Welcome", () => {
         await askForCode();
         screen.unmount();
         jest.setSystemTime(Date.parse(NOW) + 11 * 60_000);
-        renderRouter("./app", { initialUrl: "/" });
-        await act(async () => {});
+        await launch();
         expect(screen.getByText("Send code")).toBeTruthy();
     });
 
