@@ -3,6 +3,7 @@ import { addDays } from "@fitness/core/time/dates";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { browserApp, START } from "./support/app";
+import { announceBadges } from "./support/badges";
 import { trainingOn } from "./support/training";
 
 const app = browserApp();
@@ -29,12 +30,14 @@ async function memberOfLongAgo() {
     for (let count = 0; count < 70; count++)
         logs.push(await logOn(her, addDays("2026-04-01", 2 * count), [squat(5 + Math.floor(count / 10))]));
     await app.setTime(START);
+    await announceBadges(her);
     return { her, logs };
 }
 
 test("offline, she corrects a slip, and her best and next time's weight follow", async () => {
     const her = await app.member();
     const { id } = await logOn(her, START.slice(0, 10), [squat(220, { targetReps: 10 })]);
+    await announceBadges(her);
     const isSquat = (item) => item.exerciseId === SQUAT;
     const next = (await her.call("GET /catalogue")).workouts.find((workout) => workout.id === NEXT_TIME);
     const phone = await app.open(her, `/train/workouts/${next.id}`);
@@ -83,6 +86,7 @@ test("offline, she corrects a slip, and her best and next time's weight follow",
 test("in pounds, an untouched weight is kept exactly, and deleting says what it takes back", async () => {
     const her = await app.member({ unitSystem: "imperial" });
     const { id } = await logOn(her, START.slice(0, 10), [squat(10), squat(10), squat(10)]);
+    await announceBadges(her);
     const phone = await app.open(her);
     await phone.tap(/^Legs and glutes/);
     await phone.tap("Edit");

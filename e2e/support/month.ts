@@ -1,4 +1,5 @@
 import { addDays, datesBetween, weekdayOf } from "@fitness/core/time/dates";
+import { announceBadges } from "./badges";
 import { finish, scheduled, walk } from "./calendar";
 
 /** A Monday, in the last week of her program. */
@@ -29,8 +30,6 @@ export async function memberWithAMonth(app, settings = {}) {
     }
     await app.setTime(`${MONTH_END}T09:00:00Z`);
     await walk(her, MONTH_END, 5310);
-    const { rows } = await her.call("POST /sync", { revision: null, contentVersion: null, writeIds: [] });
-    const achievementIds = rows.achievements.map((badge) => badge.achievementId);
-    await her.call("POST /achievements/announced", { achievementIds });
+    await announceBadges(her);
     return { her, session: sessionOn(MONTH_END) };
 }
