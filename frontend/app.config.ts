@@ -73,7 +73,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
             ],
         },
         web: { output: "single", favicon: "./assets/splash.png" },
-        experiments: { baseUrl: "/app" },
+        experiments: { baseUrl: "/app", reactCompiler: true },
         extra: { apiUrl },
         plugins: [
             ["expo-router", { sitemap: false }],

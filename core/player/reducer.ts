@@ -99,6 +99,12 @@ function finishSet(active: ActiveWorkout): ActiveWorkout {
     return needsRest ? enter(next, "rest", item.restSeconds) : approachSet(next);
 }
 
+/** The rest that will follow the set that she is on, if there is one. */
+export function restAfterSet(active: ActiveWorkout): ActiveWorkout | undefined {
+    const after = finishSet(active);
+    return after.phase === "rest" ? after : undefined;
+}
+
 function broughtTo(active: ActiveWorkout, now: Instant): ActiveWorkout {
     const timer = active.timer && { ...active.timer, leftMs: timeLeftMs(active, now) };
     return { ...active, asOf: now, timer, activeMs: activeMsAt(active, now) };

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
-import { useCelebrationWarmUp } from "@/components/celebration/use_warm_up";
 import { choicesFrom, type ChoiceParams } from "@/components/workout/choice_params";
 import { WorkoutEntry } from "@/components/workout/workout_entry";
 
@@ -9,7 +8,6 @@ type Params = ChoiceParams & { workoutId?: string; sessionId?: string };
 export default function WorkoutScreen() {
     const { workoutId, sessionId, short, swaps } = useLocalSearchParams<Params>();
     const choices = useMemo(() => choicesFrom({ short, swaps }), [short, swaps]);
-    useCelebrationWarmUp();
     return (
         <WorkoutEntry
             key={`${workoutId} ${sessionId}`}

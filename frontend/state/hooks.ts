@@ -9,12 +9,13 @@ import { localDate } from "@fitness/core/time/zones";
 import { unitOf, type Unit } from "@fitness/core/units";
 import { createContext, use, useMemo } from "react";
 import { Platform } from "react-native";
-import { useStore } from "zustand";
+import { useStore, type StoreApi } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { API_URL } from "@/api/address";
 import type { Account } from "./account";
 import { useClock } from "./clock";
 import type { MemberState } from "./member_store";
+import type { PlayerState } from "./player_store";
 import type { Content } from "./view";
 
 /** Provided round every screen of a signed-in member, once her data is on the phone. */
@@ -24,8 +25,15 @@ export function useAccount(): Account {
     return found(use(AccountContext), "account");
 }
 
+/** Provided by `ScreenStores`. Outside a screen, the hooks read the account's own stores. */
+export const ScreenStoresContext = createContext<{
+    member: StoreApi<MemberState>;
+    player: StoreApi<PlayerState>;
+} | null>(null);
+
 export function useMemberState<Value>(select: (state: MemberState) => Value): Value {
-    return useStore(useAccount().member, select);
+    const { member } = useAccount();
+    return useStore(use(ScreenStoresContext)?.member ?? member, select);
 }
 
 /** `select` must return a stored value or a primitive; derive lists with `useMemo`. */

@@ -1,5 +1,6 @@
+import { use } from "react";
 import { useStore } from "zustand";
-import { useAccount } from "./hooks";
+import { ScreenStoresContext, useAccount } from "./hooks";
 import type { PlayerState, PlayerStore } from "./player_store";
 
 export function usePlayer(): PlayerStore {
@@ -7,7 +8,8 @@ export function usePlayer(): PlayerStore {
 }
 
 export function usePlayerState<Value>(select: (state: PlayerState) => Value): Value {
-    return useStore(usePlayer().store, select);
+    const { store } = usePlayer();
+    return useStore(use(ScreenStoresContext)?.player ?? store, select);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
+import { startTransition, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Gate } from "@/components/gate/gate";
@@ -7,6 +8,7 @@ import { Icon } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 
 const BAR_HEIGHT = 58;
+const SETTLED_AFTER_MS = 1_000;
 const TABS = [
     { route: "index", label: "tabs.home", icon: "house" },
     { route: "train", label: "tabs.train", icon: "dumbbell" },
@@ -15,9 +17,20 @@ const TABS = [
     { route: "profile", label: "tabs.profile", icon: "user" },
 ] as const;
 
+/** Turns true soon after the start, in a render that gives way to her taps. */
+function useHasSettled(): boolean {
+    const [hasSettled, setHasSettled] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => startTransition(() => setHasSettled(true)), SETTLED_AFTER_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return hasSettled;
+}
+
 export default function TabsLayout() {
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
+    const hasSettled = useHasSettled();
     return (
         <Tabs
             screenLayout={({ route, children }) =>
@@ -46,6 +59,8 @@ export default function TabsLayout() {
                     name={route}
                     options={{
                         title: t(label),
+                        // The calendar is drawn unseen. That also starts the animation library, which Celebration needs.
+                        lazy: !(route === "train" && hasSettled),
                         tabBarIcon: ({ focused }) => (
                             <Icon name={icon} size={19} color={focused ? "primary" : "muted"} />
                         ),

@@ -17,11 +17,9 @@ import { MoveSheet } from "./move_sheet";
 import { PeriodHeader } from "./period_header";
 import { RunningPrograms } from "./running_programs";
 import { ShiftSheet } from "@/components/schedule/shift_sheet";
+import type { CalendarPlace } from "./use_calendar_place";
 import { useMonth } from "./use_month";
 import { useProgramRuns } from "@/components/schedule/use_program_runs";
-
-/** Without a `date` it follows today. `shift` names the schedule whose "Shift the rest" is open. */
-export type CalendarPlace = { date?: PlainDate; shift?: string; view?: "year" };
 
 export function CalendarView({
     date,

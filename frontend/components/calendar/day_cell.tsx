@@ -50,68 +50,77 @@ export const DayCell = memo(function DayCell({ day, isToday, selected, takesDrop
     const marks = day ? marksOf(day) : [];
     const badges = marks.length > MOST_BADGES ? marks.slice(0, 1) : marks;
     const tinted = takesDrop ?? goalMet;
+    const badgeSize = marks.length > 1 ? 17 : 20;
     return (
-        <View style={[styles.place, tinted && { backgroundColor: colors.tint }]}>
-            <Touchable
-                testID={day ? `day-${day.date}` : undefined}
-                aria-label={day ? spoken(day, isToday) : undefined}
-                {...(Platform.OS === "web" ? { "aria-pressed": selected } : { "aria-selected": selected })}
-                onPress={() => day && onPress(day.date)}
-                style={[styles.button, !day && styles.gone, day && liftableSession(day) && styles.liftable]}
-            >
-                {day && (
-                    <View style={[styles.face, takesDrop === false && styles.dimmed]}>
-                        <View style={styles.line}>
-                            {goalMet && <Icon name="fire" size={10} color="onTint" />}
-                            <View style={[styles.date, isToday && { backgroundColor: colors.primary }]}>
-                                <Text
-                                    variant="caption"
-                                    color={isToday ? "onPrimary" : "text"}
-                                    bold={isToday}
-                                    maxFontSizeMultiplier={MOST_GROWTH}
-                                >
-                                    {Number(day.date.slice(8))}
-                                </Text>
-                            </View>
-                        </View>
-                        <View style={[styles.line, styles.badges, marks.length > 1 && styles.spread]}>
-                            {badges.map((mark, place) => (
-                                <MarkBadge key={place} mark={mark} size={marks.length > 1 ? 17 : 20} />
-                            ))}
-                            {badges.length < marks.length && (
-                                <Text variant="small" color="text" bold maxFontSizeMultiplier={MOST_GROWTH}>
-                                    +{marks.length - badges.length}
-                                </Text>
-                            )}
-                        </View>
-                    </View>
-                )}
-            </Touchable>
-            <View
-                style={[
-                    styles.overlay,
-                    selected ? styles.frame : styles.rules,
-                    { borderColor: colors[selected ? "primary" : "hairline"] },
-                ]}
-            />
-        </View>
+        <Touchable
+            testID={day ? `day-${day.date}` : undefined}
+            aria-label={day ? spoken(day, isToday) : undefined}
+            aria-hidden={!day}
+            disabled={!day}
+            {...(Platform.OS === "web" ? { "aria-pressed": selected } : { "aria-selected": selected })}
+            onPress={() => day && onPress(day.date)}
+            style={[
+                styles.cell,
+                { borderColor: colors.hairline },
+                tinted && { backgroundColor: colors.tint },
+                marks.length > 1 && styles.spread,
+                takesDrop === false && styles.dimmed,
+                day && liftableSession(day) && styles.liftable,
+            ]}
+        >
+            {goalMet && <Icon name="fire" size={10} color="onTint" style={styles.fire} />}
+            {day && (
+                <Text
+                    variant="caption"
+                    color={isToday ? "onPrimary" : "text"}
+                    bold={isToday}
+                    maxFontSizeMultiplier={MOST_GROWTH}
+                    style={[styles.date, isToday && { backgroundColor: colors.primary }]}
+                >
+                    {Number(day.date.slice(8))}
+                </Text>
+            )}
+            {badges.map((mark, place) => (
+                <MarkBadge key={place} mark={mark} size={badgeSize} />
+            ))}
+            {badges.length < marks.length && (
+                <Text variant="small" color="text" bold maxFontSizeMultiplier={MOST_GROWTH}>
+                    +{marks.length - badges.length}
+                </Text>
+            )}
+            {selected && <View style={[styles.frame, { borderColor: colors.primary }]} />}
+        </Touchable>
     );
 });
 
 const styles = StyleSheet.create({
-    place: { flex: 1, height: CELL_HEIGHT },
-    button: { flex: 1, minWidth: 0 },
-    gone: { display: "none" },
+    cell: {
+        flex: 1,
+        minWidth: 0,
+        height: CELL_HEIGHT,
+        flexDirection: "row",
+        alignItems: "flex-end",
+        justifyContent: "flex-end",
+        padding: 3,
+        borderRightWidth: 1,
+        borderBottomWidth: 1,
+        pointerEvents: "box-only",
+    },
+    // Each has its own half of the day, which is how a hold chooses between two sessions.
+    spread: { justifyContent: "space-around" },
+    dimmed: { opacity: 0.35 },
     // A browser would otherwise take a downward drag for a scroll.
     liftable: Platform.select({ web: { touchAction: "none" }, default: {} }),
-    face: { flex: 1, justifyContent: "space-between", padding: 3, pointerEvents: "none" },
-    dimmed: { opacity: 0.35 },
-    line: { flexDirection: "row", alignItems: "center" },
-    date: { marginLeft: "auto", minWidth: 18, alignItems: "center", paddingHorizontal: 2, borderRadius: 6 },
-    badges: { justifyContent: "flex-end", gap: 2, paddingRight: 1, paddingBottom: 1 },
-    // Each has its own half of the day, which is how a hold chooses between two sessions.
-    spread: { justifyContent: "space-around", gap: 0 },
-    overlay: { position: "absolute", inset: 0, pointerEvents: "none" },
-    rules: { borderRightWidth: 1, borderBottomWidth: 1 },
-    frame: { borderWidth: 2 },
+    fire: { position: "absolute", top: 6, left: 3 },
+    date: {
+        position: "absolute",
+        top: 3,
+        right: 2,
+        minWidth: 18,
+        paddingHorizontal: 2,
+        textAlign: "center",
+        borderRadius: 6,
+        overflow: "hidden",
+    },
+    frame: { position: "absolute", inset: 0, borderWidth: 2 },
 });

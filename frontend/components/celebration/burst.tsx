@@ -6,8 +6,8 @@ import Animated, {
     useAnimatedStyle,
     useSharedValue,
     withTiming,
-    type SharedValue,
 } from "react-native-reanimated";
+import { Path, Svg } from "react-native-svg";
 import { Icon, type IconName } from "@/components/general/icon";
 import { radius, useTheme, type ColorName } from "@/styles/theme";
 import { useReducedMotion } from "@/util/use_reduced_motion";
@@ -16,16 +16,24 @@ const DISC = 88;
 const COLORS: readonly ColorName[] = ["primary", "button", "accent"];
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-/** Laid out like a sunflower's seeds, which scatters them evenly with no randomness. */
-const PIECES = Array.from({ length: 36 }, (_, index) => {
-    const reach = 0.5 + 0.5 * Math.sqrt(index / 36);
-    return {
-        x: Math.cos(index * GOLDEN_ANGLE) * reach * 175,
-        y: Math.sin(index * GOLDEN_ANGLE) * reach * 54,
-        turn: 180 + ((index * 67) % 360),
-        color: COLORS[index % COLORS.length] ?? "primary",
-    };
-});
+const PIECES = 36;
+const SPREAD = { width: 364, height: 122 };
+
+/** One scrap of paper as a short, thick line. They lie like a sunflower's seeds, evenly and with no randomness. */
+function piece(index: number): string {
+    const reach = 0.5 + 0.5 * Math.sqrt(index / PIECES);
+    const x = SPREAD.width / 2 + Math.cos(index * GOLDEN_ANGLE) * reach * 175;
+    const y = SPREAD.height / 2 + Math.sin(index * GOLDEN_ANGLE) * reach * 54;
+    const [dx, dy] = [6 * Math.cos(index), 6 * Math.sin(index)];
+    return `M${x - dx} ${y - dy}L${x + dx} ${y + dy}`;
+}
+
+const CONFETTI = COLORS.map((color, first) => ({
+    color,
+    path: Array.from({ length: PIECES / COLORS.length }, (_, nth) => piece(first + nth * COLORS.length)).join(
+        "",
+    ),
+}));
 
 /** The disc grows in, and unless it is `quiet`, confetti flies out from behind it and stays. */
 export function Burst({ icon, quiet }: { icon: IconName; quiet?: boolean }) {
@@ -38,10 +46,19 @@ export function Burst({ icon, quiet }: { icon: IconName; quiet?: boolean }) {
     const grow = useAnimatedStyle(() => ({
         transform: [{ scale: interpolate(progress.get(), [0, 0.6, 1], [0.3, 1.12, 1]) }],
     }));
+    const fly = useAnimatedStyle(() => ({ transform: [{ scale: progress.get() }] }));
 
     return (
         <View aria-hidden style={styles.burst}>
-            {!quiet && PIECES.map((piece, index) => <Piece key={index} {...piece} progress={progress} />)}
+            {!quiet && (
+                <Animated.View style={[styles.confetti, fly]}>
+                    <Svg {...SPREAD}>
+                        {CONFETTI.map(({ color, path }) => (
+                            <Path key={color} d={path} stroke={colors[color]} strokeWidth={7} />
+                        ))}
+                    </Svg>
+                </Animated.View>
+            )}
             <Animated.View
                 style={[styles.disc, { backgroundColor: quiet ? colors.tint : colors.primary }, grow]}
             >
@@ -49,18 +66,6 @@ export function Burst({ icon, quiet }: { icon: IconName; quiet?: boolean }) {
             </Animated.View>
         </View>
     );
-}
-
-function Piece({ x, y, turn, color, progress }: (typeof PIECES)[number] & { progress: SharedValue<number> }) {
-    const { colors } = useTheme();
-    const flight = useAnimatedStyle(() => ({
-        transform: [
-            { translateX: x * progress.get() },
-            { translateY: y * progress.get() },
-            { rotate: `${turn * progress.get()}deg` },
-        ],
-    }));
-    return <Animated.View style={[styles.piece, { backgroundColor: colors[color] }, flight]} />;
 }
 
 const styles = StyleSheet.create({
@@ -76,5 +81,5 @@ const styles = StyleSheet.create({
         alignItems: "center",
         justifyContent: "center",
     },
-    piece: { position: "absolute", width: 7, height: 12, borderRadius: 2 },
+    confetti: { position: "absolute" },
 });

@@ -7,6 +7,7 @@ import { Banner } from "@/components/general/banner";
 import { EmptyState } from "@/components/general/empty_state";
 import { Screen, ScreenBanner } from "@/components/general/screen";
 import { useEntitlement, useMember } from "@/state/hooks";
+import { ScreenStores } from "@/state/screen_stores";
 import { useWorkoutUnderWay } from "@/state/workout_under_way";
 import { Lock } from "./lock";
 import { accessOf } from "./screen_access";
@@ -29,8 +30,18 @@ function WorkoutGate({ lapsed, children }: { lapsed: boolean; children: ReactNod
     return useWorkoutUnderWay() || !lapsed ? children : <Lock />;
 }
 
+type Props = { route: string; children: ReactNode };
+
 /** Round every screen, however she came to it. A locked screen is never mounted, so it fetches nothing. */
-export function Gate({ route, children }: { route: string; children: ReactNode }) {
+export function Gate(props: Props) {
+    return (
+        <ScreenStores>
+            <Access {...props} />
+        </ScreenStores>
+    );
+}
+
+function Access({ route, children }: Props) {
     const { t } = useTranslation("billing");
     const access = accessOf(route);
     const { status } = useEntitlement();

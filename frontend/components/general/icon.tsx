@@ -1,7 +1,8 @@
 import solidFont from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf";
 import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/FontAwesome6Free.json";
 import createIconSet from "@expo/vector-icons/createIconSet";
-import { View } from "react-native";
+import { memo } from "react";
+import { StyleSheet, type StyleProp, type TextStyle } from "react-native";
 import { useTheme, type ColorName } from "@/styles/theme";
 
 // The package's own FontAwesome6 set would bundle the regular and brand fonts too.
@@ -9,25 +10,23 @@ const Glyph = createIconSet(glyphs, "FontAwesome6Free-Solid", solidFont);
 
 export type IconName = keyof typeof glyphs;
 
-type Props = { name: IconName; size?: number; color?: ColorName };
+type Props = { name: IconName; size?: number; color?: ColorName; style?: StyleProp<TextStyle> };
 
 /** Decoration only: the control or text beside an icon carries its meaning. */
-export function Icon({ name, size = 16, color = "text" }: Props) {
+export const Icon = memo(function Icon({ name, size = 16, color = "text", style }: Props) {
     const { colors } = useTheme();
+    // The widest glyph's width, so that icons line up in a column.
+    const box = size * 1.25;
     return (
-        <View
+        <Glyph
             aria-hidden
-            style={{
-                width: size * 1.25,
-                height: size * 1.25,
-                alignItems: "center",
-                justifyContent: "center",
-            }}
-        >
-            <Glyph name={name} size={size} color={colors[color]} />
-        </View>
+            name={name}
+            size={size}
+            color={colors[color]}
+            style={[styles.glyph, { minWidth: box, lineHeight: box }, style]}
+        />
     );
-}
+});
 
 /** Makes Paper's components draw from the same font. */
 export const paperSettings = {
@@ -35,3 +34,5 @@ export const paperSettings = {
         <Glyph aria-hidden name={name} size={size} color={color} />
     ),
 };
+
+const styles = StyleSheet.create({ glyph: { textAlign: "center", includeFontPadding: false } });

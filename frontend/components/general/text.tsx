@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 import { typeScale, useTheme, type ColorName, type TextVariant } from "@/styles/theme";
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName; bold?: boolean; center?: boolean };
@@ -32,13 +32,19 @@ export function Text({ variant = "body", color, bold, center, style, ...rest }: 
             {...(level && !rest.role && { role: "heading", "aria-level": level })}
             maxFontSizeMultiplier={MAX_GROWTH[variant]}
             style={[
-                typeScale[variant],
+                styles[variant],
                 { color: colors[color ?? DEFAULT_COLOR[variant] ?? "text"] },
-                bold && { fontWeight: "700" },
-                center && { textAlign: "center" },
+                bold && styles.bold,
+                center && styles.center,
                 style,
             ]}
             {...rest}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    ...typeScale,
+    bold: { fontWeight: "700" },
+    center: { textAlign: "center" },
+});

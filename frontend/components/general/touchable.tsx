@@ -1,6 +1,13 @@
 import type { ReactNode } from "react";
-import type { PressableProps, StyleProp, ViewStyle } from "react-native";
-import { TouchableRipple } from "react-native-paper";
+import {
+    Platform,
+    Pressable,
+    StyleSheet,
+    View,
+    type PressableProps,
+    type StyleProp,
+    type ViewStyle,
+} from "react-native";
 import { sizes, useTheme } from "@/styles/theme";
 import { shieldTap } from "./tap_shield";
 
@@ -12,6 +19,7 @@ type Props = Pick<
     | "aria-selected"
     | "aria-expanded"
     | "aria-busy"
+    | "aria-hidden"
     | "accessibilityHint"
     | "testID"
 > & {
@@ -28,18 +36,29 @@ type Props = Pick<
 export function Touchable({ onPress, once, style, children, ...rest }: Props) {
     const { colors } = useTheme();
     return (
-        <TouchableRipple
+        <Pressable
             role="button"
-            rippleColor={colors.pressed}
-            underlayColor={colors.pressed}
+            android_ripple={{ color: colors.pressed, foreground: true }}
             onPress={(event) => {
                 if (once) shieldTap(event);
                 onPress();
             }}
-            style={[{ minHeight: sizes.touch, minWidth: sizes.touch, overflow: "hidden" }, style]}
+            style={[styles.target, style]}
             {...rest}
         >
-            <>{children}</>
-        </TouchableRipple>
+            {({ pressed }) => (
+                <>
+                    {children}
+                    {pressed && Platform.OS !== "android" && (
+                        <View style={[styles.tint, { backgroundColor: colors.pressed }]} />
+                    )}
+                </>
+            )}
+        </Pressable>
     );
 }
+
+const styles = StyleSheet.create({
+    target: { minHeight: sizes.touch, minWidth: sizes.touch, overflow: "hidden" },
+    tint: { position: "absolute", inset: 0, pointerEvents: "none" },
+});

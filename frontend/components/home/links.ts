@@ -1,5 +1,5 @@
 import { router, useNavigation } from "expo-router";
-import type { CalendarPlace } from "@/components/calendar/calendar_view";
+import type { CalendarPlace } from "@/components/calendar/use_calendar_place";
 
 /** The Progress hub goes beneath the screen, for Back to land on. */
 export function openProgress(screen: "activity" | "points" | "achievements"): void {

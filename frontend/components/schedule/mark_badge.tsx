@@ -1,5 +1,6 @@
 import type { Mark } from "@fitness/core/calendar/day";
-import { View } from "react-native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/general/icon";
 import { radius, useTheme, type ColorName } from "@/styles/theme";
 
@@ -23,14 +24,15 @@ const LOOKS: Record<Mark, Look> = {
 };
 
 /** Each kind has a shape of its own, so that none is told by colour alone. */
-export function MarkBadge({ mark, size = 20 }: { mark: Mark; size?: number }) {
+export const MarkBadge = memo(function MarkBadge({ mark, size = 20 }: { mark: Mark; size?: number }) {
     const { colors } = useTheme();
     const { icon, ink, fill, ring, square, iconShare = 0.55 } = LOOKS[mark];
     return (
         <View
             style={[
-                { width: size, height: size, alignItems: "center", justifyContent: "center" },
-                { borderRadius: square ? size / 5 : radius.round },
+                styles.badge,
+                { width: size, height: size },
+                square && { borderRadius: size / 5 },
                 fill && { backgroundColor: colors[fill] },
                 ring && { borderWidth: 1, borderStyle: ring, borderColor: colors[ink] },
             ]}
@@ -38,4 +40,8 @@ export function MarkBadge({ mark, size = 20 }: { mark: Mark; size?: number }) {
             <Icon name={icon} size={Math.round(size * iconShare)} color={ink} />
         </View>
     );
-}
+});
+
+const styles = StyleSheet.create({
+    badge: { alignItems: "center", justifyContent: "center", borderRadius: radius.round },
+});

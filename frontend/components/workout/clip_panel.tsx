@@ -1,6 +1,6 @@
 import type { Exercise } from "@fitness/core/contract/content";
 import type { ActiveWorkout } from "@fitness/core/player/active_workout";
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/general/icon";
@@ -25,7 +25,9 @@ type Props = Pick<ActiveWorkout, "side" | "paused"> & {
 
 /** The clip, with the next one loading unseen, and the controls that lie over it. */
 export const ClipPanel = memo(function ClipPanel(props: Props) {
-    const { exercise, upcoming, side, paused, timed, hidden, back, onHowTo } = props;
+    const { exercise, side, paused, timed, hidden, back, onHowTo } = props;
+    // Starting a video is slow, and this one is not needed yet.
+    const upcoming = useDeferredValue(props.upcoming);
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
     const player = usePlayer();

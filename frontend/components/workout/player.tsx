@@ -1,8 +1,8 @@
 import { hasSetsLeft } from "@fitness/core/player/active_item";
 import { itemAt, nextPosition, type ActiveWorkout } from "@fitness/core/player/active_workout";
-import { backStepOf } from "@fitness/core/player/reducer";
+import { backStepOf, restAfterSet } from "@fitness/core/player/reducer";
 import { useKeepAwake } from "expo-keep-awake";
-import { useEffect, useRef } from "react";
+import { Activity, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { Banner } from "@/components/general/banner";
@@ -39,6 +39,7 @@ function Step({ active }: { active: ActiveWorkout }) {
     const { sheet, show, close } = useSheets(active);
     const item = itemAt(active);
     const resting = active.phase === "rest";
+    const rest = resting ? active : restAfterSet(active);
     const back = backStepOf(active);
     const scrollRef = useRef<ScrollView>(null);
 
@@ -73,19 +74,14 @@ function Step({ active }: { active: ActiveWorkout }) {
                 back={back ? (back.undoesSet ? "undo" : "back") : null}
                 onHowTo={show.howTo}
             />
-            {resting ? (
-                <Rest active={active} onChange={show.effortAt} />
-            ) : (
-                <>
-                    <StepWords
-                        exercise={item.exercise}
-                        set={active.set}
-                        sets={item.sets}
-                        block={item.block}
-                    />
-                    <Tiles active={active} onType={show.effort} />
-                </>
-            )}
+            {/* Whichever comes next is drawn unseen, so that her tap has only to show it. */}
+            <Activity mode={resting ? "visible" : "hidden"}>
+                {rest && <Rest active={rest} onChange={show.effortAt} />}
+            </Activity>
+            <Activity mode={resting ? "hidden" : "visible"}>
+                <StepWords exercise={item.exercise} set={active.set} sets={item.sets} block={item.block} />
+                <Tiles active={active} onType={show.effort} />
+            </Activity>
             <Advice active={active} onSwap={show.swap} />
             {!resting && <CueBelow exercise={item.exercise} />}
             {sheet && <PlayerSheet key={sheet.opening} {...sheet} active={active} onClose={close} />}
