@@ -106,7 +106,7 @@ test("with Sunday-first weeks and a phone in another zone, old months keep their
         await phone.sees(line);
 
     await phone.goOffline();
-    await phone.page.reload();
+    await phone.go("/train?date=2027-01-06");
     await grid.shows("2027-01-06", /done/);
     await phone.tap("Previous month");
     await phone.sees("This month isn't on your phone yet. Connect to see it.");

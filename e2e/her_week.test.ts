@@ -117,7 +117,7 @@ test("lapsed, she reads her years back to her first day, opens a month that star
     await phone.fits("2 workouts · 60 min · 3 goal days");
 
     await phone.goOffline();
-    await phone.page.reload();
+    await phone.go("/train?date=2027-01-08");
     await phone.tab("Year");
     await totals.filter({ hasText: "2workouts" }).waitFor();
 });
