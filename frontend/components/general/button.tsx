@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, cloneElement, isValidElement, type ReactNode } from "react";
 import {
     ActivityIndicator,
     StyleSheet,
@@ -65,14 +65,14 @@ export function Button({ label, variant = "primary", icon, busy, disabled, style
     );
 }
 
-/** Buttons of equal width, side by side, which wrap when large text leaves no room. */
+/** Buttons of equal width and height, side by side, which wrap when large text leaves no room. */
 export function ButtonRow({ children }: { children: ReactNode }) {
     const { fontScale } = useWindowDimensions();
     return (
         <View style={styles.row}>
             {Children.toArray(children).map((child, place) => (
                 <View key={place} style={{ flexGrow: 1, flexBasis: 76 * fontScale }}>
-                    {child}
+                    {isValidElement<Props>(child) ? cloneElement(child, { style: styles.tall }) : child}
                 </View>
             ))}
         </View>
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.xs,
         borderRadius: radius.card,
     },
+    tall: { flexGrow: 1 },
     label: { flexShrink: 1 },
     disabled: { opacity: 0.45 },
     row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
