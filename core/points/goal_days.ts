@@ -4,9 +4,9 @@ import type { Draft } from "../sync/draft";
 import { joinSlices, type Slice } from "../sync/slice";
 import { stepGoalOn, workoutGoalInWeek } from "./goals";
 import { leaderboardWeek } from "./leaderboard";
-import { addDays, datesBetween, earlier, startOfWeek, type PlainDate } from "../time/dates";
+import { addDays, datesBetween, startOfWeek, type PlainDate } from "../time/dates";
 import type { Instant } from "../time/instants";
-import { endOfDay } from "../time/zones";
+import { byEndOfDay } from "../time/zones";
 import type { WriteContext } from "../sync/write_rule";
 import { pay, pointsSlice } from "./ledger";
 import { setInRuns } from "./runs";
@@ -71,7 +71,7 @@ export function judgeDay(
     if (met === day.goalMet) return;
 
     // Points that are taken back count in the week where they were given.
-    const createdAt = day.goalMetAt ?? earlier(moment, endOfDay(date, context.timezone));
+    const createdAt = day.goalMetAt ?? byEndOfDay(moment, date, context.timezone);
     draft.put("days", { ...day, goalMet: met, goalMetAt: met ? createdAt : null });
     if (met) pay(draft, context, goalEvent(day, DAY_GOAL_POINTS, createdAt, whatMetGoal(day)));
     else pay(draft, context, goalEvent(day, -DAY_GOAL_POINTS, createdAt, causeOfLoss));
@@ -85,7 +85,7 @@ export function judgeDay(
 export function backdateGoal(draft: Draft, context: WriteContext, date: PlainDate, moment: Instant): void {
     const day = draft.get("days", date);
     if (!day?.goalMetAt || moment >= day.goalMetAt) return;
-    const goalMetAt = earlier(moment, endOfDay(date, context.timezone));
+    const goalMetAt = byEndOfDay(moment, date, context.timezone);
     if (leaderboardWeek(goalMetAt) === leaderboardWeek(day.goalMetAt)) return;
     draft.put("days", { ...day, goalMetAt });
     pay(draft, context, goalEvent(day, -DAY_GOAL_POINTS, day.goalMetAt, "moved"));

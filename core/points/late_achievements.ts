@@ -4,8 +4,8 @@ import type { Draft } from "../sync/draft";
 import { ALL } from "../contract/selector";
 import { joinSlices, type Slice } from "../sync/slice";
 import type { WriteContext } from "../sync/write_rule";
-import { byTime, earlier, later, type PlainDate } from "../time/dates";
-import { endOfDay } from "../time/zones";
+import { byTime, later, type PlainDate } from "../time/dates";
+import { byEndOfDay } from "../time/zones";
 import { dayStreakReached } from "./achievements";
 import { dueAchievements, grant, grantAchievements, pointsSlice } from "./ledger";
 
@@ -43,7 +43,7 @@ export function grantLateAchievements(draft: Draft, context: WriteContext): void
     const { today, now, timezone } = context;
     for (const due of dueAchievements(draft, context)) {
         const date = later(dayReached(draft, due) ?? today, draft.head.user.firstDay);
-        const earned = { date, at: earlier(endOfDay(date, timezone), now) };
+        const earned = { date, at: byEndOfDay(now, date, timezone) };
         grant(draft, context, due, earned, { date: today, at: now });
     }
     grantAchievements(draft, context, today, now);

@@ -34,3 +34,8 @@ export function startOfDay(date: PlainDate, timezone: string): Instant {
 export function endOfDay(date: PlainDate, timezone: string): Instant {
     return addMs(startOfDay(addDays(date, 1), timezone), -1);
 }
+
+/** The instant, or the end of that date if the instant comes after it. */
+export function byEndOfDay(instant: Instant, date: PlainDate, timezone: string): Instant {
+    return localDate(instant, timezone) <= date ? instant : endOfDay(date, timezone);
+}
