@@ -102,6 +102,12 @@ export function phoneSlice(horizon: PlainDate): Slice {
     );
 }
 
+const keptOf = (name: TableName, horizon: PlainDate): readonly Selector[] =>
+    MEMBER_TABLES[name].onPhone?.(horizon) ?? [];
+
+/** The tables of which a phone keeps some rows for their place in an order, such as her best set. */
+const PICKED_TABLES = TABLE_NAMES.filter((name) => keptOf(name, utcDateOf(0)).some(({ first }) => first));
+
 /**
  * Whether a write's changes can make an unchanged row one of those that a phone keeps. Deleting her best old set
  * makes another the best, and the phone does not have that one. `before` holds the rows that the write read.
@@ -109,17 +115,13 @@ export function phoneSlice(horizon: PlainDate): Slice {
 export function mayUncoverRows(before: Tables, { rows, removals }: Changes, now: Instant): boolean {
     // No phone's horizon is later than this, since no zone is more than a day ahead of UTC.
     const horizon = horizonOn(addDays(utcDateOf(Date.parse(now)), 1));
-    return TABLE_NAMES.some((name) => {
+    return PICKED_TABLES.some((name) => {
         const put: Row<TableName>[] = rows[name] ?? [];
         const removed = removals.filter(({ table }) => table === name).map(({ key }) => key);
-        if (put.length + removed.length === 0) return false;
-        const selectors: readonly Selector[] = MEMBER_TABLES[name].onPhone?.(horizon) ?? [];
-        if (!selectors.some(({ first }) => first)) return false;
         const lost = [...removed, ...put.map((row) => keyOf(name, row))].flatMap(
             (key) => before[name][key] ?? [],
         );
-        const isKeptAnyway = (row: AnyRow) =>
-            selectors.some((each) => !each.first && select([row], each).length > 0);
-        return ![...put, ...lost].every(isKeptAnyway);
+        const keptAnyway = keptOf(name, horizon).filter(({ first }) => !first);
+        return [...put, ...lost].some((row) => keptAnyway.every((each) => select([row], each).length === 0));
     });
 }

@@ -1,7 +1,6 @@
 import { Refusal } from "@fitness/core/refusal";
 import {
     keyOf,
-    withChanges,
     type Changes,
     type MemberData,
     type Row,
@@ -68,12 +67,17 @@ const setsOn = (date: PlainDate, tables: Tables) =>
  * Past days can all be filled at once, and a sync or an export must still fit in memory. Only unusual days
  * are counted, so that logging an ordinary workout never reads her history.
  */
-async function assertFewSetsOnUnusualDays(tx: Queries, before: MemberData, changes: Changes): Promise<void> {
+async function assertFewSetsOnUnusualDays(
+    tx: Queries,
+    before: MemberData,
+    after: MemberData,
+    changes: Changes,
+): Promise<void> {
     const { id, firstDay } = before.user;
     // A write changes the sets of one day, and its slice holds all of that day's.
     const changedDate = changes.rows.exerciseLogs?.[0]?.date;
     if (!changedDate) return;
-    const thatDay = setsOn(changedDate, withChanges(before.tables, changes));
+    const thatDay = setsOn(changedDate, after.tables);
     const isUnusual = thatDay > USUAL_SETS_A_DAY || changedDate < firstDay;
     if (!isUnusual || thatDay <= setsOn(changedDate, before.tables)) return;
 
@@ -114,10 +118,11 @@ async function assertFewTakeBacks(tx: Queries, before: MemberData, changes: Chan
 export async function assertWithinAllowances(
     tx: Queries,
     before: MemberData,
+    after: MemberData,
     changes: Changes,
 ): Promise<void> {
     await assertRoomInTables(tx, before, changes);
     await assertFewEarlyLogs(tx, before, changes);
-    await assertFewSetsOnUnusualDays(tx, before, changes);
+    await assertFewSetsOnUnusualDays(tx, before, after, changes);
     await assertFewTakeBacks(tx, before, changes);
 }

@@ -94,7 +94,7 @@ export async function performWrite<R extends WriteRoute>(
         }
         applyToDraft(draft, write, judged);
         const { data, changes, overtaken } = draft.finish();
-        await assertWithinAllowances(tx, before, changes);
+        await assertWithinAllowances(tx, before, data, changes);
         const uncoversRows = mayUncoverRows(before.tables, changes, now);
         await saveMember(tx, head, data, changes, { key, route, overtaken, uncoversRows });
         return reply();
