@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactNode } from "react";
 import { createStore } from "zustand/vanilla";
 import { ScreenStoresContext, useAccount } from "./hooks";
 
-/** Long enough for the screen in front to be drawn, and over before she could swipe it away. */
-const COVERED_DELAY_MS = 400;
+/** Long enough for a slow phone to draw the screen in front. */
+const COVERED_DELAY_MS = 1_000;
 
 /**
  * Gives a screen its own copy of her data and the workout under way. The copy of a covered screen is
