@@ -80,7 +80,7 @@ export const memberEndpoints = {
         reply: itemsOf(owned(bodyEntry)),
     },
     "POST /sync": {
-        summary: "What changed since a revision; changes nothing",
+        summary: "What changed since a revision",
         access: "member",
         body: z.object({
             revision: z
