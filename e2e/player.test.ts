@@ -224,3 +224,14 @@ test("with large text, a rest shows its timer though she had scrolled down the s
         .poll(async () => (await phone.control("All exercises").boundingBox()).y)
         .toBeGreaterThanOrEqual(0);
 });
+
+test("a theme that changes during a rest also reaches the set after it", async () => {
+    const phone = await app.open(await app.member(), workoutPath("strong-start"));
+    const { press, train } = await trainingOn(app, phone);
+    await phone.tap("Got it, let's start");
+    await train(2);
+    await phone.page.emulateMedia({ colorScheme: "dark" });
+    await press("Start set 1");
+    const inkOf = (text) => phone.text(text).evaluate((element) => getComputedStyle(element).color);
+    await expect.poll(async () => (await inkOf("Set 1 of 3")) === (await inkOf("3 of 10"))).toBe(true);
+});

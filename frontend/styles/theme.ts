@@ -1,5 +1,5 @@
+import { createContext, use } from "react";
 import { Platform, type TextStyle } from "react-native";
-import { useColorScheme } from "./color_scheme";
 import palette from "./palette.json";
 
 export type Colors = typeof palette.light;
@@ -9,8 +9,11 @@ export type Theme = { dark: boolean; colors: Colors };
 export const lightTheme: Theme = { dark: false, colors: palette.light };
 export const darkTheme: Theme = { dark: true, colors: palette.dark };
 
+/** Provided by `AppFrame`. A context also reaches what is drawn unseen, which a subscription does not. */
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-    return useColorScheme() === "dark" ? darkTheme : lightTheme;
+    return use(ThemeContext);
 }
 
 export const spacing = { xs: 4, sm: 8, md: 10, card: 15, lg: 16, xl: 24 } as const;

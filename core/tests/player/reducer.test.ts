@@ -10,7 +10,7 @@ import {
     timeLeftMs,
 } from "../../player/active_workout";
 import { pastOf } from "../../player/prefill";
-import { backStepOf, reduceWorkout } from "../../player/reducer";
+import { backStepOf, reduceWorkout, restAfterSet } from "../../player/reducer";
 import { addMs, instantOf, msBetween } from "../../time/instants";
 import { member } from "../support/member";
 import { counted, exerciseOf, playing } from "../support/player";
@@ -102,6 +102,16 @@ test.each([0, 60])("a double tap completes one set and keeps a rest of %i s", (r
         .send("advance");
     expect(player.setsDone).toEqual([1]);
     expect(player.active.phase).toBe(restSeconds ? "rest" : "work");
+});
+
+test("the rest that is drawn ahead is the one that her tap leads to", () => {
+    const player = playing([{ sets: 3, reps: 10, restSeconds: 60 }]);
+    const { phase, set, timer, justDone, items } = restAfterSet(player.active);
+    expect(player.tap().active).toMatchObject({ phase, set, timer, justDone, items });
+});
+
+test("no rest is drawn ahead of her last set", () => {
+    expect(restAfterSet(playing([{ sets: 1, reps: 10, restSeconds: 60 }]).active)).toBeUndefined();
 });
 
 test("a counted set on both sides takes one tap", () => {

@@ -3,8 +3,9 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { PaperProvider, useTheme as usePaperTheme } from "react-native-paper";
+import { useColorScheme } from "@/styles/color_scheme";
 import { navigationTheme, paperTheme } from "@/styles/library_themes";
-import { useTheme } from "@/styles/theme";
+import { darkTheme, lightTheme, ThemeContext } from "@/styles/theme";
 import { loadTypeface } from "@/styles/typeface";
 import { paperSettings } from "./icon";
 import { Overlays } from "./overlays";
@@ -21,7 +22,7 @@ type Props = {
 
 /** What every screen stands on: the themes, the status bar, and the hosts of `ask` and `toast`. */
 export function AppFrame({ ready = true, children }: Props) {
-    const theme = useTheme();
+    const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
     const base = usePaperTheme();
     const themes = useMemo(
         () => ({ paper: paperTheme(theme, base), navigation: navigationTheme(theme) }),
@@ -33,15 +34,17 @@ export function AppFrame({ ready = true, children }: Props) {
     }, [ready]);
 
     return (
-        <PaperProvider theme={themes.paper} settings={paperSettings}>
-            <ThemeProvider value={themes.navigation}>
-                <StatusBar style="auto" />
-                <View role="main" style={{ flex: 1, backgroundColor: theme.colors.ground }}>
-                    {children}
-                    <Overlays />
-                    <TapShield />
-                </View>
-            </ThemeProvider>
-        </PaperProvider>
+        <ThemeContext value={theme}>
+            <PaperProvider theme={themes.paper} settings={paperSettings}>
+                <ThemeProvider value={themes.navigation}>
+                    <StatusBar style="auto" />
+                    <View role="main" style={{ flex: 1, backgroundColor: theme.colors.ground }}>
+                        {children}
+                        <Overlays />
+                        <TapShield />
+                    </View>
+                </ThemeProvider>
+            </PaperProvider>
+        </ThemeContext>
     );
 }
