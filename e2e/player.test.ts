@@ -233,5 +233,5 @@ test("a theme that changes during a rest also reaches the set after it", async (
     await phone.page.emulateMedia({ colorScheme: "dark" });
     await press("Start set 1");
     const inkOf = (text) => phone.text(text).evaluate((element) => getComputedStyle(element).color);
-    await expect.poll(async () => (await inkOf("Set 1 of 3")) === (await inkOf("3 of 10"))).toBe(true);
+    await expect.poll(async () => (await inkOf("10")) === (await inkOf("3 of 10"))).toBe(true);
 });

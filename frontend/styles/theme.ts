@@ -9,7 +9,7 @@ export type Theme = { dark: boolean; colors: Colors };
 export const lightTheme: Theme = { dark: false, colors: palette.light };
 export const darkTheme: Theme = { dark: true, colors: palette.dark };
 
-/** Provided by `AppFrame`. A context also reaches what is drawn unseen, which a subscription does not. */
+/** Provided by `AppFrame`, which follows the phone's setting. */
 export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {

@@ -2,7 +2,8 @@ import { hasSetsLeft } from "@fitness/core/player/active_item";
 import { itemAt, nextPosition, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { backStepOf, restAfterSet } from "@fitness/core/player/reducer";
 import { useKeepAwake } from "expo-keep-awake";
-import { Activity, useEffect, useRef } from "react";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { Banner } from "@/components/general/banner";
@@ -12,6 +13,7 @@ import { Advice } from "./advice";
 import { ClipPanel } from "./clip_panel";
 import { Coach } from "./coach";
 import { Controls, mainActionOf } from "./controls";
+import { DrawnAhead } from "./drawn_ahead";
 import { useRunningPlayer } from "./player_clock";
 import { PlayerHeader } from "./player_header";
 import { PlayerSheet } from "./player_sheet";
@@ -74,14 +76,14 @@ function Step({ active }: { active: ActiveWorkout }) {
                 back={back ? (back.undoesSet ? "undo" : "back") : null}
                 onHowTo={show.howTo}
             />
-            {/* Whichever comes next is drawn unseen, so that her tap has only to show it. */}
-            <Activity mode={resting ? "visible" : "hidden"}>
+            {resting && <StatusBar style="light" />}
+            <DrawnAhead shown={resting} fill>
                 {rest && <Rest active={rest} onChange={show.effortAt} />}
-            </Activity>
-            <Activity mode={resting ? "hidden" : "visible"}>
+            </DrawnAhead>
+            <DrawnAhead shown={!resting}>
                 <StepWords exercise={item.exercise} set={active.set} sets={item.sets} block={item.block} />
                 <Tiles active={active} onType={show.effort} />
-            </Activity>
+            </DrawnAhead>
             <Advice active={active} onSwap={show.swap} />
             {!resting && <CueBelow exercise={item.exercise} />}
             {sheet && <PlayerSheet key={sheet.opening} {...sheet} active={active} onClose={close} />}

@@ -3,7 +3,6 @@ import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout"
 import { canAddSet } from "@fitness/core/player/item_changes";
 import { REST_STEP_SECONDS } from "@fitness/core/player/reducer";
 import { Image } from "expo-image";
-import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, type IconName } from "@/components/general/icon";
@@ -30,7 +29,6 @@ export function Rest({ active, onChange }: Props) {
     const ring = <Countdown active={active} size={short ? 150 : Math.min(250, Math.round(height * 0.29))} />;
     return (
         <>
-            <StatusBar style="light" />
             {short ? (
                 <View style={[styles.timer, styles.line]}>
                     <RestChange bySeconds={-REST_STEP_SECONDS} />
