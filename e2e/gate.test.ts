@@ -71,6 +71,9 @@ const SCREENS = {
     editors: ["/profile/admin", "/profile/admin/[section]", "/profile/admin/[section]/[id]"],
 };
 
+/** Profile lies under a link into its tab, and asks whether passkeys are on. */
+const FETCHED_ANYWAY = ["/sync", "/auth/passkeys/domain"];
+
 const addressOf = (screen: string) =>
     screen.replace("[section]", "recipes").replace("[id]", "00000000-0000-4000-8000-000000000000");
 
@@ -127,7 +130,7 @@ test.each(Object.keys(SCREENS))(
                     .toBe(expected);
                 if (["lock", "editors-only"].includes(expected) && status === "none")
                     expect(
-                        fetched.filter((path) => path !== "/sync"),
+                        fetched.filter((path) => !FETCHED_ANYWAY.includes(path)),
                         screen,
                     ).toEqual([]);
             }

@@ -118,6 +118,8 @@ test("lapsed, she reads her years back to her first day, opens a month that star
 
     await phone.goOffline();
     await phone.go("/train?date=2027-01-08");
+    // The banner pushes the segments down as it comes.
+    await phone.sees("You're offline. You can carry on.");
     await phone.tab("Year");
     await totals.filter({ hasText: "2workouts" }).waitFor();
 });

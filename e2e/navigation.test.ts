@@ -5,19 +5,17 @@ import { firstSession, workoutPath } from "./support/training";
 
 const app = browserApp();
 
-test("Back from a linked screen climbs to its parents in the same tab", async () => {
+test("Back from a linked screen leads to the first screen of the same tab", async () => {
     const phone = await app.open(await app.member(), "/");
-    for (const [link, ...parents] of [
-        [`/train/programs/${STRONG_START}`, "/train/programs"],
+    for (const [link, tab] of [
+        [`/train/programs/${STRONG_START}`, "/train"],
         ["/explore/favourites", "/explore"],
-        ["/progress/body/entry", "/progress/body", "/progress"],
+        ["/progress/body/entry", "/progress"],
         ["/profile/goals", "/profile"],
     ]) {
         await phone.go(link);
-        for (const parent of parents) {
-            await phone.tap("Back");
-            await expect.poll(() => new URL(phone.page.url()).pathname).toBe(`/app${parent}`);
-        }
+        await phone.tap("Back");
+        await expect.poll(() => new URL(phone.page.url()).pathname).toBe(`/app${tab}`);
     }
 });
 

@@ -276,9 +276,9 @@ describe("the player", () => {
         await press("Start set 2");
         Speech.speak.mockClear();
         await press("How to");
-        for (let step = 0; step < 3; step++) await pass(20_000);
+        for (let step = 0; step < 6; step++) await pass(20_000);
         const labels = Speech.speak.mock.calls.map(([words]) => words.split(".")[0]);
-        expect(labels).toEqual(["Set-up", "The movement", "Breathing", "Common mistake"]);
+        expect(labels).toEqual(["Set-up", "The movement", "Breathing", "Common mistake", "Easier"]);
         expect(playOf(account).paused).toBe(true);
     });
 
