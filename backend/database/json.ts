@@ -1,10 +1,10 @@
 // Many rows travel as one value, so one prepared query can carry several lists of any length.
-import { sql, type Placeholder, type SQL, type SQLWrapper } from "drizzle-orm";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Columns } from "./columns";
 
-/** Like `inArray`, which cannot take a placeholder. */
-export const isAnyOf = (column: PgColumn, list: Placeholder) => sql`${column} = any(${list})`;
+/** Like `inArray`, for a list that is one SQL value. */
+export const isAnyOf = (column: PgColumn, list: SQLWrapper) => sql`${column} = any(${list})`;
 
 function spelledForJson(column: PgColumn): SQL {
     return column.getSQLType().startsWith("timestamp")
@@ -34,10 +34,22 @@ export function jsonList<Item>(...queries: SQLWrapper[]): SQL<Item[]> {
     return sql<Item[]>`to_json(array(select item from (${items}) item))`.inlineParams();
 }
 
-/** The reverse of `jsonList`: JSON text of a list of rows, as a table to select their fields from. */
-export function tableFromJson(json: Placeholder, columns: Columns): SQL {
-    const fields = Object.entries(columns).map(
-        ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
+/** SQL types by the names of fields. */
+export type SqlTypes = Record<string, string>;
+
+export function sqlTypesOf(columns: Columns): SqlTypes {
+    return Object.fromEntries(Object.entries(columns).map(([field, column]) => [field, column.getSQLType()]));
+}
+
+/** The list in brackets that tells `json_to_recordset` what its rows hold. */
+export function fieldsWithTypes(types: SqlTypes): SQL {
+    const fields = Object.entries(types).map(
+        ([field, type]) => sql`${sql.identifier(field)} ${sql.raw(type)}`,
     );
-    return sql`json_to_recordset(${json}::text::json) as given(${sql.join(fields, sql`, `)})`;
+    return sql`(${sql.join(fields, sql`, `)})`;
+}
+
+/** The reverse of `jsonList`: a JSON list of rows, as the table `given` to select their fields from. */
+export function tableFromJson(json: SQL, columns: Columns): SQL {
+    return sql`json_to_recordset(${json}) as given${fieldsWithTypes(sqlTypesOf(columns))}`;
 }

@@ -25,7 +25,7 @@ test("a list goes in and comes out the same on both drivers, with its times in U
     const row = { date: "2027-01-06", title: 'a,"b"', sessionId: null };
     const echo = prepared((tx) => {
         const fields = sql`date, "startedAt" as started_at, title, "sessionId" as session_id`;
-        const given = sql`(select ${fields} from ${tableFromJson(sql.placeholder("rows"), columns)}) logs`;
+        const given = sql`(select ${fields} from ${tableFromJson(sql`${sql.placeholder("rows")}::text::json`, columns)}) logs`;
         return tx
             .select({ list: jsonList(tx.select(jsonFields(columns)).from(given)) })
             .from(sql`(select) one`);

@@ -54,14 +54,26 @@ export function putSets(
         content.deletedExercises?.get(id);
     const load = previous[0]?.load ?? (content.workouts.get(log.workoutId)?.lighter ? "lighter" : "usual");
 
-    const entries = new Map<string, Omit<ExerciseLog, "id" | "rank">>();
+    const entries = new Map<string, ExerciseLog>();
     sets.forEach(({ exerciseId, ...set }, place) => {
         const name = nameOf(exerciseId);
         if (name === undefined) return;
         const measure = measureOf(set);
         const key = `${exerciseId}:${measure}`;
-        const facts = { logId, exerciseId, name, date, startedAt, measure, load, feeling };
-        const entry = entries.get(key) ?? { ...facts, inPlaceOfName: null, sets: [] };
+        const entry = entries.get(key) ?? {
+            id: derivedId(logId, key),
+            logId,
+            exerciseId,
+            name,
+            inPlaceOfName: null,
+            date,
+            startedAt,
+            feeling,
+            measure,
+            load,
+            rank: 0,
+            sets: [],
+        };
         entry.sets.push({ place, ...set });
         if (set.inPlaceOf) {
             const known = previous.find((each) =>
@@ -73,7 +85,7 @@ export function putSets(
     });
 
     for (const { id } of previous) draft.remove("exerciseLogs", id);
-    for (const [key, entry] of entries)
-        draft.put("exerciseLogs", { ...entry, id: derivedId(logId, key), rank: rankOf(topSet(entry.sets)) });
+    for (const entry of entries.values())
+        draft.put("exerciseLogs", { ...entry, rank: rankOf(topSet(entry.sets)) });
     assertDayHasRoom(draft.rows("exerciseLogs"));
 }

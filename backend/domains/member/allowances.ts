@@ -36,24 +36,24 @@ function addedRows<Name extends TableName>(table: Name, before: MemberData, { ro
     return changed.filter((row) => !before.tables[table][keyOf(table, row)]);
 }
 
-async function assertRoomInTables(tx: Queries, before: MemberData, changes: Changes): Promise<void> {
+async function assertRoomInTables(db: Queries, before: MemberData, changes: Changes): Promise<void> {
     for (const table of Object.keys(ALLOWANCES) as (keyof typeof ALLOWANCES)[]) {
         const removed = changes.removals.filter((removal) => removal.table === table).length;
         const growth = addedRows(table, before, changes).length - removed;
         if (growth <= 0) continue;
         const model: MemberModel = MODELS[table];
         const { max, noun } = ALLOWANCES[table];
-        if ((await tx.$count(model, eq(model.userId, before.user.id))) + growth > max)
+        if ((await db.$count(model, eq(model.userId, before.user.id))) + growth > max)
             throw accountFull(max, noun);
     }
 }
 
 /** A log may be dated at any time in the past, so a limit for each day would not bound these. */
-async function assertFewEarlyLogs(tx: Queries, before: MemberData, changes: Changes): Promise<void> {
+async function assertFewEarlyLogs(db: Queries, before: MemberData, changes: Changes): Promise<void> {
     const { id, firstDay } = before.user;
     if (!addedRows("logs", before, changes).some((log) => log.date < firstDay)) return;
     const early = and(eq(workoutLogs.userId, id), lt(workoutLogs.date, firstDay));
-    if ((await tx.$count(workoutLogs, early)) >= MAX_LOGS_BEFORE_FIRST_DAY)
+    if ((await db.$count(workoutLogs, early)) >= MAX_LOGS_BEFORE_FIRST_DAY)
         throw accountFull(MAX_LOGS_BEFORE_FIRST_DAY, "workouts from before its first day");
 }
 
@@ -68,7 +68,7 @@ const setsOn = (date: PlainDate, tables: Tables) =>
  * are counted, so that logging an ordinary workout never reads her history.
  */
 async function assertFewSetsOnUnusualDays(
-    tx: Queries,
+    db: Queries,
     before: MemberData,
     after: MemberData,
     changes: Changes,
@@ -83,7 +83,7 @@ async function assertFewSetsOnUnusualDays(
 
     const { userId, date } = exerciseLogs;
     const sets = sql`sum(jsonb_array_length(${exerciseLogs.sets}))`.mapWith(Number);
-    const otherDays = await tx
+    const otherDays = await db
         .select({ sets })
         .from(exerciseLogs)
         .where(and(eq(userId, id), ne(date, changedDate)))
@@ -97,13 +97,13 @@ async function assertFewSetsOnUnusualDays(
 }
 
 /** Points can be paid again only after they were taken back, so this bounds a day's events. */
-async function assertFewTakeBacks(tx: Queries, before: MemberData, changes: Changes): Promise<void> {
+async function assertFewTakeBacks(db: Queries, before: MemberData, changes: Changes): Promise<void> {
     const dates = addedRows("pointsEvents", before, changes).flatMap(({ amount, date }) =>
         amount < 0 ? [date] : [],
     );
     if (dates.length === 0) return;
     const { userId, date, amount } = pointsEvents;
-    const [worn] = await tx
+    const [worn] = await db
         .select({ date })
         .from(pointsEvents)
         .where(and(eq(userId, before.user.id), inArray(date, dates), lt(amount, 0)))
@@ -116,13 +116,13 @@ async function assertFewTakeBacks(tx: Queries, before: MemberData, changes: Chan
 
 /** Refuses changes that would take her past a limit on all that she has stored. */
 export async function assertWithinAllowances(
-    tx: Queries,
+    db: Queries,
     before: MemberData,
     after: MemberData,
     changes: Changes,
 ): Promise<void> {
-    await assertRoomInTables(tx, before, changes);
-    await assertFewEarlyLogs(tx, before, changes);
-    await assertFewSetsOnUnusualDays(tx, before, after, changes);
-    await assertFewTakeBacks(tx, before, changes);
+    await assertRoomInTables(db, before, changes);
+    await assertFewEarlyLogs(db, before, changes);
+    await assertFewSetsOnUnusualDays(db, before, after, changes);
+    await assertFewTakeBacks(db, before, changes);
 }

@@ -3,10 +3,10 @@ import { sessionOn } from "@fitness/core/schedule/sessions";
 import type { Row } from "@fitness/core/sync/tables";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { localDate } from "@fitness/core/time/zones";
-import { and, between, eq, sql } from "drizzle-orm";
+import { and, between, eq } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { jsonFields, jsonList } from "../../database/json";
-import { batched } from "../../database/batched";
+import { asked, askedTable, executeInBatch, ORDER_ASKED } from "../../database/batched";
 import { prepared } from "../../database/prepared";
 import { users } from "../../models/users";
 import { signedOut } from "../access";
@@ -16,14 +16,11 @@ import { MODELS, rowColumns } from "./table_models";
 type Range = { from: PlainDate; to: PlainDate };
 type DatedTable = "sessions" | "logs" | "outsideWorkouts" | "days";
 
-// A month is the largest common read, so it has its own query. It gives one row for each calendar asked for.
+// A month is the largest common read, so it has its own query.
 const calendarQuery = prepared((db) => {
-    const asked = sql`unnest(${sql.placeholder("userIds")}::uuid[], ${sql.placeholder("froms")}::date[],
-        ${sql.placeholder("tos")}::date[]) with ordinality as asked(user_id, first_day, last_day, place)`;
-
     function inRange<Name extends DatedTable>(table: Name, ...withinDay: PgColumn[]) {
         const model: (typeof MODELS)[DatedTable] = MODELS[table];
-        const dated = between(model.date, sql`asked.first_day`, sql`asked.last_day`);
+        const dated = between(model.date, asked("from"), asked("to"));
         return jsonList<Row<Name>>(
             db
                 .select(jsonFields(rowColumns(table)))
@@ -41,25 +38,17 @@ const calendarQuery = prepared((db) => {
             outsideWorkouts: inRange("outsideWorkouts", MODELS.outsideWorkouts.createdAt),
             days: inRange("days"),
         })
-        .from(asked)
-        .leftJoin(users, eq(users.id, sql`asked.user_id`))
-        .orderBy(sql`asked.place`);
+        .from(askedTable({ userId: "uuid", from: "date", to: "date" }))
+        .leftJoin(users, eq(users.id, asked("userId")))
+        .orderBy(ORDER_ASKED);
 });
-
-const readCalendar = batched((db, asked: readonly (Range & { userId: string })[]) =>
-    calendarQuery(db).execute({
-        userIds: asked.map(({ userId }) => userId),
-        froms: asked.map(({ from }) => from),
-        tos: asked.map(({ to }) => to),
-    }),
-);
 
 export async function calendarOf(
     context: Context,
     userId: string,
     { from, to }: Range,
 ): Promise<Reply<"GET /calendar">> {
-    const found = await readCalendar(context.db, { userId, from, to });
+    const found = await executeInBatch(calendarQuery(context.db), { userId, from, to });
     if (found.timezone === null) throw signedOut();
     const today = localDate(context.now(), found.timezone);
     // Nothing else holds these rows, so they need no copying.

@@ -8,7 +8,7 @@ import { randomUUID } from "node:crypto";
 import type { Context } from "../context";
 import { transactionInHerTurn } from "../turns";
 import { lockMember, readMember, type StoredHead } from "./read";
-import { saveMember } from "./save";
+import { saveLocked } from "./save";
 
 async function isAnyDue(context: Context, { user, totals, contentVersion }: StoredHead): Promise<boolean> {
     const { achievementDefs } = await context.content.at(contentVersion);
@@ -34,7 +34,7 @@ export async function catchUpAchievements(context: Context, lastRead: StoredHead
         const draft = new Draft({ user, totals, goalHistory, entitlement, tables: tablesOf(rows) }, slice);
         grantLateAchievements(draft, { writeId: randomUUID(), madeAt: now, now, timezone, today, content });
         const { data, changes } = draft.finish();
-        await saveMember(tx, head, data, changes, { key: undefined, route: "POST /sync" });
+        await saveLocked(tx, head, { data, changes, route: "POST /sync" });
     });
     return true;
 }

@@ -37,9 +37,10 @@ function pruneLastChanges(tx: Queries, userId: string) {
     return tx.delete(lastChanges).where(and(hers, inArray(subject, surplus)));
 }
 
+export const isPruningDue = (revision: number) => revision % PRUNE_EVERY_REVISIONS === 0;
+
 /** Drops the oldest of the rows that only keep her writes in order, so that they do not grow without end. */
-export async function pruneNowAndThen(tx: Queries, userId: string, revision: number): Promise<void> {
-    if (revision % PRUNE_EVERY_REVISIONS !== 0) return;
+export async function prune(tx: Queries, userId: string, revision: number): Promise<void> {
     await pruneWriteKeys(tx, userId);
     await pruneLastChanges(tx, userId);
     const neverSentAgain = lte(removals.revision, revision - MAX_REVISIONS_BEHIND);

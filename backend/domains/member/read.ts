@@ -1,6 +1,7 @@
 import { memberHead, type MemberHead, type MemberRows, type Removal } from "@fitness/core/contract/member";
 import type { Slice } from "@fitness/core/sync/slice";
 import { and, eq, gt, sql } from "drizzle-orm";
+import { asked, askedTable, executeInBatch, ORDER_ASKED } from "../../database/batched";
 import { columnsFor } from "../../database/columns";
 import type { Queries } from "../../database/database";
 import { isAnyOf, jsonFields, jsonList, jsonObject } from "../../database/json";
@@ -11,7 +12,7 @@ import { removals } from "../../models/removals";
 import { users } from "../../models/users";
 import { signedOut } from "../access";
 import { currentContentVersion } from "../content/version";
-import { sliceLists, splitSlice, type SliceForm } from "./slice_query";
+import { sliceLists, sliceValueTypes, splitSlice, type SliceForm } from "./slice_query";
 import type { MemberModel } from "./table_models";
 
 export interface StoredHead extends MemberHead {
@@ -39,7 +40,7 @@ interface Found {
 /** The part of `Found` that each extra adds. */
 type AddedBy = { head: "head"; writeIds: "applied"; since: "removals" };
 
-const USER_ID = sql.placeholder("userId");
+const USER_ID = asked("userId");
 
 const HEAD = {
     user: jsonObject<MemberHead["user"]>(columnsFor(users, memberHead.shape.user)),
@@ -58,7 +59,7 @@ const lockQuery = prepared((db) =>
         .select(HEAD)
         .from(users)
         .innerJoin(entitlements, eq(entitlements.userId, users.id))
-        .where(eq(users.id, USER_ID))
+        .where(eq(users.id, sql.placeholder("userId")))
         .for("no key update", { of: users }),
 );
 
@@ -73,7 +74,7 @@ type ReadForm = { slice: SliceForm } & Record<keyof Extras, boolean>;
 
 const readQuery = preparedByForm((db, form: ReadForm) => {
     const scope = ({ userId, revision }: MemberModel) =>
-        and(eq(userId, USER_ID), form.since ? gt(revision, sql.placeholder("since")) : undefined);
+        and(eq(userId, USER_ID), form.since ? gt(revision, asked("since")) : undefined);
     const applied = db
         .select(
             jsonFields({
@@ -83,14 +84,13 @@ const readQuery = preparedByForm((db, form: ReadForm) => {
             }),
         )
         .from(appliedWrites)
-        .where(
-            and(eq(appliedWrites.userId, USER_ID), isAnyOf(appliedWrites.id, sql.placeholder("writeIds"))),
-        );
+        .where(and(eq(appliedWrites.userId, USER_ID), isAnyOf(appliedWrites.id, asked("writeIds"))));
     const removed = db
         .select(jsonFields({ table: removals.table, key: removals.key }))
         .from(removals)
         .where(scope(removals));
 
+    const types = { userId: "uuid", writeIds: "uuid[]", since: "integer", ...sliceValueTypes(form.slice) };
     const member = db
         .select({
             rows: sliceLists(db, form.slice, scope),
@@ -99,9 +99,10 @@ const readQuery = preparedByForm((db, form: ReadForm) => {
             ...(form.writeIds && { applied: jsonList<Found["applied"][number]>(applied) }),
             ...(form.since && { removals: jsonList<Removal>(removed) }),
         })
-        .from(users)
-        .where(eq(users.id, USER_ID));
-    return form.head ? member.innerJoin(entitlements, eq(entitlements.userId, users.id)) : member;
+        .from(askedTable(types))
+        .leftJoin(users, eq(users.id, USER_ID))
+        .orderBy(ORDER_ASKED);
+    return form.head ? member.leftJoin(entitlements, eq(entitlements.userId, users.id)) : member;
 });
 
 /** A slice of her rows in one query, so all of one revision. A row that two selectors match comes twice. */
@@ -119,8 +120,8 @@ export async function readMember<Asked extends Extras = Record<never, never>>(
         writeIds: writeIds !== undefined,
         since: since !== undefined,
     });
-    const [found] = await query.execute({ userId, writeIds, since, ...values });
-    if (!found) throw signedOut();
+    const found = await executeInBatch(query, { userId, writeIds, since, ...values });
+    if (found.id === null) throw signedOut();
     // Drizzle leaves `rows` out when the slice is empty.
     const read = { ...found, rows: found.rows ?? {} } as Found;
     return read as Pick<Found, "rows" | AddedBy[keyof Asked & keyof AddedBy]>;

@@ -3,22 +3,42 @@ import { MEMBER_TABLES } from "@fitness/core/contract/tables";
 import { nicknameKey } from "@fitness/core/points/leaderboard";
 import { Refusal } from "@fitness/core/refusal";
 import { TABLE_NAMES, type Changes, type TableName } from "@fitness/core/sync/tables";
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
-import { columnOf, type Columns } from "../../database/columns";
+import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { asked, askedTable, executeInBatch, ORDER_ASKED } from "../../database/batched";
+import { columnOf, columnsFor, type Columns } from "../../database/columns";
 import type { Queries } from "../../database/database";
 import { isUniqueViolation } from "../../database/failures";
-import { isAnyOf, tableFromJson } from "../../database/json";
+import { sqlTypesOf, tableFromJson } from "../../database/json";
 import { preparedByForm } from "../../database/prepared";
 import { appliedWrites } from "../../models/applied_writes";
 import { removals } from "../../models/removals";
 import { users } from "../../models/users";
-import { pruneNowAndThen } from "./pruning";
+import { isPruningDue, prune } from "./pruning";
 import type { StoredHead } from "./read";
 import { MODELS, rowColumns, type MemberModel } from "./table_models";
 
-const USER_ID = sql.placeholder("userId");
-const REVISION = sql.placeholder("revision");
+/** What one write did to her data. */
+export interface WriteResult {
+    data: MemberHead;
+    changes: Changes;
+    route: string;
+    key?: string;
+    overtaken?: boolean;
+    uncoversRows?: boolean;
+}
+
+const USER_ID = asked("userId");
+const REVISION = asked("revision");
+
+/** The calls of the batch whose member's row was updated. Every other step acts for these alone. */
+const CLAIMED = sql`claimed as asked`;
+
+const HEAD_COLUMNS = {
+    revision: users.revision,
+    fullSyncBefore: users.fullSyncBefore,
+    ...columnsFor(users, memberHead.shape.totals),
+};
 
 async function saveSettings(tx: Queries, { user, goalHistory }: MemberHead): Promise<void> {
     const { id, email, role, createdAt, ...settings } = user;
@@ -33,13 +53,22 @@ async function saveSettings(tx: Queries, { user, goalHistory }: MemberHead): Pro
     }
 }
 
-/** Adds or replaces her rows. They come as JSON in the placeholder `rows`, with the fields of `given`. */
+/** An insert from a select must fill every column. */
+function everyColumnOf(model: PgTable, values: Record<string, SQL>): SQL {
+    const columns = Object.entries(getTableColumns(model));
+    return sql.join(
+        columns.map(([field, column]) => values[field] ?? sql`${column.default ?? null}`),
+        sql`, `,
+    );
+}
+
+/** Adds or replaces her rows. They come as JSON in the value `rows`, with the fields of `given`. */
 function upsert(db: Queries, model: MemberModel, rows: string, given: Columns, key: PgColumn[]) {
-    // An insert from a select must fill every column.
-    const values = Object.entries(getTableColumns(model)).map(([field, column]) => {
-        if (column === model.userId) return USER_ID;
-        if (column === model.revision) return REVISION;
-        return field in given ? sql.identifier(field) : sql`${column.default ?? null}`;
+    const fields = Object.keys(given).map((field) => [field, sql`given.${sql.identifier(field)}`]);
+    const values = everyColumnOf(model, {
+        ...Object.fromEntries(fields),
+        userId: USER_ID,
+        revision: REVISION,
     });
     const replaced = Object.entries({ ...given, revision: model.revision }).map(([field, column]) => [
         field,
@@ -47,7 +76,7 @@ function upsert(db: Queries, model: MemberModel, rows: string, given: Columns, k
     ]);
     return db
         .insert(model)
-        .select(sql`select ${sql.join(values, sql`, `)} from ${tableFromJson(sql.placeholder(rows), given)}`)
+        .select(sql`select ${values} from ${CLAIMED}, ${tableFromJson(asked(rows), given)}`)
         .onConflictDoUpdate({ target: [model.userId, ...key], set: Object.fromEntries(replaced) });
 }
 
@@ -61,8 +90,10 @@ function putRows(db: Queries, table: TableName) {
 function removeRows(db: Queries, table: TableName) {
     const name = `remove_${table}`;
     const model: MemberModel = MODELS[table];
-    const named = and(eq(model.userId, USER_ID), isAnyOf(keyColumn(table), sql.placeholder(name)));
-    return db.$with(name).as(db.delete(model).where(named));
+    const named = sql`select ${USER_ID}, unnest(${asked(name)}) from ${CLAIMED}`;
+    return db
+        .$with(name)
+        .as(db.delete(model).where(sql`(${model.userId}, ${keyColumn(table)}) in (${named})`));
 }
 
 function recordRemovals(db: Queries) {
@@ -71,58 +102,95 @@ function recordRemovals(db: Queries) {
 }
 
 function recordWrite(db: Queries) {
-    const write = {
-        userId: USER_ID,
-        id: sql.placeholder("key"),
-        route: sql.placeholder("route"),
-        overtaken: sql.placeholder("overtaken"),
-    };
-    return db.$with("record_write").as(db.insert(appliedWrites).values(write));
+    const write = { userId: USER_ID, id: asked("key"), route: asked("route"), overtaken: asked("overtaken") };
+    const keyed = sql`select ${everyColumnOf(appliedWrites, write)} from ${CLAIMED} where ${write.id} is not null`;
+    return db.$with("record_write").as(db.insert(appliedWrites).select(keyed));
 }
 
-type SaveForm = { put: TableName[]; removeFrom: TableName[]; hasKey: boolean };
+/** Raises her revision, unless her row has changed or is locked. Waiting for it would hold up the batch. */
+function claimMember(db: Queries) {
+    const unchanged = db
+        .select({ id: users.id })
+        .from(users)
+        .where(and(eq(users.id, USER_ID), eq(users.revision, sql`${REVISION} - 1`)))
+        .for("no key update", { skipLocked: true });
+    return db.$with("claimed").as(
+        db
+            .update(users)
+            .set(Object.fromEntries(Object.keys(HEAD_COLUMNS).map((field) => [field, asked(field)])))
+            .from(sql`calls as asked`)
+            .where(eq(users.id, unchanged))
+            .returning({ call: sql`asked.*` }),
+    );
+}
+
+type SaveForm = { put: TableName[]; removeFrom: TableName[] };
 
 /** Each step is a CTE of one query, so a write takes one round trip however many tables it changes. */
-const saveQuery = preparedByForm((db, { put, removeFrom, hasKey }: SaveForm) => {
-    const steps = [
-        ...put.map((table) => putRows(db, table)),
-        ...removeFrom.map((table) => removeRows(db, table)),
-        ...(removeFrom.length > 0 ? [recordRemovals(db)] : []),
-        ...(hasKey ? [recordWrite(db)] : []),
-    ];
-    const fields = ["revision", "fullSyncBefore", ...Object.keys(memberHead.shape.totals.shape)];
+const saveQuery = preparedByForm((db, { put, removeFrom }: SaveForm) => {
+    const types = {
+        ...{ userId: "uuid", key: "uuid", route: "text", overtaken: "boolean", removals: "json" },
+        ...sqlTypesOf(HEAD_COLUMNS),
+        ...Object.fromEntries(put.map((table) => [`put_${table}`, "json"])),
+        ...Object.fromEntries(
+            removeFrom.map((table) => [`remove_${table}`, `${keyColumn(table).getSQLType()}[]`]),
+        ),
+    };
     return db
-        .with(...steps)
-        .update(users)
-        .set(Object.fromEntries(fields.map((field) => [field, sql.placeholder(field)])))
-        .where(eq(users.id, USER_ID));
+        .with(
+            db.$with("calls", {}).as(sql`select * from ${askedTable(types)}`),
+            claimMember(db),
+            ...put.map((table) => putRows(db, table)),
+            ...removeFrom.map((table) => removeRows(db, table)),
+            ...(removeFrom.length > 0 ? [recordRemovals(db)] : []),
+            recordWrite(db),
+        )
+        .select({ saved: sql<boolean>`${ORDER_ASKED} in (select ${ORDER_ASKED} from ${CLAIMED})` })
+        .from(sql`calls as asked`)
+        .orderBy(ORDER_ASKED);
 });
 
-/** Stores all that one write changed under her next revision, with the write's key if it has one. */
-export async function saveMember(
-    tx: Queries,
-    before: StoredHead,
-    after: MemberHead,
-    changes: Changes,
-    write: { key: string | undefined; route: string; overtaken?: boolean; uncoversRows?: boolean },
-): Promise<void> {
-    const [userId, revision] = [before.user.id, before.revision + 1];
-    if (after.user !== before.user || after.goalHistory !== before.goalHistory) await saveSettings(tx, after);
-
-    const keysRemovedFrom = (table: TableName) =>
-        changes.removals.filter((removal) => removal.table === table).map(({ key }) => key);
-    const put = TABLE_NAMES.filter((table) => changes.rows[table]);
-    const removeFrom = TABLE_NAMES.filter((table) => keysRemovedFrom(table).length > 0);
-    await saveQuery(tx, { put, removeFrom, hasKey: write.key !== undefined }).execute({
-        userId,
+/** Stores her rows, totals and the write's key under her next revision. False if she has changed since `before`. */
+async function saveRows(db: Queries, before: StoredHead, result: WriteResult): Promise<boolean> {
+    const { data, changes, route, key, overtaken = false, uncoversRows } = result;
+    const revision = before.revision + 1;
+    const values: Record<string, unknown> = {
+        userId: before.user.id,
         revision,
-        fullSyncBefore: write.uncoversRows ? revision : before.fullSyncBefore,
-        ...after.totals,
-        overtaken: false,
-        ...write,
-        ...Object.fromEntries(put.map((table) => [`put_${table}`, JSON.stringify(changes.rows[table])])),
-        ...Object.fromEntries(removeFrom.map((table) => [`remove_${table}`, keysRemovedFrom(table)])),
-        removals: JSON.stringify(changes.removals),
-    });
-    await pruneNowAndThen(tx, userId, revision);
+        fullSyncBefore: uncoversRows ? revision : before.fullSyncBefore,
+        route,
+        key,
+        overtaken,
+        removals: changes.removals,
+        ...data.totals,
+    };
+    const form: SaveForm = { put: [], removeFrom: [] };
+    for (const table of TABLE_NAMES) {
+        const removed = changes.removals.filter((removal) => removal.table === table);
+        if (changes.rows[table]) {
+            form.put.push(table);
+            values[`put_${table}`] = changes.rows[table];
+        }
+        if (removed.length > 0) {
+            form.removeFrom.push(table);
+            values[`remove_${table}`] = removed.map((removal) => removal.key);
+        }
+    }
+    return (await executeInBatch(saveQuery(db, form), values)).saved;
+}
+
+const changesSettings = (before: MemberHead, after: MemberHead) =>
+    after.user !== before.user || after.goalHistory !== before.goalHistory;
+
+/** Stores all that one write changed. `before` must come from `lockMember`, in this transaction. */
+export async function saveLocked(tx: Queries, before: StoredHead, result: WriteResult): Promise<void> {
+    if (changesSettings(before, result.data)) await saveSettings(tx, result.data);
+    if (!(await saveRows(tx, before, result))) throw new Error("Her row changed while it was locked.");
+    if (isPruningDue(before.revision + 1)) await prune(tx, before.user.id, before.revision + 1);
+}
+
+/** The same with no lock. False, with nothing stored, if another change came first or one query cannot do it. */
+export async function saveUnlocked(db: Queries, before: StoredHead, result: WriteResult): Promise<boolean> {
+    if (changesSettings(before, result.data) || isPruningDue(before.revision + 1)) return false;
+    return saveRows(db, before, result);
 }

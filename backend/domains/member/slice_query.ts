@@ -2,21 +2,22 @@ import type { FirstRows, Selector } from "@fitness/core/contract/selector";
 import { isList, type Slice } from "@fitness/core/sync/slice";
 import type { TableName } from "@fitness/core/sync/tables";
 import { and, asc, desc, eq, gt, gte, lte, sql, type SQL } from "drizzle-orm";
+import { asked } from "../../database/batched";
 import { columnOf } from "../../database/columns";
 import type { Queries } from "../../database/database";
-import { isAnyOf, jsonFields, jsonList } from "../../database/json";
+import { isAnyOf, jsonFields, jsonList, type SqlTypes } from "../../database/json";
 import { MODELS, rowColumns, type MemberModel } from "./table_models";
 
 const DIRECTIONS = { asc, desc };
 const OPERATORS = { is: eq, anyOf: isAnyOf, from: gte, to: lte };
 
-type Comparison = { field: string; operator: keyof typeof OPERATORS; placeholder: string };
+type Comparison = { field: string; operator: keyof typeof OPERATORS; valueName: string };
 type SelectorForm = { comparisons: Comparison[]; first?: FirstRows };
 
-/** A slice with a placeholder's name in place of each value. Slices of one form share a prepared query. */
+/** A slice with a name in place of each value. Slices of one form share a prepared query. */
 export type SliceForm = { table: TableName; selectors: SelectorForm[] }[];
 
-/** Parts a slice into its form and the values of that form's placeholders. */
+/** Parts a slice into its form and the values that the form names. */
 export function splitSlice(slice: Slice): { form: SliceForm; values: Record<string, unknown> } {
     const values: Record<string, unknown> = {};
 
@@ -29,9 +30,9 @@ export function splitSlice(slice: Slice): { form: SliceForm; values: Record<stri
             const operands = isList(condition) ? listed(condition) : condition;
             for (const [operator, value] of Object.entries(operands) as [Comparison["operator"], unknown][]) {
                 if (value === undefined) continue;
-                const placeholder = `${path}.${field}.${operator}`;
-                comparisons.push({ field, operator, placeholder });
-                values[placeholder] = value;
+                const valueName = `${path}.${field}.${operator}`;
+                comparisons.push({ field, operator, valueName });
+                values[valueName] = value;
             }
         }
         return { comparisons, first };
@@ -46,13 +47,24 @@ export function splitSlice(slice: Slice): { form: SliceForm; values: Record<stri
     return { form, values };
 }
 
+/** The types of the values that the form names, for `askedTable`. */
+export function sliceValueTypes(form: SliceForm): SqlTypes {
+    const types: SqlTypes = {};
+    for (const { table, selectors } of form) {
+        for (const { field, operator, valueName } of selectors.flatMap(({ comparisons }) => comparisons))
+            types[valueName] =
+                columnOf(MODELS[table], field).getSQLType() + (operator === "anyOf" ? "[]" : "");
+    }
+    return types;
+}
+
 /** A list for each table of the slice, to select. `scope` narrows every table, first of all to one member. */
 export function sliceLists(db: Queries, form: SliceForm, scope: (model: MemberModel) => SQL | undefined) {
     function selectRows(table: TableName, { comparisons, first }: SelectorForm) {
         const model: MemberModel = MODELS[table];
         const [sortedBy] = Object.keys(first?.by ?? {});
-        const conditions = comparisons.map(({ field, operator, placeholder }) => {
-            const condition = OPERATORS[operator](columnOf(model, field), sql.placeholder(placeholder));
+        const conditions = comparisons.map(({ field, operator, valueName }) => {
+            const condition = OPERATORS[operator](columnOf(model, field), asked(valueName));
             // "is true" rules out the index of this range, through which PostgreSQL would read all of it and sort.
             const isOtherRange = first && field !== sortedBy && (operator === "from" || operator === "to");
             return isOtherRange ? sql`(${condition}) is true` : condition;
