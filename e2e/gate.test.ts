@@ -33,8 +33,7 @@ const SCREENS = {
         "/logs/edit",
         "/progress/body/entry",
         "/progress/photos/add",
-        // With no workout to celebrate, these two lead to Home.
-        "/celebration",
+        // For a member, this leads to Home.
         "/welcome",
     ],
     readOnly: [

@@ -17,7 +17,10 @@ test("acceptance 3: four taps from Home put a 4-week, 3-day program on Monday, W
 
     const grid = await calendarOf(phone);
     await grid.shows("2027-01-06", /Legs and glutes planned/);
-    const marked = phone.page.getByTestId(/^day-2/).and(phone.page.getByLabel(/planned/));
+    const marked = phone.page
+        .getByTestId(/^day-2/)
+        .and(phone.page.getByLabel(/planned/))
+        .filter({ visible: true });
     expect(
         await marked.evaluateAll((days) => days.map((day) => Number(day.dataset.testid.slice(-2)))),
     ).toEqual([6, 8, 11, 13, 15, 18, 20, 22, 25, 27, 29]);

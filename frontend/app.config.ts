@@ -12,6 +12,9 @@ const inter = Object.entries({ 400: "Regular", 600: "SemiBold", 700: "Bold" }).m
     weight: Number(weight),
 }));
 
+const icons =
+    require.resolve("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf");
+
 /** Xcode and Gradle bundle through `export:embed`. Plain `expo export` also makes the web build, which needs none. */
 function isPhoneRelease(): boolean {
     const commands = ["export:embed", "run:ios", "run:android"];
@@ -101,8 +104,16 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
             [
                 "expo-font",
                 {
-                    ios: { fonts: inter.map((font) => font.path) },
-                    android: { fonts: [{ fontFamily: "Inter", fontDefinitions: inter }] },
+                    ios: { fonts: [...inter.map((font) => font.path), icons] },
+                    android: {
+                        fonts: [
+                            { fontFamily: "Inter", fontDefinitions: inter },
+                            {
+                                fontFamily: "FontAwesome6Free-Solid",
+                                fontDefinitions: [{ path: icons, weight: 400 }],
+                            },
+                        ],
+                    },
                 },
             ],
             [

@@ -46,7 +46,7 @@ export async function doubleTap({ page }, control) {
 /** The month grid of a phone, with a finger that sends real touch events. */
 export async function calendarOf({ page }) {
     const touch = await page.context().newCDPSession(page);
-    const day = (date: string) => page.getByTestId(`day-${date}`);
+    const day = (date: string) => page.getByTestId(`day-${date}`).filter({ visible: true });
     const send = (type, ...touchPoints) => touch.send("Input.dispatchTouchEvent", { type, touchPoints });
     let at = { x: 0, y: 0 };
 

@@ -86,8 +86,7 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
         "/explore/collections/[id]": await firstOf("collections"),
         "/profile/admin/[section]/[id]": recipeId,
     };
-    const inTheWorkout = ["/workout", "/celebration"];
-    for (const route of ROUTES.filter((each) => !seen.has(each) && !inTheWorkout.includes(each))) {
+    for (const route of ROUTES.filter((each) => !seen.has(each) && each !== "/workout")) {
         const address = route.replace("[section]", "recipes").replace("[id]", ids[route] ?? "[id]");
         if (address.includes("[")) throw new Error(`The tour needs an id for ${route}.`);
         await phone.go(route === "/logs/edit" ? `${address}?id=${logId}` : address);
@@ -147,7 +146,8 @@ export async function tour(app, device, look: (phone, name: string) => Promise<v
     await train();
     await stop("review");
     await press("Finish workout");
-    await stopAt("/celebration");
+    await phone.control("Continue").waitFor();
+    await stop("celebration");
 
     const shown = { sessionsPerWeek: 1, workoutIds: [session.workoutId] };
     const [onlySession] = await scheduled(her, MONTH_END, { shown, replace: false });

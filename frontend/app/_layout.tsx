@@ -2,7 +2,7 @@ import "@/locales/i18n";
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { FailedApp, FailedScreen } from "@/components/crash/failed_screen";
-import { AfterFirstFrame } from "@/components/entry/after_first_frame";
+import { AfterFirstFrame } from "@/components/general/after_first_frame";
 import { MemberServices } from "@/components/entry/member_services";
 import { StageGuard } from "@/components/entry/stage_guard";
 import { AppFrame } from "@/components/general/app_frame";

@@ -4,8 +4,8 @@ declare module "*.woff2" {
 }
 
 declare module "*.ttf" {
-    const asset: number;
-    export default asset;
+    const address: string;
+    export default address;
 }
 
 declare module "*.png" {

@@ -21,6 +21,8 @@ export const radius = { card: 10, sheet: 18, round: 999 } as const;
 export const sizes = { touch: 44, control: 48, page: 560 } as const;
 
 export const fontFamily = Platform.select({ web: "Inter, system-ui, sans-serif", default: "Inter" });
+/** The font's PostScript name, by which iOS finds it. `app.config.ts` gives Android the same. */
+export const iconFontFamily = "FontAwesome6Free-Solid";
 
 function face(fontSize: number, lineHeight: number, fontWeight: "400" | "600" | "700", letterSpacing = 0) {
     return { fontFamily, fontSize, lineHeight, fontWeight, letterSpacing } satisfies TextStyle;

@@ -29,9 +29,6 @@ console.warn = (...parts) => {
     if (!REMARKS_OF_LIBRARIES.some((remark) => String(parts[0]).includes(remark))) warn(...parts);
 };
 
-// Icons draw at once, as they do when the font has loaded.
-jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
-
 jest.mock("expo-crypto", () => ({
     ...jest.requireActual("expo-crypto"),
     randomUUID: () => require("node:crypto").randomUUID(),

@@ -21,7 +21,7 @@ export function formatNumber(value: number): string {
     return numbers.format(value);
 }
 
-/** A stored weight, length or distance in her unit, such as "143 lb". */
+/** A stored weight, length or distance in her unit, such as "143 lb". A line never breaks between the two. */
 export function formatQuantity(stored: number, unit: Unit, decimals = 2): string {
-    return `${formatNumber(fromStored(stored, unit, decimals))} ${unit.symbol}`;
+    return `${formatNumber(fromStored(stored, unit, decimals))}\u00a0${unit.symbol}`;
 }

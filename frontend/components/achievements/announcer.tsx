@@ -8,15 +8,7 @@ import { useAccount, useRows } from "@/state/hooks";
 import { onForeground } from "@/util/foreground";
 
 /** Celebration announces a workout's badges itself, and a recap or the way into the app is no place for news. */
-const QUIET_PATHS = [
-    "/workout",
-    "/celebration",
-    "/recap",
-    "/welcome",
-    "/onboarding",
-    "/permissions",
-    "/paywall",
-];
+const QUIET_PATHS = ["/workout", "/recap", "/welcome", "/onboarding", "/permissions", "/paywall"];
 /** Lets the screen that earned it show its own message first. */
 const PAUSE_MS = 800;
 const MOST_TITLES = 3;

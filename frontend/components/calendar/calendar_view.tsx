@@ -34,7 +34,7 @@ export function CalendarView({
     const [moving, setMoving] = useState<ScheduledSession>();
     const selected = date ?? today;
     const month = startOfMonth(selected);
-    const { slots, pointsEvents, state, refresh } = useMonth(month);
+    const { slots, slotsOf, pointsEvents, state, refresh } = useMonth(month);
     const days = slots.filter((day) => day !== null);
     const selectedDay = days.find((day) => day.date === selected);
 
@@ -68,6 +68,7 @@ export function CalendarView({
             />
             <MonthGrid
                 slots={slots}
+                slotsOf={slotsOf}
                 selected={selected}
                 canMove={hasAccess}
                 onSelect={select}

@@ -1,32 +1,38 @@
 import { liftableSession } from "@fitness/core/calendar/day";
-import { weeksUsed } from "@fitness/core/calendar/month";
-import { plannableDays } from "@fitness/core/schedule/preview";
-import { WEEKDAYS, type Weekday } from "@fitness/core/time/dates";
+import { shiftMonth, startOfMonth, WEEKDAYS, type PlainDate, type Weekday } from "@fitness/core/time/dates";
 import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { DrawnAhead } from "@/components/general/drawn_ahead";
 import { Text } from "@/components/general/text";
 import { useToday, useUser } from "@/state/hooks";
 import { sizes, spacing, useTheme } from "@/styles/theme";
 import { weekdayName } from "@/util/format";
-import { DayCell } from "./day_cell";
 import { DragLayer } from "./drag_layer";
+import { MonthDays, takesDrop, type SlotsOf } from "./month_days";
 import { stopFlings } from "./stop_flings";
 import { useGridEvents, type GridProps } from "./use_grid_events";
 import { useGridGestures } from "./use_grid_gestures";
 
-export function MonthGrid(props: GridProps) {
-    const { slots, selected, canMove } = props;
+/** A month and its neighbours. Each keeps its place in the list as the months turn, so none is drawn twice. */
+function monthsAround(month: PlainDate): PlainDate[] {
+    const placeOf = (first: PlainDate) => Number(first.slice(5, 7)) % 3;
+    return [-1, 0, 1].map((step) => shiftMonth(month, step)).sort((a, b) => placeOf(a) - placeOf(b));
+}
+
+export function MonthGrid(props: GridProps & { slotsOf: SlotsOf }) {
+    const { slots, slotsOf, selected, canMove } = props;
     const { colors } = useTheme();
     const today = useToday();
-    const rules = useMemo(() => {
-        const { min, max } = plannableDays(today);
-        return slots.map((day) => ({
-            liftable: canMove && day !== null && liftableSession(day) !== undefined,
-            takesDrop: day !== null && day.date >= min && day.date <= max,
-        }));
-    }, [slots, canMove, today]);
+    const rules = useMemo(
+        () =>
+            slots.map((day) => ({
+                liftable: canMove && day !== null && liftableSession(day) !== undefined,
+                takesDrop: takesDrop(day, today),
+            })),
+        [slots, canMove, today],
+    );
     const { lifted, events } = useGridEvents(props);
     const { gesture, motion } = useGridGestures(rules, events);
     const { slide, width } = motion;
@@ -34,17 +40,7 @@ export function MonthGrid(props: GridProps) {
     // On a narrow phone the grid takes from the margins, so that a day stays as wide as a thumb.
     const spare = useWindowDimensions().width - 2 * spacing.lg - 7 * sizes.touch;
 
-    const cells = slots.map((day, slot) => (
-        <DayCell
-            key={slot}
-            day={day}
-            isToday={day?.date === today}
-            selected={!lifted && day?.date === selected}
-            takesDrop={lifted && rules[slot]?.takesDrop}
-            onPress={events.pressed}
-        />
-    ));
-    const weeks = weeksUsed(slots);
+    const month = startOfMonth(selected);
     return (
         <View
             ref={stopFlings}
@@ -63,10 +59,16 @@ export function MonthGrid(props: GridProps) {
                             sliding,
                         ]}
                     >
-                        {Array.from({ length: slots.length / 7 }, (_, week) => (
-                            <View key={week} style={week < weeks ? styles.week : styles.gone}>
-                                {cells.slice(week * 7, week * 7 + 7)}
-                            </View>
+                        {monthsAround(month).map((each, place) => (
+                            <DrawnAhead key={place} shown={each === month}>
+                                <MonthDays
+                                    month={each}
+                                    slotsOf={slotsOf}
+                                    selected={lifted ? undefined : selected}
+                                    lifting={lifted !== undefined}
+                                    onPress={events.pressed}
+                                />
+                            </DrawnAhead>
                         ))}
                     </Animated.View>
                     {lifted && <DragLayer session={lifted} motion={motion} />}
@@ -92,6 +94,5 @@ function WeekdayLetters() {
 const styles = StyleSheet.create({
     month: { gap: spacing.xs, zIndex: 1 },
     week: { flexDirection: "row" },
-    gone: { display: "none" },
     letter: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { calendarDay, groupByDate, mergedById } from "@fitness/core/calendar/day
 import { monthSlots } from "@fitness/core/calendar/month";
 import type { Input } from "@fitness/core/contract/endpoints";
 import { endOfMonth, startOfMonth, type PlainDate } from "@fitness/core/time/dates";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { useAccount, useRows, useTable, useToday, useUser } from "@/state/hooks";
 import { useHistoryRead, useHorizon } from "@/state/reads/use_history_read";
 
@@ -33,15 +33,18 @@ export function useMonth(month: PlainDate) {
         [sessions, logs, outside, days],
     );
     const { value, state, refresh } = useOlderMonth("GET /calendar", month);
-    const slots = useMemo(
-        () => monthSlots(month, weekStartsOn).map((date) => date && calendarDay(date, today, held, value)),
-        [month, weekStartsOn, today, held, value],
+    const slotsOf = useCallback(
+        (first: PlainDate) =>
+            monthSlots(first, weekStartsOn).map((date) => date && calendarDay(date, today, held, value)),
+        [weekStartsOn, today, held, value],
     );
+    const slots = useMemo(() => slotsOf(month), [slotsOf, month]);
     const points = useOlderMonth("GET /points", month);
     const pointsEvents = mergedById(points.value?.items ?? [], useRows("pointsEvents"));
     const account = useAccount();
     return {
         slots,
+        slotsOf,
         pointsEvents,
         state: state === "ready" && points.state === "failed" ? ("noPoints" as const) : state,
         // A sync finds out that the connection is back, which clears the offline banner too.

@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { AfterFirstFrame } from "@/components/general/after_first_frame";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { FiguresCard } from "@/components/general/figures_card";
@@ -28,7 +29,6 @@ export function CelebrationView({ celebration, onContinue }: Props) {
     const { log, sets } = celebration;
     const hasAccess = useHasAccess();
     const finishedRun = useRunFinishedBy(log);
-    useMarkAnnounced(celebration.badges);
 
     const footer = (
         <View>
@@ -56,8 +56,11 @@ export function CelebrationView({ celebration, onContinue }: Props) {
                 </Card>
             )}
             <Results {...celebration} />
-            {hasAccess && <FeelingCard log={log} />}
-            <NextSession finishedRun={finishedRun} />
+            <AfterFirstFrame>
+                {hasAccess && <FeelingCard log={log} />}
+                <NextSession finishedRun={finishedRun} />
+                <MarkAnnounced badges={celebration.badges} />
+            </AfterFirstFrame>
         </Screen>
     );
 }
@@ -69,7 +72,7 @@ function useRunFinishedBy(log: Celebration["log"]) {
 }
 
 /** She sees her new badges here, so no toast repeats them. If the write is lost, she only hears twice. */
-function useMarkAnnounced(badges: Celebration["badges"]): void {
+function MarkAnnounced({ badges }: Pick<Celebration, "badges">) {
     const account = useAccount();
     const fresh = badges.flatMap(({ announced, achievementId }) => (announced ? [] : [achievementId])).join();
     useEffect(() => {
@@ -78,6 +81,7 @@ function useMarkAnnounced(badges: Celebration["badges"]): void {
             .write("POST /achievements/announced", { achievementIds: fresh.split(",") })
             .catch(console.warn);
     }, [account, fresh]);
+    return null;
 }
 
 /** A workout with no weights shows its exercises in their place. */

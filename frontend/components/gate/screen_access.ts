@@ -30,7 +30,6 @@ const TABLE: [path: string, access: ScreenAccess][] = [
     ["/exercises/*", "history"],
     ["/recap/[id]", "history"],
     ["/workout", "workout"],
-    ["/celebration", "workout"],
 ];
 
 /** `route` is a file's place under `app/` with no groups, such as "train/programs/index". */

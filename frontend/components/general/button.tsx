@@ -72,7 +72,9 @@ export function ButtonRow({ children }: { children: ReactNode }) {
         <View style={styles.row}>
             {Children.toArray(children).map((child, place) => (
                 <View key={place} style={{ flexGrow: 1, flexBasis: 76 * fontScale }}>
-                    {isValidElement<Props>(child) ? cloneElement(child, { style: styles.tall }) : child}
+                    {isValidElement<Props>(child)
+                        ? cloneElement(child, { style: [styles.tall, child.props.style] })
+                        : child}
                 </View>
             ))}
         </View>

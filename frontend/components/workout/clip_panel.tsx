@@ -46,30 +46,28 @@ export const ClipPanel = memo(function ClipPanel(props: Props) {
                     mirrored={side === "right"}
                 />
             ))}
-            {!hidden && (
-                <View style={styles.tools}>
-                    <View style={styles.start}>
-                        {back && (
-                            <View style={pill}>
-                                <IconButton
-                                    icon="backward-step"
-                                    label={t(`player.${back}`)}
-                                    onPress={() => player.dispatch({ type: "back" })}
-                                />
-                            </View>
-                        )}
-                        {exercise.sided && <SideLabel side={side} timed={timed} />}
-                    </View>
-                    <Touchable aria-label={t("howTo.open")} onPress={onHowTo} style={[pill, styles.howTo]}>
-                        <Icon name="circle-play" size={18} color="primary" />
-                        {!isSmall && (
-                            <Text variant="strong" color="primary" maxFontSizeMultiplier={1.3}>
-                                {t("howTo.open")}
-                            </Text>
-                        )}
-                    </Touchable>
+            <View style={styles.tools}>
+                <View style={styles.start}>
+                    {back && (
+                        <View style={pill}>
+                            <IconButton
+                                icon="backward-step"
+                                label={t(`player.${back}`)}
+                                onPress={() => player.dispatch({ type: "back" })}
+                            />
+                        </View>
+                    )}
+                    {exercise.sided && <SideLabel side={side} timed={timed} />}
                 </View>
-            )}
+                <Touchable aria-label={t("howTo.open")} onPress={onHowTo} style={[pill, styles.howTo]}>
+                    <Icon name="circle-play" size={18} color="primary" />
+                    {!isSmall && (
+                        <Text variant="strong" color="primary" maxFontSizeMultiplier={1.3}>
+                            {t("howTo.open")}
+                        </Text>
+                    )}
+                </Touchable>
+            </View>
         </View>
     );
 });

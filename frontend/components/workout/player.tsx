@@ -3,17 +3,17 @@ import { itemAt, nextPosition, type ActiveWorkout } from "@fitness/core/player/a
 import { backStepOf, restAfterSet } from "@fitness/core/player/reducer";
 import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useRef } from "react";
+import { useDeferredValue, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { Banner } from "@/components/general/banner";
+import { DrawnAhead } from "@/components/general/drawn_ahead";
 import { Screen } from "@/components/general/screen";
 import { usePlayerState } from "@/state/workout_under_way";
 import { Advice } from "./advice";
 import { ClipPanel } from "./clip_panel";
 import { Coach } from "./coach";
 import { Controls, mainActionOf } from "./controls";
-import { DrawnAhead } from "./drawn_ahead";
 import { useRunningPlayer } from "./player_clock";
 import { PlayerHeader } from "./player_header";
 import { PlayerSheet } from "./player_sheet";
@@ -27,10 +27,12 @@ export function Player({ active }: { active: ActiveWorkout }) {
     const muted = usePlayerState((state) => state.preferences.muted);
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
     useRunningPlayer();
+    // Starting the voice would hold up the frame.
+    const spoken = useDeferredValue(active);
     return (
         <>
             {active.phase === "review" ? <Review active={active} /> : <Step active={active} />}
-            {!muted && <Coach active={active} />}
+            {!muted && <Coach active={spoken} />}
         </>
     );
 }

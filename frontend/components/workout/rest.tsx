@@ -3,6 +3,7 @@ import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout"
 import { canAddSet } from "@fitness/core/player/item_changes";
 import { REST_STEP_SECONDS } from "@fitness/core/player/reducer";
 import { Image } from "expo-image";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, type IconName } from "@/components/general/icon";
@@ -81,7 +82,7 @@ function Countdown({ active, size }: { active: ActiveWorkout; size: number }) {
     );
 }
 
-function RestChange({ bySeconds }: { bySeconds: number }) {
+const RestChange = memo(function RestChange({ bySeconds }: { bySeconds: number }) {
     const { t } = useTranslation("workout");
     const { colors } = useTheme();
     const player = usePlayer();
@@ -98,7 +99,7 @@ function RestChange({ bySeconds }: { bySeconds: number }) {
             </Text>
         </Touchable>
     );
-}
+});
 
 function SetJustDone({ active, position, onChange }: Props & { position: number }) {
     const { t } = useTranslation("workout");
@@ -151,7 +152,6 @@ function NextSet({ active, onChange }: Props) {
     const { fontScale } = useWindowDimensions();
     const { position, set } = active;
     const item = itemAt(active);
-    const picture = useMediaSource(item.exercise.thumbnailUrl);
     const effort = effortOf(item, set);
     const facts = [
         item.sets > 1 ? t("player.set", { set: set + 1, sets: item.sets }) : item.block,
@@ -165,16 +165,7 @@ function NextSet({ active, onChange }: Props) {
                 onPress={() => onChange(position, set)}
                 style={[styles.next, { flexBasis: size + spacing.md + LEAST_WORDS_WIDTH * fontScale }]}
             >
-                <View style={[styles.picture, { width: size, height: size, backgroundColor: colors.clip }]}>
-                    {picture && (
-                        <Image
-                            source={picture}
-                            accessibilityLabel=""
-                            contentFit="contain"
-                            style={StyleSheet.absoluteFill}
-                        />
-                    )}
-                </View>
+                <Picture url={item.exercise.thumbnailUrl} size={size} />
                 <View style={styles.shrink}>
                     <Text>
                         {t("rest.next")} <Text bold>{item.exercise.name}</Text>
@@ -186,6 +177,23 @@ function NextSet({ active, onChange }: Props) {
         </View>
     );
 }
+
+const Picture = memo(function Picture({ url, size }: { url: string | null; size: number }) {
+    const { colors } = useTheme();
+    const source = useMediaSource(url);
+    return (
+        <View style={[styles.picture, { width: size, height: size, backgroundColor: colors.clip }]}>
+            {source && (
+                <Image
+                    source={source}
+                    accessibilityLabel=""
+                    contentFit="contain"
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
+        </View>
+    );
+});
 
 function AddSet({ active, position }: { active: ActiveWorkout; position: number }) {
     const { t } = useTranslation("workout");

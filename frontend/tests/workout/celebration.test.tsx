@@ -36,7 +36,7 @@ function celebrating(train, options = {}) {
             celebration: { logId, savedAt: NOW, title: legs.title, completedItems, totalItems },
         });
     }
-    return renderAsMember("/celebration", { ...options, prepare });
+    return renderAsMember("/workout?played=1", { ...options, prepare });
 }
 
 async function press(name, role = "button") {

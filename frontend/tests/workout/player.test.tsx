@@ -298,15 +298,16 @@ describe("the player", () => {
     });
 
     test.each([
-        ["/workout", "/celebration"],
-        ["/", "/"],
+        ["/workout", true],
+        ["/", false],
     ])(
         "a workout that can no longer be resumed is saved by itself at %s, with its real end",
-        async (from, to) => {
+        async (from, celebrated) => {
             const account = await resting(from);
             await away(24 * 3_600_000);
             await pass(100);
-            expect(screen).toHavePathname(to);
+            expect(screen).toHavePathname(from);
+            expect(screen.queryByRole("button", { name: "Continue" }) !== null).toBe(celebrated);
             expect(logsOf(account)).toMatchObject([{ endedAt: "2027-01-06T09:00:40.000Z" }]);
         },
     );
@@ -323,6 +324,19 @@ describe("the player", () => {
         expect(logsOf(account)).toEqual([]);
         await turn("background");
         expect(logsOf(account)).toMatchObject([{ outcome: "paid" }]);
+    });
+
+    test("the address is marked once its workout is under way", async () => {
+        await resting(pathOf(legs));
+        await pass(100);
+        expect(screen).toHaveSearchParams({ workoutId: legs.id, played: "1" });
+    });
+
+    test("a marked address does not start its workout again", async () => {
+        const prepare = ({ player }) => player.loaded.then(() => player.prefer({ readSafetyNote: true }));
+        const account = await renderAsMember(`${pathOf(legs)}&played=1`, { prepare });
+        expect(playOf(account)).toBeNull();
+        expect(screen).toHavePathname("/");
     });
 
     test("starting another workout saves the one under way", async () => {

@@ -1,30 +1,17 @@
 import { celebrationOf } from "@fitness/core/player/celebration";
 import * as Haptics from "expo-haptics";
 import { Redirect, router } from "expo-router";
-import { useEffect, useMemo, useState } from "react";
-import { CelebrationView } from "@/components/celebration/celebration_view";
-import { UnjudgedWorkout } from "@/components/celebration/unjudged_workout";
+import { useEffect, useMemo } from "react";
 import { useMember, useMemberState, useToday } from "@/state/hooks";
 import type { FinishedWorkout } from "@/state/player_store";
 import { isUnderWay } from "@/state/queue";
-import { usePlayer, usePlayerState } from "@/state/workout_under_way";
-
-export default function CelebrationScreen() {
-    const player = usePlayer();
-    const loaded = usePlayerState((state) => state.loaded);
-    const latest = usePlayerState((state) => state.celebration);
-    // It stays on show while the screen slides away.
-    const [shown, setShown] = useState(latest);
-    if (latest && latest !== shown) setShown(latest);
-    useEffect(() => player.endCelebration, [player]);
-
-    if (!shown) return loaded ? <Redirect href="/" /> : null;
-    return <Finished workout={shown} />;
-}
+import { usePlayer } from "@/state/workout_under_way";
+import { CelebrationView } from "./celebration_view";
+import { UnjudgedWorkout } from "./unjudged_workout";
 
 const goHome = () => router.dismissTo("/");
 
-function Finished({ workout }: { workout: FinishedWorkout }) {
+export function CelebrationScreen({ workout }: { workout: FinishedWorkout }) {
     const player = usePlayer();
     const { logId } = workout;
     const data = useMember((all) => all);
@@ -37,6 +24,7 @@ function Finished({ workout }: { workout: FinishedWorkout }) {
     useEffect(() => {
         if (!player.store.getState().preferences.muted)
             void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+        return player.endCelebration;
     }, [player]);
 
     if (celebration) return <CelebrationView celebration={celebration} onContinue={goHome} />;
