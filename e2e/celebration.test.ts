@@ -17,7 +17,7 @@ test("the last session of a long program follows the server's verdict, and its r
     for (const session of sessions)
         await finish(her, session, { sets: [lift("goblet-squat", 6 + Math.floor(session.position / 3))] });
 
-    const phone = await app.open(her, "/workout?played=1");
+    const phone = await app.open(her);
     const { press, train } = await trainingOn(app, phone, lastMorning);
     await phone.tap("Start workout");
     await phone.tap("Got it, let's start");

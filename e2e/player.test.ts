@@ -99,8 +99,7 @@ test("acceptance 4, acceptance 5: eight of ten exercises pay once, through a kil
 test("acceptance 10: a strength workout done in airplane mode syncs once", async () => {
     const her = await app.member();
     await firstSession(her);
-    // A phone has every screen installed, while a browser must have fetched them. With nothing to show, this leads Home.
-    const phone = await app.open(her, "/workout?played=1");
+    const phone = await app.open(her);
     const { wait, train } = await trainingOn(app, phone);
     await phone.tap("Start workout");
     await phone.sees("Before you start");
