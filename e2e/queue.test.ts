@@ -98,6 +98,9 @@ test("a cold start offline shows her programs and history, and her work waits un
     await phone.sees("Strong Start");
 
     await phone.go("/progress/activity");
+    // Both come just after a start, and move what is below them.
+    await phone.sees("You're offline. You can carry on.");
+    await phone.sees("Your steps");
     await phone.tap("30 days", "tab");
     await phone.sees("Best day, Tue 8 Dec");
     for (const [day, steps] of [

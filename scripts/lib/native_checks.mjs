@@ -32,6 +32,10 @@ export function brokenNativePromises(project) {
     const app = join(project, "ios/WomensFitness");
     const infoPlist = read(app, "Info.plist");
     const manifest = read(project, "android/app/src/main/AndroidManifest.xml");
+    const kotlin = join(project, "android/app/src/main/java");
+    const application = readdirSync(kotlin, { recursive: true }).find((name) =>
+        name.endsWith("MainApplication.kt"),
+    );
     const healthKit = healthKitSources();
     const passkeys = read(library("react-native-passkeys/ios/ReactNativePasskeysModule.swift"));
     const speech = read(library("expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt"));
@@ -49,6 +53,9 @@ export function brokenNativePromises(project) {
         "Android's voice outlasts its activity":
             !/OnActivityDestroys \{[^}]*shutdown/.test(speech) &&
             androidModulesBuiltFromSource().includes("expo-speech"),
+        "Both phones have the icons' font built in":
+            infoPlist.includes("FontAwesome6_Solid.ttf") &&
+            read(kotlin, application).includes('"FontAwesome6Free-Solid"'),
         "Android can be allowed exact alarms": manifest.includes("android.permission.SCHEDULE_EXACT_ALARM"),
     };
     return Object.keys(promises).filter((name) => !promises[name]);

@@ -112,10 +112,10 @@ describe("a run counts among her workouts", () => {
 const set = (reps, weightKg, seconds = null) => ({ reps, weightKg, seconds });
 
 test.each([
-    ["10, 9 × 10 kg", [set(10, 10), set(9, 10)]],
-    ["10 × 8 kg · 8, 8 × 10 kg", [set(10, 8), set(8, 10), set(8, 10)]],
+    ["10, 9 × 10\u00a0kg", [set(10, 10), set(9, 10)]],
+    ["10 × 8\u00a0kg · 8, 8 × 10\u00a0kg", [set(10, 8), set(8, 10), set(8, 10)]],
     ["1 rep", [set(1, null), set(0, null)]],
-    ["40, 30 s × 4 kg", [set(null, 4, 40), set(null, 4, 30)]],
+    ["40, 30 s × 4\u00a0kg", [set(null, 4, 40), set(null, 4, 30)]],
     ["2 timed sets", [set(null, null), set(null, null)]],
     ["Not done", [set(0, 8)]],
 ])("a workout's sets read as %s", (words, sets) => {
