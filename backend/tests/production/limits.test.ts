@@ -1,9 +1,8 @@
-import { MAX_WRITE_IDS_PER_SYNC } from "@fitness/core/limits";
+import { MAX_JPEG_BYTES, MAX_WRITE_IDS_PER_SYNC } from "@fitness/core/limits";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { existsSync, readFileSync } from "node:fs";
 import { request } from "node:http";
-import { Readable } from "node:stream";
 import { describe, expect, test, vi } from "vitest";
 import { MAX_JSON_BYTES } from "../../app";
 import { lockAccounts } from "../../domains/billing/record";
@@ -16,16 +15,11 @@ import { formWith, picture } from "../support/uploads";
 const MEMORY_CAP_MB = 700;
 const until = (condition) => vi.waitUntil(condition, { timeout: 20_000 });
 
-/** The server's answer to a body that starts with `head` and never ends. */
-async function answerToEndless(url: string, headers, head: string) {
+/** The server's answer to a body that starts with `head`, passes `limit` and never ends. */
+async function answerToEndless(url: string, headers, head: string, limit: number) {
     const call = request(url, { method: "POST", headers }).on("error", () => undefined);
-    const filler = Buffer.alloc(65_536, " ");
-    call.write(head);
-    new Readable({
-        read() {
-            setImmediate(() => this.push(filler));
-        },
-    }).pipe(call);
+    // The server hangs up as it answers, so a further write could fail before the answer is read.
+    call.write(head + " ".repeat(limit + 1));
     const [response] = await once(call, "response");
     call.destroy();
     return response.statusCode;
@@ -46,10 +40,10 @@ describe.skipIf(lacksPostgres)("the production server's limits", () => {
         };
 
         expect(await raw("POST /auth/sign-out", '{"refreshToken":"x"}'.padEnd(MAX_JSON_BYTES))).toBe(200);
-        expect(await answerToEndless(`${server.url}/auth/refresh`, json, "{")).toBe(413);
+        expect(await answerToEndless(`${server.url}/auth/refresh`, json, "", MAX_JSON_BYTES)).toBe(413);
         const multipart = { ...her.headers, "content-type": "multipart/form-data; boundary=x" };
         const part = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
-        expect(await answerToEndless(`${server.url}/media`, multipart, part)).toBe(413);
+        expect(await answerToEndless(`${server.url}/media`, multipart, part, MAX_JPEG_BYTES)).toBe(413);
 
         expect(await raw("POST /auth/refresh", "[".repeat(500_000) + "]".repeat(500_000))).toBe(400);
         const flood = JSON.stringify({ days: Array(340_000).fill({}) });
