@@ -74,7 +74,7 @@ test("acceptance 2: lapsed, Programs is locked and Progress stays readable, and 
     await phone.screenshot("lock");
     await phone.tab("Progress");
     await phone.sees(/history is read-only/);
-    await phone.sees(/62\.5\skg/);
+    await phone.sees(/62\.5\u00a0kg/);
 
     await phone.tap("See plans");
     await phone.tap(/^Monthly/, "radio");

@@ -8,6 +8,11 @@ export function plannableDays(today: PlainDate): { min: PlainDate; max: PlainDat
     return { min: today, max: addDays(today, MAX_DAYS_AHEAD) };
 }
 
+export function isPlannable(date: PlainDate, today: PlainDate): boolean {
+    const { min, max } = plannableDays(today);
+    return date >= min && date <= max;
+}
+
 /** The day's sessions that a new one would share it with. */
 export function sessionsTaking(sessions: readonly ScheduledSession[], date: PlainDate): ScheduledSession[] {
     return sessions.filter((session) => session.date === date && session.status !== "skipped");

@@ -1,4 +1,4 @@
-import { plannableDays } from "@fitness/core/schedule/preview";
+import { isPlannable } from "@fitness/core/schedule/preview";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { isRecordable } from "@fitness/core/training/late_records";
 import { useState } from "react";
@@ -17,7 +17,7 @@ export function AddToDay({ date }: { date: PlainDate }) {
     const [open, setOpen] = useState<"menu" | "outside" | "single" | "closed">();
     const close = () => setOpen("closed");
     const canRecord = isRecordable(date, today);
-    const canPlan = date >= today && date <= plannableDays(today).max;
+    const canPlan = isPlannable(date, today);
     if (!canRecord && !canPlan) return null;
     return (
         <>

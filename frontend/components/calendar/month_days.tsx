@@ -1,6 +1,6 @@
 import type { CalendarDay } from "@fitness/core/calendar/day";
 import { weeksUsed } from "@fitness/core/calendar/month";
-import { plannableDays } from "@fitness/core/schedule/preview";
+import { isPlannable } from "@fitness/core/schedule/preview";
 import type { PlainDate } from "@fitness/core/time/dates";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -18,11 +18,6 @@ type Props = {
     onPress: (date: PlainDate) => void;
 };
 
-export function takesDrop(day: CalendarDay | null, today: PlainDate): boolean {
-    const { min, max } = plannableDays(today);
-    return day !== null && day.date >= min && day.date <= max;
-}
-
 export function MonthDays({ month, slotsOf, selected, lifting, onPress }: Props) {
     const today = useToday();
     const slots = useMemo(() => slotsOf(month), [slotsOf, month]);
@@ -32,7 +27,7 @@ export function MonthDays({ month, slotsOf, selected, lifting, onPress }: Props)
             day={day}
             isToday={day?.date === today}
             selected={day !== null && day.date === selected}
-            takesDrop={lifting ? takesDrop(day, today) : undefined}
+            takesDrop={lifting ? day !== null && isPlannable(day.date, today) : undefined}
             onPress={onPress}
         />
     ));

@@ -1,4 +1,5 @@
 import { liftableSession } from "@fitness/core/calendar/day";
+import { isPlannable } from "@fitness/core/schedule/preview";
 import { shiftMonth, startOfMonth, WEEKDAYS, type PlainDate, type Weekday } from "@fitness/core/time/dates";
 import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -10,7 +11,7 @@ import { useToday, useUser } from "@/state/hooks";
 import { sizes, spacing, useTheme } from "@/styles/theme";
 import { weekdayName } from "@/util/format";
 import { DragLayer } from "./drag_layer";
-import { MonthDays, takesDrop, type SlotsOf } from "./month_days";
+import { MonthDays, type SlotsOf } from "./month_days";
 import { stopFlings } from "./stop_flings";
 import { useGridEvents, type GridProps } from "./use_grid_events";
 import { useGridGestures } from "./use_grid_gestures";
@@ -29,7 +30,7 @@ export function MonthGrid(props: GridProps & { slotsOf: SlotsOf }) {
         () =>
             slots.map((day) => ({
                 liftable: canMove && day !== null && liftableSession(day) !== undefined,
-                takesDrop: takesDrop(day, today),
+                takesDrop: day !== null && isPlannable(day.date, today),
             })),
         [slots, canMove, today],
     );
