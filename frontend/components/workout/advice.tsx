@@ -2,6 +2,7 @@ import type { Effort } from "@fitness/core/contract/training";
 import { effortOf, openSuggestion } from "@fitness/core/player/active_item";
 import { itemAt, type ActiveWorkout } from "@fitness/core/player/active_workout";
 import { compareWeights } from "@fitness/core/training/sets";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Action } from "@/components/general/button";
@@ -17,7 +18,6 @@ import { effortText } from "./words";
 /** The line under the tiles: the next weight with its reason, or else what she did last time. */
 export function Advice({ active, onSwap }: { active: ActiveWorkout; onSwap: () => void }) {
     const { t } = useTranslation("workout");
-    const player = usePlayer();
     const unit = useWeightUnit();
     const { position, set } = active;
     const item = itemAt(active);
@@ -25,17 +25,16 @@ export function Advice({ active, onSwap }: { active: ActiveWorkout; onSwap: () =
     const suggestion = openSuggestion(item, set);
 
     if (!item.fits) {
-        const swap = { label: t("advice.swap"), onPress: onSwap };
-        return <Strip icon="triangle-exclamation" message={t("advice.notFitting")} actions={[swap]} />;
+        return (
+            <Strip icon="triangle-exclamation" message={t("advice.notFitting")}>
+                <StripAction label={t("advice.swap")} onPress={onSwap} />
+            </Strip>
+        );
     }
 
     if (suggestion) {
         const { reason, weightKg, reps, last } = suggestion;
-        const accept = (label: string, change: Partial<Effort>) => ({
-            label: t("advice.try", { what: label }),
-            onPress: () =>
-                player.dispatch({ type: "adjust", position, set, effort: { ...effort, ...change } }),
-        });
+        const asItIs = { position, set, ...effort };
         const isLighter = weightKg !== null && compareWeights(weightKg, effort.weightKg) < 0;
         const message = t(`advice.${reason}`, {
             last: last && effortText(last, unit),
@@ -46,11 +45,15 @@ export function Advice({ active, onSwap }: { active: ActiveWorkout; onSwap: () =
             <Strip
                 icon={!last ? "lightbulb" : isLighter ? "arrow-trend-down" : "arrow-trend-up"}
                 message={message}
-                actions={[
-                    ...(weightKg === null ? [] : [accept(formatQuantity(weightKg, unit), { weightKg })]),
-                    ...(reps === null ? [] : [accept(t("effort.reps", { count: reps }), { reps })]),
-                ]}
-            />
+                wide={weightKg !== null && reps !== null}
+            >
+                {weightKg !== null && (
+                    <TryAction {...asItIs} weightKg={weightKg} what={formatQuantity(weightKg, unit)} />
+                )}
+                {reps !== null && (
+                    <TryAction {...asItIs} reps={reps} what={t("effort.reps", { count: reps })} />
+                )}
+            </Strip>
         );
     }
     if (active.phase === "rest") return null;
@@ -79,24 +82,44 @@ export function Advice({ active, onSwap }: { active: ActiveWorkout; onSwap: () =
     );
 }
 
-function Strip({ icon, message, actions }: { icon: IconName; message: string; actions: Action[] }) {
+type TryActionProps = Effort & { position: number; set: number; what: string };
+
+const TryAction = memo(function TryAction({ position, set, what, ...effort }: TryActionProps) {
+    const { t } = useTranslation("workout");
+    const player = usePlayer();
+    return (
+        <StripAction
+            label={t("advice.try", { what })}
+            onPress={() => player.dispatch({ type: "adjust", position, set, effort })}
+        />
+    );
+});
+
+/** `wide` gives the message a line of its own, above the actions. */
+type StripProps = { icon: IconName; message: string; wide?: boolean; children: ReactNode };
+
+function Strip({ icon, message, wide, children }: StripProps) {
     const { colors } = useTheme();
     return (
         <View style={[styles.strip, { backgroundColor: colors.tint }]}>
-            <View style={[styles.reason, actions.length > 1 && styles.wide]}>
+            <View style={[styles.reason, wide && styles.wide]}>
                 <Icon name={icon} color="onTint" />
                 <Text variant="caption" color="onTint" style={styles.message}>
                     {message}
                 </Text>
             </View>
-            {actions.map(({ label, onPress }) => (
-                <Touchable key={label} onPress={onPress} style={styles.action}>
-                    <Text variant="strong" color="onTint">
-                        {label}
-                    </Text>
-                </Touchable>
-            ))}
+            {children}
         </View>
+    );
+}
+
+function StripAction({ label, onPress }: Action) {
+    return (
+        <Touchable onPress={onPress} style={styles.action}>
+            <Text variant="strong" color="onTint">
+                {label}
+            </Text>
+        </Touchable>
     );
 }
 

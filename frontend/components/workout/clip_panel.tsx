@@ -17,15 +17,13 @@ type Props = Pick<ActiveWorkout, "side" | "paused"> & {
     exercise: Exercise;
     upcoming: Exercise;
     timed: boolean;
-    /** It stays mounted through a rest, so that the clip is ready when the set begins. */
-    hidden: boolean;
     back: "undo" | "back" | null;
     onHowTo: () => void;
 };
 
 /** The clip, with the next one loading unseen, and the controls that lie over it. */
 export const ClipPanel = memo(function ClipPanel(props: Props) {
-    const { exercise, side, paused, timed, hidden, back, onHowTo } = props;
+    const { exercise, side, paused, timed, back, onHowTo } = props;
     // Starting a video is slow, and this one is not needed yet.
     const upcoming = useDeferredValue(props.upcoming);
     const { t } = useTranslation("workout");
@@ -36,13 +34,13 @@ export const ClipPanel = memo(function ClipPanel(props: Props) {
     const pill = [styles.pill, { backgroundColor: colors.card }];
 
     return (
-        <View style={[styles.panel, { backgroundColor: colors.clip }, hidden && styles.hidden]}>
+        <View style={[styles.panel, { backgroundColor: colors.clip }]}>
             {(upcoming.id === exercise.id ? [exercise] : [exercise, upcoming]).map((each) => (
                 <Clip
                     key={each.id}
                     exercise={each}
                     shown={each === exercise}
-                    paused={paused || hidden}
+                    paused={paused}
                     mirrored={side === "right"}
                 />
             ))}
@@ -74,7 +72,6 @@ export const ClipPanel = memo(function ClipPanel(props: Props) {
 
 const styles = StyleSheet.create({
     panel: { flexGrow: 1, minHeight: 150, borderRadius: radius.card, overflow: "hidden" },
-    hidden: { display: "none" },
     tools: { flexDirection: "row", alignItems: "flex-start", padding: spacing.sm, pointerEvents: "box-none" },
     start: { flex: 1, alignItems: "flex-start", gap: spacing.xs, pointerEvents: "box-none" },
     pill: { borderRadius: radius.round },

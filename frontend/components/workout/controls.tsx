@@ -9,9 +9,10 @@ import { Icon, type IconName } from "@/components/general/icon";
 import { Text } from "@/components/general/text";
 import { Touchable } from "@/components/general/touchable";
 import { usePlayer } from "@/state/workout_under_way";
-import { radius, spacing, type ColorName } from "@/styles/theme";
+import { radius, spacing } from "@/styles/theme";
 import { DoubleTapGuard } from "./double_tap_guard";
 import { askHowToEnd } from "./endings";
+import { RestColors } from "./rest_colors";
 import { skipWithUndo } from "./skip";
 
 export function mainActionOf(active: ActiveWorkout) {
@@ -37,7 +38,6 @@ export const Controls = memo(function Controls({ main, set, resting, steppedAt, 
     const { t } = useTranslation("workout");
     const player = usePlayer();
     const paused = main === "resume";
-    const color = resting ? "onRest" : "primary";
 
     return (
         <DoubleTapGuard steppedAt={steppedAt}>
@@ -45,37 +45,33 @@ export const Controls = memo(function Controls({ main, set, resting, steppedAt, 
                 label={t(`player.main.${main}`, { set: set + 1 })}
                 onPress={() => player.dispatch({ type: "advance" })}
             />
-            <View style={styles.tools}>
-                <Tool
-                    icon="pause"
-                    color={color}
-                    label={t(paused ? "player.paused" : "player.pause")}
-                    onPress={paused ? undefined : () => player.dispatch({ type: "pause" })}
-                />
-                <Tool icon="right-left" color={color} label={t("player.swap")} onPress={onSwap} />
-                <Tool
-                    icon="forward-step"
-                    color={color}
-                    label={t("player.skip")}
-                    onPress={() => skipWithUndo(player)}
-                />
-                <Tool icon="stop" color={color} label={t("player.end")} onPress={() => askHowToEnd(player)} />
-            </View>
+            <RestColors resting={resting}>
+                <View style={styles.tools}>
+                    <Tool
+                        icon="pause"
+                        label={t(paused ? "player.paused" : "player.pause")}
+                        onPress={paused ? undefined : () => player.dispatch({ type: "pause" })}
+                    />
+                    <Tool icon="right-left" label={t("player.swap")} onPress={onSwap} />
+                    <Tool icon="forward-step" label={t("player.skip")} onPress={() => skipWithUndo(player)} />
+                    <Tool icon="stop" label={t("player.end")} onPress={() => askHowToEnd(player)} />
+                </View>
+            </RestColors>
         </DoubleTapGuard>
     );
 });
 
-type ToolProps = { icon: IconName; color: ColorName; label: string; onPress: (() => void) | undefined };
+type ToolProps = { icon: IconName; label: string; onPress: (() => void) | undefined };
 
-function Tool({ icon, color, label, onPress }: ToolProps) {
+function Tool({ icon, label, onPress }: ToolProps) {
     return (
         <Touchable
             disabled={!onPress}
             onPress={() => onPress?.()}
             style={[styles.tool, !onPress && styles.disabled]}
         >
-            <Icon name={icon} color={color} />
-            <Text variant="caption" bold color={color} maxFontSizeMultiplier={1.4}>
+            <Icon name={icon} color="primary" />
+            <Text variant="caption" bold color="primary" maxFontSizeMultiplier={1.4}>
                 {label}
             </Text>
         </Touchable>

@@ -18,6 +18,7 @@ import { useRunningPlayer } from "./player_clock";
 import { PlayerHeader } from "./player_header";
 import { PlayerSheet } from "./player_sheet";
 import { Rest } from "./rest";
+import { RestColors } from "./rest_colors";
 import { Review } from "./review";
 import { CueBelow, StepWords } from "./step_words";
 import { Tiles } from "./tiles";
@@ -67,27 +68,29 @@ function Step({ active }: { active: ActiveWorkout }) {
                 />
             }
         >
-            <PlayerHeader active={active} onList={show.list} />
-            <ClipPanel
-                exercise={item.exercise}
-                upcoming={itemAt(active, nextPosition(active)).exercise}
-                side={active.side}
-                paused={active.paused}
-                timed={item.seconds !== null}
-                hidden={resting}
-                back={back ? (back.undoesSet ? "undo" : "back") : null}
-                onHowTo={show.howTo}
-            />
+            <RestColors resting={resting}>
+                <PlayerHeader active={active} onList={show.list} />
+            </RestColors>
             {resting && <StatusBar style="light" />}
             <DrawnAhead shown={resting} fill>
-                {rest && <Rest active={rest} onChange={show.effortAt} />}
+                {rest && <Rest active={rest} begun={resting} onChange={show.effortAt} />}
+                {rest && <Advice active={rest} onSwap={show.swap} />}
             </DrawnAhead>
-            <DrawnAhead shown={!resting}>
+            <DrawnAhead shown={!resting} fill>
+                <ClipPanel
+                    exercise={item.exercise}
+                    upcoming={itemAt(active, nextPosition(active)).exercise}
+                    side={active.side}
+                    paused={active.paused || resting}
+                    timed={item.seconds !== null}
+                    back={back ? (back.undoesSet ? "undo" : "back") : null}
+                    onHowTo={show.howTo}
+                />
                 <StepWords exercise={item.exercise} set={active.set} sets={item.sets} block={item.block} />
                 <Tiles active={active} onType={show.effort} />
+                <Advice active={active} onSwap={show.swap} />
+                <CueBelow exercise={item.exercise} />
             </DrawnAhead>
-            <Advice active={active} onSwap={show.swap} />
-            {!resting && <CueBelow exercise={item.exercise} />}
             {sheet && <PlayerSheet key={sheet.opening} {...sheet} active={active} onClose={close} />}
         </Screen>
     );

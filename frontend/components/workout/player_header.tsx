@@ -10,44 +10,28 @@ import { radius, spacing, useTheme, type ColorName } from "@/styles/theme";
 import { usePlayerClock } from "./player_clock";
 import { clockText } from "./words";
 
-const INKS = {
-    work: {
-        words: "text",
-        time: "muted",
-        icons: "primary",
-        now: "button",
-        done: "primary",
-        toDo: "hairline",
-    },
-    rest: {
-        words: "onRest",
-        time: "onRest",
-        icons: "onRest",
-        now: "restTimer",
-        done: "onRest",
-        toDo: "restTrack",
-    },
-} as const;
-
 export function PlayerHeader({ active, onList }: { active: ActiveWorkout; onList: () => void }) {
     const { t } = useTranslation("workout");
-    const ink = INKS[active.phase === "rest" ? "rest" : "work"];
     const total = active.items.length;
     return (
         <View style={styles.header}>
             <View style={styles.line}>
-                <Text variant="strong" color={ink.words} maxFontSizeMultiplier={1.4} style={styles.fill}>
+                <Text variant="strong" maxFontSizeMultiplier={1.4} style={styles.fill}>
                     {t("player.position", { position: active.position + 1, total })}
                 </Text>
-                <Elapsed active={active} color={ink.time} />
-                <Tools color={ink.icons} onList={onList} />
+                <Elapsed active={active} />
+                <Tools onList={onList} />
             </View>
             <View aria-hidden style={[styles.line, { gap: Math.min(spacing.xs, 60 / total) }]}>
                 {active.items.map((item, position) => (
                     <Segment
                         key={position}
                         color={
-                            position === active.position ? ink.now : isComplete(item) ? ink.done : ink.toDo
+                            position === active.position
+                                ? "button"
+                                : isComplete(item)
+                                  ? "primary"
+                                  : "hairline"
                         }
                     />
                 ))}
@@ -56,12 +40,12 @@ export function PlayerHeader({ active, onList }: { active: ActiveWorkout; onList
     );
 }
 
-function Elapsed({ active, color }: { active: ActiveWorkout; color: ColorName }) {
+function Elapsed({ active }: { active: ActiveWorkout }) {
     const { t } = useTranslation("workout");
     const time = clockText(usePlayerClock(({ now }) => Math.floor(activeMsAt(active, now) / 1000)));
     return (
         <Text
-            color={color}
+            color="muted"
             aria-label={t("player.elapsed", { time })}
             maxFontSizeMultiplier={1.4}
             style={styles.time}
@@ -71,7 +55,7 @@ function Elapsed({ active, color }: { active: ActiveWorkout; color: ColorName })
     );
 }
 
-const Tools = memo(function Tools({ color, onList }: { color: ColorName; onList: () => void }) {
+const Tools = memo(function Tools({ onList }: { onList: () => void }) {
     const { t } = useTranslation("workout");
     const player = usePlayer();
     const muted = usePlayerState((state) => state.preferences.muted);
@@ -79,11 +63,10 @@ const Tools = memo(function Tools({ color, onList }: { color: ColorName; onList:
         <View style={[styles.line, styles.fill, styles.tools]}>
             <IconButton
                 icon={muted ? "volume-xmark" : "volume-high"}
-                color={color}
                 label={t(muted ? "player.unmute" : "player.mute")}
                 onPress={() => player.prefer({ muted: !muted })}
             />
-            <IconButton icon="list-ul" color={color} label={t("player.list")} onPress={onList} />
+            <IconButton icon="list-ul" label={t("player.list")} onPress={onList} />
         </View>
     );
 });

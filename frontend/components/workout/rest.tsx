@@ -23,11 +23,12 @@ type Props = { active: ActiveWorkout; onChange: (position: number, set: number) 
 /** In text of the usual size. With less room, a card's buttons go below its words. */
 const LEAST_WORDS_WIDTH = 90;
 
-/** The countdown, the set just done and the one to come. */
-export function Rest({ active, onChange }: Props) {
+/** The countdown, the set just done and the one to come. The countdown stands still until it has `begun`. */
+export function Rest({ active, begun, onChange }: Props & { begun: boolean }) {
     const short = useShortScreen();
     const { height } = useWindowDimensions();
-    const ring = <Countdown active={active} size={short ? 150 : Math.min(250, Math.round(height * 0.29))} />;
+    const size = short ? 150 : Math.min(250, Math.round(height * 0.29));
+    const ring = <Countdown active={active} begun={begun} size={size} />;
     return (
         <>
             {short ? (
@@ -53,9 +54,9 @@ export function Rest({ active, onChange }: Props) {
     );
 }
 
-function Countdown({ active, size }: { active: ActiveWorkout; size: number }) {
+function Countdown({ active, begun, size }: { active: ActiveWorkout; begun: boolean; size: number }) {
     const { t } = useTranslation("workout");
-    const secondsLeft = useSecondsLeft(active);
+    const secondsLeft = useSecondsLeft(begun ? active : { ...active, paused: true });
     const fontSize = Math.round(size * (secondsLeft < 600 ? 0.3 : 0.24));
     return (
         <Ring
