@@ -1,6 +1,6 @@
 import { Refusal } from "@fitness/core/refusal";
 import type { FastifyInstance } from "fastify";
-import type { z } from "zod";
+import { z } from "zod";
 
 const KINDS: Record<string, string> = {
     string: "text",
@@ -39,12 +39,15 @@ export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Val
 }
 
 export function registerInput(app: FastifyInstance): void {
-    app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-        try {
-            return { value: parseInput(schema, input) };
-        } catch (error) {
-            return { error: error as Error };
-        }
+    app.setValidatorCompiler<z.ZodType>(({ schema }) => {
+        const compiled = z.compile(schema);
+        return (input) => {
+            try {
+                return { value: parseInput(compiled, input) };
+            } catch (error) {
+                return { error: error as Error };
+            }
+        };
     });
 
     // Clients often name a content type on a call that has no body.

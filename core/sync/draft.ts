@@ -48,7 +48,8 @@ export class Draft {
 
     /** The slice's rows of that table, as changed so far. */
     rows<Name extends TableName>(table: Name): Row<Name>[] {
-        const rows = new Map([...this.rowsInSlice(table), ...(this.touched.get(table) ?? [])]);
+        const [stored, touched] = [this.rowsInSlice(table), this.touched.get(table)];
+        const rows = touched ? new Map([...stored, ...touched]) : stored;
         return [...rows.values()].filter((row) => row !== null);
     }
 

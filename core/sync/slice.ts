@@ -18,9 +18,10 @@ export type Slice = { [Name in TableName]?: readonly Selector<keyof Row<Name> & 
 
 /** The rows of all the slices. Spreading them into one object would keep only the last word on each table. */
 export function joinSlices(...slices: Slice[]): Slice {
-    const joined: Record<string, readonly Selector[]> = {};
-    for (const [name, selectors] of slices.flatMap((slice) => Object.entries(slice)))
-        joined[name] = [...(joined[name] ?? []), ...selectors];
+    const joined: Record<string, Selector[]> = {};
+    for (const slice of slices) {
+        for (const [name, selectors] of Object.entries(slice)) (joined[name] ??= []).push(...selectors);
+    }
     return joined;
 }
 
@@ -58,12 +59,19 @@ function select(rows: AnyRow[], { where = {}, first }: Selector) {
     return first ? firstOf(matching, first) : matching;
 }
 
+function selectedByAny(rows: AnyRow[], selectors: readonly Selector[]): Set<AnyRow> {
+    const selected = new Set<AnyRow>();
+    for (const selector of selectors) {
+        for (const row of select(rows, selector)) selected.add(row);
+    }
+    return selected;
+}
+
 export function selectFrom<Name extends TableName>(
     table: Table<Name>,
     selectors: readonly Selector[],
 ): Row<Name>[] {
-    const rows = Object.values<AnyRow>(table);
-    return [...new Set(selectors.flatMap((selector) => select(rows, selector)))] as Row<Name>[];
+    return [...selectedByAny(Object.values<AnyRow>(table), selectors)] as Row<Name>[];
 }
 
 export function selectRows(tables: Tables, slice: Slice): Partial<MemberRows> {
@@ -122,6 +130,8 @@ export function mayUncoverRows(before: Tables, { rows, removals }: Changes, now:
             (key) => before[name][key] ?? [],
         );
         const keptAnyway = keptOf(name, horizon).filter(({ first }) => !first);
-        return [...put, ...lost].some((row) => keptAnyway.every((each) => select([row], each).length === 0));
+        const changed = [...put, ...lost];
+        const kept = selectedByAny(changed, keptAnyway);
+        return changed.some((row) => !kept.has(row));
     });
 }

@@ -17,11 +17,11 @@ type SelectorForm = { comparisons: Comparison[]; first?: FirstRows };
 /** A slice with a name in place of each value. Slices of one form share a prepared query. */
 export type SliceForm = { table: TableName; selectors: SelectorForm[] }[];
 
-/** Parts a slice into its form and the values that the form names. */
-export function splitSlice(slice: Slice): { form: SliceForm; values: Record<string, unknown> } {
-    const values: Record<string, unknown> = {};
+/** Parts a slice into its form and its values. The form names each value by its place in the list. */
+export function splitSlice(slice: Slice): { form: SliceForm; values: unknown[] } {
+    const values: unknown[] = [];
 
-    function formOf({ where = {}, first }: Selector, path: string): SelectorForm {
+    function formOf({ where = {}, first }: Selector): SelectorForm {
         const comparisons: Comparison[] = [];
         for (const [field, condition = {}] of Object.entries(where)) {
             // PostgreSQL takes first rows straight from an index after an equality, and never after a list.
@@ -30,9 +30,8 @@ export function splitSlice(slice: Slice): { form: SliceForm; values: Record<stri
             const operands = isList(condition) ? listed(condition) : condition;
             for (const [operator, value] of Object.entries(operands) as [Comparison["operator"], unknown][]) {
                 if (value === undefined) continue;
-                const valueName = `${path}.${field}.${operator}`;
-                comparisons.push({ field, operator, valueName });
-                values[valueName] = value;
+                comparisons.push({ field, operator, valueName: String(values.length) });
+                values.push(value);
             }
         }
         return { comparisons, first };
@@ -41,7 +40,7 @@ export function splitSlice(slice: Slice): { form: SliceForm; values: Record<stri
     const form = (Object.entries(slice) as [TableName, readonly Selector[] | undefined][])
         .map(([table, selectors = []]) => ({
             table,
-            selectors: selectors.map((selector, index) => formOf(selector, `${table}.${index}`)),
+            selectors: selectors.map(formOf),
         }))
         .filter(({ selectors }) => selectors.length > 0);
     return { form, values };
