@@ -12,6 +12,7 @@ import { createStore } from "zustand/vanilla";
 import type { BaseAccount } from "./account";
 import type { PhoneFacts } from "./member_store";
 import type { WorkValue } from "./stored/work_kinds";
+import { withWriteIfItFits } from "./view";
 
 const ACTIVE_WORKOUT = "workout";
 const PREFERENCES = "player_preferences";
@@ -120,6 +121,15 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
         if (!store.getState().active) keep(discarded);
     }
 
+    /** Runs the log's rule and keeps nothing. The rule's first run is slow, and Finish should not wait for it. */
+    async function rehearseFinish(): Promise<void> {
+        const { active } = store.getState();
+        if (!active) return;
+        const { logId: id, lastSetAt: madeAt, timezone } = active;
+        const write = { id, route: "POST /logs", input: logOf(active), madeAt, timezone } as const;
+        withWriteIfItFits(memberData(), write, account.member.getState().content);
+    }
+
     /** Queues the log, and resolves to whether this call did. If it rejects, the workout is still under way. */
     async function finish({ celebrate = true } = {}): Promise<boolean> {
         dispatch({ type: "tick" });
@@ -159,6 +169,7 @@ export function createPlayerStore(account: BaseAccount, phone: PhoneFacts) {
         start,
         dispatch,
         swap,
+        rehearseFinish,
         finish,
         prefer,
         discard: () => keep(null),

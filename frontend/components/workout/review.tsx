@@ -2,6 +2,7 @@ import { countsOf, hasProgress, isFinished, type ActiveWorkout } from "@fitness/
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
+import { AfterFirstFrame } from "@/components/general/after_first_frame";
 import { Button } from "@/components/general/button";
 import { Card } from "@/components/general/card";
 import { Screen } from "@/components/general/screen";
@@ -54,6 +55,15 @@ export function Review({ active }: { active: ActiveWorkout }) {
                     <Button variant="text" label={t("end.discard")} onPress={() => discardWithUndo(player)} />
                 </DoubleTapGuard>
             )}
+            <AfterFirstFrame>
+                <RehearseFinish />
+            </AfterFirstFrame>
         </Screen>
     );
+}
+
+function RehearseFinish() {
+    const player = usePlayer();
+    useEffect(() => void player.rehearseFinish().catch(console.warn), [player]);
+    return null;
 }

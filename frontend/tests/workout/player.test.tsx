@@ -428,3 +428,11 @@ describe("notifications", () => {
         expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
     });
 });
+
+test("looking over a finished workout logs nothing until she taps Finish", async () => {
+    const account = await renderAsMember("/workout", { prepare: playToReview });
+    await pass(2_000);
+    expect(logsOf(account)).toEqual([]);
+    await press("Finish workout");
+    expect(logsOf(account)).toHaveLength(1);
+});
