@@ -7,6 +7,7 @@ import { act, renderRouter } from "expo-router/testing-library";
 import { randomUUID } from "node:crypto";
 import { join } from "node:path";
 import { UnreachableError } from "@/api/errors";
+import { now, phoneNow, useClock } from "@/state/clock";
 import { currentAccount, session } from "@/state/current_account";
 import { createAccountStorage } from "@/state/storage";
 import { readFixtures } from "../../backend/domains/content/fixtures";
@@ -71,12 +72,14 @@ export async function renderAsMember(
 
 /** Renders the whole app and lets its first frame pass, which starts sync and the services. */
 export async function launch(path = "/") {
+    // A real start reads the clock afresh. Here it was read on import, before the timers were faked.
+    useClock.setState({ now: now(), phoneNow: phoneNow() });
     renderRouter("./app", { initialUrl: path });
     await act(async () => {});
     await act(async () => {
         // The clock is put back, so that a test's times stay round.
-        const now = Date.now();
+        const before = Date.now();
         jest.advanceTimersByTime(FIRST_FRAME_MS);
-        jest.setSystemTime(now);
+        jest.setSystemTime(before);
     });
 }
