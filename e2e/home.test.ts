@@ -49,6 +49,8 @@ test("at 320 points with large text and offline, a rest day offers a routine and
 
     await phone.goOffline();
     await phone.go("/");
+    // The banner moves the card when it comes.
+    await phone.sees(/^You're offline/);
     await phone.tap(STRETCH);
     await phone.tap("Got it, let's start");
     await phone.sees(/^1 of \d+$/);
